@@ -1,0 +1,34 @@
+import { cp, mkdir, mkdtemp, rm } from "node:fs/promises";
+import { join } from "node:path";
+
+import { voiceRoot } from "../../voice/files";
+
+/** Copies a running server's SQLite rows and voice files, and returns what puts them back. */
+export async function takeSnapshot({ config, db }) {
+  const voice = voiceRoot(config);
+  const copy = await mkdtemp(join(config.dataDir, "snapshot-"));
+  await mkdir(voice, { recursive: true });
+  await cp(voice, copy, { recursive: true });
+
+  const tables = await db.read(async (queries) => {
+    const names = (await queries.introspection.getTables())
+      .map(({ name }) => name)
+      .sort((a, b) => Number(b === "users") - Number(a === "users"));
+    const rows = new Map();
+    for (const name of names)
+      rows.set(name, await queries.selectFrom(name).selectAll().execute());
+    return rows;
+  });
+
+  return async () => {
+    await db.write(async (queries) => {
+      for (const [name, rows] of tables) {
+        await queries.deleteFrom(name).execute();
+        for (const row of rows)
+          await queries.insertInto(name).values(row).execute();
+      }
+    });
+    await rm(voice, { recursive: true, force: true });
+    await cp(copy, voice, { recursive: true });
+  };
+}

@@ -1,0 +1,112 @@
+import * as z from "zod/mini";
+
+import { PLAN_DAYS } from "../../src/lib/entitlement";
+import {
+  entitlementSchema,
+  reminderTimeSchema,
+  userSchema,
+} from "../../src/lib/schemas/account";
+import { COMMAND } from "../config";
+import type { Context } from "../context";
+import type { Api } from "../http/api";
+import { NO_CONTENT } from "../http/schemas";
+import { deleteAccount } from "./deletion";
+import {
+  grantEntitlement,
+  type ProductId,
+  readEntitlement,
+} from "./entitlements";
+import { exportAccount, exportSchema } from "./export";
+import { isTimezone, localDateIn } from "./timezone";
+import { readUser, updateUser } from "./users";
+
+const PRODUCTS = Object.keys(PLAN_DAYS) as ProductId[];
+
+const purchaseSchema = z.extend(entitlementSchema, {
+  productId: z.enum(PRODUCTS, `A product is one of ${PRODUCTS.join(", ")}.`),
+  status: z.optional(entitlementSchema.shape.status),
+});
+
+const accountChangesSchema = z.partial(
+  z.object({
+    timezone: z
+      .string()
+      .check(z.refine(isTimezone, "A time zone must be like Europe/Paris.")),
+    reminderTime: z.nullable(reminderTimeSchema),
+  }),
+);
+
+export function accountRoutes(api: Api, context: Context): void {
+  const { now } = context;
+
+  api.get(
+    "/account",
+    {
+      schema: { summary: "The signed-in user", response: { 200: userSchema } },
+    },
+    ({ member }) => member.read(readUser),
+  );
+
+  api.put(
+    "/account",
+    {
+      schema: {
+        summary: "Change the time zone or the reminder time",
+        body: accountChangesSchema,
+        response: { 200: userSchema },
+      },
+    },
+    ({ member, body }) =>
+      member.write(async (scope) => {
+        await updateUser(scope, body);
+        return readUser(scope);
+      }),
+  );
+
+  api.delete(
+    "/account",
+    {
+      schema: {
+        summary: "Delete the account, its records and its voice notes",
+        response: NO_CONTENT,
+      },
+    },
+    async ({ member }, reply) => {
+      await deleteAccount(context, member);
+      return reply.code(204).send();
+    },
+  );
+
+  api.post(
+    "/account/export",
+    {
+      schema: {
+        summary: "Everything that the account holds, as one file",
+        response: { 200: exportSchema },
+      },
+    },
+    async ({ member }, reply) => {
+      const file = await exportAccount(member, now());
+      const name = `${COMMAND}-${localDateIn(file.user.timezone, now())}.json`;
+      reply.header("content-disposition", `attachment; filename="${name}"`);
+      return file;
+    },
+  );
+
+  const response = { 200: z.nullable(entitlementSchema) };
+  api.get(
+    "/entitlement",
+    { schema: { summary: "The stored entitlement, or null", response } },
+    ({ member }) => member.read((scope) => readEntitlement(scope, now())),
+  );
+
+  api.put(
+    "/entitlement",
+    { schema: { summary: "Store a purchase", body: purchaseSchema, response } },
+    ({ member, body }) =>
+      member.write(async (scope) => {
+        await grantEntitlement(scope, body, now());
+        return readEntitlement(scope, now());
+      }),
+  );
+}

@@ -1,0 +1,59 @@
+import { randomUUID } from "node:crypto";
+
+import type { User } from "../../src/lib/schemas/account";
+import type { Context } from "../context";
+import type { Scope } from "../db/member";
+import { finishDeletion } from "./deletion";
+
+export async function findOrCreateUser(
+  context: Context,
+  email: string,
+): Promise<string> {
+  const user = await context.db.write((queries) =>
+    queries
+      .insertInto("users")
+      .values({
+        id: randomUUID(),
+        email,
+        created_at: context.now().toISOString(),
+        timezone: "UTC",
+      })
+      // An update that changes nothing, so that an existing row is returned too.
+      .onConflict((conflict) => conflict.column("email").doUpdateSet({ email }))
+      .returning(["id", "deleted_requested_at"])
+      .executeTakeFirstOrThrow(),
+  );
+  if (user.deleted_requested_at === null) return user.id;
+
+  await finishDeletion(context, user.id);
+  return findOrCreateUser(context, email);
+}
+
+export function readUser({ queries, userId }: Scope): Promise<User> {
+  return queries
+    .selectFrom("users")
+    .leftJoin("entitlements", "entitlements.user_id", "users.id")
+    .select([
+      "id",
+      "email",
+      "created_at as createdAt",
+      "timezone",
+      "expires_at as premiumUntil",
+      "reminder_time as reminderTime",
+      "deleted_requested_at as deletedRequestedAt",
+    ])
+    .where("id", "=", userId)
+    .executeTakeFirstOrThrow();
+}
+
+export async function updateUser(
+  { queries, userId }: Scope,
+  { timezone, reminderTime }: Partial<Pick<User, "timezone" | "reminderTime">>,
+): Promise<void> {
+  if (timezone === undefined && reminderTime === undefined) return;
+  await queries
+    .updateTable("users")
+    .set({ timezone, reminder_time: reminderTime })
+    .where("id", "=", userId)
+    .execute();
+}

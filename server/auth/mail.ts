@@ -1,0 +1,37 @@
+import { type Config, PRODUCT } from "../config";
+
+export type SendCode = (email: string, code: string) => Promise<void>;
+
+export const CODE_MINUTES = 10;
+
+/** Below the app's 15 s, so that a silent mail server gives the member a message. */
+const SMTP_TIMEOUT_MS = 10_000;
+
+/** Sends by SMTP when that is set up, and prints to the terminal otherwise. */
+export async function createCodeSender(
+  { smtpUrl, mailFrom }: Config,
+  print: (line: string) => void,
+): Promise<SendCode> {
+  if (!smtpUrl)
+    return async (email, code) => print(`Sign-in code for ${email}: ${code}`);
+
+  const { createTransport } = await import("nodemailer");
+  const transport = createTransport({
+    url: smtpUrl,
+    connectionTimeout: SMTP_TIMEOUT_MS,
+    greetingTimeout: SMTP_TIMEOUT_MS,
+    socketTimeout: SMTP_TIMEOUT_MS,
+  });
+  return async (email, code) => {
+    await transport.sendMail({
+      from: mailFrom,
+      to: { name: "", address: email },
+      subject: `Your ${PRODUCT} sign-in code`,
+      text: [
+        `Your sign-in code is ${code}.`,
+        `It works once, for ${CODE_MINUTES} minutes.`,
+        "If you didn't ask for it, you can ignore this email.",
+      ].join("\n\n"),
+    });
+  };
+}

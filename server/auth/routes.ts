@@ -1,0 +1,59 @@
+import * as z from "zod/mini";
+
+import { codeSchema, emailSchema } from "../../src/lib/schemas/account";
+import { findOrCreateUser } from "../account/users";
+import type { Context } from "../context";
+import { memberOf } from "../db/member";
+import type { Api } from "../http/api";
+import { credentialsSchema, NO_CONTENT, timezoneHint } from "../http/schemas";
+import { redeemCode, sendNewCode } from "./emailCodes";
+import { signIn } from "./signIn";
+import { revokeToken } from "./tokens";
+
+export function emailSignInRoutes(api: Api, context: Context): void {
+  api.post(
+    "/auth/email-code",
+    {
+      schema: {
+        summary: "Send a sign-in code",
+        body: z.object({ email: emailSchema }),
+        response: NO_CONTENT,
+      },
+    },
+    async ({ body }, reply) => {
+      await sendNewCode(context, body.email);
+      return reply.code(204).send();
+    },
+  );
+
+  api.post(
+    "/auth/verify",
+    {
+      schema: {
+        summary: "Sign in with a code, making the account if it is new",
+        body: z.object({
+          email: emailSchema,
+          code: codeSchema,
+          timezone: timezoneHint,
+        }),
+        response: { 200: credentialsSchema },
+      },
+    },
+    async ({ body: { email, code, timezone } }) => {
+      await redeemCode(context, email, code);
+      const userId = await findOrCreateUser(context, email);
+      return signIn(memberOf(context.db, userId), timezone);
+    },
+  );
+}
+
+export function signOutRoute(api: Api): void {
+  api.post(
+    "/auth/sign-out",
+    { schema: { summary: "Revoke this token", response: NO_CONTENT } },
+    async ({ member, headers }, reply) => {
+      await member.write((scope) => revokeToken(scope, headers.authorization));
+      return reply.code(204).send();
+    },
+  );
+}

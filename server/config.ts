@@ -1,0 +1,181 @@
+import { homedir } from "node:os";
+import { join, resolve } from "node:path";
+import * as z from "zod/mini";
+
+import { StartupError } from "./errors";
+
+export interface Config {
+  port: number;
+  host: string;
+  dataDir: string;
+  mediaDir: string;
+  databaseUrl?: string;
+  smtpUrl?: string;
+  mailFrom: string;
+  publicUrl?: URL;
+  /** Addresses of the reverse proxies whose X-Forwarded-For is believed. */
+  trustedProxies: string[];
+  signInsPerClient: number;
+  codesPerAddress: number;
+  appleAppIds: string[];
+  android?: { packageName: string; fingerprints: string[] };
+}
+
+export const COMMAND = "stress-relief-mindfulness";
+export const PRODUCT = "Stress Relief Mindfulness";
+
+function wholeNumber(min: number, max: number, fallback: number) {
+  const message = `must be a whole number from ${min} to ${max}`;
+  return z._default(
+    z.pipe(
+      z.pipe(z.string().check(z.regex(/^\d+$/, message)), z.transform(Number)),
+      z.number(message).check(z.gte(min, message), z.lte(max, message)),
+    ),
+    fallback,
+  );
+}
+
+function url(protocols: string[], example: string) {
+  return z
+    .string()
+    .check(
+      z.refine(
+        (value) =>
+          URL.canParse(value) &&
+          protocols.includes(new URL(value).protocol.slice(0, -1)),
+        { message: `must be a URL like ${example}`, abort: true },
+      ),
+    );
+}
+
+function list(item: z.ZodMiniType, example: string) {
+  return z._default(
+    z
+      .pipe(
+        z.string(),
+        z.transform((value) => value.split(/\s*,\s*/)),
+      )
+      .check(
+        z.refine(
+          (items) => items.every((each) => item.safeParse(each).success),
+          `must be a comma-separated list like ${example}`,
+        ),
+      ),
+    [],
+  );
+}
+
+const matching = (pattern: RegExp) => z.string().check(z.regex(pattern));
+
+const settingsSchema = z.object({
+  PORT: wholeNumber(0, 65_535, 3000),
+  HOST: z._default(z.string(), "127.0.0.1"),
+  DATA_DIR: z.optional(z.string()),
+  MEDIA_DIR: z.optional(z.string()),
+  DATABASE_URL: z.optional(
+    z
+      .string()
+      .check(
+        z.regex(
+          /^postgres(ql)?:\/\//,
+          "must be a URL like postgres://user:password@host/database",
+        ),
+      ),
+  ),
+  SMTP_URL: z.optional(url(["smtp", "smtps"], "smtps://user:password@host")),
+  MAIL_FROM: z.optional(
+    z.string().check(z.regex(/\S@\S/, "must hold an email address")),
+  ),
+  PUBLIC_URL: z.optional(
+    url(["http", "https"], "https://calm.example.com").check(
+      z.refine(
+        (value) => new URL(value).href === `${new URL(value).origin}/`,
+        "must have no path, like https://calm.example.com",
+      ),
+    ),
+  ),
+  TRUST_PROXY: list(
+    z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]),
+    "127.0.0.1,10.0.0.0/8",
+  ),
+  SIGN_INS_PER_CLIENT: wholeNumber(1, 1_000_000, 600),
+  CODES_PER_ADDRESS: wholeNumber(1, 1_000_000, 5),
+  APPLE_APP_IDS: list(
+    matching(/^[A-Z0-9]{10}\.[\w.-]+$/),
+    "ABCDE12345.com.example.calm",
+  ),
+  ANDROID_PACKAGE: z.optional(
+    z
+      .string()
+      .check(z.regex(/^\w+(\.\w+)+$/, "must be a name like com.example.calm")),
+  ),
+  ANDROID_CERT_SHA256: list(
+    matching(/^[0-9a-f]{2}(:[0-9a-f]{2}){31}$/i),
+    "AB:CD:… (32 bytes each)",
+  ),
+});
+
+function defaultDataDir(env: Record<string, string | undefined>): string {
+  const base =
+    env.XDG_DATA_HOME || env.LOCALAPPDATA || join(homedir(), ".local", "share");
+  return join(base, COMMAND);
+}
+
+const isLocal = ({ hostname }: URL): boolean =>
+  /^((.+\.)?localhost|127(\.\d+){3}|\[::1\])$/.test(hostname);
+
+/** An empty variable counts as unset. A message never repeats a value, which may hold a password. */
+export function readConfig(env: Record<string, string | undefined>): Config {
+  const parsed = settingsSchema.safeParse(
+    Object.fromEntries(
+      Object.entries(env).map(([name, value]) => [
+        name,
+        value?.trim() || undefined,
+      ]),
+    ),
+  );
+  if (!parsed.success) {
+    const problems = parsed.error.issues.map(
+      ({ path, message }) => `${String(path[0])} ${message}.`,
+    );
+    throw new StartupError(problems.join(" "));
+  }
+
+  const settings = parsed.data;
+  const publicUrl = settings.PUBLIC_URL
+    ? new URL(settings.PUBLIC_URL)
+    : undefined;
+  if (publicUrl && !isLocal(publicUrl) && !settings.SMTP_URL) {
+    throw new StartupError(
+      "PUBLIC_URL is not a local address, so SMTP_URL must be set: without it, sign-in codes only reach this terminal.",
+    );
+  }
+  const packageName = settings.ANDROID_PACKAGE;
+  const fingerprints = settings.ANDROID_CERT_SHA256.map((each) =>
+    each.toUpperCase(),
+  );
+  if (Boolean(packageName) !== fingerprints.length > 0) {
+    throw new StartupError(
+      "ANDROID_PACKAGE and ANDROID_CERT_SHA256 must be set together.",
+    );
+  }
+
+  const dataDir = resolve(settings.DATA_DIR ?? defaultDataDir(env));
+  return {
+    port: settings.PORT,
+    host: settings.HOST,
+    dataDir,
+    mediaDir: resolve(settings.MEDIA_DIR ?? join(dataDir, "media")),
+    databaseUrl: settings.DATABASE_URL,
+    smtpUrl: settings.SMTP_URL,
+    mailFrom:
+      settings.MAIL_FROM ??
+      `${PRODUCT} <no-reply@${publicUrl?.hostname ?? "localhost"}>`,
+    publicUrl,
+    trustedProxies: settings.TRUST_PROXY,
+    signInsPerClient: settings.SIGN_INS_PER_CLIENT,
+    codesPerAddress: settings.CODES_PER_ADDRESS,
+    appleAppIds: settings.APPLE_APP_IDS,
+    android: packageName ? { packageName, fingerprints } : undefined,
+  };
+}

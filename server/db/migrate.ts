@@ -1,0 +1,35 @@
+import { Migrator } from "kysely";
+
+import { StartupError } from "../errors";
+import type { Queries } from "./database";
+import { createAccountTables } from "./migrations/001-accounts";
+import { createMemberTables } from "./migrations/002-member-data";
+import { createRituals } from "./migrations/003-rituals";
+import type { Engine } from "./migrations/ddl";
+
+/** Append only: a released migration is never edited. */
+const MIGRATIONS = {
+  "001-accounts": createAccountTables,
+  "002-member-data": createMemberTables,
+  "003-rituals": createRituals,
+};
+
+export async function migrate(db: Queries, engine: Engine): Promise<void> {
+  const migrations = Object.fromEntries(
+    Object.entries(MIGRATIONS).map(([name, apply]) => [
+      name,
+      { up: (queries: Queries) => apply(queries, engine) },
+    ]),
+  );
+  const { error } = await new Migrator({
+    db,
+    provider: { getMigrations: () => Promise.resolve(migrations) },
+  }).migrateToLatest();
+
+  if (/previously executed migration .* is missing/.test(String(error))) {
+    throw new StartupError(
+      "The database was written by a newer version. Upgrade, or restore an older backup.",
+    );
+  }
+  if (error) throw error;
+}

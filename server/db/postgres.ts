@@ -1,0 +1,106 @@
+import { CompiledQuery, Kysely, PostgresDialect, sql } from "kysely";
+import pg from "pg";
+
+import type { Database, Queries } from "./database";
+import { migrate } from "./migrate";
+import type { Tables } from "./tables";
+
+/** Taken on by a login that would bypass row-level security. It can't log in itself. */
+const LIMITED_ROLE = "mindfulness_server";
+
+function connect(url: string, max: number, role?: string): Queries {
+  const pool = new pg.Pool({
+    connectionString: url,
+    max,
+    connectionTimeoutMillis: 10_000,
+  });
+  // A dropped connection fails its query and leaves the pool. Unheard, it would end the process.
+  pool.on("error", () => {});
+  pool.on("connect", (client) => client.on("error", () => {}));
+  return new Kysely<Tables>({
+    dialect: new PostgresDialect({
+      pool,
+      async onCreateConnection(connection) {
+        if (role)
+          await connection.executeQuery(CompiledQuery.raw(`set role ${role}`));
+      },
+    }),
+  });
+}
+
+/** The role that queries must run as for row-level security to hold, if the login won't do. */
+async function limitedRole(owner: Queries): Promise<string | undefined> {
+  const { rows } = await sql<{ bypasses: boolean }>`
+    select rolsuper or rolbypassrls as bypasses from pg_roles where rolname = current_user
+  `.execute(owner);
+  if (!rows[0]?.bypasses) return undefined;
+
+  await sql
+    .raw(
+      `do $$ begin
+        if to_regrole('${LIMITED_ROLE}') is null then
+          begin
+            create role ${LIMITED_ROLE} nologin;
+          exception when duplicate_object or unique_violation then null;
+          end;
+        end if;
+        if not (select rolsuper from pg_roles where rolname = current_user) then
+          grant ${LIMITED_ROLE} to current_user;
+        end if;
+        execute format('grant usage on schema %I to ${LIMITED_ROLE}', current_schema());
+        execute format(
+          'grant select, insert, update, delete on all tables in schema %I to ${LIMITED_ROLE}',
+          current_schema());
+      end $$`,
+    )
+    .execute(owner);
+  return LIMITED_ROLE;
+}
+
+/** Migrates as the login itself, one server at a time. The lock goes with the connection. */
+async function prepare(url: string): Promise<string | undefined> {
+  const owner = connect(url, 1);
+  try {
+    await sql`select pg_advisory_lock(hashtext('mindfulness set-up'))`.execute(
+      owner,
+    );
+    await migrate(owner, "postgres");
+    return await limitedRole(owner);
+  } finally {
+    await owner.destroy();
+  }
+}
+
+export async function openPostgres(url: string): Promise<Database> {
+  const queries = connect(url, 10, await prepare(url));
+  const scope = (userId: string) =>
+    sql`set_config('app.user_id', ${userId}, true)`;
+
+  return {
+    queries,
+    read: (work, userId) =>
+      queries
+        .transaction()
+        .setIsolationLevel("repeatable read")
+        .setAccessMode("read only")
+        .execute(async (transaction) => {
+          if (userId) await sql`select ${scope(userId)}`.execute(transaction);
+          return work(transaction);
+        }),
+    write: (work, userId) =>
+      queries
+        .transaction()
+        .setIsolationLevel("read committed")
+        .execute(async (transaction) => {
+          // Held until the commit, so a member's changes become visible in the order of their numbers.
+          if (userId) {
+            await sql`select ${scope(userId)}, pg_advisory_xact_lock(hashtextextended(${userId}, 0))`.execute(
+              transaction,
+            );
+          }
+          return work(transaction);
+        }),
+    forgetDeleted: () => Promise.resolve(),
+    close: () => queries.destroy(),
+  };
+}

@@ -1,0 +1,88 @@
+import Sqlite from "better-sqlite3";
+import {
+  CompiledQuery,
+  type DatabaseConnection,
+  type Dialect,
+  Kysely,
+  SqliteAdapter,
+  SqliteDriver,
+  SqliteIntrospector,
+  SqliteQueryCompiler,
+  sql,
+  type TransactionSettings,
+} from "kysely";
+
+import type { Database } from "./database";
+import { groupCommits } from "./groupCommit";
+import { migrate } from "./migrate";
+import type { Tables } from "./tables";
+
+/** Longer statements are batches, whose text differs with their size. */
+const KEPT_STATEMENT_LENGTH = 600;
+
+class Driver extends SqliteDriver {
+  /** A writer takes the lock at once. Asking midway fails without waiting if a console holds it. */
+  override async beginTransaction(
+    connection: DatabaseConnection,
+    settings?: TransactionSettings,
+  ): Promise<void> {
+    const begin =
+      settings?.accessMode === "read only" ? "begin" : "begin immediate";
+    await connection.executeQuery(CompiledQuery.raw(begin));
+  }
+}
+
+class Adapter extends SqliteAdapter {
+  /** SQLite has it, and with it a migration that is cut short leaves nothing behind. */
+  override get supportsTransactionalDdl(): boolean {
+    return true;
+  }
+}
+
+function dialectOf(file: Sqlite.Database): Dialect {
+  const statements = new Map<string, Sqlite.Statement>();
+  const prepare = (text: string): Sqlite.Statement => {
+    const statement = statements.get(text) ?? file.prepare(text);
+    if (text.length <= KEPT_STATEMENT_LENGTH) statements.set(text, statement);
+    return statement;
+  };
+  const database = {
+    prepare,
+    close: () => file.close(),
+    get inTransaction() {
+      return file.inTransaction;
+    },
+  };
+  return {
+    createDriver: () => new Driver({ database }),
+    createAdapter: () => new Adapter(),
+    createQueryCompiler: () => new SqliteQueryCompiler(),
+    createIntrospector: (db) => new SqliteIntrospector(db),
+  };
+}
+
+export async function openSqlite(path: string): Promise<Database> {
+  const file = new Sqlite(path);
+  const queries = new Kysely<Tables>({ dialect: dialectOf(file) });
+  try {
+    file.pragma("journal_mode = WAL");
+    file.pragma("synchronous = FULL");
+    file.pragma("foreign_keys = ON");
+    file.pragma("secure_delete = ON");
+    await migrate(queries, "sqlite");
+  } catch (error) {
+    file.close();
+    throw error;
+  }
+
+  return {
+    queries,
+    read: (work) =>
+      queries.transaction().setAccessMode("read only").execute(work),
+    write: groupCommits(queries),
+    async forgetDeleted() {
+      await sql`pragma wal_checkpoint(truncate)`.execute(queries);
+    },
+    close: () => queries.destroy(),
+  };
+}

@@ -1,0 +1,77 @@
+import { randomUUID } from "node:crypto";
+import {
+  mkdir,
+  open,
+  readdir,
+  rename,
+  rm,
+  stat,
+  writeFile,
+} from "node:fs/promises";
+import { dirname, join } from "node:path";
+
+import { codeOf } from "./errors";
+
+const HOUR_MS = 3_600_000;
+
+/** Beside the finished files, so that a rename never crosses file systems. */
+const partialsIn = (root: string): string => join(root, ".partial");
+
+export async function makePrivateFolder(path: string): Promise<void> {
+  await mkdir(path, { recursive: true, mode: 0o700 });
+}
+
+async function flushFolder(path: string): Promise<void> {
+  if (process.platform === "win32") return;
+  const folder = await open(path, "r");
+  try {
+    await folder.sync();
+  } finally {
+    await folder.close();
+  }
+}
+
+/** The file appears whole or not at all, and is on the disk when this resolves. */
+export async function writeDurably(
+  root: string,
+  relativePath: string,
+  bytes: Uint8Array,
+): Promise<void> {
+  const path = join(root, relativePath);
+  const partial = join(partialsIn(root), randomUUID());
+  await makePrivateFolder(partialsIn(root));
+  try {
+    await writeFile(partial, bytes, { mode: 0o600, flush: true });
+    await makePrivateFolder(dirname(path));
+    await rename(partial, path);
+  } finally {
+    await rm(partial, { force: true });
+  }
+  for (const folder of new Set([dirname(path), root]))
+    await flushFolder(folder);
+}
+
+function unlessMissing(error: unknown): undefined {
+  if (["ENOENT", "ENOTDIR"].includes(codeOf(error) ?? "")) return undefined;
+  throw error;
+}
+
+/** Removes what a killed process was writing. A young file may be another server's. */
+export async function removeAbandonedWrites(
+  root: string,
+  now: Date,
+): Promise<void> {
+  const names = await readdir(partialsIn(root)).catch(unlessMissing);
+  for (const name of names ?? []) {
+    const path = join(partialsIn(root), name);
+    const file = await stat(path).catch(unlessMissing);
+    if (file && now.getTime() - file.mtimeMs > HOUR_MS)
+      await rm(path, { force: true });
+  }
+}
+
+/** Undefined when there is no such file. */
+export async function sizeOfFile(path: string): Promise<number | undefined> {
+  const file = await stat(path).catch(unlessMissing);
+  return file?.isFile() ? file.size : undefined;
+}

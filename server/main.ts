@@ -1,0 +1,68 @@
+import { existsSync } from "node:fs";
+import { fileURLToPath } from "node:url";
+
+import { version } from "../package.json";
+import { createCodeSender } from "./auth/mail";
+import { COMMAND, readConfig } from "./config";
+import { StartupError } from "./errors";
+import { serve } from "./serve";
+import { openStorage } from "./storage";
+
+const HELP = `Usage: ${COMMAND} [--help] [--version]
+
+Serves the app and its API on one port. Settings come from the environment:
+
+  PORT          3000 by default; 0 takes any free port
+  HOST          127.0.0.1 by default; 0.0.0.0 lets other devices in
+  DATA_DIR      where the database and the media folder live
+  DATABASE_URL  PostgreSQL, in place of SQLite
+  SMTP_URL      sends sign-in codes; without it they are printed here
+  PUBLIC_URL    the address at which members reach the server
+
+docs/server.md has the rest.`;
+
+const print = (line: string): void => void process.stdout.write(`${line}\n`);
+const report = (line: string): void => void process.stderr.write(`${line}\n`);
+
+async function start(): Promise<void> {
+  const config = readConfig(process.env);
+  const db = await openStorage(config);
+  const webDir = fileURLToPath(new URL("../web", import.meta.url));
+  const server = await serve({
+    config,
+    db,
+    now: () => new Date(),
+    sendCode: await createCodeSender(config, print),
+    report,
+    trackSettled: async () => {},
+    webDir: existsSync(webDir) ? webDir : undefined,
+  });
+
+  let stopping: Promise<void> | undefined;
+  async function stop(): Promise<void> {
+    await server.drain();
+    await db.close();
+  }
+  // A terminal and npm both pass on the same Ctrl-C, so a second signal changes nothing.
+  for (const signal of ["SIGTERM", "SIGINT"])
+    process.on(signal, () => void (stopping ??= stop()));
+
+  print(`Ready at http://localhost:${server.port}`);
+}
+
+async function main([option]: string[]): Promise<void> {
+  if (option === undefined) return start();
+  if (option === "--help" || option === "-h") return print(HELP);
+  if (option === "--version" || option === "-v") return print(version);
+  throw new StartupError(`Unknown option ${option}. Try ${COMMAND} --help.`);
+}
+
+// Members are still served after whatever reads the terminal's lines has gone.
+for (const stream of [process.stdout, process.stderr])
+  stream.on("error", () => {});
+
+main(process.argv.slice(2)).catch((error: unknown) => {
+  if (!(error instanceof StartupError)) throw error;
+  report(error.message);
+  process.exit(1);
+});

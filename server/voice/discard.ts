@@ -1,0 +1,51 @@
+import type { RecordOf } from "../../src/lib/schemas/records";
+import type { RecordKind } from "../../src/lib/vocabulary";
+import type { Context } from "../context";
+import type { Scope } from "../db/member";
+import { removeVoiceFile, voiceFileName } from "./files";
+
+/** The name on disk of the record's voice note, if it names one. */
+export function voiceFileOf(
+  record: RecordOf[RecordKind] | undefined,
+): string | undefined {
+  return record && "voicePath" in record && record.voicePath !== null
+    ? voiceFileName(record.id, record.voicePath)
+    : undefined;
+}
+
+/** Noted in the transaction that drops them, so that a crash neither loses a file nor leaves one. */
+export async function discardVoiceFiles(
+  { queries, userId }: Scope,
+  names: string[],
+): Promise<void> {
+  if (names.length === 0) return;
+  await queries
+    .insertInto("discarded_files")
+    .values(names.map((name) => ({ user_id: userId, name })))
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+}
+
+/** Takes one member's discarded files off the disk, or everyone's. */
+export async function removeDiscardedFiles(
+  { config, db }: Context,
+  userId?: string,
+): Promise<void> {
+  const all = db.queries.selectFrom("discarded_files").selectAll();
+  const files = await (
+    userId ? all.where("user_id", "=", userId) : all
+  ).execute();
+  for (const { user_id, name } of files)
+    await removeVoiceFile(config, user_id, name);
+  if (files.length === 0) return;
+
+  await db.write(async (queries) => {
+    for (const { user_id, name } of files) {
+      await queries
+        .deleteFrom("discarded_files")
+        .where("user_id", "=", user_id)
+        .where("name", "=", name)
+        .execute();
+    }
+  });
+}

@@ -1,0 +1,120 @@
+import { randomUUID } from "node:crypto";
+import { join } from "node:path";
+
+import type { Reflection } from "../../src/lib/schemas/records";
+import type { Context } from "../context";
+import type { Member, Scope } from "../db/member";
+import { ApiError } from "../errors";
+import { sizeOfFile } from "../files";
+import { editReflection, liveReflection } from "../records/reflections";
+import { storeChanges } from "../records/store";
+import { removeDiscardedFiles, voiceFileOf } from "./discard";
+import {
+  removeVoiceFile,
+  removeVoiceFolder,
+  voiceFileName,
+  voiceFolder,
+  writeVoiceFile,
+} from "./files";
+import { voiceSecondsOf } from "./inspect";
+
+const superseded = (): ApiError =>
+  new ApiError(
+    409,
+    "voice_superseded",
+    "This recording isn't the reflection's current voice note. Save the reflection first.",
+  );
+
+/** A change that devices pull, but no edit: the revision stays. */
+async function setStored(
+  scope: Scope,
+  reflection: Reflection,
+  voiceStored: boolean,
+): Promise<void> {
+  if (reflection.voiceStored !== voiceStored)
+    await storeChanges(scope, "reflections", [{ ...reflection, voiceStored }]);
+}
+
+/** The file is on the disk before any record says that it is stored. */
+export async function storeVoiceNote(
+  { config, now }: Context,
+  member: Member,
+  { id, name, bytes }: { id: string; name?: string; bytes: Uint8Array },
+): Promise<void> {
+  const before = await member.read((scope) => liveReflection(scope, id));
+  if (name !== undefined && name !== before.voicePath) throw superseded();
+  const voiceDurationS = await voiceSecondsOf(bytes);
+
+  const voicePath = before.voicePath ?? `${randomUUID()}.m4a`;
+  const file = voiceFileName(id, voicePath);
+  await writeVoiceFile(config, member.id, file, bytes);
+  try {
+    await member.write(async (scope) => {
+      const current = await liveReflection(scope, id);
+      if (current.voicePath !== before.voicePath) throw superseded();
+      if (current.voicePath !== null) return setStored(scope, current, true);
+      await editReflection(scope, current, (revision) => ({
+        ...current,
+        voicePath,
+        voiceDurationS,
+        voiceStored: true,
+        updatedAt: now().toISOString(),
+        revision,
+      }));
+    });
+  } catch (error) {
+    // The note, its reflection or its account went while the file was being written.
+    if (error instanceof ApiError) {
+      await (error.code === "account_deleted"
+        ? removeVoiceFolder(config, member.id)
+        : removeVoiceFile(config, member.id, file));
+    }
+    throw error;
+  }
+}
+
+/** The file's name in the member's folder. A file that has vanished is asked of the devices again. */
+export async function findVoiceNote(
+  { config }: Context,
+  member: Member,
+  id: string,
+): Promise<string> {
+  const reflection = await member.read((scope) => liveReflection(scope, id));
+  const file = voiceFileOf(reflection);
+  if (file && (await sizeOfFile(join(voiceFolder(config, member.id), file))))
+    return file;
+
+  if (reflection.voiceStored) {
+    await member.write(async (scope) => {
+      const current = await liveReflection(scope, id);
+      if (voiceFileOf(current) === file) await setStored(scope, current, false);
+    });
+  }
+  throw new ApiError(
+    404,
+    "voice_missing",
+    file
+      ? "This voice note isn't on the server. Open the app on the device that recorded it."
+      : "This reflection has no voice note.",
+  );
+}
+
+export async function deleteVoiceNote(
+  context: Context,
+  member: Member,
+  id: string,
+): Promise<void> {
+  await member.write(async (scope) => {
+    const current = await liveReflection(scope, id);
+    if (current.voicePath === null) return;
+    await editReflection(scope, current, (revision) => ({
+      ...current,
+      voicePath: null,
+      voiceDurationS: null,
+      voiceStored: false,
+      updatedAt: context.now().toISOString(),
+      revision,
+    }));
+  });
+  await removeDiscardedFiles(context, member.id);
+}

@@ -1,0 +1,73 @@
+import * as z from "zod/mini";
+
+import { LIMITS } from "../../src/lib/limits";
+import { voicePathSchema } from "../../src/lib/schemas/records";
+import type { Context } from "../context";
+import type { Api } from "../http/api";
+import { idParams, NO_CONTENT } from "../http/schemas";
+import { voiceFolder } from "./files";
+import { deleteVoiceNote, findVoiceNote, storeVoiceNote } from "./notes";
+
+const PATH = "/reflections/:id/voice";
+
+export function voiceRoutes(api: Api, context: Context): void {
+  void api.register(async (uploads: Api) => {
+    // Platforms label the same file in many ways, so the bytes are judged and the label is not.
+    uploads.removeAllContentTypeParsers();
+    uploads.addContentTypeParser(
+      "*",
+      { parseAs: "buffer" },
+      (_request, bytes, done) => done(null, bytes),
+    );
+
+    uploads.put(
+      PATH,
+      {
+        bodyLimit: LIMITS.voiceBytes,
+        schema: {
+          summary: "Store a voice note",
+          description: "The body is the bytes of an .m4a file that holds AAC.",
+          params: idParams,
+          querystring: z.object({ name: z.optional(voicePathSchema) }),
+          response: NO_CONTENT,
+        },
+      },
+      async ({ member, params, query, body }, reply) => {
+        const bytes = body instanceof Uint8Array ? body : new Uint8Array();
+        await storeVoiceNote(context, member, { ...params, ...query, bytes });
+        return reply.code(204).send();
+      },
+    );
+  });
+
+  api.get(
+    PATH,
+    {
+      compress: false,
+      schema: { summary: "A voice note, with Range", params: idParams },
+    },
+    async ({ member, params }, reply) => {
+      const file = await findVoiceNote(context, member, params.id);
+      return reply
+        .type("audio/mp4")
+        .sendFile(file, voiceFolder(context.config, member.id), {
+          contentType: false,
+        });
+    },
+  );
+
+  api.delete(
+    PATH,
+    {
+      schema: {
+        summary: "Remove a reflection's voice note",
+        params: idParams,
+        response: NO_CONTENT,
+      },
+    },
+    async ({ member, params }, reply) => {
+      await deleteVoiceNote(context, member, params.id);
+      return reply.code(204).send();
+    },
+  );
+}
