@@ -10,6 +10,7 @@ import { accountRoutes } from "./account/routes";
 import { limitClients } from "./auth/rateLimits";
 import { emailSignInRoutes, signOutRoute } from "./auth/routes";
 import { ritualRoutes } from "./catalogue/rituals";
+import { soundFileRoute, soundRoutes } from "./catalogue/sounds";
 import type { Context } from "./context";
 import { notFound } from "./errors";
 import type { Api } from "./http/api";
@@ -18,6 +19,8 @@ import { setSafeHeaders } from "./http/headers";
 import { admitMembersOnly } from "./http/membersOnly";
 import { serviceRoutes } from "./http/serviceRoutes";
 import { serveWebApp } from "./http/webApp";
+import { associationRoutes } from "./passkeys/associations";
+import { passkeyRoutes, passkeySignInRoutes } from "./passkeys/routes";
 import { progressRoutes } from "./progress/routes";
 import { recordRoutes } from "./records/routes";
 import { voiceRoutes } from "./voice/routes";
@@ -62,20 +65,25 @@ export async function buildApp(context: Context): Promise<Api> {
   });
   await api.register(fastifyStatic, { serve: false, cacheControl: false });
   await serviceRoutes(api, context);
+  associationRoutes(api, context);
+  soundFileRoute(api, context);
 
   void api.register(async (signIn: Api) => {
     await limitClients(signIn, context);
     emailSignInRoutes(signIn, context);
+    passkeySignInRoutes(signIn, context);
   });
 
   void api.register(async (members: Api) => {
     admitMembersOnly(members, context);
     signOutRoute(members);
+    passkeyRoutes(members, context);
     accountRoutes(members, context);
     recordRoutes(members, context);
     voiceRoutes(members, context);
     progressRoutes(members, context);
     ritualRoutes(members, context);
+    soundRoutes(members, context);
   });
 
   const { webDir } = context;

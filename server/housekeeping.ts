@@ -1,4 +1,5 @@
 import { finishPendingDeletions } from "./account/deletion";
+import { soundsFolder } from "./catalogue/soundStore";
 import type { Context } from "./context";
 import { describeForLog } from "./errors";
 import { removeAbandonedWrites } from "./files";
@@ -23,7 +24,8 @@ async function removeExpiredRows({ db, now }: Context): Promise<void> {
 }
 
 async function removePartialFiles({ config, now }: Context): Promise<void> {
-  await removeAbandonedWrites(voiceRoot(config), now());
+  for (const root of [voiceRoot(config), soundsFolder(config)])
+    await removeAbandonedWrites(root, now());
 }
 
 const CHORES = [

@@ -1,4 +1,5 @@
 import { existsSync } from "node:fs";
+import { extname } from "node:path";
 import { fileURLToPath } from "node:url";
 
 import { version } from "../package.json";
@@ -7,6 +8,7 @@ import { COMMAND, readConfig } from "./config";
 import { StartupError } from "./errors";
 import { serve } from "./serve";
 import { openStorage } from "./storage";
+import { createTrackMaker } from "./synthesis/maker";
 
 const HELP = `Usage: ${COMMAND} [--help] [--version]
 
@@ -24,9 +26,16 @@ docs/server.md has the rest.`;
 const print = (line: string): void => void process.stdout.write(`${line}\n`);
 const report = (line: string): void => void process.stderr.write(`${line}\n`);
 
+/** Beside this file, both in the source and in the bundle. */
+const TRACKS_WORKER = new URL(
+  `tracks.worker${extname(import.meta.url)}`,
+  import.meta.url,
+);
+
 async function start(): Promise<void> {
   const config = readConfig(process.env);
   const db = await openStorage(config);
+  const tracks = await createTrackMaker({ config, db, report }, TRACKS_WORKER);
   const webDir = fileURLToPath(new URL("../web", import.meta.url));
   const server = await serve({
     config,
@@ -34,13 +43,14 @@ async function start(): Promise<void> {
     now: () => new Date(),
     sendCode: await createCodeSender(config, print),
     report,
-    trackSettled: async () => {},
+    trackSettled: tracks.settled,
     webDir: existsSync(webDir) ? webDir : undefined,
   });
 
   let stopping: Promise<void> | undefined;
   async function stop(): Promise<void> {
     await server.drain();
+    tracks.stop();
     await db.close();
   }
   // A terminal and npm both pass on the same Ctrl-C, so a second signal changes nothing.
@@ -48,6 +58,7 @@ async function start(): Promise<void> {
     process.on(signal, () => void (stopping ??= stop()));
 
   print(`Ready at http://localhost:${server.port}`);
+  tracks.start();
 }
 
 async function main([option]: string[]): Promise<void> {

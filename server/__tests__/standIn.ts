@@ -15,6 +15,7 @@ import { openSqlite } from "../db/sqlite";
 import { ApiError, notFound, unauthorized } from "../errors";
 import { voiceFolder } from "../voice/files";
 import { takeSnapshot } from "./support/snapshot";
+import { writeTinySounds } from "./support/tinySounds";
 
 const CONTROL = "/__stand-in";
 
@@ -73,6 +74,7 @@ async function main() {
     report: console.error,
     trackSettled: async () => {},
   };
+  await writeTinySounds(context);
   const app = await buildApp(context);
   addFaults(app);
 

@@ -5,6 +5,7 @@ import type { Queries } from "./database";
 import { createAccountTables } from "./migrations/001-accounts";
 import { createMemberTables } from "./migrations/002-member-data";
 import { createRituals } from "./migrations/003-rituals";
+import { createSounds } from "./migrations/004-sounds";
 import type { Engine } from "./migrations/ddl";
 
 /** Append only: a released migration is never edited. */
@@ -12,6 +13,7 @@ const MIGRATIONS = {
   "001-accounts": createAccountTables,
   "002-member-data": createMemberTables,
   "003-rituals": createRituals,
+  "004-sounds": createSounds,
 };
 
 export async function migrate(db: Queries, engine: Engine): Promise<void> {

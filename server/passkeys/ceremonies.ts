@@ -1,0 +1,181 @@
+import {
+  generateAuthenticationOptions,
+  generateRegistrationOptions,
+  type PublicKeyCredentialCreationOptionsJSON,
+  type PublicKeyCredentialRequestOptionsJSON,
+  verifyAuthenticationResponse,
+  verifyRegistrationResponse,
+} from "@simplewebauthn/server";
+import {
+  decodeAttestationObject,
+  decodeClientDataJSON,
+  isoBase64URL,
+} from "@simplewebauthn/server/helpers";
+
+import { id } from "../../src/lib/schemas/fields";
+import { readUser } from "../account/users";
+import { PRODUCT } from "../config";
+import type { Context } from "../context";
+import { type Member, memberOf } from "../db/member";
+import { ApiError } from "../errors";
+import { CHALLENGE_MS, keepChallenge, useUpChallenge } from "./challenges";
+import type { RelyingParty } from "./relyingParty";
+import type { Assertion, Registration } from "./schemas";
+import {
+  addPasskey,
+  findPasskey,
+  listPasskeys,
+  recordPasskeyUse,
+} from "./store";
+
+/** EdDSA, ES256 and RS256. The library's default differs from one Node to the next. */
+const ALGORITHMS = [-8, -7, -257];
+
+const notAccepted = (): ApiError =>
+  new ApiError(
+    400,
+    "passkey_invalid",
+    "The passkey could not be checked. Try again.",
+  );
+
+const unknownPasskey = (): ApiError =>
+  new ApiError(
+    400,
+    "passkey_unknown",
+    "This passkey doesn't belong to an account any more. Sign in with an email code.",
+  );
+
+/** The library throws at whatever it can't read or doesn't accept. */
+async function orRefuse<T>(check: () => T | Promise<T>): Promise<T> {
+  try {
+    return await check();
+  } catch {
+    throw notAccepted();
+  }
+}
+
+/** Uses up the response's challenge, and gives the library what it must find in that response. */
+async function expectationsFor<T extends Registration | Assertion>(
+  context: Context,
+  party: RelyingParty,
+  response: T,
+  userId: string | null,
+) {
+  const challenge = await orRefuse(() =>
+    encodeURIComponent(
+      decodeClientDataJSON(response.response.clientDataJSON).challenge,
+    ),
+  );
+  if (!(await useUpChallenge(context, challenge, userId))) throw notAccepted();
+  return {
+    response: { ...response, clientExtensionResults: {} },
+    expectedChallenge: challenge,
+    expectedOrigin: party.origins,
+    expectedRPID: party.id,
+    requireUserVerification: true,
+  };
+}
+
+export async function startRegistration(
+  { now }: Context,
+  party: RelyingParty,
+  member: Member,
+): Promise<PublicKeyCredentialCreationOptionsJSON> {
+  const { email } = await member.read(readUser);
+  const passkeys = await member.read(listPasskeys);
+  const options = await generateRegistrationOptions({
+    rpName: PRODUCT,
+    rpID: party.id,
+    userID: new TextEncoder().encode(member.id),
+    userName: email,
+    userDisplayName: email,
+    timeout: CHALLENGE_MS,
+    excludeCredentials: passkeys.map((passkey) => ({ id: passkey.id })),
+    authenticatorSelection: {
+      residentKey: "required",
+      userVerification: "required",
+    },
+    supportedAlgorithmIDs: ALGORITHMS,
+  });
+  await member.write(({ queries, userId }) =>
+    keepChallenge(queries, options.challenge, userId, now()),
+  );
+  return options;
+}
+
+/** None is asked for, and the library would fetch the addresses that a certificate names. */
+function carriesCertificates({ response }: Registration): boolean {
+  const attestation = decodeAttestationObject(
+    isoBase64URL.toBuffer(response.attestationObject),
+  );
+  return (
+    !["none", "packed"].includes(attestation.get("fmt")) ||
+    attestation.get("attStmt").get("x5c") !== undefined
+  );
+}
+
+export async function finishRegistration(
+  context: Context,
+  party: RelyingParty,
+  member: Member,
+  response: Registration,
+): Promise<void> {
+  const expected = await expectationsFor(context, party, response, member.id);
+  if (await orRefuse(() => carriesCertificates(response))) throw notAccepted();
+  const { registrationInfo } = await orRefuse(() =>
+    verifyRegistrationResponse({
+      ...expected,
+      supportedAlgorithmIDs: ALGORITHMS,
+    }),
+  );
+  if (registrationInfo?.credential.id !== isoBase64URL.trimPadding(response.id))
+    throw notAccepted();
+  await member.write((scope) =>
+    addPasskey(scope, registrationInfo.credential, context.now()),
+  );
+}
+
+export async function startAssertion(
+  { db, now }: Context,
+  party: RelyingParty,
+): Promise<PublicKeyCredentialRequestOptionsJSON> {
+  const options = await generateAuthenticationOptions({
+    rpID: party.id,
+    timeout: CHALLENGE_MS,
+    userVerification: "required",
+  });
+  await db.write((queries) =>
+    keepChallenge(queries, options.challenge, null, now()),
+  );
+  return options;
+}
+
+/** The member whose passkey signed the challenge. */
+export async function finishAssertion(
+  context: Context,
+  party: RelyingParty,
+  response: Assertion,
+): Promise<Member> {
+  const { db } = context;
+  const expected = await expectationsFor(context, party, response, null);
+  const handle = Buffer.from(response.response.userHandle, "base64url");
+  const userId = id.safeParse(handle.toString()).data;
+  if (!userId) throw unknownPasskey();
+
+  const credential = await db.read(
+    (queries) =>
+      findPasskey({ queries, userId }, isoBase64URL.trimPadding(response.id)),
+    userId,
+  );
+  if (!credential) throw unknownPasskey();
+  const { verified, authenticationInfo } = await orRefuse(() =>
+    verifyAuthenticationResponse({ ...expected, credential }),
+  );
+  if (!verified) throw notAccepted();
+
+  const member = memberOf(db, userId);
+  await member.write((scope) =>
+    recordPasskeyUse(scope, credential.id, authenticationInfo.newCounter),
+  );
+  return member;
+}

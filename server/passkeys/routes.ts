@@ -1,0 +1,112 @@
+import type { FastifyRequest } from "fastify";
+import * as z from "zod/mini";
+
+import { signIn } from "../auth/signIn";
+import type { Context } from "../context";
+import { notFound } from "../errors";
+import type { Api } from "../http/api";
+import {
+  credentialsSchema,
+  listOf,
+  NO_CONTENT,
+  passkeySchema,
+  timezoneHint,
+} from "../http/schemas";
+import { type RelyingParty, relyingPartyOf } from "./relyingParty";
+import { assertionSchema, credentialId, registrationSchema } from "./schemas";
+import { listPasskeys, removePasskey } from "./store";
+
+/** Loaded at first use: the WebAuthn library would be a large part of the server's start-up. */
+const ceremonies = () => import("./ceremonies");
+
+const partyOf = (
+  { config }: Context,
+  { socket }: FastifyRequest,
+): RelyingParty => relyingPartyOf(config, socket.localPort);
+
+export function passkeySignInRoutes(api: Api, context: Context): void {
+  api.post(
+    "/auth/passkey/assert/options",
+    { schema: { summary: "WebAuthn request options for a sign-in" } },
+    async (request) =>
+      (await ceremonies()).startAssertion(context, partyOf(context, request)),
+  );
+
+  api.post(
+    "/auth/passkey/assert",
+    {
+      schema: {
+        summary: "Sign in with a passkey",
+        body: z.object({ response: assertionSchema, timezone: timezoneHint }),
+        response: { 200: credentialsSchema },
+      },
+    },
+    async (request) => {
+      const { response, timezone } = request.body;
+      const { finishAssertion } = await ceremonies();
+      const party = partyOf(context, request);
+      return signIn(await finishAssertion(context, party, response), timezone);
+    },
+  );
+}
+
+export function passkeyRoutes(api: Api, context: Context): void {
+  api.post(
+    "/auth/passkey/register/options",
+    { schema: { summary: "WebAuthn creation options for a new passkey" } },
+    async (request) => {
+      const { startRegistration } = await ceremonies();
+      const party = partyOf(context, request);
+      return startRegistration(context, party, request.member);
+    },
+  );
+
+  api.post(
+    "/auth/passkey/register",
+    {
+      schema: {
+        summary: "Add a passkey",
+        body: z.object({ response: registrationSchema }),
+        response: NO_CONTENT,
+      },
+    },
+    async (request, reply) => {
+      const { finishRegistration } = await ceremonies();
+      const party = partyOf(context, request);
+      await finishRegistration(
+        context,
+        party,
+        request.member,
+        request.body.response,
+      );
+      return reply.code(204).send();
+    },
+  );
+
+  api.get(
+    "/account/passkeys",
+    {
+      schema: {
+        summary: "The account's passkeys",
+        response: { 200: listOf(passkeySchema) },
+      },
+    },
+    async ({ member }) => ({ records: await member.read(listPasskeys) }),
+  );
+
+  api.delete(
+    "/account/passkeys/:id",
+    {
+      schema: {
+        summary: "Remove a passkey",
+        params: z.object({ id: credentialId }),
+        response: NO_CONTENT,
+      },
+    },
+    async ({ member, params }, reply) => {
+      if (!(await member.write((scope) => removePasskey(scope, params.id))))
+        throw notFound("passkey");
+      return reply.code(204).send();
+    },
+  );
+}

@@ -1,0 +1,48 @@
+import { brownNoise, pinkNoise } from "./filters";
+import {
+  singingBowls,
+  softMallets,
+  steadyDrone,
+  windChimes,
+} from "./instruments";
+import {
+  forestStream,
+  gentleRain,
+  oceanWaves,
+  rainOnTheRoof,
+  summerNight,
+} from "./outdoors";
+import {
+  addBed,
+  type Random,
+  type Signal,
+  silence,
+  type Stereo,
+  whiteNoise,
+} from "./signal";
+
+export type Recipe = (random: Random) => Stereo;
+
+const plain =
+  (noise: (random: Random) => Signal): Recipe =>
+  (random) => {
+    const mix = silence();
+    addBed(mix, noise(random), 0.05);
+    return mix;
+  };
+
+/** The built-in tracks, by their `storage_key`. */
+export const RECIPES = new Map<string, Recipe>([
+  ["gentle-rain.flac", gentleRain],
+  ["rain-on-the-roof.flac", rainOnTheRoof],
+  ["ocean-waves.flac", oceanWaves],
+  ["forest-stream.flac", forestStream],
+  ["white-noise.flac", plain(whiteNoise)],
+  ["pink-noise.flac", plain(pinkNoise)],
+  ["soft-mallets.flac", softMallets],
+  ["steady-drone.flac", steadyDrone],
+  ["singing-bowls.flac", singingBowls],
+  ["wind-chimes.flac", windChimes],
+  ["brown-noise.flac", plain(brownNoise)],
+  ["summer-night.flac", summerNight],
+]);
