@@ -97,5 +97,8 @@ module.exports = defineConfig([
       "@typescript-eslint/no-require-imports": "off",
     },
   },
-  { files: ["e2e/**"], rules: { "react-hooks/rules-of-hooks": "off" } },
+  {
+    files: ["e2e/**"],
+    rules: { "react-hooks/rules-of-hooks": "off", "no-empty-pattern": "off" },
+  },
 ]);

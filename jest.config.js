@@ -1,0 +1,34 @@
+const ES_MODULES = [
+  "(jest-)?react-native",
+  "@react-native",
+  "expo",
+  "@expo",
+  "@react-navigation",
+  "@kingstinct",
+  "@material",
+  "immer",
+  "react-redux",
+  "@reduxjs",
+  "color",
+];
+
+const project = (platform, testPathIgnorePatterns) => ({
+  preset: `jest-expo/${platform}`,
+  displayName: platform,
+  // Each file in test/__mocks__ stands in for the library of its name.
+  roots: ["<rootDir>/src", "<rootDir>/test"],
+  testPathIgnorePatterns,
+  setupFilesAfterEnv: ["<rootDir>/test/setup.ts"],
+  transformIgnorePatterns: [`node_modules/(?!(${ES_MODULES.join("|")}))`],
+  moduleNameMapper: {
+    "^@/(.*)$": "<rootDir>/$1",
+    // Calls go over real HTTP to the stand-in server, and Jest has no XMLHttpRequest.
+    "^axios$": "<rootDir>/node_modules/axios/dist/node/axios.cjs",
+  },
+});
+
+module.exports = {
+  // The pure rules need only one run.
+  projects: [project("ios", []), project("android", ["<rootDir>/src/lib/"])],
+  testTimeout: 60_000,
+};

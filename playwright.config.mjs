@@ -1,0 +1,20 @@
+import { defineConfig } from "@playwright/test";
+
+import { launchOptions } from "./scripts/browser.mjs";
+
+export default defineConfig({
+  testDir: "e2e",
+  timeout: 60_000,
+  expect: { timeout: 10_000 },
+  fullyParallel: true,
+  forbidOnly: true,
+  workers: 2,
+  reporter: "list",
+  use: {
+    viewport: { width: 390, height: 844 },
+    hasTouch: true,
+    isMobile: true,
+    launchOptions: launchOptions(),
+    screenshot: "only-on-failure",
+  },
+});

@@ -1,0 +1,109 @@
+// Builds the web app and the server into dist/, unless they are already up to date.
+import { execFileSync } from "node:child_process";
+import { createHash } from "node:crypto";
+import {
+  existsSync,
+  readdirSync,
+  readFileSync,
+  rmSync,
+  statSync,
+  writeFileSync,
+} from "node:fs";
+import { createRequire } from "node:module";
+import { join } from "node:path";
+import { brotliCompressSync, gzipSync } from "node:zlib";
+
+import { build } from "esbuild";
+
+const require = createRequire(import.meta.url);
+process.chdir(new URL("..", import.meta.url).pathname);
+
+function filesIn(path) {
+  if (!statSync(path).isDirectory()) return [path];
+  return readdirSync(path)
+    .filter((name) => name !== "__tests__")
+    .sort()
+    .flatMap((name) => filesIn(join(path, name)));
+}
+
+function fingerprint(paths) {
+  const hash = createHash("sha256");
+  for (const file of paths.filter(existsSync).flatMap(filesIn))
+    hash.update(file).update(readFileSync(file));
+  return hash.digest("hex");
+}
+
+async function buildIfStale(name, sources, make) {
+  const stamp = `dist/${name}.stamp`;
+  const current = fingerprint([
+    ...sources,
+    "package-lock.json",
+    "scripts/build.mjs",
+  ]);
+  if (
+    existsSync(`dist/${name}`) &&
+    existsSync(stamp) &&
+    readFileSync(stamp, "utf8") === current
+  )
+    return;
+  // Progress goes to stderr, because `npm pack` prints the tarball's name on stdout.
+  console.error(`Building the ${name} bundle…`);
+  rmSync(stamp, { force: true });
+  rmSync(`dist/${name}`, { recursive: true, force: true });
+  await make(current);
+  writeFileSync(stamp, current);
+}
+
+await buildIfStale("server", ["server", "src/lib", "package.json"], () =>
+  build({
+    entryPoints: ["server/main.ts", "server/*.worker.ts"],
+    outdir: "dist/server",
+    outExtension: { ".js": ".mjs" },
+    bundle: true,
+    packages: "external",
+    platform: "node",
+    format: "esm",
+    banner: { js: "#!/usr/bin/env node" },
+    logLevel: "error",
+  }),
+);
+
+const WEB_SOURCES = [
+  "src",
+  "assets",
+  "public",
+  "plugins",
+  "index.ts",
+  "app.config.ts",
+  "babel.config.js",
+  "metro.config.js",
+];
+await buildIfStale("web", WEB_SOURCES, () => {
+  execFileSync(
+    process.execPath,
+    [
+      require.resolve("expo/bin/cli"),
+      "export",
+      "--platform",
+      "web",
+      "--output-dir",
+      "dist/web",
+    ],
+    {
+      stdio: ["ignore", 2, 2],
+      env: {
+        ...process.env,
+        NODE_ENV: "production",
+        EXPO_OFFLINE: "1",
+        EXPO_NO_TELEMETRY: "1",
+      },
+    },
+  );
+  for (const file of filesIn("dist/web").filter((name) =>
+    /\.(js|ttf|wav)$/.test(name),
+  )) {
+    const bytes = readFileSync(file);
+    writeFileSync(`${file}.br`, brotliCompressSync(bytes));
+    writeFileSync(`${file}.gz`, gzipSync(bytes));
+  }
+});

@@ -1,0 +1,3 @@
+export default function BreatheScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export default function FeelPatternScreen(): null {
+  return null;
+}

@@ -1,0 +1,45 @@
+import type { ReactElement } from "react";
+import { ScrollView, StyleSheet, View } from "react-native";
+import { Text } from "react-native-paper";
+
+import Panel from "@/src/components/common/Panel";
+import ResetButton from "@/src/components/home/ResetButton";
+import StreakCount from "@/src/components/home/StreakCount";
+import CheckInCard from "@/src/components/mood/CheckInCard";
+import HealthBanner from "@/src/components/settings/HealthBanner";
+import DataBanners from "@/src/components/shell/DataBanners";
+import LastSound from "@/src/components/sounds/LastSound";
+import { useNow } from "@/src/hooks/useNow";
+import { localDateOf } from "@/src/lib/calendar";
+import { layout } from "@/src/ui/styles/layout";
+
+function greeting(hour: number): string {
+  if (hour < 5 || hour >= 18) return "Good evening";
+  return hour < 12 ? "Good morning" : "Good afternoon";
+}
+
+export default function HomeScreen(): ReactElement {
+  const now = useNow();
+  return (
+    <ScrollView contentContainerStyle={[layout.column, styles.page]}>
+      <DataBanners />
+      <HealthBanner />
+      <View style={[layout.centred, styles.calm]}>
+        <Text variant="headlineSmall" style={layout.centredText}>
+          {greeting(now.getHours())}
+        </Text>
+        <ResetButton />
+        <StreakCount today={localDateOf(now)} />
+      </View>
+      <Panel>
+        <CheckInCard />
+        <LastSound />
+      </Panel>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flexGrow: 1, padding: 16, paddingTop: 0, gap: 12 },
+  calm: { flexGrow: 1, gap: 20 },
+});

@@ -1,0 +1,3 @@
+export default function InsightsScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export default function MoodCheckInScreen(): null {
+  return null;
+}

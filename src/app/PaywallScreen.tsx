@@ -1,0 +1,3 @@
+export default function PaywallScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export default function PlayerScreen(): null {
+  return null;
+}

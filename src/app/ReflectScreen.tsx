@@ -1,0 +1,3 @@
+export default function ReflectScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export default function ReflectionEditorScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export default function SessionScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export default function SoundsScreen(): null {
+  return null;
+}

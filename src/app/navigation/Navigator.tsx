@@ -1,0 +1,118 @@
+import { mdiArrowLeft, mdiClose } from "@mdi/js";
+import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
+import {
+  createNativeStackNavigator,
+  type NativeStackHeaderProps,
+} from "@react-navigation/native-stack";
+import { useMemo, type ReactElement } from "react";
+import { useTheme } from "react-native-paper";
+
+import Header from "@/src/components/common/Header";
+import IconAction from "@/src/components/common/IconAction";
+import { APP_NAME } from "@/src/constants/app";
+
+import SessionScreen from "../SessionScreen";
+import { lazyScreen } from "./lazyScreen";
+import { linking } from "./linking";
+import type { StackParams } from "./routes";
+import Tabs from "./Tabs";
+
+const Stack = createNativeStackNavigator<StackParams>();
+
+const MoodCheckInScreen = lazyScreen(() => import("../MoodCheckInScreen"));
+const ReflectionEditorScreen = lazyScreen(
+  () => import("../ReflectionEditorScreen"),
+);
+const FeelPatternScreen = lazyScreen(() => import("../FeelPatternScreen"));
+const PlayerScreen = lazyScreen(() => import("../PlayerScreen"));
+const PaywallScreen = lazyScreen(() => import("../PaywallScreen"));
+const SettingsScreen = lazyScreen(() => import("../SettingsScreen"));
+
+/** iOS would show a true modal above the lock screen, so sheets are cards that slide up. */
+const SHEET = { animation: "slide_from_bottom" } as const;
+
+function StackHeader({
+  navigation,
+  options,
+}: NativeStackHeaderProps): ReactElement {
+  const [icon, label] =
+    options.animation === SHEET.animation
+      ? [mdiClose, "Close"]
+      : [mdiArrowLeft, "Back"];
+  return (
+    <Header
+      title={options.title ?? ""}
+      left={
+        <IconAction icon={icon} label={label} onPress={navigation.goBack} />
+      }
+      right={options.headerRight?.({ canGoBack: true })}
+    />
+  );
+}
+
+export default function Navigator(): ReactElement {
+  const { dark, colors } = useTheme();
+  const theme = useMemo(
+    () => ({
+      ...DefaultTheme,
+      dark,
+      colors: { ...DefaultTheme.colors, background: colors.background },
+    }),
+    [dark, colors],
+  );
+
+  return (
+    <NavigationContainer
+      theme={theme}
+      linking={linking}
+      documentTitle={{ formatter: () => APP_NAME }}
+    >
+      <Stack.Navigator
+        screenOptions={{ header: (props) => <StackHeader {...props} /> }}
+      >
+        <Stack.Screen
+          name="Tabs"
+          component={Tabs}
+          options={{ headerShown: false }}
+        />
+        <Stack.Screen
+          name="Session"
+          component={SessionScreen}
+          options={{ headerShown: false, animation: "fade" }}
+        />
+        <Stack.Screen
+          name="ReflectionEditor"
+          component={ReflectionEditorScreen}
+          options={{ title: "Reflection" }}
+        />
+        <Stack.Screen
+          name="Settings"
+          component={SettingsScreen}
+          options={{ title: "Settings" }}
+        />
+        <Stack.Group screenOptions={SHEET}>
+          <Stack.Screen
+            name="FeelPattern"
+            component={FeelPatternScreen}
+            options={{ title: "Feel the pattern" }}
+          />
+          <Stack.Screen
+            name="MoodCheckIn"
+            component={MoodCheckInScreen}
+            options={{ title: "Check in" }}
+          />
+          <Stack.Screen
+            name="Player"
+            component={PlayerScreen}
+            options={{ title: "Now playing" }}
+          />
+          <Stack.Screen
+            name="Paywall"
+            component={PaywallScreen}
+            options={{ title: "Premium" }}
+          />
+        </Stack.Group>
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

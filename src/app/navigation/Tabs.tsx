@@ -1,0 +1,65 @@
+import {
+  mdiChartLine,
+  mdiCogOutline,
+  mdiHeadphones,
+  mdiHomeOutline,
+  mdiNotebookOutline,
+  mdiWeatherWindy,
+} from "@mdi/js";
+import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import { useEffect, type ComponentType, type ReactElement } from "react";
+
+import Header from "@/src/components/common/Header";
+import IconAction from "@/src/components/common/IconAction";
+import TabBar from "@/src/components/shell/TabBar";
+import Icon from "@/src/ui/Icon";
+
+import HomeScreen from "../HomeScreen";
+import { lazyScreen, prefetchScreens } from "./lazyScreen";
+import type { ScreenProps, TabParams } from "./routes";
+
+const Tab = createBottomTabNavigator<TabParams>();
+
+const TABS: [keyof TabParams, string, ComponentType<object>][] = [
+  ["Home", mdiHomeOutline, HomeScreen],
+  ["Breathe", mdiWeatherWindy, lazyScreen(() => import("../BreatheScreen"))],
+  ["Reflect", mdiNotebookOutline, lazyScreen(() => import("../ReflectScreen"))],
+  ["Sounds", mdiHeadphones, lazyScreen(() => import("../SoundsScreen"))],
+  ["Insights", mdiChartLine, lazyScreen(() => import("../InsightsScreen"))],
+];
+
+const PREFETCH_AFTER_MS = 400;
+
+export default function Tabs({
+  navigation,
+}: ScreenProps<"Tabs">): ReactElement {
+  useEffect(() => {
+    const timer = setTimeout(() => void prefetchScreens(), PREFETCH_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
+  const settings = (
+    <IconAction
+      icon={mdiCogOutline}
+      label="Settings"
+      onPress={() => navigation.navigate("Settings")}
+    />
+  );
+  return (
+    <Tab.Navigator
+      tabBar={(props) => <TabBar {...props} />}
+      screenOptions={{
+        header: ({ route }) => <Header title={route.name} right={settings} />,
+      }}
+    >
+      {TABS.map(([name, icon, component]) => (
+        <Tab.Screen
+          key={name}
+          name={name}
+          component={component}
+          options={{ tabBarIcon: (props) => <Icon name={icon} {...props} /> }}
+        />
+      ))}
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,52 @@
+import {
+  useEffect,
+  useState,
+  type ComponentType,
+  type ReactElement,
+} from "react";
+
+import Action from "@/src/components/common/Action";
+import Callout from "@/src/components/common/Callout";
+import Page from "@/src/components/common/Page";
+import { whenCalm } from "@/src/services/backgroundWork";
+
+const loaders: (() => Promise<unknown>)[] = [];
+
+/** A screen whose code is fetched apart. Unlike `React.lazy`, one already fetched shows at once, and a failed fetch can be retried. */
+export function lazyScreen<P extends object>(
+  fetchCode: () => Promise<{ default: ComponentType<P> }>,
+): ComponentType<P> {
+  let fetched: { default: ComponentType<P> } | null = null;
+  const load = async (): Promise<typeof fetched> =>
+    (fetched ??= await fetchCode());
+  loaders.push(load);
+
+  return function LazyScreen(props: P): ReactElement | null {
+    const [code, setCode] = useState(fetched);
+    const [failed, setFailed] = useState(false);
+
+    useEffect(() => {
+      if (!code && !failed) load().then(setCode, () => setFailed(true));
+    }, [code, failed]);
+
+    if (code) return <code.default {...props} />;
+    if (!failed) return null;
+    return (
+      <Page>
+        <Callout message="This screen couldn't be loaded. Check your connection.">
+          <Action mode="text" onPress={() => setFailed(false)}>
+            Retry
+          </Action>
+        </Callout>
+      </Page>
+    );
+  };
+}
+
+/** Fetches every screen, so that each opens at once and offline. It waits while a session runs. */
+export async function prefetchScreens(): Promise<void> {
+  for (const load of loaders) {
+    await whenCalm();
+    await load().catch(() => undefined);
+  }
+}

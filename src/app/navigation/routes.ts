@@ -1,0 +1,34 @@
+import type { NavigatorScreenParams } from "@react-navigation/native";
+import type { NativeStackScreenProps } from "@react-navigation/native-stack";
+
+export type TabParams = {
+  Home: undefined;
+  Breathe: undefined;
+  Reflect: undefined;
+  Sounds: undefined;
+  Insights: undefined;
+};
+
+export type StackParams = {
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
+  Session: undefined;
+  FeelPattern: undefined;
+  MoodCheckIn: { mood?: number } | undefined;
+  ReflectionEditor: { id?: string } | undefined;
+  Player: undefined;
+  /** What was tapped, to go on to after a purchase. */
+  Paywall: { ritualId?: string; soundId?: string } | undefined;
+  Settings: undefined;
+};
+
+export type ScreenProps<Name extends keyof StackParams> =
+  NativeStackScreenProps<StackParams, Name>;
+
+declare global {
+  // This is how React Navigation lets `useNavigation` know the routes.
+  // eslint-disable-next-line @typescript-eslint/no-namespace
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    interface RootParamList extends StackParams {}
+  }
+}

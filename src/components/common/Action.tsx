@@ -1,0 +1,105 @@
+import type { ReactElement } from "react";
+import {
+  ActivityIndicator,
+  Icon,
+  Text,
+  TouchableRipple,
+  useTheme,
+} from "react-native-paper";
+import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
+
+import { layout, TARGET } from "@/src/ui/styles/layout";
+
+interface Props {
+  children: string;
+  onPress(): void;
+  mode?: "contained" | "outlined" | "text";
+  icon?: string;
+  busy?: boolean;
+  disabled?: boolean;
+  /** Colours it as an error. */
+  destructive?: boolean;
+  /** Its accessible name, where the text alone is unclear. */
+  label?: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** A Material button that is 48 high and wraps its text. Paper's is 40 high, and cuts large text off. */
+export default function Action({
+  children,
+  onPress,
+  mode = "outlined",
+  icon,
+  busy,
+  disabled,
+  destructive,
+  label,
+  style,
+}: Props): ReactElement {
+  const { colors } = useTheme();
+  const [accent, onAccent] = disabled
+    ? [
+        mode === "contained"
+          ? colors.surfaceDisabled
+          : colors.onSurfaceDisabled,
+        colors.onSurfaceDisabled,
+      ]
+    : destructive
+      ? [colors.error, colors.onError]
+      : [colors.primary, colors.onPrimary];
+  const color = mode === "contained" ? onAccent : accent;
+
+  return (
+    <TouchableRipple
+      role="button"
+      aria-label={label ?? children}
+      aria-busy={busy}
+      borderless
+      disabled={disabled}
+      onPress={() => onPress()}
+      style={[
+        styles.shape,
+        mode === "contained" && { backgroundColor: accent },
+        mode === "outlined" && { borderWidth: 1, borderColor: colors.outline },
+        style,
+      ]}
+    >
+      <View
+        style={[
+          layout.target,
+          layout.centred,
+          styles.content,
+          mode === "text" && styles.tight,
+        ]}
+      >
+        {busy ? (
+          <ActivityIndicator aria-hidden size={18} color={color} />
+        ) : (
+          icon && <Icon source={icon} size={18} color={color} />
+        )}
+        <Text
+          variant="labelLarge"
+          style={[layout.centredText, styles.text, { color }]}
+        >
+          {children}
+        </Text>
+      </View>
+    </TouchableRipple>
+  );
+}
+
+const styles = StyleSheet.create({
+  shape: {
+    borderRadius: TARGET / 2,
+    maxWidth: "100%",
+    justifyContent: "center",
+  },
+  content: {
+    flexDirection: "row",
+    gap: 8,
+    paddingHorizontal: 16,
+    paddingVertical: 8,
+  },
+  tight: { paddingHorizontal: 12 },
+  text: { flexShrink: 1, fontSize: 15 },
+});

@@ -1,0 +1,94 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { Text, TouchableRipple, useTheme } from "react-native-paper";
+
+import { spaceActivates } from "@/src/ui/keyboard";
+import { layout, TARGET } from "@/src/ui/styles/layout";
+
+interface Props<T> {
+  label: string;
+  options: readonly { value: T; label: string }[];
+  /** One value makes radio buttons, and a list makes checkboxes. */
+  value: T | readonly T[] | null;
+  onChoose(value: T): void;
+  /** Segments suit two or three options. Chips wrap. */
+  look?: "segments" | "chips";
+}
+
+/** Segmented buttons or chips. Paper's own don't tell a browser's screen reader which one is chosen. */
+export default function Choice<T extends string | number>({
+  label,
+  options,
+  value,
+  onChoose,
+  look = "segments",
+}: Props<T>): ReactElement {
+  const { colors } = useTheme();
+  const many = Array.isArray(value);
+  const segments = look === "segments";
+
+  return (
+    <View
+      role={many ? "group" : "radiogroup"}
+      aria-label={label}
+      style={
+        segments
+          ? [styles.segments, { borderColor: colors.outline }]
+          : layout.row
+      }
+    >
+      {options.map((option, index) => {
+        const chosen = many
+          ? value.includes(option.value)
+          : value === option.value;
+        const choose = (): void => onChoose(option.value);
+        return (
+          <TouchableRipple
+            key={option.value}
+            role={many ? "checkbox" : "radio"}
+            aria-checked={chosen}
+            aria-label={option.label}
+            borderless
+            onPress={choose}
+            {...spaceActivates(choose)}
+            style={[
+              layout.target,
+              layout.centred,
+              segments
+                ? [styles.segment, index > 0 && styles.divided]
+                : styles.chip,
+              {
+                borderColor:
+                  chosen && !segments ? colors.primary : colors.outline,
+              },
+              chosen && { backgroundColor: colors.primary },
+            ]}
+          >
+            <Text
+              variant="labelLarge"
+              style={[
+                layout.centredText,
+                { color: chosen ? colors.onPrimary : colors.onSurface },
+              ]}
+            >
+              {option.label}
+            </Text>
+          </TouchableRipple>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  segments: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    borderWidth: 1,
+    borderRadius: TARGET / 2,
+    overflow: "hidden",
+  },
+  segment: { flexGrow: 1, paddingHorizontal: 12 },
+  divided: { borderStartWidth: 1 },
+  chip: { borderWidth: 1, borderRadius: 8, paddingHorizontal: 14 },
+});

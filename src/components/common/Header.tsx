@@ -1,0 +1,45 @@
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { Text, useTheme } from "react-native-paper";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { layout } from "@/src/ui/styles/layout";
+
+export const HEADER_HEIGHT = 56;
+
+interface Props {
+  title: string;
+  left?: ReactNode;
+  right?: ReactNode;
+}
+
+export default function Header({ title, left, right }: Props): ReactElement {
+  const { colors } = useTheme();
+  const { top } = useSafeAreaInsets();
+  return (
+    <View style={{ paddingTop: top, backgroundColor: colors.background }}>
+      <View style={[layout.column, styles.bar]}>
+        {left}
+        <Text
+          role="heading"
+          variant="titleLarge"
+          style={[layout.fill, left ? styles.besideButton : styles.alone]}
+        >
+          {title}
+        </Text>
+        {right}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    minHeight: HEADER_HEIGHT,
+    flexDirection: "row",
+    alignItems: "center",
+    paddingHorizontal: 8,
+  },
+  alone: { marginStart: 12 },
+  besideButton: { marginStart: 4 },
+});

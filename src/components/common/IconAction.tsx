@@ -1,0 +1,32 @@
+import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
+import { Icon, TouchableRipple, useTheme } from "react-native-paper";
+
+import { layout, TARGET } from "@/src/ui/styles/layout";
+
+interface Props {
+  icon: string;
+  label: string;
+  onPress(): void;
+}
+
+export default function IconAction({
+  icon,
+  label,
+  onPress,
+}: Props): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <TouchableRipple
+      role="button"
+      aria-label={label}
+      borderless
+      onPress={() => onPress()}
+      style={[layout.target, layout.centred, styles.shape]}
+    >
+      <Icon source={icon} size={24} color={colors.onSurfaceVariant} />
+    </TouchableRipple>
+  );
+}
+
+const styles = StyleSheet.create({ shape: { borderRadius: TARGET / 2 } });

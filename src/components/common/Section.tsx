@@ -1,0 +1,29 @@
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { Text } from "react-native-paper";
+
+import Quiet from "./Quiet";
+
+interface Props {
+  title: string;
+  hint?: string;
+  children: ReactNode;
+}
+
+export default function Section({
+  title,
+  hint,
+  children,
+}: Props): ReactElement {
+  return (
+    <View style={styles.section}>
+      <Text role="heading" aria-level={2} variant="titleMedium">
+        {title}
+      </Text>
+      {children}
+      {hint && <Quiet variant="bodySmall">{hint}</Quiet>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ section: { gap: 10 } });

@@ -1,0 +1,40 @@
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { Icon, Text, useTheme } from "react-native-paper";
+
+import { layout, TARGET } from "@/src/ui/styles/layout";
+
+import Quiet from "./Quiet";
+
+interface Props {
+  icon: string;
+  title: string;
+  /** Its current state, in words. */
+  state: string;
+  /** Its control. */
+  children?: ReactNode;
+}
+
+export default function SettingRow({
+  icon,
+  title,
+  state,
+  children,
+}: Props): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <View style={[layout.row, styles.row]}>
+      <Icon source={icon} size={24} color={colors.onSurfaceVariant} />
+      <View style={styles.words}>
+        <Text variant="bodyLarge">{title}</Text>
+        <Quiet>{state}</Quiet>
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: TARGET, justifyContent: "flex-end" },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 120, marginStart: 8 },
+});

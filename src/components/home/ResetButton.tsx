@@ -1,0 +1,3 @@
+export default function ResetButton(): null {
+  return null;
+}

@@ -1,0 +1,28 @@
+import { mdiSproutOutline } from "@mdi/js";
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import { Icon, useTheme } from "react-native-paper";
+
+import { useAppSelector } from "@/src/hooks/useStore";
+import { streakShown } from "@/src/lib/progress/streak";
+import { countOf } from "@/src/lib/words";
+import { layout } from "@/src/ui/styles/layout";
+
+import Quiet from "../common/Quiet";
+
+export default function StreakCount({
+  today,
+}: {
+  today: string;
+}): ReactElement {
+  const { colors } = useTheme();
+  const days = useAppSelector((state) =>
+    streakShown(state.progress.streak, today),
+  );
+  return (
+    <View style={[layout.row, layout.centred]}>
+      <Icon source={mdiSproutOutline} size={20} color={colors.primary} />
+      <Quiet variant="bodyLarge">{`Streak: ${countOf(days, "day")}`}</Quiet>
+    </View>
+  );
+}

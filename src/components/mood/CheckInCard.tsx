@@ -1,0 +1,3 @@
+export default function CheckInCard(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export default function AudioCacheSettings(): null {
+  return null;
+}

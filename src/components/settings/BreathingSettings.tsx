@@ -1,0 +1,3 @@
+export default function BreathingSettings(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export default function HealthBanner(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export default function HealthSettings(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export default function ReminderSettings(): null {
+  return null;
+}

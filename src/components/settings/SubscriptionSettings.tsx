@@ -1,0 +1,3 @@
+export default function SubscriptionSettings(): null {
+  return null;
+}

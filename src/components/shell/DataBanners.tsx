@@ -1,0 +1,64 @@
+import type { ReactElement } from "react";
+
+import { useAppDispatch, useAppSelector } from "@/src/hooks/useStore";
+import { useTask } from "@/src/hooks/useTask";
+import { countOf } from "@/src/lib/words";
+import { unreadableStateReplaced } from "@/src/store/persisted";
+import { selectOutboxCounts } from "@/src/store/selectors/records";
+import { unreadableRowsChanged } from "@/src/store/slices/statusSlice";
+import { retryFailedRecords } from "@/src/store/thunks/records";
+
+import Action from "../common/Action";
+import Callout from "../common/Callout";
+
+/** Tells of records that didn't sync, and of anything stored that couldn't be read. */
+export default function DataBanners(): ReactElement {
+  const dispatch = useAppDispatch();
+  const failed = useAppSelector((state) => selectOutboxCounts(state).failed);
+  const unreadableRows = useAppSelector((state) => state.status.unreadableRows);
+  const unreadableSettings = useAppSelector(
+    (state) => state.status.unreadableSettings,
+  );
+  const retry = useTask();
+
+  return (
+    <>
+      {failed > 0 && (
+        <Callout
+          message={
+            retry.error ??
+            `${countOf(failed, "entry", "entries")} failed to sync. Nothing is lost from this device.`
+          }
+        >
+          <Action
+            mode="text"
+            label="Retry sync"
+            onPress={() => void retry.run(() => dispatch(retryFailedRecords()))}
+          >
+            Retry
+          </Action>
+        </Callout>
+      )}
+      {unreadableRows && (
+        <Callout message="Some entries on this device couldn't be read just now. They have been left as they are.">
+          <Action
+            mode="text"
+            onPress={() => dispatch(unreadableRowsChanged(false))}
+          >
+            Dismiss
+          </Action>
+        </Callout>
+      )}
+      {unreadableSettings && (
+        <Callout message="Your settings couldn't be read, and have been left as they are. Restart the app to try again.">
+          <Action
+            mode="text"
+            onPress={() => dispatch(unreadableStateReplaced())}
+          >
+            Use new settings
+          </Action>
+        </Callout>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,42 @@
+import { Component, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { Text } from "react-native-paper";
+
+import { layout } from "@/src/ui/styles/layout";
+
+import Action from "../common/Action";
+import Quiet from "../common/Quiet";
+
+/** Sits inside the store's provider, so going on after a crash keeps everything that was saved. */
+export default class ErrorBoundary extends Component<
+  { children: ReactNode },
+  { failed: boolean }
+> {
+  state = { failed: false };
+
+  static getDerivedStateFromError(): { failed: boolean } {
+    return { failed: true };
+  }
+
+  render(): ReactNode {
+    if (!this.state.failed) return this.props.children;
+    return (
+      <View role="alert" style={[layout.fill, layout.centred, styles.page]}>
+        <Text variant="headlineSmall" style={layout.centredText}>
+          Something went wrong
+        </Text>
+        <Quiet variant="bodyLarge" style={layout.centredText}>
+          Everything that you saved is still here.
+        </Quiet>
+        <Action
+          mode="contained"
+          onPress={() => this.setState({ failed: false })}
+        >
+          Back to Home
+        </Action>
+      </View>
+    );
+  }
+}
+
+const styles = StyleSheet.create({ page: { padding: 32, gap: 16 } });

@@ -1,0 +1,3 @@
+export default function LastSound(): null {
+  return null;
+}

@@ -1,0 +1,77 @@
+import axios, { isAxiosError, type AxiosRequestConfig } from "axios";
+
+import { serverUrl } from "./serverUrl";
+
+const TIMEOUT_MS = 15_000;
+
+export class ApiError extends Error {
+  /** `status` is null when no reply came. */
+  constructor(
+    readonly code: string,
+    message: string,
+    readonly status: number | null,
+  ) {
+    super(message);
+  }
+}
+
+/** Resolves to the reply's body, or rejects with an ApiError whose message can be shown. */
+export type Api = <T = void>(
+  method: "GET" | "POST" | "PUT" | "DELETE",
+  url: string,
+  options?: AxiosRequestConfig,
+) => Promise<T>;
+
+export function hasCode(error: unknown, code: string): boolean {
+  return error instanceof ApiError && error.code === code;
+}
+
+function toApiError(error: unknown): unknown {
+  if (!isAxiosError(error)) return error;
+  if (!error.response)
+    return new ApiError(
+      "unreachable",
+      "The server can't be reached. Check your connection and try again.",
+      null,
+    );
+  const { status, data } = error.response;
+  const { code, message } = (data ?? {}) as { code?: string; message?: string };
+  return new ApiError(
+    code ?? "unexpected_reply",
+    message ?? `The server answered with error ${status}. Try again soon.`,
+    status,
+  );
+}
+
+/** An API for the holder of `token`, or for signing in when there is none. */
+export function createApi(
+  token?: string,
+  onUnauthorized?: (error: ApiError) => void,
+): Api {
+  return async (method, url, options) => {
+    try {
+      const headers = {
+        ...options?.headers,
+        Authorization: token && `Bearer ${token}`,
+      };
+      // Without a body there must be no content type, or the server refuses the call.
+      if (options?.data === undefined)
+        Object.assign(headers, { "Content-Type": false });
+      return (
+        await axios.request({
+          baseURL: serverUrl(),
+          timeout: TIMEOUT_MS,
+          ...options,
+          method,
+          url,
+          headers,
+        })
+      ).data;
+    } catch (thrown) {
+      const error = toApiError(thrown);
+      if (error instanceof ApiError && error.status === 401)
+        onUnauthorized?.(error);
+      throw error;
+    }
+  };
+}

@@ -1,0 +1,51 @@
+import type { AsyncStorage } from "@react-native-async-storage/async-storage";
+import type * as z from "zod/mini";
+
+import { failedToWrite, unreadable } from "./storageError";
+
+/** Raise this, and migrate in `decode`, when the shape of anything in an account's storage changes. */
+const FORMAT = 1;
+
+export function encode(value: unknown): string {
+  return JSON.stringify({ format: FORMAT, value });
+}
+
+export function decode<T>(text: string, schema: z.ZodMiniType<T>): T {
+  try {
+    const { format, value } = JSON.parse(text) as {
+      format: unknown;
+      value: unknown;
+    };
+    if (format === FORMAT) return schema.parse(value);
+  } catch (cause) {
+    throw unreadable(cause);
+  }
+  throw unreadable();
+}
+
+/** An account's values that aren't synced records, such as a draft or its streak. */
+export class Documents {
+  constructor(private readonly storage: AsyncStorage) {}
+
+  /** Null when there is none. Rejects when there is one that can't be read, so that it isn't overwritten. */
+  async read<T>(key: string, schema: z.ZodMiniType<T>): Promise<T | null> {
+    const text = await this.storage
+      .getItem(key)
+      .catch((cause) => Promise.reject(unreadable(cause)));
+    return text === null ? null : decode(text, schema);
+  }
+
+  write(key: string, value: unknown): Promise<void> {
+    return this.storage.setItem(key, encode(value)).catch(failedToWrite);
+  }
+
+  remove(...keys: string[]): Promise<void> {
+    return this.storage.removeMany(keys);
+  }
+
+  async keys(prefix: string): Promise<string[]> {
+    return (await this.storage.getAllKeys()).filter((key) =>
+      key.startsWith(prefix),
+    );
+  }
+}

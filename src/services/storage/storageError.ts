@@ -1,0 +1,16 @@
+export class StorageError extends Error {}
+
+/** Turns the storage library's failure into one that a member can act on. */
+export function failedToWrite(cause: unknown): never {
+  throw new StorageError(
+    "This couldn't be saved. The device's storage may be full: free some space and try again.",
+    { cause },
+  );
+}
+
+export function unreadable(cause?: unknown): StorageError {
+  return new StorageError(
+    "Something saved on this device couldn't be read. It has been left as it is.",
+    { cause },
+  );
+}

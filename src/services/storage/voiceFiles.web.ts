@@ -1,0 +1,21 @@
+import type { VoiceFiles } from "./voiceFiles";
+
+export function openVoiceFiles(userId: string): VoiceFiles {
+  const folder = (): Promise<Cache> => caches.open(`voice-${userId}`);
+  return {
+    names: async () =>
+      (await (await folder()).keys()).map(({ url }) =>
+        new URL(url).pathname.slice(1),
+      ),
+    async read(name) {
+      const file = await (await folder()).match(`/${name}`);
+      if (!file) throw new Error("This voice note isn't on this device.");
+      return new Uint8Array(await file.arrayBuffer());
+    },
+    write: async (name, bytes) =>
+      (await folder()).put(`/${name}`, new Response(bytes)),
+    async remove(name) {
+      await (await folder()).delete(`/${name}`);
+    },
+  };
+}

@@ -1,0 +1,113 @@
+import * as z from "zod/mini";
+
+import { chunks } from "@/src/lib/chunks";
+import { LIMITS } from "@/src/lib/limits";
+import { MERGE } from "@/src/lib/records/merge";
+import type { ChangesPage, RecordOf } from "@/src/lib/schemas/records";
+import type { RecordKind } from "@/src/lib/vocabulary";
+
+import { hasCode } from "../api/client";
+import { cursorKey } from "../storage/accountStorage";
+import {
+  ROW_SCHEMAS,
+  unsent,
+  type RowOf,
+  type SyncState,
+} from "../storage/row";
+import type { Table } from "../storage/table";
+import type { SyncLink } from "./link";
+import { awaitsUpload, voiceOf } from "./voices";
+
+/** Puts the rows that are in `state` back in the outbox. */
+export async function requeue<K extends RecordKind>(
+  table: Table<K>,
+  state: SyncState,
+  rows = table.all(),
+): Promise<void> {
+  const ids = rows
+    .filter(({ syncState }) => syncState === state)
+    .map(({ record }) => record.id);
+  for (const batch of chunks(ids, LIMITS.batchRecords)) {
+    await table.update(batch, (stored) =>
+      stored?.syncState === state ? [unsent(stored.record)] : [],
+    );
+  }
+}
+
+async function applyPage<K extends RecordKind>(
+  link: SyncLink,
+  table: Table<K>,
+  page: ChangesPage<RecordOf[K]>,
+): Promise<void> {
+  const { storage } = link;
+  const author = await storage.author();
+  const files = new Set(
+    page.records.some(voiceOf) ? await storage.voices.names() : [],
+  );
+  const remotes = new Map(
+    page.records.map((record) => [
+      record.id,
+      ROW_SCHEMAS[table.kind].parse(unsent(record)).record,
+    ]),
+  );
+  const earlierVoices: (string | null)[] = [];
+
+  const merge = (stored: RowOf<K> | undefined, id: string): RowOf<K>[] => {
+    const remote = remotes.get(id)!;
+    earlierVoices.push(stored ? voiceOf(stored.record) : null);
+    const kept = stored
+      ? MERGE[table.kind](stored.record, remote, author)
+      : [{ record: remote, onServer: true }];
+    return kept.flatMap(({ record, onServer }): RowOf<K>[] => {
+      if (onServer && !awaitsUpload(record, files))
+        return [{ record, syncState: "synced", tries: 0 }];
+      const stillWaiting =
+        stored?.syncState !== "synced" &&
+        JSON.stringify(record) === JSON.stringify(stored?.record);
+      return stillWaiting ? [] : [unsent(record)];
+    });
+  };
+
+  await link.mayContinue();
+  // The cursor is written with the rows that it covers, so it can never be ahead of them.
+  await table.update([...remotes.keys()], merge, {
+    [cursorKey(table.kind)]: page.cursor,
+  });
+  await storage.releaseVoices(earlierVoices);
+}
+
+async function pullFrom<K extends RecordKind>(
+  link: SyncLink,
+  table: Table<K>,
+  start: string | null,
+): Promise<void> {
+  for (let cursor = start, more = true; more;) {
+    await link.mayContinue();
+    const page = await link.api<ChangesPage<RecordOf[K]>>(
+      "GET",
+      `/${table.kind}`,
+      { params: { cursor } },
+    );
+    await link.mayContinue();
+    if (page.cursor !== cursor) await applyPage(link, table, page);
+    ({ cursor, more } = page);
+  }
+}
+
+/** Merges in the server's changes since the last pull. */
+export async function pull<K extends RecordKind>(
+  link: SyncLink,
+  table: Table<K>,
+): Promise<void> {
+  const cursor = await link.storage.documents
+    .read(cursorKey(table.kind), z.string())
+    .catch(() => null);
+  try {
+    await pullFrom(link, table, cursor);
+  } catch (error) {
+    if (!hasCode(error, "cursor_unknown")) throw error;
+    // The server went back to a backup. Whatever a full pull doesn't confirm is sent again.
+    await requeue(table, "synced");
+    await pullFrom(link, table, null);
+  }
+}

@@ -1,0 +1,70 @@
+import { chunks } from "@/src/lib/chunks";
+import { LIMITS } from "@/src/lib/limits";
+import type { PutResult } from "@/src/lib/schemas/records";
+import type { RecordKind } from "@/src/lib/vocabulary";
+
+import type { RowOf } from "../storage/row";
+import type { Table } from "../storage/table";
+import type { SyncLink } from "./link";
+
+export const MAX_TRIES = 3;
+
+/** Counts failed tries against rows, unless they have been synced or edited since they were sent. */
+export async function countTries<K extends RecordKind>(
+  table: Table<K>,
+  sent: RowOf<K>[],
+  count = 1,
+): Promise<void> {
+  for (const batch of chunks(
+    sent.filter(({ record }) => table.get(record.id)?.syncState === "local"),
+    LIMITS.batchRecords,
+  )) {
+    const versions = new Map(
+      batch.map(({ record }) => [record.id, JSON.stringify(record)]),
+    );
+    await table.update([...versions.keys()], (stored, id) => {
+      if (
+        stored?.syncState !== "local" ||
+        JSON.stringify(stored.record) !== versions.get(id)
+      )
+        return [];
+      const tries = stored.tries + count;
+      return [
+        {
+          ...stored,
+          tries,
+          syncState: tries >= MAX_TRIES ? "failed" : "local",
+        },
+      ];
+    });
+  }
+}
+
+/**
+ * Sends rows, and resolves to the ids that the server saved. They stay "local" until a pull brings
+ * them back: only then does the cursor cover them, so only then would a restored backup be noticed.
+ */
+export async function push<K extends RecordKind>(
+  link: SyncLink,
+  table: Table<K>,
+  rows: RowOf<K>[],
+): Promise<Set<string>> {
+  const saved = new Set<string>();
+  for (const batch of chunks(rows, LIMITS.batchRecords)) {
+    await link.mayContinue();
+    const data = { records: batch.map(({ record }) => record) };
+    const { results } = await link.api<{ results: PutResult[] }>(
+      "PUT",
+      `/${table.kind}`,
+      { data },
+    );
+    const statuses = new Map(results.map(({ id, status }) => [id, status]));
+    for (const [id, status] of statuses) if (status === "saved") saved.add(id);
+    await countTries(
+      table,
+      batch.filter(({ record }) => statuses.get(record.id) === "invalid"),
+      MAX_TRIES,
+    );
+  }
+  return saved;
+}

@@ -1,0 +1,49 @@
+import { isAnyOf } from "@reduxjs/toolkit";
+
+import { BADGES } from "@/src/constants/badges";
+import { activeDates } from "@/src/lib/progress/activity";
+import { newBadges } from "@/src/lib/progress/badges";
+import { mergeStreak } from "@/src/lib/progress/streak";
+
+import {
+  selectMoods,
+  selectReflectionRows,
+  selectSessions,
+} from "../selectors/records";
+import { progressLearned } from "../slices/progressSlice";
+import { rowsChanged, rowsLoaded } from "../slices/recordsSlice";
+import { notify } from "../slices/statusSlice";
+import { storeProgress } from "../thunks/progress";
+import type { Listen } from "../types";
+
+/** The streak and badges follow the records, wherever those came from. */
+export function listenForProgress(listen: Listen): void {
+  listen({
+    matcher: isAnyOf(rowsChanged, rowsLoaded),
+    effect(_action, { dispatch, getState }) {
+      const state = getState();
+      const sessions = selectSessions(state);
+      const moods = selectMoods(state);
+      const streak = mergeStreak(
+        [state.progress.streak],
+        activeDates(sessions, moods),
+      );
+      const practice = {
+        sessions,
+        bestStreak: streak.best,
+        checkIns: moods.length,
+        reflections: selectReflectionRows(state).length,
+      };
+      const badges = newBadges(state.progress.badges, practice, new Date());
+      dispatch(progressLearned({ streak, badges }));
+      for (const { code } of badges)
+        dispatch(notify(`Badge earned: ${BADGES[code].name}`));
+    },
+  });
+
+  listen({
+    predicate: (_action, state, before) =>
+      state.account.status === "signedIn" && state.progress !== before.progress,
+    effect: (_action, { dispatch }) => dispatch(storeProgress()),
+  });
+}

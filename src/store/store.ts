@@ -1,0 +1,55 @@
+import {
+  configureStore,
+  createListenerMiddleware,
+  type Store,
+} from "@reduxjs/toolkit";
+import { persistStore } from "redux-persist";
+
+import { messageOf } from "@/src/lib/errors";
+
+import { LISTENERS } from "./listeners";
+import { createRootReducer } from "./rootReducer";
+import { notify } from "./slices/statusSlice";
+import { openStoredAccount } from "./thunks/account";
+import {
+  Context,
+  type AppDispatch,
+  type Listen,
+  type RootState,
+} from "./types";
+
+export type AppStore = Store<RootState> & { dispatch: AppDispatch };
+
+/** Makes the store, reads the device's settings into it, and opens the account that was signed in. */
+export function launchStore(): AppStore {
+  const context = new Context();
+  const listeners = createListenerMiddleware({
+    extra: context,
+    onError: (error) => store.dispatch(notify(messageOf(error))),
+  });
+  const store: AppStore = configureStore({
+    reducer: createRootReducer(() =>
+      store.dispatch(
+        notify(
+          "Your settings couldn't be saved. The device's storage may be full.",
+        ),
+      ),
+    ),
+    // The development checks would walk every record on every action, and journal text stays out of tools.
+    middleware: (defaults) =>
+      defaults({
+        thunk: { extraArgument: context },
+        immutableCheck: false,
+        serializableCheck: false,
+      }).prepend(listeners.middleware),
+    devTools: false,
+  });
+  for (const register of LISTENERS)
+    register(listeners.startListening as Listen);
+
+  const settingsRead = new Promise<void>((done) =>
+    persistStore(store, null, done),
+  );
+  void store.dispatch(openStoredAccount(settingsRead));
+  return store;
+}

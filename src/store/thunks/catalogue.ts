@@ -1,0 +1,36 @@
+import type * as z from "zod/mini";
+
+import { ritualSchema, soundSchema } from "@/src/lib/schemas/catalogue";
+import { whenCalm } from "@/src/services/backgroundWork";
+
+import { catalogueFetched } from "../slices/catalogueSlice";
+import type { AppThunk } from "../types";
+
+/** Resolves to whether it was fetched. An invalid entry is skipped, and the stored catalogue serves offline. */
+export function refreshCatalogue(): AppThunk<Promise<boolean>> {
+  return async (dispatch, _getState, context) => {
+    async function fetchValid<T>(
+      path: string,
+      schema: z.ZodMiniType<T>,
+    ): Promise<T[]> {
+      await whenCalm();
+      const { records } = await context.account.api<{ records: unknown[] }>(
+        "GET",
+        path,
+      );
+      await whenCalm();
+      return records.flatMap((record) => schema.safeParse(record).data ?? []);
+    }
+
+    try {
+      const [rituals, sounds] = await Promise.all([
+        fetchValid("/rituals", ritualSchema),
+        fetchValid("/sounds", soundSchema),
+      ]);
+      dispatch(catalogueFetched({ rituals, sounds }));
+      return true;
+    } catch {
+      return false;
+    }
+  };
+}

@@ -1,0 +1,23 @@
+import type { Credentials } from "@/src/lib/schemas/account";
+import { createApi } from "@/src/services/api/client";
+
+import type { AppThunk } from "../types";
+import { enterAccount } from "./account";
+
+export function sendCode(email: string): AppThunk<Promise<void>> {
+  return () => createApi()("POST", "/auth/email-code", { data: { email } });
+}
+
+/** Ends a sign-in of any kind: `proof` is the body that `path` needs. */
+export function signIn(path: string, proof: object): AppThunk<Promise<void>> {
+  return async (dispatch) => {
+    const { timeZone: timezone } = Intl.DateTimeFormat().resolvedOptions();
+    await dispatch(
+      enterAccount(
+        await createApi()<Credentials>("POST", path, {
+          data: { ...proof, timezone },
+        }),
+      ),
+    );
+  };
+}

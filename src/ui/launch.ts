@@ -1,0 +1,19 @@
+import { useFonts } from "expo-font";
+import * as SplashScreen from "expo-splash-screen";
+import { setBackgroundColorAsync } from "expo-system-ui";
+
+import { FONT_FILES } from "./styles/fonts";
+
+void SplashScreen.preventAutoHideAsync();
+
+/** Text laid out before its font has loaded would stay in the system's. */
+export function useFontsReady(): boolean {
+  const [loaded, error] = useFonts(FONT_FILES);
+  return loaded || error !== null;
+}
+
+/** Swaps the splash for the app, and gives the window behind it the theme's colour. */
+export function revealApp(background: string, _dark: boolean): void {
+  void setBackgroundColorAsync(background);
+  SplashScreen.hide();
+}

@@ -1,0 +1,68 @@
+import { onNewDevice } from "../device";
+
+/** Every file on the device, by URI. */
+export const files = new Map<string, Uint8Array>();
+
+onNewDevice(() => files.clear());
+
+class Entry {
+  uri: string;
+  constructor(...parts) {
+    this.uri = parts
+      .map((part) => (part.uri ?? part).replace(/\/$/, ""))
+      .join("/");
+  }
+  get name() {
+    return this.uri.split("/").at(-1);
+  }
+}
+
+export class File extends Entry {
+  get exists() {
+    return files.has(this.uri);
+  }
+  get size() {
+    return files.get(this.uri)?.length ?? 0;
+  }
+  async bytes() {
+    if (!this.exists) throw new Error(`No such file: ${this.uri}`);
+    return files.get(this.uri)!.slice();
+  }
+  create() {
+    files.set(this.uri, new Uint8Array());
+  }
+  write(content) {
+    files.set(this.uri, Uint8Array.from(Buffer.from(content)));
+  }
+  delete() {
+    if (!files.delete(this.uri)) throw new Error(`No such file: ${this.uri}`);
+  }
+  async move(to, { overwrite = false } = {}) {
+    const { uri } = to instanceof Directory ? new File(to, this.name) : to;
+    if (files.has(uri) && !overwrite)
+      throw new Error("Destination already exists");
+    files.set(uri, await this.bytes());
+    files.delete(this.uri);
+    this.uri = uri;
+  }
+}
+
+export class Directory extends Entry {
+  get exists() {
+    return this.list().length > 0;
+  }
+  create() {}
+  list() {
+    return [...files.keys()]
+      .filter((uri) => uri.startsWith(`${this.uri}/`))
+      .map((uri) => new File(uri));
+  }
+  delete() {
+    for (const file of this.list()) file.delete();
+  }
+}
+
+export const Paths = {
+  document: new Directory("file:///documents"),
+  cache: new Directory("file:///cache"),
+};
