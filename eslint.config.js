@@ -98,7 +98,7 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ["e2e/**"],
+    files: ["e2e/**", "server/**"],
     rules: { "react-hooks/rules-of-hooks": "off", "no-empty-pattern": "off" },
   },
 ]);

@@ -19,6 +19,7 @@ const project = (platform, testPathIgnorePatterns) => ({
   roots: ["<rootDir>/src", "<rootDir>/test"],
   testPathIgnorePatterns,
   setupFilesAfterEnv: ["<rootDir>/test/setup.ts"],
+  transform: { "\\.wav$": "<rootDir>/test/assetName.js" },
   transformIgnorePatterns: [`node_modules/(?!(${ES_MODULES.join("|")}))`],
   moduleNameMapper: {
     "^@/(.*)$": "<rootDir>/$1",

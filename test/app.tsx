@@ -1,6 +1,12 @@
 import { setTimeout as realSleep } from "node:timers/promises";
 
-import { act, cleanup, fireEvent, render, screen } from "@testing-library/react-native";
+import {
+  act,
+  cleanup,
+  fireEvent,
+  render,
+  screen,
+} from "@testing-library/react-native";
 
 import App from "@/src/app/App";
 import { deviceStorage } from "@/src/services/storage/deviceStorage";

@@ -1,4 +1,6 @@
 import { accountSlice } from "./slices/accountSlice";
+import { breathingSlice } from "./slices/breathingSlice";
+import { lockSlice } from "./slices/lockSlice";
 import { catalogueSchema, catalogueSlice } from "./slices/catalogueSlice";
 import { preferencesSchema, preferencesSlice } from "./slices/preferencesSlice";
 import { progressSlice } from "./slices/progressSlice";
@@ -15,6 +17,8 @@ export function createRootReducer(onWriteFailed: () => void) {
     status: statusSlice.reducer,
     records: recordsReducer,
     progress: progressSlice.reducer,
+    breathing: breathingSlice.reducer,
+    lock: lockSlice.reducer,
     preferences: persisted(
       preferencesSlice.reducer,
       { key: "preferences", schema: preferencesSchema },

@@ -5,6 +5,7 @@ import type {
   UnknownAction,
 } from "@reduxjs/toolkit";
 
+import type { Pacer } from "@/src/lib/breathing/pacer";
 import type { Api } from "@/src/services/api/client";
 import type { AccountStorage } from "@/src/services/storage/accountStorage";
 import type { Outbox } from "@/src/services/sync/outbox";
@@ -27,6 +28,7 @@ export interface OpenAccount {
 /** What thunks and listeners share beside the state. */
 export class Context {
   current: OpenAccount | null = null;
+  pacer: Pacer | null = null;
   /** Settles when the last account has finished closing. */
   closing: Promise<unknown> = Promise.resolve();
 

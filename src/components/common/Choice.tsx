@@ -88,7 +88,7 @@ const styles = StyleSheet.create({
     borderRadius: TARGET / 2,
     overflow: "hidden",
   },
-  segment: { flexGrow: 1, paddingHorizontal: 12 },
+  segment: { flexGrow: 1, paddingHorizontal: 6 },
   divided: { borderStartWidth: 1 },
   chip: { borderWidth: 1, borderRadius: 8, paddingHorizontal: 14 },
 });

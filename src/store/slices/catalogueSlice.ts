@@ -16,7 +16,10 @@ export const catalogueSlice = createSlice({
   name: "catalogue",
   initialState,
   reducers: {
-    catalogueFetched: (state, { payload }: PayloadAction<Catalogue>) => ({
+    catalogueFetched: (
+      state,
+      { payload }: PayloadAction<Partial<Catalogue>>,
+    ) => ({
       ...state,
       ...payload,
     }),

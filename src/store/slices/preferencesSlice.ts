@@ -1,7 +1,8 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 import * as z from "zod/mini";
 
-import { BREATH_LENGTHS } from "@/src/lib/breathing/pattern";
+import { BREATH_LENGTHS, type BreathLength } from "@/src/lib/breathing/pattern";
+import { isValidMinutes } from "@/src/lib/breathing/plan";
 import { HAPTIC_STRENGTHS } from "@/src/lib/breathing/strength";
 import { PALETTE_NAMES } from "@/src/ui/styles/seeds";
 
@@ -11,7 +12,7 @@ export const preferencesSchema = z.object({
   hapticStrength: z.enum(HAPTIC_STRENGTHS),
   tones: z.boolean(),
   ritualId: z.nullable(z.string()),
-  minutes: z.int(),
+  minutes: z.int().check(z.refine(isValidMinutes)),
   /** By ritual id. */
   breathLengths: z.record(z.string(), z.literal(BREATH_LENGTHS)),
 });
@@ -32,6 +33,12 @@ export const preferencesSlice = createSlice({
   name: "preferences",
   initialState,
   reducers: {
+    breathLengthChosen(
+      state,
+      { payload }: PayloadAction<{ ritualId: string; percent: BreathLength }>,
+    ) {
+      state.breathLengths[payload.ritualId] = payload.percent;
+    },
     preferencesChanged: (
       state,
       { payload }: PayloadAction<Partial<Preferences>>,
@@ -39,4 +46,5 @@ export const preferencesSlice = createSlice({
   },
 });
 
-export const { preferencesChanged } = preferencesSlice.actions;
+export const { breathLengthChosen, preferencesChanged } =
+  preferencesSlice.actions;

@@ -22,15 +22,15 @@ export function refreshCatalogue(): AppThunk<Promise<boolean>> {
       return records.flatMap((record) => schema.safeParse(record).data ?? []);
     }
 
-    try {
-      const [rituals, sounds] = await Promise.all([
-        fetchValid("/rituals", ritualSchema),
-        fetchValid("/sounds", soundSchema),
-      ]);
-      dispatch(catalogueFetched({ rituals, sounds }));
-      return true;
-    } catch {
-      return false;
-    }
+    // Apart, because a new server answers for its sounds only once it has made them.
+    const outcomes = await Promise.allSettled([
+      fetchValid("/rituals", ritualSchema).then((rituals) =>
+        dispatch(catalogueFetched({ rituals })),
+      ),
+      fetchValid("/sounds", soundSchema).then((sounds) =>
+        dispatch(catalogueFetched({ sounds })),
+      ),
+    ]);
+    return outcomes.every(({ status }) => status === "fulfilled");
   };
 }

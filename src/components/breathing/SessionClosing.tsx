@@ -1,0 +1,75 @@
+import type { ReactElement } from "react";
+import { Text, useTheme } from "react-native-paper";
+
+import { useAppDispatch, useAppSelector } from "@/src/hooks/useStore";
+import type { Pace } from "@/src/lib/breathing/pacer";
+import { isCounted } from "@/src/lib/progress/activity";
+import { clockTime, countOf } from "@/src/lib/words";
+import type { SessionSetup } from "@/src/store/slices/breathingSlice";
+import { saveBreathing, sessionOf } from "@/src/store/thunks/breathing";
+import { layout } from "@/src/ui/styles/layout";
+
+import Action from "../common/Action";
+import Callout from "../common/Callout";
+import Emblem from "../common/Emblem";
+import Panel from "../common/Panel";
+import Quiet from "../common/Quiet";
+import Stage from "./Stage";
+
+interface Props {
+  setup: SessionSetup;
+  pace: Pace;
+  onCheckIn(): void;
+  onDone(): void;
+}
+
+export default function SessionClosing({
+  setup,
+  pace,
+  onCheckIn,
+  onDone,
+}: Props): ReactElement {
+  const dispatch = useAppDispatch();
+  const { colors } = useTheme();
+  const saving = useAppSelector((state) => state.breathing.saving);
+  const session = sessionOf(setup, pace);
+  const breaths = Math.floor(pace.furthestMs / setup.plan.cycleMs);
+
+  const controls = (
+    <Panel>
+      {saving.status === "failed" && (
+        <Callout message={saving.message}>
+          <Action mode="text" onPress={() => void dispatch(saveBreathing())}>
+            Retry
+          </Action>
+        </Callout>
+      )}
+      <Text variant="titleMedium" style={layout.centredText}>
+        How do you feel now?
+      </Text>
+      <Action mode="contained" onPress={onCheckIn}>
+        Check in
+      </Action>
+      <Action onPress={onDone}>Done</Action>
+    </Panel>
+  );
+  return (
+    <Stage controls={controls}>
+      <Emblem size={160} color={colors.primaryContainer} />
+      <Text role="heading" variant="headlineSmall" style={layout.centredText}>
+        {session.completed ? "Session complete" : "Session ended"}
+      </Text>
+      <Quiet
+        variant="titleLarge"
+        style={layout.centredText}
+      >{`${countOf(breaths, "breath")}, ${clockTime(session.durationS)}`}</Quiet>
+      <Quiet aria-live="polite" style={layout.centredText}>
+        {saving.status !== "saved"
+          ? " "
+          : isCounted(session)
+            ? "Saved."
+            : "Saved. A minute or more counts toward your streak."}
+      </Quiet>
+    </Stage>
+  );
+}

@@ -1,0 +1,11 @@
+import { useLowPowerMode } from "expo-battery";
+import { isSupported } from "react-native-haptic-feedback";
+
+/** Why the pulses may not be felt, or null. expo-haptics can't tell: its calls succeed either way. */
+export function useHapticsProblem(): string | null {
+  const lowPower = useLowPowerMode();
+  if (!isSupported()) return "This device has no haptics.";
+  return lowPower
+    ? "Low Power Mode or Battery Saver can silence the pulses."
+    : null;
+}

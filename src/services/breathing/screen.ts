@@ -1,0 +1,32 @@
+import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
+
+import { lowerBrightness } from "./brightness";
+
+/** Turns an effect on and off in the order asked, however slowly the device answers. One that it refuses is passed over. */
+function switchFor(
+  turnOn: () => Promise<() => Promise<void>>,
+): (on: boolean) => void {
+  let queue = Promise.resolve();
+  let turnOff: (() => Promise<void>) | null = null;
+  return (on) => {
+    queue = queue
+      .then(async () => {
+        if (on) turnOff ??= await turnOn();
+        else {
+          const undo = turnOff;
+          turnOff = null;
+          await undo?.();
+        }
+      })
+      .catch(() => undefined);
+  };
+}
+
+const TAG = "breathing";
+
+export const setAwake = switchFor(async () => {
+  await activateKeepAwakeAsync(TAG);
+  return () => deactivateKeepAwake(TAG);
+});
+
+export const setDim = switchFor(lowerBrightness);

@@ -1,0 +1,3 @@
+import type { Listen } from "../types";
+
+export function listenForAccount(_listen: Listen): void {}

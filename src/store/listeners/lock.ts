@@ -1,0 +1,3 @@
+import type { Listen } from "../types";
+
+export function listenForLock(_listen: Listen): void {}

@@ -1,0 +1,137 @@
+import { randomUUID } from "expo-crypto";
+
+import {
+  COUNT_IN_MS,
+  type Pace,
+  type PauseCause,
+} from "@/src/lib/breathing/pacer";
+import { describePattern } from "@/src/lib/breathing/pattern";
+import { planSession } from "@/src/lib/breathing/plan";
+import { localDateOf } from "@/src/lib/calendar";
+import { messageOf } from "@/src/lib/errors";
+import type { Ritual } from "@/src/lib/schemas/catalogue";
+import type { Session } from "@/src/lib/schemas/records";
+import { createCuedPacer } from "@/src/services/breathing/cuedPacer";
+
+import { selectBreathLength, selectIsBreathing } from "../selectors/breathing";
+import {
+  paced,
+  savingChanged,
+  sessionBegun,
+  sessionLeft,
+  type SessionSetup,
+} from "../slices/breathingSlice";
+import type { AppThunk } from "../types";
+import { checkpointSession, finishSession } from "./checkpoints";
+
+export function sessionOf(
+  { record }: SessionSetup,
+  pace: Pace,
+): Omit<Session, "userId"> {
+  return {
+    ...record,
+    kind: "breathe",
+    soundId: null,
+    durationS: Math.floor(pace.furthestMs / 1000),
+    completed: pace.status === "finished" && pace.completed,
+    healthSynced: false,
+  };
+}
+
+/** Saves the finished session. Saving it again, after a failure, can't make a second one. */
+export function saveBreathing(): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    const { setup, pace } = getState().breathing;
+    if (!setup || !pace) return;
+    const { id } = setup.record;
+    try {
+      await dispatch(finishSession(sessionOf(setup, pace)));
+      dispatch(savingChanged({ id, status: "saved" }));
+    } catch (error) {
+      dispatch(
+        savingChanged({ id, status: "failed", message: messageOf(error) }),
+      );
+    }
+  };
+}
+
+/** Does nothing while another session is open, so a double tap starts one. */
+export function startBreathing(
+  ritual: Ritual,
+  minutes: number,
+  countInMs: number,
+): AppThunk {
+  return (dispatch, getState, context) => {
+    if (context.pacer) return;
+    const percent = selectBreathLength(getState(), ritual);
+    const start = new Date(Date.now() + countInMs);
+    const setup = {
+      title: `${ritual.name} · ${describePattern(ritual, percent)}`,
+      plan: planSession(ritual, minutes, percent),
+      record: {
+        id: randomUUID(),
+        ritualId: ritual.id,
+        startedAt: start.toISOString(),
+        localDate: localDateOf(start),
+      },
+    };
+
+    function onPace(pace: Pace): void {
+      const before = getState().breathing.pace;
+      dispatch(paced(pace));
+      const newPhase =
+        pace.status === "running" &&
+        !(before?.status === "running" && before.phase === pace.phase);
+      if (pace.status === "finished") void dispatch(saveBreathing());
+      else if (pace.status === "paused" || newPhase)
+        dispatch(checkpointSession(sessionOf(setup, pace)));
+    }
+
+    dispatch(sessionBegun(setup));
+    context.pacer = createCuedPacer(
+      setup.plan,
+      () => getState().preferences,
+      onPace,
+    );
+    context.pacer.play(countInMs);
+  };
+}
+
+/** Starts a ritual for the remembered duration, after the count-in. */
+export function startRitual(ritual: Ritual): AppThunk {
+  return (dispatch, getState) =>
+    dispatch(
+      startBreathing(ritual, getState().preferences.minutes, COUNT_IN_MS),
+    );
+}
+
+export function pauseBreathing(cause: PauseCause): AppThunk {
+  return (_dispatch, _getState, { pacer }) => pacer?.pause(cause);
+}
+
+export function resumeBreathing(): AppThunk {
+  return (_dispatch, _getState, { pacer }) => pacer?.play(COUNT_IN_MS);
+}
+
+export function togglePause(): AppThunk {
+  return (dispatch, getState) =>
+    dispatch(
+      selectIsBreathing(getState())
+        ? pauseBreathing("member")
+        : resumeBreathing(),
+    );
+}
+
+export function endBreathing(): AppThunk {
+  return (_dispatch, _getState, { pacer }) => pacer?.end();
+}
+
+/** Closes the session. One that hasn't finished is ended and saved first. */
+export function leaveBreathing(): AppThunk {
+  return (dispatch, _getState, context) => {
+    if (context.current) context.pacer?.end();
+    context.pacer?.dispose();
+    context.pacer = null;
+    dispatch(sessionLeft());
+  };
+}

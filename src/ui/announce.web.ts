@@ -1,0 +1,3 @@
+export function announce(): void {}
+
+export const LIVE_TEXT = { role: "alert" };

@@ -1,0 +1,2 @@
+export * from "../audio/mode";
+export * from "../audio/player";
