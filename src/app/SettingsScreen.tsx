@@ -1,3 +1,24 @@
-export default function SettingsScreen(): null {
-  return null;
+import type { ReactElement } from "react";
+
+import Page from "@/src/components/common/Page";
+import AboutSettings from "@/src/components/settings/AboutSettings";
+import AppearanceSettings from "@/src/components/settings/AppearanceSettings";
+import AudioCacheSettings from "@/src/components/settings/AudioCacheSettings";
+import BreathingSettings from "@/src/components/settings/BreathingSettings";
+import HealthSettings from "@/src/components/settings/HealthSettings";
+import ReminderSettings from "@/src/components/settings/ReminderSettings";
+import SubscriptionSettings from "@/src/components/settings/SubscriptionSettings";
+
+export default function SettingsScreen(): ReactElement {
+  return (
+    <Page intro="Each setting saves itself.">
+      <BreathingSettings />
+      <ReminderSettings />
+      <HealthSettings />
+      <AppearanceSettings />
+      <AudioCacheSettings />
+      <SubscriptionSettings />
+      <AboutSettings />
+    </Page>
+  );
 }
