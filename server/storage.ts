@@ -3,6 +3,8 @@ import { join } from "node:path";
 
 import type { Config } from "./config";
 import type { Database } from "./db/database";
+import { openPostgres } from "./db/postgres";
+import { openSqlite } from "./db/sqlite";
 import { codeOf, StartupError } from "./errors";
 import { makePrivateFolder } from "./files";
 
@@ -28,11 +30,10 @@ function explain(what: string): (error: unknown) => never {
 async function openFile(path: string): Promise<Database> {
   // SQLite gives its log the same permissions.
   await writeFile(path, "", { flag: "a", mode: 0o600 });
-  const { openSqlite } = await import("./db/sqlite");
   return openSqlite(path);
 }
 
-/** Makes the folders and opens the database, migrated. Only the driver in use is loaded. */
+/** Makes the folders and opens the database, migrated. */
 export async function openStorage(config: Config): Promise<Database> {
   const { dataDir, mediaDir, databaseUrl } = config;
   const mediaIsInside = mediaDir === join(dataDir, "media");
@@ -40,7 +41,6 @@ export async function openStorage(config: Config): Promise<Database> {
   await requireFolder(mediaDir, "MEDIA_DIR");
 
   if (databaseUrl) {
-    const { openPostgres } = await import("./db/postgres");
     return openPostgres(databaseUrl).catch(
       explain("The database at DATABASE_URL"),
     );

@@ -2,10 +2,7 @@
  * The real server on an in-memory database, with hooks for the app's tests under /__stand-in/.
  * Run it as a child process. It prints its address, and exits when its stdin closes.
  */
-import { mkdtempSync, rmSync } from "node:fs";
 import { readdir } from "node:fs/promises";
-import { tmpdir } from "node:os";
-import { join } from "node:path";
 import { setTimeout as sleep } from "node:timers/promises";
 
 import { emailSchema } from "../../src/lib/schemas/account";
@@ -14,6 +11,7 @@ import { readConfig } from "../config";
 import { openSqlite } from "../db/sqlite";
 import { ApiError, notFound, unauthorized } from "../errors";
 import { voiceFolder } from "../voice/files";
+import { tempFolder } from "./support/folders";
 import { takeSnapshot } from "./support/snapshot";
 import { writeTinySounds } from "./support/tinySounds";
 
@@ -55,8 +53,6 @@ function addFaults(app) {
 }
 
 async function main() {
-  const folder = mkdtempSync(join(tmpdir(), "stand-in-"));
-  process.on("exit", () => rmSync(folder, { recursive: true, force: true }));
   for (const signal of ["SIGTERM", "SIGINT"])
     process.on(signal, () => process.exit());
   process.stdin.on("end", () => process.exit()).resume();
@@ -64,7 +60,7 @@ async function main() {
   const codes = new Map();
   const context = {
     config: readConfig({
-      DATA_DIR: folder,
+      DATA_DIR: tempFolder(),
       SIGN_INS_PER_CLIENT: "1000000",
       CODES_PER_ADDRESS: "1000000",
     }),
@@ -74,7 +70,7 @@ async function main() {
     report: console.error,
     trackSettled: async () => {},
   };
-  await writeTinySounds(context);
+  writeTinySounds(context.config.mediaDir);
   const app = await buildApp(context);
   addFaults(app);
 

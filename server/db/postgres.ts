@@ -1,5 +1,4 @@
 import { CompiledQuery, Kysely, PostgresDialect, sql } from "kysely";
-import pg from "pg";
 
 import type { Database, Queries } from "./database";
 import { migrate } from "./migrate";
@@ -8,7 +7,12 @@ import type { Tables } from "./tables";
 /** Taken on by a login that would bypass row-level security. It can't log in itself. */
 const LIMITED_ROLE = "mindfulness_server";
 
-function connect(url: string, max: number, role?: string): Queries {
+async function connect(
+  url: string,
+  max: number,
+  role?: string,
+): Promise<Queries> {
+  const { default: pg } = await import("pg");
   const pool = new pg.Pool({
     connectionString: url,
     max,
@@ -59,7 +63,7 @@ async function limitedRole(owner: Queries): Promise<string | undefined> {
 
 /** Migrates as the login itself, one server at a time. The lock goes with the connection. */
 async function prepare(url: string): Promise<string | undefined> {
-  const owner = connect(url, 1);
+  const owner = await connect(url, 1);
   try {
     await sql`select pg_advisory_lock(hashtext('mindfulness set-up'))`.execute(
       owner,
@@ -72,7 +76,7 @@ async function prepare(url: string): Promise<string | undefined> {
 }
 
 export async function openPostgres(url: string): Promise<Database> {
-  const queries = connect(url, 10, await prepare(url));
+  const queries = await connect(url, 10, await prepare(url));
   const scope = (userId: string) =>
     sql`set_config('app.user_id', ${userId}, true)`;
 

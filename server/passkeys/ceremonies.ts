@@ -1,16 +1,7 @@
-import {
-  generateAuthenticationOptions,
-  generateRegistrationOptions,
-  type PublicKeyCredentialCreationOptionsJSON,
-  type PublicKeyCredentialRequestOptionsJSON,
-  verifyAuthenticationResponse,
-  verifyRegistrationResponse,
+import type {
+  PublicKeyCredentialCreationOptionsJSON,
+  PublicKeyCredentialRequestOptionsJSON,
 } from "@simplewebauthn/server";
-import {
-  decodeAttestationObject,
-  decodeClientDataJSON,
-  isoBase64URL,
-} from "@simplewebauthn/server/helpers";
 
 import { id } from "../../src/lib/schemas/fields";
 import { readUser } from "../account/users";
@@ -18,7 +9,7 @@ import { PRODUCT } from "../config";
 import type { Context } from "../context";
 import { type Member, memberOf } from "../db/member";
 import { ApiError } from "../errors";
-import { CHALLENGE_MS, keepChallenge, useUpChallenge } from "./challenges";
+import { CHALLENGE_MS, keepChallenge, spendChallenge } from "./challenges";
 import type { RelyingParty } from "./relyingParty";
 import type { Assertion, Registration } from "./schemas";
 import {
@@ -27,6 +18,12 @@ import {
   listPasskeys,
   recordPasskeyUse,
 } from "./store";
+
+// Loaded at first use: they would be a third of the server's start-up.
+const webAuthn = () => import("@simplewebauthn/server");
+const helpers = () => import("@simplewebauthn/server/helpers");
+
+const unpadded = (base64url: string): string => base64url.replace(/=+$/, "");
 
 /** EdDSA, ES256 and RS256. The library's default differs from one Node to the next. */
 const ALGORITHMS = [-8, -7, -257];
@@ -61,12 +58,14 @@ async function expectationsFor<T extends Registration | Assertion>(
   response: T,
   userId: string | null,
 ) {
+  const { decodeClientDataJSON } = await helpers();
+  // Escaping leaves a real challenge as it is, and keeps anything else fit for a query.
   const challenge = await orRefuse(() =>
     encodeURIComponent(
       decodeClientDataJSON(response.response.clientDataJSON).challenge,
     ),
   );
-  if (!(await useUpChallenge(context, challenge, userId))) throw notAccepted();
+  if (!(await spendChallenge(context, challenge, userId))) throw notAccepted();
   return {
     response: { ...response, clientExtensionResults: {} },
     expectedChallenge: challenge,
@@ -83,6 +82,7 @@ export async function startRegistration(
 ): Promise<PublicKeyCredentialCreationOptionsJSON> {
   const { email } = await member.read(readUser);
   const passkeys = await member.read(listPasskeys);
+  const { generateRegistrationOptions } = await webAuthn();
   const options = await generateRegistrationOptions({
     rpName: PRODUCT,
     rpID: party.id,
@@ -104,7 +104,10 @@ export async function startRegistration(
 }
 
 /** None is asked for, and the library would fetch the addresses that a certificate names. */
-function carriesCertificates({ response }: Registration): boolean {
+async function carriesCertificates({
+  response,
+}: Registration): Promise<boolean> {
+  const { decodeAttestationObject, isoBase64URL } = await helpers();
   const attestation = decodeAttestationObject(
     isoBase64URL.toBuffer(response.attestationObject),
   );
@@ -122,13 +125,14 @@ export async function finishRegistration(
 ): Promise<void> {
   const expected = await expectationsFor(context, party, response, member.id);
   if (await orRefuse(() => carriesCertificates(response))) throw notAccepted();
+  const { verifyRegistrationResponse } = await webAuthn();
   const { registrationInfo } = await orRefuse(() =>
     verifyRegistrationResponse({
       ...expected,
       supportedAlgorithmIDs: ALGORITHMS,
     }),
   );
-  if (registrationInfo?.credential.id !== isoBase64URL.trimPadding(response.id))
+  if (registrationInfo?.credential.id !== unpadded(response.id))
     throw notAccepted();
   await member.write((scope) =>
     addPasskey(scope, registrationInfo.credential, context.now()),
@@ -139,6 +143,7 @@ export async function startAssertion(
   { db, now }: Context,
   party: RelyingParty,
 ): Promise<PublicKeyCredentialRequestOptionsJSON> {
+  const { generateAuthenticationOptions } = await webAuthn();
   const options = await generateAuthenticationOptions({
     rpID: party.id,
     timeout: CHALLENGE_MS,
@@ -163,11 +168,11 @@ export async function finishAssertion(
   if (!userId) throw unknownPasskey();
 
   const credential = await db.read(
-    (queries) =>
-      findPasskey({ queries, userId }, isoBase64URL.trimPadding(response.id)),
+    (queries) => findPasskey({ queries, userId }, unpadded(response.id)),
     userId,
   );
   if (!credential) throw unknownPasskey();
+  const { verifyAuthenticationResponse } = await webAuthn();
   const { verified, authenticationInfo } = await orRefuse(() =>
     verifyAuthenticationResponse({ ...expected, credential }),
   );

@@ -21,7 +21,7 @@ export async function keepChallenge(
 }
 
 /** Whether the challenge was live and given for this purpose. Either way it is used up. */
-export async function useUpChallenge(
+export async function spendChallenge(
   { db, now }: Context,
   challenge: string,
   userId: string | null,

@@ -12,12 +12,15 @@ import {
   passkeySchema,
   timezoneHint,
 } from "../http/schemas";
+import {
+  finishAssertion,
+  finishRegistration,
+  startAssertion,
+  startRegistration,
+} from "./ceremonies";
 import { type RelyingParty, relyingPartyOf } from "./relyingParty";
 import { assertionSchema, credentialId, registrationSchema } from "./schemas";
 import { listPasskeys, removePasskey } from "./store";
-
-/** Loaded at first use: the WebAuthn library would be a large part of the server's start-up. */
-const ceremonies = () => import("./ceremonies");
 
 const partyOf = (
   { config }: Context,
@@ -28,8 +31,7 @@ export function passkeySignInRoutes(api: Api, context: Context): void {
   api.post(
     "/auth/passkey/assert/options",
     { schema: { summary: "WebAuthn request options for a sign-in" } },
-    async (request) =>
-      (await ceremonies()).startAssertion(context, partyOf(context, request)),
+    async (request) => startAssertion(context, partyOf(context, request)),
   );
 
   api.post(
@@ -43,7 +45,6 @@ export function passkeySignInRoutes(api: Api, context: Context): void {
     },
     async (request) => {
       const { response, timezone } = request.body;
-      const { finishAssertion } = await ceremonies();
       const party = partyOf(context, request);
       return signIn(await finishAssertion(context, party, response), timezone);
     },
@@ -54,11 +55,8 @@ export function passkeyRoutes(api: Api, context: Context): void {
   api.post(
     "/auth/passkey/register/options",
     { schema: { summary: "WebAuthn creation options for a new passkey" } },
-    async (request) => {
-      const { startRegistration } = await ceremonies();
-      const party = partyOf(context, request);
-      return startRegistration(context, party, request.member);
-    },
+    (request) =>
+      startRegistration(context, partyOf(context, request), request.member),
   );
 
   api.post(
@@ -71,7 +69,6 @@ export function passkeyRoutes(api: Api, context: Context): void {
       },
     },
     async (request, reply) => {
-      const { finishRegistration } = await ceremonies();
       const party = partyOf(context, request);
       await finishRegistration(
         context,

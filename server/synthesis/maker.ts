@@ -1,11 +1,12 @@
 import { fork } from "node:child_process";
+import { availableParallelism } from "node:os";
 
 import { readSounds, sizeOfSound, soundsFolder } from "../catalogue/soundStore";
 import type { Context } from "../context";
 import { RECIPES } from "./tracks";
 
 export interface TrackMaker {
-  /** Starts on the missing tracks, in a process of its own. */
+  /** Starts on the missing tracks, in processes of their own. */
   start(): void;
   settled(storageKey: string): Promise<void>;
   stop(): void;
@@ -38,24 +39,31 @@ export async function createTrackMaker(
   );
   const stopper = new AbortController();
 
-  function onEnd(failed: boolean): void {
-    if (failed && !stopper.signal.aborted)
-      needs.report(
-        "Some built-in sounds could not be made. The next start tries again.",
-      );
-    for (const settle of settlers.values()) settle();
+  function make(share: string[]): void {
+    function onEnd(failed: boolean): void {
+      if (failed && !stopper.signal.aborted)
+        needs.report(
+          "Some built-in sounds could not be made. The next start tries again.",
+        );
+      for (const key of share) settlers.get(key)?.();
+    }
+    fork(worker, [soundsFolder(needs.config), ...share], {
+      stdio: ["ignore", "ignore", "inherit", "ipc"],
+      signal: stopper.signal,
+    })
+      .on("message", (key) => settlers.get(key)?.())
+      .on("error", () => onEnd(true))
+      .on("exit", (code, signal) => onEnd(code !== 0 && signal !== "SIGINT"));
   }
 
   return {
     start() {
-      if (keys.length === 0) return;
-      fork(worker, [soundsFolder(needs.config), ...keys], {
-        stdio: ["ignore", "ignore", "inherit", "ipc"],
-        signal: stopper.signal,
-      })
-        .on("message", (key) => settlers.get(key)?.())
-        .on("error", () => onEnd(true))
-        .on("exit", (code, signal) => onEnd(code !== 0 && signal !== "SIGINT"));
+      const processes = Math.min(
+        keys.length,
+        availableParallelism() > 2 ? 2 : 1,
+      );
+      for (let turn = 0; turn < processes; turn++)
+        make(keys.filter((_key, index) => index % processes === turn));
     },
     settled: async (storageKey) => waits.get(storageKey),
     stop: () => stopper.abort(),

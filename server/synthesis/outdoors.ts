@@ -70,7 +70,7 @@ export function gentleRain(random: Random): Stereo {
     highPass(350, 0.5),
     lowPass(7000, 0.5),
   );
-  addBed(mix, hiss, 0.04, sway(3, 0.85, 1.1));
+  addBed(mix, hiss, 0.027, sway(3, 0.85, 1.1));
   scatter(mix, random, 260, 0.14, () => drop(random, 1500, 10_000, 0.0012));
   scatter(mix, random, 22, 0.6, () => drop(random, 900, 7000, 0.003));
   scatter(mix, random, 3, 0.15, () => bubble(random, 900, 2600));
@@ -80,7 +80,7 @@ export function gentleRain(random: Random): Stereo {
 export function rainOnTheRoof(random: Random): Stereo {
   const mix = silence();
   const wash = filter(pinkNoise(random), highPass(90), lowPass(2200, 0.5));
-  addBed(mix, wash, 0.05, sway(4, 0.8, 1.15));
+  addBed(mix, wash, 0.036, sway(4, 0.8, 1.15));
   scatter(mix, random, 160, 0.18, () => drop(random, 350, 3500, 0.004));
   scatter(mix, random, 16, 0.6, () => drop(random, 220, 2600, 0.007));
   return mix;

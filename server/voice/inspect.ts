@@ -1,37 +1,31 @@
+import type { Input } from "mediabunny";
+
 import { LIMITS } from "../../src/lib/limits";
 import { ApiError } from "../errors";
 
 /** Encoders add frames at both ends, and recorders stop a moment late. */
 const SLACK_SECONDS = 2;
 
-async function aacSeconds(bytes: Uint8Array): Promise<number> {
-  const { BufferSource, Input, MP4, QTFF } = await import("mediabunny");
-  const input = new Input({
-    source: new BufferSource(bytes),
-    formats: [MP4, QTFF],
-  });
-  try {
-    const [track, ...others] = await input.getTracks();
-    if (!track || others.length > 0 || (await track.getCodec()) !== "aac")
-      return 0;
-    return await track.computeDuration();
-  } catch {
-    return 0;
-  } finally {
-    input.dispose();
-  }
-}
+/** Loaded at first use, to keep it out of the server's start-up. */
+const mediabunny = () => import("mediabunny");
 
-/** The length in whole seconds of a voice note, judged by its bytes. Throws if it isn't one. */
-export async function voiceSecondsOf(bytes: Uint8Array): Promise<number> {
-  const seconds = await aacSeconds(bytes);
-  if (!(seconds > 0)) {
-    throw new ApiError(
-      415,
-      "not_aac",
-      "A voice note must be AAC audio in an .m4a file.",
-    );
-  }
+const notAac = (): ApiError =>
+  new ApiError(
+    415,
+    "not_aac",
+    "A voice note must be a whole recording in AAC, such as an .m4a file.",
+  );
+
+async function secondsOf(input: Input): Promise<number> {
+  const { EncodedPacketSink } = await mediabunny();
+  const [track, ...others] = await input.getTracks();
+  if (!track || others.length > 0 || (await track.getCodec()) !== "aac")
+    throw notAac();
+
+  // A file that was cut short still lists its last packet, which then can't be read.
+  const last = await new EncodedPacketSink(track).getPacket(Infinity);
+  if (!last) throw notAac();
+  const seconds = last.timestamp + last.duration;
   if (seconds > LIMITS.voiceSeconds + SLACK_SECONDS) {
     throw new ApiError(
       413,
@@ -39,5 +33,38 @@ export async function voiceSecondsOf(bytes: Uint8Array): Promise<number> {
       `A voice note can last at most ${LIMITS.voiceSeconds / 60} minutes.`,
     );
   }
-  return Math.min(Math.round(seconds), LIMITS.voiceSeconds);
+  if (!(seconds > 0)) throw notAac();
+  return seconds;
+}
+
+/** The same packets in the container that a `voicePath` promises. Nothing is encoded again. */
+async function repackaged(input: Input): Promise<Uint8Array> {
+  const { BufferTarget, Conversion, Mp4OutputFormat, Output } =
+    await mediabunny();
+  const target = new BufferTarget();
+  const output = new Output({ format: new Mp4OutputFormat(), target });
+  await (await Conversion.init({ input, output })).execute();
+  return new Uint8Array(target.buffer!);
+}
+
+/** Judges an upload by its bytes, and throws if it isn't a voice note. */
+export async function acceptRecording(
+  bytes: Uint8Array,
+): Promise<{ m4a: Uint8Array; voiceDurationS: number }> {
+  const { ADTS, BufferSource, Input, MP4, QTFF } = await mediabunny();
+  const input = new Input({
+    source: new BufferSource(bytes),
+    formats: [MP4, QTFF, ADTS],
+  });
+  try {
+    const seconds = await secondsOf(input);
+    return {
+      m4a: (await input.getFormat()) === ADTS ? await repackaged(input) : bytes,
+      voiceDurationS: Math.min(Math.round(seconds), LIMITS.voiceSeconds),
+    };
+  } catch (error) {
+    throw error instanceof ApiError ? error : notAac();
+  } finally {
+    input.dispose();
+  }
 }

@@ -16,7 +16,7 @@ import {
   voiceFolder,
   writeVoiceFile,
 } from "./files";
-import { voiceSecondsOf } from "./inspect";
+import { acceptRecording } from "./inspect";
 
 const superseded = (): ApiError =>
   new ApiError(
@@ -37,17 +37,20 @@ async function setStored(
 
 /** The file is on the disk before any record says that it is stored. */
 export async function storeVoiceNote(
-  { config, now }: Context,
+  context: Context,
   member: Member,
   { id, name, bytes }: { id: string; name?: string; bytes: Uint8Array },
 ): Promise<void> {
+  const { config, now } = context;
   const before = await member.read((scope) => liveReflection(scope, id));
   if (name !== undefined && name !== before.voicePath) throw superseded();
-  const voiceDurationS = await voiceSecondsOf(bytes);
+  const { m4a, voiceDurationS } = await acceptRecording(bytes);
 
   const voicePath = before.voicePath ?? `${randomUUID()}.m4a`;
   const file = voiceFileName(id, voicePath);
-  await writeVoiceFile(config, member.id, file, bytes);
+  // This name may still be down for removal, if a deletion was cut short and then undone.
+  await removeDiscardedFiles(context, member.id);
+  await writeVoiceFile(config, member.id, file, m4a);
   try {
     await member.write(async (scope) => {
       const current = await liveReflection(scope, id);

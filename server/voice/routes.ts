@@ -26,7 +26,8 @@ export function voiceRoutes(api: Api, context: Context): void {
         bodyLimit: LIMITS.voiceBytes,
         schema: {
           summary: "Store a voice note",
-          description: "The body is the bytes of an .m4a file that holds AAC.",
+          description:
+            "The body is the bytes of an AAC recording (.m4a or .aac).",
           params: idParams,
           querystring: z.object({ name: z.optional(voicePathSchema) }),
           response: NO_CONTENT,

@@ -1,7 +1,7 @@
-import { mkdir, writeFile } from "node:fs/promises";
+import { existsSync, mkdirSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
 
-import { readSounds, soundsFolder } from "../../catalogue/soundStore";
+import { RECIPES } from "../../synthesis/tracks";
 
 /** A real FLAC file: a quarter of a second of silence. */
 export const TINY_FLAC = Buffer.from(
@@ -9,10 +9,10 @@ export const TINY_FLAC = Buffer.from(
   "base64",
 );
 
-/** Gives every row of the catalogue a file, without the cost of synthesis. */
-export async function writeTinySounds({ config, db }) {
-  const folder = soundsFolder(config);
-  await mkdir(folder, { recursive: true });
-  for (const { storageKey } of await readSounds(db))
-    await writeFile(join(folder, storageKey), TINY_FLAC);
+/** Gives every built-in track a file, without the cost of synthesis. */
+export function writeTinySounds(mediaDir: string): void {
+  const folder = join(mediaDir, "sounds");
+  if (existsSync(folder)) return;
+  mkdirSync(folder, { recursive: true });
+  for (const key of RECIPES.keys()) writeFileSync(join(folder, key), TINY_FLAC);
 }
