@@ -1,0 +1,78 @@
+import { useNavigation } from "@react-navigation/native";
+import { useMemo, type ReactElement } from "react";
+import { StyleSheet } from "react-native";
+
+import { useAppSelector } from "@/src/hooks/useStore";
+import { tagName } from "@/src/lib/journal/moods";
+import { hasSummary, monthlyInsight } from "@/src/lib/progress/insight";
+import { dailyMoods, weekdayName } from "@/src/lib/progress/months";
+import type { MonthlyInsight } from "@/src/lib/schemas/progress";
+import { selectMoods, selectSessions } from "@/src/store/selectors/records";
+import { layout } from "@/src/ui/styles/layout";
+
+import Action from "../common/Action";
+import Panel from "../common/Panel";
+import Quiet from "../common/Quiet";
+import Facts from "./Facts";
+import MoodChart from "./MoodChart";
+
+function summaryOf(insight: MonthlyInsight): Record<string, string> {
+  const { avgMood, topTag, bestWeekday } = insight;
+  if (!hasSummary(insight) || avgMood === null) return {};
+  return {
+    "Average mood": avgMood.toFixed(1),
+    "Most common tag": topTag ? tagName(topTag) : "None",
+    "Best day of the week": bestWeekday ? weekdayName(bestWeekday) : "Not clear",
+  };
+}
+
+interface Props {
+  month: string;
+  /** A check-in made now would count in this month. */
+  current: boolean;
+}
+
+export default function MonthView({ month, current }: Props): ReactElement {
+  const navigation = useNavigation();
+  const moods = useAppSelector(selectMoods);
+  const sessions = useAppSelector(selectSessions);
+  const days = useMemo(() => dailyMoods(month, moods), [month, moods]);
+  const insight = useMemo(
+    () => monthlyInsight(month, moods, sessions),
+    [month, moods, sessions],
+  );
+
+  return (
+    <>
+      {days.length > 0 && (
+        <Panel>
+          <MoodChart month={month} days={days} />
+        </Panel>
+      )}
+      {!hasSummary(insight) && (
+        <Panel style={[layout.centred, styles.invitation]}>
+          <Quiet variant="bodyLarge" style={layout.centredText}>
+            Check in a few times to see patterns.
+          </Quiet>
+          {current && (
+            <Action
+              mode="contained"
+              onPress={() => navigation.navigate("MoodCheckIn")}
+            >
+              Check in
+            </Action>
+          )}
+        </Panel>
+      )}
+      <Facts
+        facts={{
+          ...summaryOf(insight),
+          "Check-ins": insight.checkIns,
+          "Mindful minutes": insight.minutes,
+        }}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ invitation: { paddingVertical: 24 } });

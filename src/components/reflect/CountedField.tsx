@@ -1,0 +1,31 @@
+import type { ComponentProps, ReactElement } from "react";
+
+import { countCharacters } from "@/src/lib/limits";
+
+import Field from "../common/Field";
+
+type Props = Omit<ComponentProps<typeof Field>, "error" | "hint"> & {
+  value: string;
+  limit: number;
+  /** What to say beside the count while the form finds the text too long. */
+  tooLong?: string | false;
+};
+
+const grouped = (count: number): string =>
+  String(count).replace(/\B(?=(\d{3})+$)/g, ",");
+
+/** A field that counts towards a limit. It has no `maxLength`, which would cut pasted text without a word. */
+export default function CountedField({
+  limit,
+  tooLong,
+  ...field
+}: Props): ReactElement {
+  const count = `${grouped(countCharacters(field.value))} / ${grouped(limit)}`;
+  return (
+    <Field
+      {...field}
+      hint={count}
+      error={tooLong ? `${count}. ${tooLong}` : null}
+    />
+  );
+}

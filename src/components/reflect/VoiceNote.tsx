@@ -1,0 +1,100 @@
+import { mdiDeleteOutline, mdiPlay, mdiStop, mdiTrayArrowDown } from "@mdi/js";
+import { useState, type ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { useAppDispatch } from "@/src/hooks/useStore";
+import { useTask } from "@/src/hooks/useTask";
+import { useVoicePlayer } from "@/src/hooks/useVoicePlayer";
+import type { Draft } from "@/src/lib/journal/draft";
+import { clockTime } from "@/src/lib/words";
+import { shareVoiceNote } from "@/src/store/thunks/voice";
+import { layout } from "@/src/ui/styles/layout";
+
+import Action from "../common/Action";
+import Callout from "../common/Callout";
+import ErrorText from "../common/ErrorText";
+import IconAction from "../common/IconAction";
+import Quiet from "../common/Quiet";
+import LossPrompt from "./LossPrompt";
+
+interface Props {
+  draft: Draft;
+  /** Its voice note, or the recording that waits to become one. */
+  file: string;
+  converting: boolean;
+  onDelete(): void;
+}
+
+export default function VoiceNote({
+  draft,
+  file,
+  converting,
+  onDelete,
+}: Props): ReactElement {
+  const dispatch = useAppDispatch();
+  const { position, loading, error, play, stop } = useVoicePlayer(
+    draft.id,
+    file,
+  );
+  const sharing = useTask();
+  const [asking, setAsking] = useState(false);
+  const playing = position !== null;
+  const length = clockTime(draft.take?.seconds ?? draft.voiceDurationS ?? 0);
+
+  if (draft.take && converting)
+    return (
+      <View style={[layout.row, layout.target]}>
+        <Quiet aria-live="polite">{`Preparing your ${length} recording…`}</Quiet>
+      </View>
+    );
+  return (
+    <>
+      <View style={[layout.row, styles.row]}>
+        <Action
+          icon={playing ? mdiStop : mdiPlay}
+          label={playing ? "Stop voice note" : "Play voice note"}
+          busy={loading}
+          onPress={playing ? stop : play}
+        >
+          {playing ? "Stop" : "Play"}
+        </Action>
+        <Quiet style={styles.time}>
+          {playing ? `${clockTime(position)} / ${length}` : length}
+        </Quiet>
+        {!draft.take && (
+          <IconAction
+            icon={mdiTrayArrowDown}
+            label="Save voice note"
+            onPress={() =>
+              void sharing.run(() => dispatch(shareVoiceNote(draft, file)))
+            }
+          />
+        )}
+        <IconAction
+          icon={mdiDeleteOutline}
+          label="Delete voice note"
+          onPress={() => setAsking(true)}
+        />
+      </View>
+      {draft.take && (
+        <Callout message="This recording is safe on this device, but couldn't be prepared for syncing yet. That is tried again whenever you are online." />
+      )}
+      <ErrorText>{error ?? sharing.error}</ErrorText>
+      {asking && (
+        <LossPrompt
+          title="Delete this voice note?"
+          action="Delete"
+          onConfirm={onDelete}
+          onCancel={() => setAsking(false)}
+        >
+          {`The ${length} recording will be removed from all your devices.`}
+        </LossPrompt>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { columnGap: 0 },
+  time: { flexGrow: 1, marginStart: 12, fontVariant: ["tabular-nums"] },
+});

@@ -1,0 +1,79 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { useEffect, type ReactElement } from "react";
+import { useController, useForm } from "react-hook-form";
+import { StyleSheet, View } from "react-native";
+
+import type { Editor } from "@/src/lib/journal/editor";
+import { LIMITS } from "@/src/lib/limits";
+import { reflectionFormSchema } from "@/src/lib/schemas/records";
+
+import Section from "../common/Section";
+import MoodPicker from "../mood/MoodPicker";
+import CountedField from "./CountedField";
+
+const KEPT = "Kept as a draft on this device. It syncs once shortened.";
+
+export default function WritingFields({
+  editor,
+}: {
+  editor: Editor;
+}): ReactElement {
+  const { draft } = editor.state;
+  const { control, subscribe, trigger } = useForm({
+    resolver: zodResolver(reflectionFormSchema),
+    mode: "onChange",
+    defaultValues: { title: draft.title, body: draft.body, mood: draft.mood },
+  });
+  const title = useController({ control, name: "title" });
+  const body = useController({ control, name: "body" });
+  const mood = useController({ control, name: "mood" });
+
+  useEffect(() => {
+    // A draft can open already too long.
+    void trigger();
+    return subscribe({
+      formState: { values: true },
+      callback: ({ values }) => editor.write(values),
+    });
+  }, [editor, subscribe, trigger]);
+
+  return (
+    <>
+      <View style={styles.fields}>
+        <CountedField
+          label="Title (optional)"
+          value={title.field.value ?? ""}
+          onChangeText={title.field.onChange}
+          limit={LIMITS.titleCharacters}
+          tooLong={title.fieldState.invalid && KEPT}
+        />
+        <CountedField
+          label="Your thoughts"
+          multiline
+          contentStyle={styles.body}
+          value={body.field.value}
+          onChangeText={body.field.onChange}
+          limit={LIMITS.bodyCharacters}
+          tooLong={body.fieldState.invalid && KEPT}
+        />
+      </View>
+      <Section
+        title="Mood"
+        hint={mood.field.value ? "Tap it again to clear it." : undefined}
+      >
+        <MoodPicker
+          value={mood.field.value ?? null}
+          onChoose={(chosen) =>
+            mood.field.onChange(chosen === mood.field.value ? null : chosen)
+          }
+        />
+      </Section>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  fields: { gap: 4 },
+  // Long text scrolls inside the field, so its count and the voice note stay in reach.
+  body: { minHeight: 220, maxHeight: 320 },
+});

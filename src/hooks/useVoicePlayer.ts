@@ -1,0 +1,58 @@
+import { useRef, useState } from "react";
+
+import { playVoice } from "@/src/services/voice/playback";
+import { openVoiceNote } from "@/src/store/thunks/voice";
+
+import { useAppDispatch } from "./useStore";
+import { useTask } from "./useTask";
+import { useWhenAway } from "./useWhenAway";
+
+interface VoicePlayer {
+  /** Seconds played, or null while it isn't playing. */
+  position: number | null;
+  loading: boolean;
+  error: string | null;
+  play(): void;
+  stop(): void;
+}
+
+/** Plays a reflection's voice note, and stops when the member is no longer looking at it. */
+export function useVoicePlayer(id: string, name: string): VoicePlayer {
+  const dispatch = useAppDispatch();
+  const opening = useTask();
+  const [position, setPosition] = useState<number | null>(null);
+  const [failure, setFailure] = useState<string | null>(null);
+  const stopPlaying = useRef<() => void>(null);
+  const wanted = useRef(false);
+
+  function stop(): void {
+    wanted.current = false;
+    stopPlaying.current?.();
+    stopPlaying.current = null;
+    setPosition(null);
+  }
+  useWhenAway(stop);
+
+  async function play(): Promise<void> {
+    wanted.current = true;
+    setFailure(null);
+    const source = await dispatch(openVoiceNote(id, name));
+    if (!wanted.current) return source.close();
+    setPosition(0);
+    stopPlaying.current = playVoice(source, {
+      progressed: setPosition,
+      ended(error) {
+        stop();
+        setFailure(error);
+      },
+    });
+  }
+
+  return {
+    position,
+    loading: opening.busy,
+    error: opening.error ?? failure,
+    play: () => void opening.run(play),
+    stop,
+  };
+}

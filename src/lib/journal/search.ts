@@ -1,0 +1,53 @@
+/** Latin, Greek and Cyrillic accents, Hebrew points and Arabic vowel marks. Japanese voicing marks make other letters, and stay. */
+const ACCENTS = /[\u0300-\u036f\u0591-\u05bd\u05c1\u05c2\u064b-\u065f\u0670]/g;
+
+/** What Unicode doesn't take apart, and the quotes that phone keyboards curl. */
+const PLAIN: Record<string, string> = {
+  ß: "ss",
+  æ: "ae",
+  œ: "oe",
+  ø: "o",
+  ł: "l",
+  đ: "d",
+  ı: "i",
+  ς: "σ",
+  "‘": "'",
+  "’": "'",
+  "“": '"',
+  "”": '"',
+};
+const NOT_PLAIN = new RegExp(`[${Object.keys(PLAIN).join("")}]`, "g");
+
+/** Text without case or accents. A search compares this as plain text, so no character is special. */
+export function foldForSearch(text: string): string {
+  return text
+    .normalize("NFKD")
+    .toLowerCase()
+    .replace(ACCENTS, "")
+    .replace(NOT_PLAIN, (letter) => PLAIN[letter] ?? letter)
+    .normalize("NFC");
+}
+
+interface Searchable {
+  title: string;
+  body: string;
+}
+
+const folded = new WeakMap<Searchable, string>();
+
+/** Worked out once for each entry. */
+export function searchTextOf(entry: Searchable): string {
+  let text = folded.get(entry);
+  if (text === undefined) {
+    text = foldForSearch(`${entry.title}\n${entry.body}`);
+    folded.set(entry, text);
+  }
+  return text;
+}
+
+export function search<T extends Searchable>(entries: T[], query: string): T[] {
+  const wanted = foldForSearch(query).trim();
+  return wanted
+    ? entries.filter((entry) => searchTextOf(entry).includes(wanted))
+    : entries;
+}

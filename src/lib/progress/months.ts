@@ -1,0 +1,69 @@
+import { monthOf } from "../calendar";
+import type { MoodEntry } from "../schemas/records";
+
+const MONTH_NAMES =
+  "January February March April May June July August September October November December".split(
+    " ",
+  );
+const WEEKDAY_NAMES =
+  "Monday Tuesday Wednesday Thursday Friday Saturday Sunday".split(" ");
+
+function dayIn(month: string, monthsOn: number, day: number): Date {
+  const date = new Date(`${month}-01`);
+  date.setUTCMonth(date.getUTCMonth() + monthsOn, day);
+  return date;
+}
+
+export function addMonths(month: string, count: number): string {
+  return monthOf(dayIn(month, count, 1).toISOString());
+}
+
+export function daysInMonth(month: string): number {
+  return dayIn(month, 1, 0).getUTCDate();
+}
+
+/** "March". */
+export function monthName(month: string): string {
+  return MONTH_NAMES[Number(month.slice(5)) - 1] ?? "";
+}
+
+/** 1 is Monday. */
+export function weekdayName(weekday: number): string {
+  return WEEKDAY_NAMES[weekday - 1] ?? "";
+}
+
+/** The months that can be opened: this one, and all that have a record or lie between. */
+export function monthSpan(
+  today: string,
+  records: readonly { localDate: string }[],
+): { first: string; last: string } {
+  let first = today;
+  let last = today;
+  for (const { localDate } of records) {
+    if (localDate < first) first = localDate;
+    if (localDate > last) last = localDate;
+  }
+  return { first: monthOf(first), last: monthOf(last) };
+}
+
+export interface DailyMood {
+  day: number;
+  mean: number;
+}
+
+/** The mean mood of each day of the month that has a check-in, in order. */
+export function dailyMoods(
+  month: string,
+  moods: readonly Pick<MoodEntry, "localDate" | "mood">[],
+): DailyMood[] {
+  const days = new Map<number, { sum: number; count: number }>();
+  for (const { localDate, mood } of moods) {
+    if (monthOf(localDate) !== month) continue;
+    const day = Number(localDate.slice(8));
+    const { sum, count } = days.get(day) ?? { sum: 0, count: 0 };
+    days.set(day, { sum: sum + mood, count: count + 1 });
+  }
+  return [...days]
+    .map(([day, { sum, count }]) => ({ day, mean: sum / count }))
+    .sort((a, b) => a.day - b.day);
+}

@@ -1,0 +1,33 @@
+import { createAudioPlayer } from "expo-audio";
+
+import type { VoiceSource } from "./source";
+
+interface Events {
+  progressed(seconds: number): void;
+  /** It reached its end, failed, or was paused by the system. */
+  ended(error: string | null): void;
+}
+
+/** Plays a voice note from its start. Returns the way to stop it. */
+export function playVoice(source: VoiceSource, events: Events): () => void {
+  const player = createAudioPlayer({ uri: source.uri }, { updateInterval: 250 });
+  let begun = false;
+  const updates = player.addListener("playbackStatusUpdate", (status) => {
+    if (status.error) events.ended("This voice note couldn't be played.");
+    else if (
+      status.didJustFinish ||
+      (begun && !status.playing && !status.isBuffering)
+    )
+      events.ended(null);
+    else events.progressed(status.currentTime);
+    begun ||= status.playing;
+  });
+  player.play();
+  return () => {
+    updates.remove();
+    player.pause();
+    player.remove();
+    player.release();
+    source.close();
+  };
+}

@@ -1,0 +1,46 @@
+import { createAction } from "@reduxjs/toolkit";
+
+import { draftSchema, type Draft } from "@/src/lib/journal/draft";
+
+import { unreadableRowsChanged } from "../slices/statusSlice";
+import type { AppThunk } from "../types";
+
+const PREFIX = "draft:";
+
+export const draftsChanged = createAction("drafts/changed");
+
+export function readDraft(id: string): AppThunk<Promise<Draft | null>> {
+  return (_dispatch, _getState, { account }) =>
+    account.storage.documents.read(PREFIX + id, draftSchema);
+}
+
+/** Those that can't be read are reported, and left as they are. */
+export function readDrafts(): AppThunk<Promise<Draft[]>> {
+  return async (dispatch, _getState, { current }) => {
+    if (!current) return [];
+    const { documents } = current.storage;
+    const report = (): null => {
+      dispatch(unreadableRowsChanged(true));
+      return null;
+    };
+    const keys = (await documents.keys(PREFIX).catch(report)) ?? [];
+    const drafts = await Promise.all(
+      keys.map((key) => documents.read(key, draftSchema).catch(report)),
+    );
+    return drafts.filter((draft) => draft !== null);
+  };
+}
+
+export function writeDraft(draft: Draft): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { account }) => {
+    await account.storage.documents.write(PREFIX + draft.id, draft);
+    dispatch(draftsChanged());
+  };
+}
+
+export function removeDraft(id: string): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { account }) => {
+    await account.storage.documents.remove(PREFIX + id);
+    dispatch(draftsChanged());
+  };
+}
