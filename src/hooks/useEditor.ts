@@ -23,7 +23,9 @@ export function useEditor(id?: string): Opened {
     );
     void opening.then(setOpened);
     return () =>
-      void opening.then(({ editor }) => editor && dispatch(closeEditor(editor)));
+      void opening.then(
+        ({ editor }) => editor && dispatch(closeEditor(editor)),
+      );
   }, [id, dispatch]);
 
   return opened;

@@ -2,16 +2,18 @@ import { useNavigation, usePreventRemove } from "@react-navigation/native";
 import { useEffect, useState } from "react";
 
 /**
- * While `guarded`, Back and its like call `onAttempt` in place of leaving the screen.
+ * While `guarded`, Back and its like leave the screen only if `mayLeave` agrees.
  * Returns the way to leave regardless, which acts once however often it is called.
  */
 export function useLeaveGuard(
   guarded: boolean,
-  onAttempt: () => void,
+  mayLeave: () => Promise<boolean>,
 ): () => void {
   const navigation = useNavigation();
   const [leaving, setLeaving] = useState(false);
-  usePreventRemove(guarded && !leaving, onAttempt);
+  usePreventRemove(guarded && !leaving, () => {
+ void mayLeave().then((yes) => yes && setLeaving(true));
+ });
   useEffect(() => {
     if (leaving) navigation.goBack();
   }, [leaving, navigation]);

@@ -22,7 +22,9 @@ function summaryOf(insight: MonthlyInsight): Record<string, string> {
   return {
     "Average mood": avgMood.toFixed(1),
     "Most common tag": topTag ? tagName(topTag) : "None",
-    "Best day of the week": bestWeekday ? weekdayName(bestWeekday) : "Not clear",
+    "Best day of the week": bestWeekday
+      ? weekdayName(bestWeekday)
+      : "Not clear",
   };
 }
 

@@ -46,7 +46,9 @@ export default function MoodChart({ month, days }: Props): ReactElement {
       role="img"
       aria-label={inWords({ month, days })}
       // A tab that is out of view has no width.
-      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}
+      onLayout={({ nativeEvent }) =>
+        setWidth(nativeEvent.layout.width || width)
+      }
       style={styles.chart}
     >
       <Svg width={width} height={HEIGHT} aria-hidden>
@@ -65,7 +67,13 @@ export default function MoodChart({ month, days }: Props): ReactElement {
           </G>
         ))}
         {[...LABELLED_DAYS, lastDay].map((day) => (
-          <Text key={day} x={x(day)} y={HEIGHT - 6} textAnchor="middle" {...label}>
+          <Text
+            key={day}
+            x={x(day)}
+            y={HEIGHT - 6}
+            textAnchor="middle"
+            {...label}
+          >
             {day === 1 ? `${monthName(month).slice(0, 3)} 1` : day}
           </Text>
         ))}
@@ -77,7 +85,13 @@ export default function MoodChart({ month, days }: Props): ReactElement {
           strokeLinejoin="round"
         />
         {days.map(({ day, mean }) => (
-          <Circle key={day} cx={x(day)} cy={y(mean)} r={3.5} fill={colors.primary} />
+          <Circle
+            key={day}
+            cx={x(day)}
+            cy={y(mean)}
+            r={3.5}
+            fill={colors.primary}
+          />
         ))}
       </Svg>
     </View>

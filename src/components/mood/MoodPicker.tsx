@@ -31,7 +31,10 @@ export default function MoodPicker({ value, onChoose }: Props): ReactElement {
             key={mood}
             role={radio ? "radio" : "button"}
             aria-label={moodName(mood)}
-            {...(radio && { "aria-checked": chosen, ...spaceActivates(choose) })}
+            {...(radio && {
+              "aria-checked": chosen,
+              ...spaceActivates(choose),
+            })}
             borderless
             onPress={choose}
             style={[

@@ -47,7 +47,11 @@ function EntryRow({ entry, onOpen }: Props): ReactElement {
             {heading}
           </Text>
           {hasVoice && (
-            <Icon name={mdiMicrophoneOutline} size={22} color={colors.primary} />
+            <Icon
+              name={mdiMicrophoneOutline}
+              size={22}
+              color={colors.primary}
+            />
           )}
           {mood !== null && (
             <MoodFace mood={mood} size={24} color={colors.primary} />

@@ -45,8 +45,10 @@ export default function ReflectionForm({
     return editor.save();
   }
   const unsaved = dirty || recorder.recording !== null;
-  const leave = useLeaveGuard(unsaved, () => {
-    void saveAll().then((saved) => (saved ? leave() : setAsking("discard")));
+  const leave = useLeaveGuard(unsaved, async () => {
+    const saved = await saveAll();
+    if (!saved) setAsking("discard");
+    return saved;
   });
   useAutosave(editor);
   useUnloadGuard(unsaved, () => void saveAll());
@@ -64,7 +66,11 @@ export default function ReflectionForm({
   }
 
   const voiceFile = draft.voicePath ?? draft.take?.name;
-  const status = unsaved ? "unsaved" : needsKeeping(draft) ? "draft" : syncState;
+  const status = unsaved
+    ? "unsaved"
+    : needsKeeping(draft)
+      ? "draft"
+      : syncState;
   const footer = (
     <Panel style={styles.footer}>
       <ErrorText>{error}</ErrorText>

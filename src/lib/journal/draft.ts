@@ -57,7 +57,9 @@ export function isBlank(entry: Writing & Pick<Draft, "voicePath">): boolean {
 /** As much of a draft as can be synced. Writing past a limit is never cut: the last that fitted stands in. */
 export function recordOf(draft: Draft, userId: string, now: Date): Reflection {
   const { id, createdAt, voicePath, voiceDurationS, base } = draft;
-  const { title, body, mood } = fitsLimits(draft) ? draft : (base ?? NO_WRITING);
+  const { title, body, mood } = fitsLimits(draft)
+    ? draft
+    : (base ?? NO_WRITING);
   return {
     ...(base ?? { userId, voiceStored: false, copyOf: null, revision: {} }),
     id,

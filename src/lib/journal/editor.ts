@@ -100,7 +100,8 @@ export class Editor {
   remove(): Promise<boolean> {
     return this.inTurn(async () => {
       const { base } = this.state.draft;
-      if (base) await this.storage.deleteReflection(this.storage.follow(base).id);
+      if (base)
+        await this.storage.deleteReflection(this.storage.follow(base).id);
       await this.keep(null);
       this.abandon();
     });
@@ -159,7 +160,11 @@ export class Editor {
     const { storage } = this;
     const base = draft.base && storage.follow(draft.base);
     const id = base?.id ?? draft.id;
-    const edit = recordOf({ ...draft, base, id }, storage.userId, storage.now());
+    const edit = recordOf(
+      { ...draft, base, id },
+      storage.userId,
+      storage.now(),
+    );
     if (base ? sameContent(base, edit) : isBlank(edit)) return base;
 
     // Even an emptied one is saved first, so that a change from elsewhere isn't deleted with it.

@@ -16,7 +16,10 @@ export interface EditorStorage {
   newId(): string;
   /** The copy that sync moved this version to, or else the version itself. */
   follow(version: Reflection): Reflection;
-  saveReflection(base: Reflection | null, edit: Reflection): Promise<Reflection>;
+  saveReflection(
+    base: Reflection | null,
+    edit: Reflection,
+  ): Promise<Reflection>;
   deleteReflection(id: string): Promise<void>;
   writeDraft(draft: Draft): Promise<void>;
   removeDraft(id: string): Promise<void>;

@@ -39,7 +39,10 @@ export async function encodeAac(
   const target = new BufferTarget();
   const format = new Mp4OutputFormat({ fastStart: "in-memory" });
   const output = new Output({ format, target });
-  const track = new AudioBufferSource({ codec: "aac", bitrate: VOICE_BIT_RATE });
+  const track = new AudioBufferSource({
+    codec: "aac",
+    bitrate: VOICE_BIT_RATE,
+  });
   output.addAudioTrack(track);
   await output.start();
   await track.add(audio);

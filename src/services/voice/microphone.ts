@@ -54,7 +54,11 @@ function follow(recorder: AudioRecorder): Recording {
     file.delete();
     return takeOf(bytes, elapsedMs / 1000);
   }
-  return { seconds: () => elapsedMs / 1000, stop, ended: stopped.then(collect) };
+  return {
+    seconds: () => elapsedMs / 1000,
+    stop,
+    ended: stopped.then(collect),
+  };
 }
 
 /** Asks for the microphone if it has to. Rejects with `MicrophoneRefused` when it may not be used. */

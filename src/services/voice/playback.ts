@@ -10,7 +10,10 @@ interface Events {
 
 /** Plays a voice note from its start. Returns the way to stop it. */
 export function playVoice(source: VoiceSource, events: Events): () => void {
-  const player = createAudioPlayer({ uri: source.uri }, { updateInterval: 250 });
+  const player = createAudioPlayer(
+    { uri: source.uri },
+    { updateInterval: 250 },
+  );
   let begun = false;
   const updates = player.addListener("playbackStatusUpdate", (status) => {
     if (status.error) events.ended("This voice note couldn't be played.");

@@ -6,6 +6,8 @@ export async function openSource(
   name: string,
 ): Promise<VoiceSource> {
   const type = name.endsWith(".m4a") ? "audio/mp4" : "";
-  const uri = URL.createObjectURL(new Blob([await voices.read(name)], { type }));
+  const uri = URL.createObjectURL(
+    new Blob([await voices.read(name)], { type }),
+  );
   return { uri, close: () => URL.revokeObjectURL(uri) };
 }

@@ -35,7 +35,9 @@ function editorStorage(): AppThunk<EditorStorage> {
         const saved = await run(saveReflection(base, edit));
         if (saved.id !== edit.id)
           dispatch(
-            notify("This was also changed elsewhere, so both versions are kept."),
+            notify(
+              "This was also changed elsewhere, so both versions are kept.",
+            ),
           );
         return saved;
       },
