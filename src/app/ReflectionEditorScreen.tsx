@@ -1,25 +1,7 @@
-import type { ReactElement } from "react";
-import { ActivityIndicator } from "react-native-paper";
-
-import ErrorText from "@/src/components/common/ErrorText";
-import Page from "@/src/components/common/Page";
-import ReflectionForm from "@/src/components/reflect/ReflectionForm";
-import { useEditor } from "@/src/hooks/useEditor";
-
+import { lazyScreen } from "./navigation/lazyScreen";
 import type { ScreenProps } from "./navigation/routes";
 
-export default function ReflectionEditorScreen({
-  route,
-}: ScreenProps<"ReflectionEditor">): ReactElement {
-  const { editor, error } = useEditor(route.params?.id);
-  if (editor) return <ReflectionForm editor={editor} />;
-  return (
-    <Page>
-      {error ? (
-        <ErrorText>{error}</ErrorText>
-      ) : (
-        <ActivityIndicator aria-label="Opening the reflection" />
-      )}
-    </Page>
-  );
-}
+export default lazyScreen<ScreenProps<"ReflectionEditor">>(async () => {
+  const { ReflectionLoader } = await import("@/src/components/reflect/forms");
+  return { default: ({ route }) => <ReflectionLoader id={route.params?.id} /> };
+});

@@ -41,9 +41,9 @@ export function useVoicePlayer(id: string, name: string): VoicePlayer {
     setPosition(0);
     stopPlaying.current = playVoice(source, {
       progressed: setPosition,
-      ended(error) {
+      ended(failed) {
         stop();
-        setFailure(error);
+        if (failed) setFailure("This voice note couldn't be played.");
       },
     });
   }

@@ -2,26 +2,26 @@ import { createAudioPlayer } from "expo-audio";
 
 import type { VoiceSource } from "./source";
 
-interface Events {
+export interface PlaybackEvents {
   progressed(seconds: number): void;
   /** It reached its end, failed, or was paused by the system. */
-  ended(error: string | null): void;
+  ended(failed: boolean): void;
 }
 
 /** Plays a voice note from its start. Returns the way to stop it. */
-export function playVoice(source: VoiceSource, events: Events): () => void {
+export function playVoice(source: VoiceSource, events: PlaybackEvents): () => void {
   const player = createAudioPlayer(
     { uri: source.uri },
     { updateInterval: 250 },
   );
   let begun = false;
   const updates = player.addListener("playbackStatusUpdate", (status) => {
-    if (status.error) events.ended("This voice note couldn't be played.");
+    if (status.error) events.ended(true);
     else if (
       status.didJustFinish ||
       (begun && !status.playing && !status.isBuffering)
     )
-      events.ended(null);
+      events.ended(false);
     else events.progressed(status.currentTime);
     begun ||= status.playing;
   });

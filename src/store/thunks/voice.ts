@@ -1,6 +1,5 @@
 import { localDateOf } from "@/src/lib/calendar";
 import type { Draft } from "@/src/lib/journal/draft";
-import { setAudioUse } from "@/src/services/audioMode";
 import { shareFile } from "@/src/services/shareFile";
 import { downloadVoice } from "@/src/services/sync/voices";
 import { openSource, type VoiceSource } from "@/src/services/voice/source";
@@ -28,7 +27,6 @@ export function openVoiceNote(
 ): AppThunk<Promise<VoiceSource>> {
   return async (_dispatch, _getState, { account }) => {
     await ensureOnDevice(account, id, name);
-    await setAudioUse();
     return openSource(account.storage, name);
   };
 }

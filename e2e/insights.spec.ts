@@ -1,0 +1,65 @@
+import { dateOfDay, dayNumber, localDateOf } from "../src/lib/calendar";
+import { logMood } from "./journalPages";
+import { expect, expectAccessible, test } from "./support/fixtures";
+import { button, openSignedIn, tab } from "./support/pages";
+
+const fact = (page, name) => page.getByRole("listitem", { name, exact: true });
+
+test("acceptance check 1: a new account is empty", async ({ page, member: _ }) => {
+  await expect(page.getByText("Streak: 0 days")).toBeVisible();
+  await tab(page, "Reflect").click();
+  await expect(page.getByText("Your first reflection starts here")).toBeVisible();
+  await expect(button(page, "New")).toBeVisible();
+  await expectAccessible(page);
+  await tab(page, "Insights").click();
+  await expect(page.getByText("Check in a few times to see patterns.")).toBeVisible();
+  await expectAccessible(page);
+});
+
+test("acceptance check 3: a mood after a gap restarts the streak and keeps the best", async ({ page, server }) => {
+  const member = await server.signIn();
+  const today = localDateOf(new Date());
+  await server.call("PUT", "/streak", {
+    token: member.token,
+    data: { current: 5, best: 5, lastActiveDate: dateOfDay(dayNumber(today) - 2) },
+  });
+  await openSignedIn(page, server, member);
+  await logMood(page, "Good");
+  await expect(page.getByText("Streak: 1 day")).toBeVisible();
+
+  await tab(page, "Insights").click();
+  await expect(fact(page, "Current streak: 1 day")).toBeVisible();
+  await expect(fact(page, "Best streak: 5 days")).toBeVisible();
+  await expect
+    .poll(() => server.call("GET", "/streak", member))
+    .toMatchObject({ current: 1, best: 5, lastActiveDate: today });
+});
+
+test("acceptance check 10: moods of 2, 4, 4 and 5 average 3.8", async ({ page, server, member }) => {
+  for (const face of ["Low", "Good", "Good", "Great"]) await logMood(page, face);
+  await tab(page, "Insights").click();
+  await expect(fact(page, "Average mood: 3.8")).toBeVisible();
+  await expect(page.getByRole("img", { name: /Average mood by day.*: 3\.8\.$/ })).toBeVisible();
+  await expectAccessible(page);
+
+  const month = localDateOf(new Date()).slice(0, 7);
+  await expect
+    .poll(() => server.call("GET", `/insights/${month}`, member))
+    .toMatchObject({ avgMood: 3.8, checkIns: 4 });
+});
+
+test("a check-in keeps its tags and note, and Back asks before losing the note", async ({ page, server, member }) => {
+  await button(page, "Okay").click();
+  await page.getByRole("checkbox", { name: "Sleep" }).click();
+  await page.getByLabel("Note (optional)").fill("Woke early 🌅");
+  await expectAccessible(page);
+
+  await page.goBack();
+  await expect(page.getByText("Discard this check-in?")).toBeVisible();
+  await button(page, "Cancel").click();
+  await button(page, "Save").click();
+  await expect(page.getByText("Streak: 1 day")).toBeVisible();
+  await expect
+    .poll(async () => (await server.call("GET", "/moods", member)).records)
+    .toMatchObject([{ mood: 3, tags: ["sleep"], note: "Woke early 🌅" }]);
+});

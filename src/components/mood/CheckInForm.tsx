@@ -1,0 +1,121 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { useState, type ReactElement } from "react";
+import { useController, useForm } from "react-hook-form";
+import { StyleSheet } from "react-native";
+
+import { useLeaveGuard } from "@/src/hooks/useLeaveGuard";
+import { useAppDispatch } from "@/src/hooks/useStore";
+import { useTask } from "@/src/hooks/useTask";
+import { useUnloadGuard } from "@/src/hooks/useUnloadGuard";
+import { tagName } from "@/src/lib/journal/moods";
+import { LIMITS } from "@/src/lib/limits";
+import { moodFormSchema } from "@/src/lib/schemas/records";
+import { MOOD_TAGS, type MoodTag } from "@/src/lib/vocabulary";
+import { notify } from "@/src/store/slices/statusSlice";
+import { saveMood } from "@/src/store/thunks/records";
+
+
+import Action from "../common/Action";
+import Choice from "../common/Choice";
+import ErrorText from "../common/ErrorText";
+import Page from "../common/Page";
+import Panel from "../common/Panel";
+import Section from "../common/Section";
+import CountedField from "../reflect/CountedField";
+import LossPrompt from "../reflect/LossPrompt";
+import MoodPicker from "./MoodPicker";
+
+const TAGS = MOOD_TAGS.map((value) => ({ value, label: tagName(value) }));
+
+export default function CheckInForm({ initialMood }: { initialMood?: number }): ReactElement {
+  const dispatch = useAppDispatch();
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(moodFormSchema),
+    mode: "onChange",
+    defaultValues: { mood: initialMood, tags: [], note: "" },
+  });
+  const mood = useController({ control, name: "mood" });
+  const tags = useController({ control, name: "tags" });
+  const note = useController({ control, name: "note" });
+  const chosenTags = tags.field.value ?? [];
+  const noteText = note.field.value ?? "";
+
+  const saving = useTask();
+  const [saved, setSaved] = useState(false);
+  const [asking, setAsking] = useState(false);
+  const hasNote = noteText.trim() !== "";
+  const leave = useLeaveGuard(hasNote, async () => { setAsking(true); return false; });
+  useUnloadGuard(hasNote);
+
+  const save = handleSubmit(async (checkIn) => {
+    await dispatch(saveMood(checkIn));
+    setSaved(true);
+    dispatch(notify("Check-in saved."));
+    leave();
+  });
+
+  function toggle(tag: MoodTag): void {
+    tags.field.onChange(
+      MOOD_TAGS.filter((each) => chosenTags.includes(each) !== (each === tag)),
+    );
+  }
+
+  const footer = (
+    <Panel style={styles.footer}>
+      <ErrorText>{saving.error}</ErrorText>
+      <Action
+        mode="contained"
+        disabled={saved}
+        onPress={() => void saving.run(save)}
+      >
+        Save
+      </Action>
+    </Panel>
+  );
+  return (
+    <Page footer={footer}>
+      <Section title="How do you feel?">
+        <MoodPicker
+          value={mood.field.value ?? null}
+          onChoose={mood.field.onChange}
+        />
+        <ErrorText>
+          {mood.fieldState.error && "Choose the face that is closest."}
+        </ErrorText>
+      </Section>
+      <Section title="What is it about?">
+        <Choice
+          look="chips"
+          label="Tags"
+          options={TAGS}
+          value={chosenTags}
+          onChoose={toggle}
+        />
+      </Section>
+      <CountedField
+        label="Note (optional)"
+        multiline
+        contentStyle={styles.note}
+        value={noteText}
+        onChangeText={note.field.onChange}
+        limit={LIMITS.noteCharacters}
+        tooLong={note.fieldState.invalid && "Shorten the note to save it."}
+      />
+      {asking && (
+        <LossPrompt
+          title="Discard this check-in?"
+          action="Discard"
+          onConfirm={leave}
+          onCancel={() => setAsking(false)}
+        >
+          {"Your note hasn't been saved."}
+        </LossPrompt>
+      )}
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: { margin: 12, marginTop: 4, paddingVertical: 12 },
+  note: { minHeight: 120 },
+});

@@ -1,0 +1,26 @@
+import type { PlaybackEvents } from "./playback";
+import type { VoiceSource } from "./source";
+
+/** expo-audio's web player would join the start-up bundle, and leaves a refused `play` unhandled. */
+export function playVoice(
+  source: VoiceSource,
+  events: PlaybackEvents,
+): () => void {
+  const audio = new Audio(source.uri);
+  const playing = new AbortController();
+  const { signal } = playing;
+  const progressed = (): void => events.progressed(audio.currentTime);
+  function end(failed: boolean): void {
+    if (!signal.aborted) events.ended(failed);
+  }
+
+  audio.addEventListener("timeupdate", progressed, { signal });
+  audio.onpause = () => end(false);
+  audio.onerror = () => end(true);
+  audio.play().catch(() => end(true));
+  return () => {
+    playing.abort();
+    audio.pause();
+    source.close();
+  };
+}
