@@ -5,23 +5,37 @@ import { button, openSignedIn, tab } from "./support/pages";
 
 const fact = (page, name) => page.getByRole("listitem", { name, exact: true });
 
-test("acceptance check 1: a new account is empty", async ({ page, member: _ }) => {
+test("acceptance check 1: a new account is empty", async ({
+  page,
+  member: _,
+}) => {
   await expect(page.getByText("Streak: 0 days")).toBeVisible();
   await tab(page, "Reflect").click();
-  await expect(page.getByText("Your first reflection starts here")).toBeVisible();
+  await expect(
+    page.getByText("Your first reflection starts here"),
+  ).toBeVisible();
   await expect(button(page, "New")).toBeVisible();
   await expectAccessible(page);
   await tab(page, "Insights").click();
-  await expect(page.getByText("Check in a few times to see patterns.")).toBeVisible();
+  await expect(
+    page.getByText("Check in a few times to see patterns."),
+  ).toBeVisible();
   await expectAccessible(page);
 });
 
-test("acceptance check 3: a mood after a gap restarts the streak and keeps the best", async ({ page, server }) => {
+test("acceptance check 3: a mood after a gap restarts the streak and keeps the best", async ({
+  page,
+  server,
+}) => {
   const member = await server.signIn();
   const today = localDateOf(new Date());
   await server.call("PUT", "/streak", {
     token: member.token,
-    data: { current: 5, best: 5, lastActiveDate: dateOfDay(dayNumber(today) - 2) },
+    data: {
+      current: 5,
+      best: 5,
+      lastActiveDate: dateOfDay(dayNumber(today) - 2),
+    },
   });
   await openSignedIn(page, server, member);
   await logMood(page, "Good");
@@ -35,11 +49,18 @@ test("acceptance check 3: a mood after a gap restarts the streak and keeps the b
     .toMatchObject({ current: 1, best: 5, lastActiveDate: today });
 });
 
-test("acceptance check 10: moods of 2, 4, 4 and 5 average 3.8", async ({ page, server, member }) => {
-  for (const face of ["Low", "Good", "Good", "Great"]) await logMood(page, face);
+test("acceptance check 10: moods of 2, 4, 4 and 5 average 3.8", async ({
+  page,
+  server,
+  member,
+}) => {
+  for (const face of ["Low", "Good", "Good", "Great"])
+    await logMood(page, face);
   await tab(page, "Insights").click();
   await expect(fact(page, "Average mood: 3.8")).toBeVisible();
-  await expect(page.getByRole("img", { name: /Average mood by day.*: 3\.8\.$/ })).toBeVisible();
+  await expect(
+    page.getByRole("img", { name: /Average mood by day.*: 3\.8\.$/ }),
+  ).toBeVisible();
   await expectAccessible(page);
 
   const month = localDateOf(new Date()).slice(0, 7);
@@ -48,7 +69,11 @@ test("acceptance check 10: moods of 2, 4, 4 and 5 average 3.8", async ({ page, s
     .toMatchObject({ avgMood: 3.8, checkIns: 4 });
 });
 
-test("a check-in keeps its tags and note, and Back asks before losing the note", async ({ page, server, member }) => {
+test("a check-in keeps its tags and note, and Back asks before losing the note", async ({
+  page,
+  server,
+  member,
+}) => {
   await button(page, "Okay").click();
   await page.getByRole("checkbox", { name: "Sleep" }).click();
   await page.getByLabel("Note (optional)").fill("Woke early 🌅");

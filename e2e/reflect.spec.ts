@@ -5,7 +5,12 @@ import { button, tab } from "./support/pages";
 const onServer = async (server, member) =>
   (await server.call("GET", "/reflections", member)).records;
 
-test("acceptance check 6: a reflection saved offline is local, then synced", async ({ page, context, server, member }) => {
+test("acceptance check 6: a reflection saved offline is local, then synced", async ({
+  page,
+  context,
+  server,
+  member,
+}) => {
   await newReflection(page);
   await context.setOffline(true);
   await bodyField(page).fill("Above the clouds");
@@ -15,11 +20,17 @@ test("acceptance check 6: a reflection saved offline is local, then synced", asy
 
   await context.setOffline(false);
   await expect(page.getByText("Synced", { exact: true })).toBeVisible();
-  expect(await onServer(server, member)).toMatchObject([{ body: "Above the clouds" }]);
+  expect(await onServer(server, member)).toMatchObject([
+    { body: "Above the clouds" },
+  ]);
   await expectAccessible(page);
 });
 
-test("the browser's Back saves, and any script comes back as typed", async ({ page, server, member }) => {
+test("the browser's Back saves, and any script comes back as typed", async ({
+  page,
+  server,
+  member,
+}) => {
   const body = "👩‍👩‍👧 مرحبا\n\n静かな夜 <script>alert(1)</script> 100% (*";
   await newReflection(page);
   await titleField(page).fill("Café");
@@ -28,7 +39,9 @@ test("the browser's Back saves, and any script comes back as typed", async ({ pa
   await expectAccessible(page);
   await page.goBack();
   await expect(entry(page, "Café", "mood Good, Synced")).toBeVisible();
-  expect(await onServer(server, member)).toMatchObject([{ title: "Café", body, mood: 4 }]);
+  expect(await onServer(server, member)).toMatchObject([
+    { title: "Café", body, mood: 4 },
+  ]);
 
   await page.getByLabel("Search", { exact: true }).fill("%%");
   await expect(page.getByText("No reflections match")).toBeVisible();
@@ -39,7 +52,11 @@ test("the browser's Back saves, and any script comes back as typed", async ({ pa
   await expect(entry(page, "Café")).toBeVisible();
 });
 
-test("text past the limit stays whole across Back and a reload, and syncs once shortened", async ({ page, server, member }) => {
+test("text past the limit stays whole across Back and a reload, and syncs once shortened", async ({
+  page,
+  server,
+  member,
+}) => {
   const long = "word ".repeat(2100);
   await newReflection(page);
   await titleField(page).fill("Long");
@@ -51,7 +68,9 @@ test("text past the limit stays whole across Back and a reload, and syncs once s
   await tab(page, "Reflect").click();
   await entry(page, "Long").click();
   await expect(bodyField(page)).toHaveValue(long);
-  await expect(page.getByText(/10,500 \/ 10,000.*syncs once shortened/)).toBeVisible();
+  await expect(
+    page.getByText(/10,500 \/ 10,000.*syncs once shortened/),
+  ).toBeVisible();
   await expectAccessible(page);
   expect(await onServer(server, member)).toEqual([]);
 
@@ -60,13 +79,18 @@ test("text past the limit stays whole across Back and a reload, and syncs once s
   await expect(entry(page, "Long", "Synced")).toBeVisible();
 });
 
-test("a reload with unsaved text asks first, and saves meanwhile", async ({ page, member: _ }) => {
+test("a reload with unsaved text asks first, and saves meanwhile", async ({
+  page,
+  member: _,
+}) => {
   await newReflection(page);
   await bodyField(page).click();
   await bodyField(page).fill("Almost gone");
   const asked = page.waitForEvent("dialog");
   await page.evaluate(() => void setTimeout(() => location.reload()));
   await (await asked).dismiss();
-  await expect(page.getByText("Synced", { exact: true }).last()).toBeVisible({ timeout: 5000 });
+  await expect(page.getByText("Synced", { exact: true }).last()).toBeVisible({
+    timeout: 5000,
+  });
   await expect(bodyField(page)).toHaveValue("Almost gone");
 });

@@ -25,7 +25,11 @@ async function recordFor(page, seconds) {
   await button(page, "Record").click();
   await page.waitForFunction(
     (wanted) =>
-      Number(/0:(\d\d)/.exec(document.querySelector("[role=timer]")?.textContent ?? "")?.[1]) >= wanted,
+      Number(
+        /0:(\d\d)/.exec(
+          document.querySelector("[role=timer]")?.textContent ?? "",
+        )?.[1],
+      ) >= wanted,
     seconds,
   );
 }
@@ -38,7 +42,12 @@ async function expectToPlay(page) {
 test.describe("with the microphone allowed", () => {
   test.use({ permissions: ["microphone"] });
 
-  test("acceptance check 5: text and a 20 s recording are kept, and deleting removes the file", async ({ page, browser, server, member }) => {
+  test("acceptance check 5: text and a 20 s recording are kept, and deleting removes the file", async ({
+    page,
+    browser,
+    server,
+    member,
+  }) => {
     test.slow();
     const fetched: string[] = [];
     page.on("request", (request) => fetched.push(request.url()));
@@ -59,8 +68,13 @@ test.describe("with the microphone allowed", () => {
 
     const download = page.waitForEvent("download");
     await button(page, "Save voice note").click();
-    const source = new BufferSource(readFileSync(await (await download).path()));
-    const track = await new Input({ source, formats: [MP4] }).getPrimaryAudioTrack();
+    const source = new BufferSource(
+      readFileSync(await (await download).path()),
+    );
+    const track = await new Input({
+      source,
+      formats: [MP4],
+    }).getPrimaryAudioTrack();
     expect(await track!.getCodec()).toBe("aac");
     expect(await track!.computeDuration()).toBeGreaterThan(15);
 
@@ -72,48 +86,73 @@ test.describe("with the microphone allowed", () => {
     await second.close();
 
     await button(page, "Delete reflection").click();
-    await expect(page.getByText("“Said aloud” and its voice note")).toBeVisible();
+    await expect(
+      page.getByText("“Said aloud” and its voice note"),
+    ).toBeVisible();
     await expectAccessible(page);
     await button(page, "Delete").click();
-    await expect(page.getByText("Your first reflection starts here")).toBeVisible();
+    await expect(
+      page.getByText("Your first reflection starts here"),
+    ).toBeVisible();
     expect(await deviceFiles(page, member)).toBe(0);
     await expect.poll(() => serverFiles(server, member)).toEqual([]);
   });
 
-  test("a recording made offline waits for the encoder, plays meanwhile, and then syncs by itself", async ({ page, context, server, member }) => {
+  test("a recording made offline waits for the encoder, plays meanwhile, and then syncs by itself", async ({
+    page,
+    context,
+    server,
+    member,
+  }) => {
     await newReflection(page);
     await context.setOffline(true);
     await recordFor(page, 3);
     await button(page, "Back").click();
     await entry(page, "Untitled", "voice note, Draft on this device").click();
-    await expect(page.getByText("This recording is safe on this device")).toBeVisible();
+    await expect(
+      page.getByText("This recording is safe on this device"),
+    ).toBeVisible();
     await expectToPlay(page);
     await button(page, "Back").click();
 
     await context.setOffline(false);
-    await expect(entry(page, "Untitled", SYNCED_NOTE)).toBeVisible({ timeout: 30_000 });
+    await expect(entry(page, "Untitled", SYNCED_NOTE)).toBeVisible({
+      timeout: 30_000,
+    });
     expect(serverFiles(server, member)).toHaveLength(1);
     expect(await deviceFiles(page, member)).toBe(1);
   });
 
-  test("a microphone that goes away leaves what was recorded", async ({ page, member: _ }) => {
+  test("a microphone that goes away leaves what was recorded", async ({
+    page,
+    member: _,
+  }) => {
     await newReflection(page);
     await page.evaluate(() => {
       const { mediaDevices } = navigator;
       const open = mediaDevices.getUserMedia.bind(mediaDevices);
-      mediaDevices.getUserMedia = async (wanted) => (window["microphone"] = await open(wanted));
+      mediaDevices.getUserMedia = async (wanted) =>
+        (window["microphone"] = await open(wanted));
     });
     await recordFor(page, 2);
     await page.evaluate(() => window["microphone"].getTracks()[0].stop());
-    await expect(button(page, "Save voice note")).toBeVisible({ timeout: 30_000 });
+    await expect(button(page, "Save voice note")).toBeVisible({
+      timeout: 30_000,
+    });
     await expectToPlay(page);
   });
 });
 
-test("a refused microphone is explained", async ({ page, context, member: _ }) => {
+test("a refused microphone is explained", async ({
+  page,
+  context,
+  member: _,
+}) => {
   await context.grantPermissions([]);
   await newReflection(page);
   await button(page, "Record").click();
-  await expect(page.getByText(/Allow it in your browser's settings/)).toBeVisible();
+  await expect(
+    page.getByText(/Allow it in your browser's settings/),
+  ).toBeVisible();
   await expectAccessible(page);
 });

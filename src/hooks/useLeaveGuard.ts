@@ -12,8 +12,8 @@ export function useLeaveGuard(
   const navigation = useNavigation();
   const [leaving, setLeaving] = useState(false);
   usePreventRemove(guarded && !leaving, () => {
- void mayLeave().then((yes) => yes && setLeaving(true));
- });
+    void mayLeave().then((yes) => yes && setLeaving(true));
+  });
   useEffect(() => {
     if (leaving) navigation.goBack();
   }, [leaving, navigation]);

@@ -44,6 +44,8 @@ export default function MoodChart({ month, days }: Props): ReactElement {
     <View
       accessible
       role="img"
+      // It gives the keyboard a place from which to scroll the page.
+      tabIndex={0}
       aria-label={inWords({ month, days })}
       // A tab that is out of view has no width.
       onLayout={({ nativeEvent }) =>

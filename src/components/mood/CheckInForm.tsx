@@ -14,7 +14,6 @@ import { MOOD_TAGS, type MoodTag } from "@/src/lib/vocabulary";
 import { notify } from "@/src/store/slices/statusSlice";
 import { saveMood } from "@/src/store/thunks/records";
 
-
 import Action from "../common/Action";
 import Choice from "../common/Choice";
 import ErrorText from "../common/ErrorText";
@@ -27,7 +26,11 @@ import MoodPicker from "./MoodPicker";
 
 const TAGS = MOOD_TAGS.map((value) => ({ value, label: tagName(value) }));
 
-export default function CheckInForm({ initialMood }: { initialMood?: number }): ReactElement {
+export default function CheckInForm({
+  initialMood,
+}: {
+  initialMood?: number;
+}): ReactElement {
   const dispatch = useAppDispatch();
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(moodFormSchema),
@@ -44,7 +47,10 @@ export default function CheckInForm({ initialMood }: { initialMood?: number }): 
   const [saved, setSaved] = useState(false);
   const [asking, setAsking] = useState(false);
   const hasNote = noteText.trim() !== "";
-  const leave = useLeaveGuard(hasNote, async () => { setAsking(true); return false; });
+  const leave = useLeaveGuard(hasNote, async () => {
+    setAsking(true);
+    return false;
+  });
   useUnloadGuard(hasNote);
 
   const save = handleSubmit(async (checkIn) => {

@@ -7,9 +7,12 @@ import ErrorText from "../common/ErrorText";
 import Page from "../common/Page";
 import ReflectionForm from "./ReflectionForm";
 
-
 /** Opens the reflection with this id, or a new one without. */
-export default function ReflectionLoader({ id }: { id?: string }): ReactElement {
+export default function ReflectionLoader({
+  id,
+}: {
+  id?: string;
+}): ReactElement {
   const { editor, error } = useEditor(id);
   if (editor) return <ReflectionForm editor={editor} />;
   return (

@@ -9,7 +9,10 @@ export interface PlaybackEvents {
 }
 
 /** Plays a voice note from its start. Returns the way to stop it. */
-export function playVoice(source: VoiceSource, events: PlaybackEvents): () => void {
+export function playVoice(
+  source: VoiceSource,
+  events: PlaybackEvents,
+): () => void {
   const player = createAudioPlayer(
     { uri: source.uri },
     { updateInterval: 250 },
