@@ -2,7 +2,7 @@ import { setTimeout as realSleep } from "node:timers/promises";
 
 import {
   act,
-  cleanup,
+  cleanupAsync,
   fireEvent,
   render,
   screen,
@@ -80,7 +80,7 @@ export async function killApp() {
     context.current = null;
   });
   store = null;
-  cleanup();
+  await cleanupAsync();
   jest.clearAllTimers();
 }
 

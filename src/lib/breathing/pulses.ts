@@ -11,7 +11,7 @@ export interface Pulse {
 const FAST_GAP_MS = 170;
 /** Its gap at empty lungs grows with the phase, but stays well under the shortest hold. */
 const slowGapMs = (durationMs: number): number =>
-  Math.min(720, 250 + 0.07 * durationMs);
+  Math.min(720, FAST_GAP_MS + 0.09 * durationMs);
 /** A train ends in a rest that is felt as a break, even when every pulse is a frame late. */
 const restMs = (lastGapMs: number): number => Math.max(400, 1.8 * lastGapMs);
 

@@ -1,0 +1,202 @@
+import { act, fireEvent, screen } from "@testing-library/react-native";
+
+import { disk } from "@/test/__mocks__/@react-native-async-storage/async-storage";
+import { setConnected } from "@/test/__mocks__/@react-native-community/netinfo";
+import { impacts } from "@/test/__mocks__/expo-haptics";
+import { wakeLocks } from "@/test/__mocks__/expo-keep-awake";
+import {
+  launchSignedIn,
+  pass,
+  see,
+  tap,
+  type,
+  until,
+  withApp,
+} from "@/test/app";
+import { feltPhases } from "@/test/breathing";
+import { standIn } from "@/test/standIn";
+
+withApp();
+
+const saved = (store) =>
+  store.getState().records.sessions.map(({ record }) => record);
+
+test("acceptance check 2: Reset paces 4-7-8 by touch, saves a completed Session, and starts the streak", async () => {
+  const { token } = await launchSignedIn();
+  await see("Streak: 0 days");
+  await tap("Reset");
+  expect(impacts).toHaveLength(1);
+  for (const [ms, label, left] of [
+    [0, "Inhale", "1:16"],
+    [4000, "Hold", "1:12"],
+    [7000, "Exhale", "1:05"],
+    [8000, "Inhale", "0:57"],
+  ]) {
+    await pass(ms);
+    expect(screen.getByText(label)).toBeOnTheScreen();
+    expect(screen.getByText(`${left} left`)).toBeOnTheScreen();
+  }
+  expect(wakeLocks.size).toBe(1);
+  await pass(60_000);
+
+  expect(feltPhases()).toEqual([
+    ...[0, 19, 38, 57].flatMap((s) => [
+      `inhale ${s}`,
+      `holdFull ${s + 4}`,
+      `exhale ${s + 11}`,
+    ]),
+    "end 76",
+  ]);
+  await see("4 breaths, 1:16");
+  expect(wakeLocks.size).toBe(0);
+  await tap("Done");
+  await see("Streak: 1 day");
+  await until(async () => {
+    expect(await standIn.records("sessions", token)).toMatchObject([
+      { kind: "breathe", ritualId: "4-7-8", durationS: 76, completed: true },
+    ]);
+  });
+  expect(await standIn.call("GET", "/streak", { token })).toMatchObject({
+    current: 1,
+  });
+});
+
+test("a double tap on Reset starts one session", async () => {
+  const { store } = await launchSignedIn();
+  const reset = screen.getByRole("button", { name: "Reset" });
+  await act(async () => {
+    fireEvent.press(reset);
+    fireEvent.press(reset);
+  });
+  expect(impacts).toHaveLength(1);
+  await pass(80_000);
+  expect(saved(store)).toHaveLength(1);
+});
+
+test("the default ritual works with no network, and its Session is sent later", async () => {
+  const member = await standIn.signIn();
+  setConnected(false);
+  const { store } = await launchSignedIn(member);
+  await tap("Reset");
+  await pass(80_000);
+  expect(store.getState().records.sessions).toMatchObject([
+    { syncState: "local" },
+  ]);
+  await act(async () => setConnected(true));
+  await until(() =>
+    expect(store.getState().records.sessions).toMatchObject([
+      { syncState: "synced" },
+    ]),
+  );
+});
+
+test.each([
+  [59_999, 59, "0 days"],
+  [60_000, 60, "1 day"],
+])(
+  "End at %i ms saves %i s, and the streak is %s",
+  async (ms, durationS, streak) => {
+    const { store } = await launchSignedIn();
+    await tap("Reset");
+    await pass(ms);
+    await tap("End");
+    await see(/^Saved/);
+    expect(saved(store)).toMatchObject([{ durationS, completed: false }]);
+    await tap("Done");
+    await see(`Streak: ${streak}`);
+  },
+);
+
+test("a session begun at 23:58 belongs to that day, and setting the clock changes nothing", async () => {
+  const { store } = await launchSignedIn();
+  await tap("Breathe", "tab");
+  await tap("5 min", "radio");
+  jest.setSystemTime(new Date(2026, 2, 9, 23, 58));
+  await tap("Start");
+  await pass(200_000);
+  jest.setSystemTime(new Date(2026, 2, 12, 7, 0));
+  await pass(110_000);
+  expect(saved(store)).toMatchObject([
+    { localDate: "2026-03-09", durationS: 304, completed: true },
+  ]);
+  expect(feltPhases().at(-1)).toBe("end 304");
+});
+
+test("a failed save is shown, and Retry saves the one Session", async () => {
+  const { store } = await launchSignedIn();
+  await until(() =>
+    expect(disk.rows("device").get("persist:catalogue")).toContain("Box"),
+  );
+  await tap("Reset");
+  await pass(100);
+  disk.full = true;
+  await pass(80_000);
+  await see(/storage may be full/);
+  disk.full = false;
+  await tap("Retry");
+  await see("Saved.");
+  expect(saved(store)).toMatchObject([{ durationS: 76, completed: true }]);
+});
+
+describe("the Breathe list", () => {
+  test("shows the real length, counts in silently, and remembers the choice", async () => {
+    const member = await launchSignedIn();
+    await tap("Breathe", "tab");
+    await tap(/^Box, 4-4-4-4/);
+    await tap("1 min", "radio");
+    await see("4 breaths, 1:04");
+    await tap("Other", "radio");
+    await type("Minutes", " 7 min");
+    await see("27 breaths, 7:12");
+    await pass(100);
+
+    await launchSignedIn({ token: member.token, user: member.user });
+    await tap("Breathe", "tab");
+    await see("27 breaths, 7:12");
+    await tap("Start");
+    await pass(2999);
+    expect(impacts).toEqual([]);
+    await pass(1);
+    expect(impacts).toHaveLength(1);
+    expect(screen.getByText("7:12 left")).toBeOnTheScreen();
+  });
+
+  test("a duration outside 1 to 60 gets a message, and can't be started", async () => {
+    await launchSignedIn();
+    await tap("Breathe", "tab");
+    await tap("Other", "radio");
+    await type("Minutes", "61");
+    await see("Choose a whole number of minutes from 1 to 60.");
+    expect(screen.getByRole("button", { name: "Start" })).toBeDisabled();
+  });
+
+  test("breath length is kept per ritual, and Reset uses it", async () => {
+    await launchSignedIn();
+    await tap("Breathe", "tab");
+    await tap("50%", "radio");
+    await tap(/^Even, 5-5/);
+    expect(screen.queryByRole("radio", { name: "50%" })).toBeNull();
+    expect(screen.getByRole("radio", { name: "100%" })).toBeChecked();
+    await tap("Home", "tab");
+    await see("2-3.5-4 · 1 min");
+    await tap("Reset");
+    await pass(70_000);
+    expect(feltPhases().slice(0, 4)).toEqual([
+      "inhale 0",
+      "holdFull 2",
+      "exhale 5.5",
+      "inhale 9.5",
+    ]);
+    await see("7 breaths, 1:06");
+  });
+
+  test("Feel the pattern plays the three feels once, and saves nothing", async () => {
+    const { store } = await launchSignedIn();
+    await tap("Breathe", "tab");
+    await tap("Feel the pattern");
+    await tap("Play one breath");
+    await pass(30_000);
+    expect(feltPhases()).toEqual(["inhale 0", "holdFull 4", "exhale 7"]);
+    expect(saved(store)).toEqual([]);
+  });
+});

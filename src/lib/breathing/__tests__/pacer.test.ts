@@ -1,0 +1,296 @@
+import fc from "fast-check";
+
+import { COUNT_IN_MS, Pacer } from "../pacer";
+import { planSession, pulseAt } from "../plan";
+import { anyMinutes, anyRitual, patternOf } from "./arbitraries";
+
+const START = 12_345.5;
+const RELAX = patternOf([4, 7, 8, 0]);
+
+/** A pacer on a clock that the test moves. Times are counted from its start. */
+function rig(plan = planSession(RELAX, 1), lateBy = () => 0) {
+  let now = START;
+  const timers = new Set<{ at: number; callback(): void }>();
+  const played: number[] = [];
+  const paces = [];
+  const planned: number[] = [];
+  for (let pulse; (pulse = pulseAt(plan, planned.length));)
+    planned.push(pulse.atMs);
+  const elapsed = () => Math.round((now - START) * 1000) / 1000;
+
+  const clock = {
+    now: () => now,
+    after(delayMs, callback) {
+      if (timers.size > 0) throw new Error("The pacer set a second timer.");
+      const timer = { at: now + Math.max(0.2, delayMs + lateBy()), callback };
+      timers.add(timer);
+      return () => timers.delete(timer);
+    },
+  };
+  const pacer = new Pacer(plan, clock, {
+    pulse: () => played.push(elapsed()),
+    paced: (pace) => paces.push({ ...pace, at: elapsed() }),
+  });
+
+  function runTo(atMs) {
+    for (
+      let [timer] = timers;
+      timer && timer.at <= Math.max(now, START + atMs) + 1e-6;
+      [timer] = timers
+    ) {
+      timers.delete(timer);
+      now = Math.max(now, timer.at);
+      timer.callback();
+    }
+    now = Math.max(now, START + atMs);
+  }
+  /** Time passes, and no timer fires. */
+  const stall = (ms) => (now += ms);
+  return {
+    pacer,
+    played,
+    planned,
+    paces,
+    timers,
+    runTo,
+    stall,
+    last: () => paces.at(-1),
+  };
+}
+
+const gapsOf = (times) => times.slice(1).map((time, i) => time - times[i]);
+
+test("on an exact clock every pulse is on its time, and the plan runs out once", () => {
+  fc.assert(
+    fc.property(anyRitual, anyMinutes, ({ pattern, percent }, minutes) => {
+      const plan = planSession(pattern, minutes, percent);
+      const { pacer, played, planned, paces, timers, runTo } = rig(plan);
+      pacer.play(0);
+      runTo(plan.totalMs + 5000);
+      expect(played.join()).toBe(planned.join());
+      expect(paces.filter(({ status }) => status === "finished")).toMatchObject(
+        [{ completed: true, furthestMs: plan.totalMs, at: plan.totalMs }],
+      );
+      expect(new Set(paces.flatMap(({ phase }) => phase ?? [])).size).toBe(
+        plan.cycles * plan.phases.length,
+      );
+      expect(paces.length / (plan.totalMs / 1000)).toBeLessThan(2);
+      expect(timers.size).toBe(0);
+    }),
+    { numRuns: 40 },
+  );
+});
+
+test("an hour with late and early timers ends with no accumulated error", () => {
+  fc.assert(
+    fc.property(
+      anyRitual,
+      fc.array(fc.integer({ min: -3, max: 40 }), {
+        minLength: 7,
+        maxLength: 31,
+      }),
+      ({ pattern, percent }, delays) => {
+        const plan = planSession(pattern, 60, percent);
+        let timer = 0;
+        const { pacer, played, planned, runTo, last } = rig(
+          plan,
+          () => delays[timer++ % delays.length],
+        );
+        pacer.play(0);
+        runTo(plan.totalMs + 5000);
+        expect(played).toHaveLength(planned.length);
+        expect(
+          played.filter(
+            (at, i) => at - planned[i] < -1.01 || at - planned[i] > 41,
+          ),
+        ).toEqual([]);
+        expect(last().at - plan.totalMs).toBeLessThanOrEqual(41);
+      },
+    ),
+    { numRuns: 15 },
+  );
+});
+
+test("whatever the stalls, no two pulses are played under 100 ms apart", () => {
+  fc.assert(
+    fc.property(
+      anyRitual,
+      fc.array(fc.oneof(fc.nat(120), fc.nat(1900)), {
+        minLength: 5,
+        maxLength: 40,
+      }),
+      ({ pattern, percent }, delays) => {
+        const plan = planSession(pattern, 1, percent);
+        let timer = 0;
+        const { pacer, played, runTo, last } = rig(
+          plan,
+          () => delays[timer++ % delays.length],
+        );
+        pacer.play(0);
+        runTo(plan.totalMs + 10_000);
+        expect(Math.min(...gapsOf(played))).toBeGreaterThanOrEqual(100);
+        expect(last()).toMatchObject({ status: "finished", completed: true });
+      },
+    ),
+    { numRuns: 300 },
+  );
+});
+
+test("a 300 ms stall anywhere drops late pulses, keeps a hold's tap, and leaves the rest on their times", () => {
+  for (let from = 0; from < 19_000; from += 13) {
+    const { pacer, played, planned, runTo, stall } = rig();
+    pacer.play(0);
+    runTo(from);
+    stall(300);
+    runTo(80_000);
+    const end = from + 300;
+    const missed = planned.filter((at) => at > from && at < end);
+    expect(played.filter((at) => at !== end)).toEqual(
+      planned.filter((at) => !missed.includes(at) && at !== end),
+    );
+    const madeUp = played.filter(
+      (at) => at === end && !planned.includes(end),
+    ).length;
+    if (missed.includes(4000)) expect(madeUp).toBe(1);
+    else
+      expect(madeUp).toBeLessThanOrEqual(
+        missed.some((at) => end - at <= 100) ? 1 : 0,
+      );
+  }
+});
+
+test("the count-in is silent, and isn't counted", () => {
+  const { pacer, played, paces, runTo, last } = rig();
+  pacer.play(COUNT_IN_MS);
+  runTo(2999);
+  expect(played).toEqual([]);
+  expect(
+    paces.map(({ secondsToGo, furthestMs }) => [secondsToGo, furthestMs]),
+  ).toEqual([
+    [3, 0],
+    [2, 0],
+    [1, 0],
+  ]);
+  runTo(90_000);
+  expect(played[0]).toBe(3000);
+  expect(last()).toMatchObject({ at: 79_000, furthestMs: 76_000 });
+});
+
+test("a pause mid-exhale is silent at once, and Resume begins that breath again", () => {
+  const { pacer, played, planned, timers, runTo, last } = rig();
+  pacer.play(0);
+  runTo(33_000);
+  pacer.pause("member");
+  expect(timers.size).toBe(0);
+  played.length = 0;
+  runTo(633_000);
+  expect(last()).toMatchObject({ status: "paused", positionMs: 33_000 });
+
+  pacer.play(COUNT_IN_MS);
+  runTo(640_000);
+  expect(last()).toMatchObject({
+    status: "running",
+    positionMs: 23_000,
+    furthestMs: 33_000,
+  });
+  runTo(800_000);
+  expect(played).toEqual(
+    planned.filter((at) => at >= 19_000).map((at) => at - 19_000 + 636_000),
+  );
+  expect(last()).toMatchObject({ completed: true, furthestMs: 76_000 });
+});
+
+test("pauses never add time, however many there are", () => {
+  fc.assert(
+    fc.property(
+      fc.array(fc.tuple(fc.nat(25_000), fc.nat(600_000)), {
+        minLength: 1,
+        maxLength: 8,
+      }),
+      (stretches) => {
+        const { pacer, runTo, last } = rig(planSession(RELAX, 10));
+        let [at, position, furthest] = [0, 0, 0];
+        for (const [playedMs, pausedMs] of stretches) {
+          pacer.play(COUNT_IN_MS);
+          runTo((at += playedMs));
+          pacer.pause("member");
+          runTo((at += pausedMs));
+          position =
+            position -
+            (position % 19_000) +
+            Math.max(0, playedMs - COUNT_IN_MS);
+          furthest = Math.max(furthest, position);
+        }
+        pacer.end();
+        expect(last()).toMatchObject({
+          status: "finished",
+          completed: false,
+          furthestMs: furthest,
+        });
+      },
+    ),
+  );
+});
+
+test.each([
+  [
+    "its timer",
+    ({ runTo }) => runTo(60_000),
+    { status: "paused", cause: "frozen" },
+  ],
+  [
+    "the news that the app was left",
+    ({ pacer }) => pacer.pause("away"),
+    { status: "paused", cause: "away" },
+  ],
+  [
+    "a tap on End",
+    ({ pacer }) => pacer.end(),
+    { status: "finished", completed: false },
+  ],
+])(
+  "frozen for 8 s and woken by %s, it stands where it froze, with no burst",
+  (_, wake, expected) => {
+    const session = rig();
+    session.pacer.play(0);
+    session.runTo(30_000);
+    const pulses = session.played.length;
+    session.stall(8000);
+    wake(session);
+    expect(session.last()).toMatchObject({ ...expected, furthestMs: 30_000 });
+    expect(session.played).toHaveLength(pulses);
+  },
+);
+
+test("a freeze across the end doesn't complete the session", () => {
+  const { pacer, runTo, stall, last } = rig();
+  pacer.play(0);
+  runTo(72_000);
+  stall(8000);
+  runTo(90_000);
+  expect(last().status).toBe("paused");
+  expect(last().furthestMs).toBeGreaterThan(71_000);
+  expect(last().furthestMs).toBeLessThanOrEqual(72_000);
+});
+
+test.each([
+  [-1, false],
+  [0, true],
+  [20, true],
+])(
+  "End %i ms from the last breath's end finishes once, completed: %s",
+  (offset, completed) => {
+    const { pacer, paces, runTo, stall } = rig();
+    pacer.play(0);
+    runTo(75_900);
+    stall(100 + offset);
+    pacer.end();
+    pacer.end();
+    pacer.play(0);
+    runTo(90_000);
+    expect(paces.filter(({ status }) => status === "finished")).toMatchObject([
+      { completed },
+    ]);
+    expect(paces.at(-1).status).toBe("finished");
+  },
+);
