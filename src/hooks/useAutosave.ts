@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent } from "react";
 import { AppState } from "react-native";
 
 import type { Editor } from "@/src/lib/journal/editor";
-import { whenAccountCloses } from "@/src/store/thunks/listening";
+import { whenAccountCloses } from "@/src/store/thunks/onAction";
 
 import { useAppDispatch, useAppSelector } from "./useStore";
 

@@ -4,7 +4,7 @@ import { useEffect, useRef, useState } from "react";
 import type { Draft } from "@/src/lib/journal/draft";
 import { draftsChanged, readDrafts } from "@/src/store/thunks/drafts";
 import { finishDraft } from "@/src/store/thunks/editors";
-import { onAction } from "@/src/store/thunks/listening";
+import { onAction } from "@/src/store/thunks/onAction";
 
 import { useAppDispatch, useAppSelector } from "./useStore";
 

@@ -10,7 +10,7 @@ import { selectReflectionRows } from "../selectors/records";
 import { notify } from "../slices/statusSlice";
 import { Context, type AppThunk, type OpenAccount } from "../types";
 import { readDraft, removeDraft, writeDraft } from "./drafts";
-import { whenAccountCloses } from "./listening";
+import { whenAccountCloses } from "./onAction";
 import { deleteReflection, saveReflection } from "./records";
 
 /** Bound to the account that is open now, so that a last save still reaches it while it closes. */
