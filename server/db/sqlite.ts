@@ -69,6 +69,8 @@ export async function openSqlite(path: string): Promise<Database> {
     file.pragma("synchronous = FULL");
     file.pragma("foreign_keys = ON");
     file.pragma("secure_delete = ON");
+    // Savepoints would otherwise spill members' text to the system's temporary folder.
+    file.pragma("temp_store = MEMORY");
     await migrate(queries, "sqlite");
   } catch (error) {
     file.close();

@@ -21,9 +21,9 @@ export interface MemberTables {
   writes: { user_id: string; kind: RecordKind; seq: number; stamp: string };
   streaks: {
     user_id: string;
-    current: number;
     best: number;
-    last_active_date: string | null;
+    /** JSON: streaks that devices reported, with days that no record shows. */
+    runs: string;
   };
   badges: { user_id: string; code: BadgeCode; earned_at: string };
   insights: { user_id: string; month: string; version: string; data: string };

@@ -1,31 +1,66 @@
-import { isDeepStrictEqual } from "node:util";
-
+import { dateOfDay, dayNumber } from "../../src/lib/calendar";
 import { mergeStreak, NO_STREAK } from "../../src/lib/progress/streak";
 import type { Streak } from "../../src/lib/schemas/progress";
 import type { Scope } from "../db/member";
 import { countedDates } from "../records/store";
 
-/** Merges the stored streak, a device's and the records' dates, and keeps the result. */
+const KEPT_RUNS = 100;
+
+/**
+ * The latest runs of days that devices have reported and the records don't show. A newer streak
+ * doesn't replace them, since a record that syncs late may still join the two.
+ */
+function unrecordedRuns(reported: Streak[], dates: Set<string>): Streak[] {
+  const longest = new Map<string, number>();
+  for (const { current, lastActiveDate } of reported) {
+    if (lastActiveDate === null) continue;
+    const last = dayNumber(lastActiveDate);
+    let recorded = 0;
+    while (recorded < current && dates.has(dateOfDay(last - recorded)))
+      recorded++;
+    if (recorded < current)
+      longest.set(
+        lastActiveDate,
+        Math.max(current, longest.get(lastActiveDate) ?? 0),
+      );
+  }
+  return [...longest]
+    .sort(([a], [b]) => b.localeCompare(a))
+    .slice(0, KEPT_RUNS)
+    .map(([lastActiveDate, current]) => ({
+      current,
+      best: current,
+      lastActiveDate,
+    }));
+}
+
+/** Merges what is stored, a device's streak and the records' dates. */
 export async function updateStreak(
   scope: Scope,
   sent: Streak = NO_STREAK,
 ): Promise<Streak> {
   const { queries, userId } = scope;
-  const stored =
-    (await queries
-      .selectFrom("streaks")
-      .select(["current", "best", "last_active_date as lastActiveDate"])
-      .where("user_id", "=", userId)
-      .executeTakeFirst()) ?? NO_STREAK;
+  const stored = (await queries
+    .selectFrom("streaks")
+    .select(["best", "runs"])
+    .where("user_id", "=", userId)
+    .executeTakeFirst()) ?? { best: 0, runs: "[]" };
   const dates = new Set([
     ...(await countedDates(scope, "sessions")),
     ...(await countedDates(scope, "moods")),
   ]);
 
-  const streak = mergeStreak([stored, sent], [...dates]);
-  if (!isDeepStrictEqual(streak, stored)) {
-    const { lastActiveDate, current, best } = streak;
-    const row = { current, best, last_active_date: lastActiveDate };
+  const reported = [
+    ...(JSON.parse(stored.runs) as Streak[]),
+    { ...NO_STREAK, best: stored.best },
+    sent,
+  ];
+  const streak = mergeStreak(reported, [...dates]);
+  const row = {
+    best: streak.best,
+    runs: JSON.stringify(unrecordedRuns(reported, dates)),
+  };
+  if (row.best !== stored.best || row.runs !== stored.runs) {
     await queries
       .insertInto("streaks")
       .values({ user_id: userId, ...row })

@@ -1,4 +1,5 @@
-import { randomBytes } from "node:crypto";
+import { randomUUID } from "node:crypto";
+import { sql } from "kysely";
 
 import type { RecordKind } from "../../src/lib/vocabulary";
 import type { Scope } from "../db/member";
@@ -27,7 +28,8 @@ export async function lastWrite(
 ): Promise<Write> {
   const last = await writesOf(scope, kind)
     .orderBy("seq", "desc")
-    .limit(1)
+    // With a bound limit, SQLite plans the statement again on every run.
+    .limit(sql.lit(1))
     .executeTakeFirst();
   return last ?? BEFORE_ANY;
 }
@@ -57,7 +59,7 @@ export async function logWrite(
       user_id: scope.userId,
       kind,
       seq: seq + count,
-      stamp: randomBytes(8).toString("hex"),
+      stamp: randomUUID().slice(-12),
     })
     .execute();
   return seq + 1;

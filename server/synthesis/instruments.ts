@@ -1,5 +1,5 @@
+import { addWind } from "./air";
 import { brownNoise, filter, lowPass } from "./filters";
-import { addWind } from "./outdoors";
 import {
   addBed,
   addSignal,

@@ -1,3 +1,4 @@
+import { summerNight } from "./air";
 import { brownNoise, pinkNoise } from "./filters";
 import {
   singingBowls,
@@ -6,13 +7,6 @@ import {
   windChimes,
 } from "./instruments";
 import {
-  forestStream,
-  gentleRain,
-  oceanWaves,
-  rainOnTheRoof,
-  summerNight,
-} from "./outdoors";
-import {
   addBed,
   type Random,
   type Signal,
@@ -20,6 +14,7 @@ import {
   type Stereo,
   whiteNoise,
 } from "./signal";
+import { forestStream, gentleRain, oceanWaves, rainOnTheRoof } from "./water";
 
 export type Recipe = (random: Random) => Stereo;
 

@@ -13,19 +13,15 @@ const notAac = (): ApiError =>
   new ApiError(
     415,
     "not_aac",
-    "A voice note must be a whole recording in AAC, such as an .m4a file.",
+    "A voice note must be AAC audio, such as an .m4a file.",
   );
 
 async function secondsOf(input: Input): Promise<number> {
-  const { EncodedPacketSink } = await mediabunny();
   const [track, ...others] = await input.getTracks();
   if (!track || others.length > 0 || (await track.getCodec()) !== "aac")
     throw notAac();
 
-  // A file that was cut short still lists its last packet, which then can't be read.
-  const last = await new EncodedPacketSink(track).getPacket(Infinity);
-  if (!last) throw notAac();
-  const seconds = last.timestamp + last.duration;
+  const seconds = await track.computeDuration();
   if (seconds > LIMITS.voiceSeconds + SLACK_SECONDS) {
     throw new ApiError(
       413,

@@ -1,12 +1,3 @@
-import {
-  BufferTarget,
-  EncodedAudioPacketSource,
-  EncodedPacket,
-  Mp4OutputFormat,
-  Output,
-  type OutputFormat,
-} from "mediabunny";
-
 /** One frame of silence in each codec, at 48 kHz in mono. */
 const CODECS = {
   aac: {
@@ -21,8 +12,23 @@ const CODECS = {
 export async function aRecording(
   seconds: number,
   codec: keyof typeof CODECS = "aac",
-  format: OutputFormat = new Mp4OutputFormat(),
+  container: "mp4" | "fragmented" | "adts" = "mp4",
 ): Promise<Buffer> {
+  // Imported as the server imports it, or a second copy would load.
+  const {
+    AdtsOutputFormat,
+    BufferTarget,
+    EncodedAudioPacketSource,
+    EncodedPacket,
+    Mp4OutputFormat,
+    Output,
+  } = await import("mediabunny");
+  const format =
+    container === "adts"
+      ? new AdtsOutputFormat()
+      : new Mp4OutputFormat({
+          fastStart: container === "fragmented" && container,
+        });
   const { frame, frameS, config } = CODECS[codec];
   const target = new BufferTarget();
   const output = new Output({ format, target });

@@ -15,7 +15,6 @@ import {
   silence,
   type Stereo,
   sway,
-  whiteNoise,
 } from "./signal";
 import { arch, glide, place, plop, ring } from "./voices";
 
@@ -68,11 +67,11 @@ export function gentleRain(random: Random): Stereo {
   const hiss = filter(
     pinkNoise(random),
     highPass(350, 0.5),
-    lowPass(7000, 0.5),
+    lowPass(5500, 0.5),
   );
   addBed(mix, hiss, 0.027, sway(3, 0.85, 1.1));
-  scatter(mix, random, 260, 0.14, () => drop(random, 1500, 10_000, 0.0012));
-  scatter(mix, random, 22, 0.6, () => drop(random, 900, 7000, 0.003));
+  scatter(mix, random, 260, 0.11, () => drop(random, 1500, 10_000, 0.0012));
+  scatter(mix, random, 26, 0.9, () => drop(random, 900, 7000, 0.003));
   scatter(mix, random, 3, 0.15, () => bubble(random, 900, 2600));
   return mix;
 }
@@ -161,55 +160,5 @@ export function forestStream(random: Random): Stereo {
   scatter(mix, random, 14, 0.12, () => bubble(random, 220, 600));
   for (let atS = 2; atS < SECONDS - 2; atS += random.between(3, 8))
     addBirdCall(mix, random, atS);
-  return mix;
-}
-
-/** Gusts, which sound higher as they blow harder. */
-export function addWind(mix: Stereo, random: Random, level: number): Envelope {
-  const [slow, quick] = [sway(3, 0.3, 1, 0.1), sway(7, 0.6, 1)];
-  const gust: Envelope = (where) => slow(where) * quick(where);
-  const air = whiteNoise(random);
-  addBed(mix, filter(air.slice(), bandPass(220, 1), lowPass(900)), level, gust);
-  addBed(
-    mix,
-    filter(air, bandPass(620, 2), lowPass(2000)),
-    level / 2,
-    (where) => gust(where) ** 2,
-  );
-  return gust;
-}
-
-export function summerNight(random: Random): Stereo {
-  const mix = silence();
-  addBed(
-    mix,
-    filter(brownNoise(random), lowPass(700, 0.5)),
-    0.05,
-    sway(2, 0.8, 1.1),
-  );
-  addBed(
-    mix,
-    filter(whiteNoise(random), bandPass(4400, 12), bandPass(4400, 6)),
-    0.003,
-  );
-  const crickets = 6;
-  for (let cricket = 0; cricket < crickets; cricket++) {
-    const hz = random.between(3500, 4900);
-    const pulse = glide(hz, hz * 0.97, 0.022, arch);
-    const chirps = Math.round(random.between(70, 130));
-    const nearness = sway(random.pick([1, 2, 3]), 0.005, 0.045, random.next());
-    const offset = random.next();
-    for (let chirp = 0; chirp < chirps; chirp++) {
-      const where = (chirp + offset + random.between(0, 0.08)) / chirps;
-      for (let i = 0; i < 4; i++)
-        place(
-          mix,
-          pulse,
-          where * SECONDS + i * 0.032,
-          nearness(where),
-          (cricket + 0.5) / crickets,
-        );
-    }
-  }
   return mix;
 }

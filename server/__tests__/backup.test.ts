@@ -1,0 +1,89 @@
+import assert from "node:assert/strict";
+import { execFileSync, spawnSync } from "node:child_process";
+import { join } from "node:path";
+import { it } from "node:test";
+
+import { clientOf, refusal } from "./support/client";
+import { stepsIn } from "./support/docs";
+import {
+  createPostgresDatabase,
+  isSuperuser,
+  onEachEngine,
+  POSTGRES_URL,
+} from "./support/engines";
+import { tempFolder } from "./support/folders";
+import { aRecording } from "./support/recordings";
+import { aReflection } from "./support/records";
+import { startServer } from "./support/testServer";
+
+const has = (program) => spawnSync(program, ["--version"]).status === 0;
+
+onEachEngine("the manual's backup and restore", (engine) => {
+  it("bring back records and voice notes, and devices notice what was lost", async (t) => {
+    const onPostgres = engine === "postgres";
+    const program = onPostgres ? "pg_dump" : "sqlite3";
+    if (!has(program)) return t.skip(`needs ${program}`);
+    if (onPostgres && !(await isSuperuser()))
+      return t.skip("needs a superuser");
+
+    const database = onPostgres
+      ? await createPostgresDatabase("login")
+      : undefined;
+    const folder = tempFolder();
+    const env = {
+      DATA_DIR: join(folder, "data"),
+      BACKUP: join(folder, "backup"),
+      DATABASE_URL: database?.url,
+    };
+    if (database)
+      env.ADMIN_URL = Object.assign(new URL(POSTGRES_URL), {
+        pathname: new URL(database.url).pathname,
+      }).href;
+    const [backUp, restore] = stepsIn(
+      "server.md",
+      onPostgres ? "On PostgreSQL" : "On SQLite",
+    ).map(
+      (steps) => () =>
+        execFileSync("sh", ["-ec", steps], { env: { ...process.env, ...env } }),
+    );
+    let server = await startServer(env);
+    t.after(() => server.stop().then(database?.drop));
+
+    const phone = await server.signIn();
+    const [kept, lost] = [aReflection({ voicePath: "a1.m4a" }), aReflection()];
+    const audio = await aRecording(1);
+    await phone.save("reflections", kept);
+    await phone.put(`/reflections/${kept.id}/voice`, audio);
+    const early = await phone.pull("reflections");
+    backUp();
+    await phone.save("reflections", lost);
+    await phone.delete(`/reflections/${kept.id}/voice`);
+    const late = await phone.pull("reflections");
+
+    await server.stop();
+    restore();
+    server = await startServer(env);
+
+    const member = clientOf(server.origin, phone.token);
+    assert.deepEqual(await member.pull("reflections"), early);
+    assert.deepEqual(
+      (await member.get(`/reflections/${kept.id}/voice`)).bytes,
+      audio,
+    );
+    for (let i = 0; i < 4; i++) {
+      assert.deepEqual(
+        refusal(await member.get(`/reflections?cursor=${late.cursor}`)),
+        [410, "cursor_unknown"],
+      );
+      await member.save("reflections", aReflection());
+    }
+    assert.equal(
+      (await member.pull("reflections", early.cursor)).records.length,
+      4,
+    );
+    assert.deepEqual(await member.save("reflections", ...late.records), [
+      "saved",
+      "saved",
+    ]);
+  });
+});

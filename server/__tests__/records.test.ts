@@ -1,0 +1,205 @@
+import fc from "fast-check";
+import assert from "node:assert/strict";
+import { randomUUID } from "node:crypto";
+import { it } from "node:test";
+
+import { LIMITS } from "../../src/lib/limits";
+import { RECORD_KINDS } from "../../src/lib/vocabulary";
+import { refusal } from "./support/client";
+import { onEachEngine } from "./support/engines";
+import {
+  aMood,
+  aReflection,
+  aSession,
+  idsOf,
+  MAKERS,
+  several,
+} from "./support/records";
+import { serverFor } from "./support/testServer";
+
+onEachEngine("saving records", (engine) => {
+  const server = serverFor(engine);
+
+  for (const kind of RECORD_KINDS) {
+    const make = MAKERS[kind];
+
+    it(`stores ${kind} as sent, and a resend is no change`, async () => {
+      const member = await server.signIn();
+      const record = make();
+      assert.deepEqual(
+        await member.save(kind, { ...record, syncState: "local" }),
+        ["saved"],
+      );
+      const { records, cursor } = await member.pull(kind);
+      assert.deepEqual(records, [{ ...record, userId: member.user.id }]);
+
+      assert.deepEqual(await member.save(kind, record, records[0]), [
+        "saved",
+        "saved",
+      ]);
+      assert.deepEqual(await member.pull(kind, cursor), {
+        records: [],
+        cursor,
+      });
+    });
+
+    it(`saves the valid ${kind} of a batch`, async () => {
+      const member = await server.signIn();
+      const [first, last] = [make(), make()];
+      const records = [first, make({ id: "7" }), null, "text", [], last];
+      const { results } = (await member.put(`/${kind}`, { records })).body;
+      assert.deepEqual(
+        results.map(({ status }) => status),
+        ["saved", ...several(4, () => "invalid"), "saved"],
+      );
+      assert.deepEqual(results[1], {
+        id: "7",
+        status: "invalid",
+        reason: "id: An id must be a UUID.",
+      });
+      assert.deepEqual(idsOf((await member.pull(kind)).records), [
+        first.id,
+        last.id,
+      ]);
+    });
+
+    it(`refuses too many ${kind}, or another user's, and saves none`, async () => {
+      const member = await server.signIn();
+      const put = async (records) =>
+        refusal(await member.put(`/${kind}`, { records }));
+      assert.deepEqual(await put(several(201, () => make())), [400, "invalid"]);
+      assert.deepEqual(await put([make(), make({ userId: randomUUID() })]), [
+        403,
+        "forbidden",
+      ]);
+      assert.deepEqual(await member.save(kind), []);
+      assert.deepEqual((await member.pull(kind)).records, []);
+    });
+  }
+
+  it("combines versions of a session, in one batch or several", async () => {
+    const member = await server.signIn();
+    const session = aSession({ durationS: 30, completed: false });
+    await member.save(
+      "sessions",
+      { ...session, durationS: 76, completed: true },
+      { ...session, healthSynced: true },
+    );
+    await member.save("sessions", { ...session, id: session.id.toUpperCase() });
+    assert.deepEqual((await member.pull("sessions")).records, [
+      {
+        ...session,
+        userId: member.user.id,
+        durationS: 76,
+        completed: true,
+        healthSynced: true,
+      },
+    ]);
+  });
+
+  it("overwrites a mood", async () => {
+    const member = await server.signIn();
+    const mood = aMood();
+    await member.save("moods", mood);
+    const { cursor } = await member.pull("moods");
+    await member.save("moods", { ...mood, mood: 1 });
+    assert.equal((await member.pull("moods", cursor)).records[0].mood, 1);
+  });
+
+  it("derives a missing date from the user's time zone, once", async () => {
+    for (const [timezone, at, localDate] of [
+      ["America/New_York", "2026-11-01T04:30:00Z", "2026-11-01"],
+      ["America/New_York", "2026-11-02T04:45:00Z", "2026-11-01"],
+      ["Asia/Kathmandu", "2027-03-09T18:15:00Z", "2027-03-10"],
+      ["Asia/Kathmandu", "2027-03-09T18:14:59Z", "2027-03-09"],
+      ["UTC", "2027-03-09T23:59:59Z", "2027-03-09"],
+    ]) {
+      const member = await server.signIn(undefined, timezone);
+      const mood = aMood({ createdAt: at, localDate: undefined });
+      await member.save("moods", mood);
+      await member.save(
+        "sessions",
+        aSession({ startedAt: at, localDate: undefined }),
+      );
+      await member.put("/account", { timezone: "Pacific/Kiritimati" });
+      await member.save("moods", mood);
+      for (const kind of ["moods", "sessions"])
+        assert.equal((await member.pull(kind)).records[0].localDate, localDate);
+    }
+  });
+
+  it("gives back any text exactly", async () => {
+    const member = await server.signIn();
+    const anyUnit = fc.oneof(
+      fc.integer({ min: 0, max: 0xffff }),
+      fc.constantFrom(0, 0x5c, 0xd83d, 0xde00),
+    );
+    const anyText = fc.string({
+      unit: anyUnit.map((unit) => String.fromCharCode(unit)),
+      maxLength: 80,
+      size: "max",
+    });
+    const texts = [
+      "😀 مرحبا 日本語\r\n<script>'%\\u0000",
+      ...fc.sample(anyText, { seed: 1, numRuns: 150 }),
+    ];
+    await member.save("moods", ...texts.map((note) => aMood({ note })));
+    await member.save(
+      "reflections",
+      ...texts.map((text) => aReflection({ title: text, body: text })),
+    );
+    assert.deepEqual(
+      (await member.pull("moods")).records.map(({ note }) => note),
+      texts,
+    );
+    assert.deepEqual(
+      (await member.pull("reflections")).records.map(({ title, body }) => [
+        title,
+        body,
+      ]),
+      texts.map((text) => [text, text]),
+    );
+  });
+
+  it("names the field that is over its limit", async () => {
+    const member = await server.signIn();
+    const records = [280, 281].map((count) =>
+      aMood({ note: "😀".repeat(count) }),
+    );
+    const { results } = (await member.put("/moods", { records })).body;
+    assert.deepEqual(
+      results.map(({ reason }) => reason),
+      [undefined, "note: Use at most 280 characters."],
+    );
+  });
+
+  it("takes a full batch at every limit, with every character escaped", async () => {
+    const member = await server.signIn();
+    const revision = Object.fromEntries(
+      several(LIMITS.revisionWriters, () => [randomUUID(), 2 ** 31]),
+    );
+    const escaped = (count) => "\\ud83d\\ude00".repeat(count);
+    const batches = {
+      reflections: () =>
+        aReflection({
+          title: `@${LIMITS.titleCharacters}`,
+          body: `@${LIMITS.bodyCharacters}`,
+          revision,
+        }),
+      moods: () => aMood({ note: `@${LIMITS.noteCharacters}` }),
+    };
+    for (const [kind, make] of Object.entries(batches)) {
+      const json = JSON.stringify({
+        records: several(LIMITS.batchRecords, make),
+      });
+      const { body } = await member.put(
+        `/${kind}`,
+        json.replace(/@(\d+)/g, (_, count) => escaped(count)),
+      );
+      assert.equal(
+        body.results.filter(({ status }) => status === "saved").length,
+        LIMITS.batchRecords,
+      );
+    }
+  });
+});
