@@ -80,8 +80,8 @@ export function rainOnTheRoof(random: Random): Stereo {
   const mix = silence();
   const wash = filter(pinkNoise(random), highPass(90), lowPass(2200, 0.5));
   addBed(mix, wash, 0.036, sway(4, 0.8, 1.15));
-  scatter(mix, random, 160, 0.18, () => drop(random, 350, 3500, 0.004));
-  scatter(mix, random, 16, 0.6, () => drop(random, 220, 2600, 0.007));
+  scatter(mix, random, 160, 0.15, () => drop(random, 350, 3500, 0.004));
+  scatter(mix, random, 20, 0.75, () => drop(random, 250, 3400, 0.007));
   return mix;
 }
 
