@@ -1,3 +1,67 @@
-export default function PaywallScreen(): null {
-  return null;
+import type { ReactElement } from "react";
+import { AppState, StyleSheet, View } from "react-native";
+import { Text, useTheme } from "react-native-paper";
+
+import Emblem from "@/src/components/common/Emblem";
+import Page from "@/src/components/common/Page";
+import Quiet from "@/src/components/common/Quiet";
+import PlanOffer from "@/src/components/premium/PlanOffer";
+import { useAppDispatch, useAppSelector } from "@/src/hooks/useStore";
+import { selectRituals } from "@/src/store/selectors/breathing";
+import { preferencesChanged } from "@/src/store/slices/preferencesSlice";
+import { notify } from "@/src/store/slices/statusSlice";
+import { startRitual } from "@/src/store/thunks/breathing";
+import { playSound } from "@/src/store/thunks/sounds";
+import { layout } from "@/src/ui/styles/layout";
+
+import type { ScreenProps } from "./navigation/routes";
+
+export default function PaywallScreen({
+  navigation,
+  route: { params },
+}: ScreenProps<"Paywall">): ReactElement {
+  const dispatch = useAppDispatch();
+  const { colors } = useTheme();
+  const ritual = useAppSelector((state) =>
+    selectRituals(state).find(({ id }) => id === params?.ritualId),
+  );
+  const sound = useAppSelector((state) =>
+    state.catalogue.sounds.find(({ id }) => id === params?.soundId),
+  );
+  const wanted = ritual?.name ?? sound?.title;
+
+  /** A slow purchase can end after the member has left. Then nothing starts by itself. */
+  async function goOn(): Promise<void> {
+    const here = navigation.isFocused();
+    const watching = here && AppState.currentState !== "background";
+    if (watching && ritual) {
+      dispatch(preferencesChanged({ ritualId: ritual.id }));
+      dispatch(startRitual(ritual));
+      navigation.replace("Session");
+    } else if (watching && sound) {
+      await dispatch(playSound(sound));
+      navigation.popTo("Player");
+    } else {
+      dispatch(notify("Premium is unlocked."));
+      if (here) navigation.goBack();
+    }
+  }
+
+  return (
+    <Page>
+      <View style={[layout.centred, styles.calm]}>
+        <Emblem size={104} color={colors.primary} />
+        <Text variant="headlineSmall" style={layout.centredText}>
+          {wanted ? `Unlock ${wanted}` : "More ways to unwind"}
+        </Text>
+        <Quiet variant="bodyLarge" style={layout.centredText}>
+          Premium opens every ritual and sound. Your records stay yours when it
+          ends.
+        </Quiet>
+      </View>
+      <PlanOffer onUnlocked={() => void goOn()} />
+    </Page>
+  );
 }
+
+const styles = StyleSheet.create({ calm: { gap: 8 } });

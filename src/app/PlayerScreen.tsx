@@ -1,3 +1,30 @@
-export default function PlayerScreen(): null {
-  return null;
+import { useEffect, type ReactElement } from "react";
+
+import Page from "@/src/components/common/Page";
+import Quiet from "@/src/components/common/Quiet";
+import NowPlaying from "@/src/components/sounds/NowPlaying";
+import PlayerControls from "@/src/components/sounds/PlayerControls";
+import { useAppDispatch, useAppSelector } from "@/src/hooks/useStore";
+import { selectCurrentSound } from "@/src/store/selectors/sounds";
+import { readSoundCache } from "@/src/store/thunks/sounds";
+
+export default function PlayerScreen(): ReactElement {
+  const dispatch = useAppDispatch();
+  const sound = useAppSelector(selectCurrentSound);
+  useEffect(() => void dispatch(readSoundCache()), [dispatch]);
+
+  return (
+    <Page>
+      {sound ? (
+        <>
+          <NowPlaying sound={sound} />
+          <PlayerControls />
+        </>
+      ) : (
+        <Quiet variant="bodyLarge">
+          Nothing is playing. Choose a track in Sounds.
+        </Quiet>
+      )}
+    </Page>
+  );
 }

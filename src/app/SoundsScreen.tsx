@@ -1,3 +1,100 @@
-export default function SoundsScreen(): null {
-  return null;
+import { useFocusEffect } from "@react-navigation/native";
+import { useCallback, useMemo, useState, type ReactElement } from "react";
+import { SectionList, StyleSheet, View } from "react-native";
+import { Icon, Text, useTheme } from "react-native-paper";
+
+import Action from "@/src/components/common/Action";
+import Callout from "@/src/components/common/Callout";
+import Panel from "@/src/components/common/Panel";
+import Quiet from "@/src/components/common/Quiet";
+import SoundBar from "@/src/components/sounds/SoundBar";
+import TrackRow from "@/src/components/sounds/TrackRow";
+import { CATEGORIES } from "@/src/constants/sounds";
+import { useAppDispatch, useAppSelector } from "@/src/hooks/useStore";
+import { SOUND_CATEGORIES } from "@/src/lib/vocabulary";
+import { selectCurrentSound } from "@/src/store/selectors/sounds";
+import { soundsChanged } from "@/src/store/slices/soundsSlice";
+import { refreshCatalogue } from "@/src/store/thunks/catalogue";
+import { loadPlayer, readSoundCache } from "@/src/store/thunks/sounds";
+import { layout } from "@/src/ui/styles/layout";
+
+// This screen is fetched soon after Home. The player comes with it, to be ready for a tap on either.
+loadPlayer().catch(() => undefined);
+
+/** Fills a tall screen, counting each category's header and footer. */
+const FIRST_ROWS = 24;
+
+export default function SoundsScreen(): ReactElement {
+  const dispatch = useAppDispatch();
+  const { colors } = useTheme();
+  const sounds = useAppSelector((state) => state.catalogue.sounds);
+  const current = useAppSelector(selectCurrentSound);
+  const [fetching, setFetching] = useState(true);
+
+  const refresh = useCallback(() => {
+    setFetching(true);
+    void dispatch(readSoundCache());
+    void dispatch(refreshCatalogue()).then((reachable) => {
+      dispatch(soundsChanged({ reachable }));
+      setFetching(false);
+    });
+  }, [dispatch]);
+  useFocusEffect(refresh);
+
+  const sections = useMemo(
+    () =>
+      SOUND_CATEGORIES.map((key) => ({
+        key,
+        data: sounds.filter(({ category }) => category === key),
+      })).filter(({ data }) => data.length > 0),
+    [sounds],
+  );
+
+  const empty = fetching ? (
+    <Quiet variant="bodyLarge">Loading the sounds…</Quiet>
+  ) : (
+    <Callout message="The sounds couldn't be loaded. Check your connection.">
+      <Action mode="text" onPress={refresh}>
+        Retry
+      </Action>
+    </Callout>
+  );
+
+  return (
+    <View style={layout.fill}>
+      <SectionList
+        sections={sections}
+        initialNumToRender={FIRST_ROWS}
+        stickySectionHeadersEnabled={false}
+        contentContainerStyle={[layout.column, styles.list]}
+        ListEmptyComponent={empty}
+        renderItem={({ item }) => <TrackRow sound={item} />}
+        renderSectionHeader={({ section: { key } }) => (
+          <View style={[layout.row, styles.category]}>
+            <Text role="heading" aria-level={2} variant="titleMedium">
+              {CATEGORIES[key].name}
+            </Text>
+            <Icon
+              source={CATEGORIES[key].icon}
+              size={18}
+              color={colors.primary}
+            />
+          </View>
+        )}
+      />
+      {current && (
+        <View style={layout.column}>
+          <Panel style={styles.bar}>
+            <SoundBar sound={current} />
+          </Panel>
+        </View>
+      )}
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({
+  list: { padding: 20, paddingTop: 0 },
+  category: { paddingTop: 16, paddingBottom: 4 },
+  bar: { margin: 12, marginTop: 4, paddingVertical: 8 },
+});

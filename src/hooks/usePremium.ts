@@ -1,7 +1,9 @@
 import { unlocksPremium } from "@/src/lib/entitlement";
 
 import { useNow } from "./useNow";
+import { useAppSelector } from "./useStore";
 
 export function usePremium(): boolean {
-  return unlocksPremium(null, useNow());
+  const entitlement = useAppSelector((state) => state.kept.entitlement);
+  return unlocksPremium(entitlement, useNow());
 }

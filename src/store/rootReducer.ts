@@ -1,10 +1,12 @@
 import { accountSlice } from "./slices/accountSlice";
 import { breathingSlice } from "./slices/breathingSlice";
+import { keptSlice } from "./slices/keptSlice";
 import { lockSlice } from "./slices/lockSlice";
 import { catalogueSchema, catalogueSlice } from "./slices/catalogueSlice";
 import { preferencesSchema, preferencesSlice } from "./slices/preferencesSlice";
 import { progressSlice } from "./slices/progressSlice";
 import { recordsReducer } from "./slices/recordsSlice";
+import { soundSettingsSchema, soundsSlice } from "./slices/soundsSlice";
 import { statusSlice } from "./slices/statusSlice";
 import { persisted } from "./persisted";
 import { combineReducers } from "@reduxjs/toolkit";
@@ -19,6 +21,12 @@ export function createRootReducer(onWriteFailed: () => void) {
     progress: progressSlice.reducer,
     breathing: breathingSlice.reducer,
     lock: lockSlice.reducer,
+    kept: keptSlice.reducer,
+    sounds: persisted(
+      soundsSlice.reducer,
+      { key: "sounds", schema: soundSettingsSchema },
+      onWriteFailed,
+    ),
     preferences: persisted(
       preferencesSlice.reducer,
       { key: "preferences", schema: preferencesSchema },

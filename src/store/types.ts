@@ -7,6 +7,7 @@ import type {
 
 import type { Pacer } from "@/src/lib/breathing/pacer";
 import type { Api } from "@/src/services/api/client";
+import type { Playback } from "@/src/services/sounds/playback";
 import type { AccountStorage } from "@/src/services/storage/accountStorage";
 import type { Outbox } from "@/src/services/sync/outbox";
 
@@ -29,6 +30,7 @@ export interface OpenAccount {
 export class Context {
   current: OpenAccount | null = null;
   pacer: Pacer | null = null;
+  playback: Playback | null = null;
   /** Settles when the last account has finished closing. */
   closing: Promise<unknown> = Promise.resolve();
 

@@ -1,9 +1,26 @@
+import axios from "axios";
+import type { DownloadOptions } from "expo-file-system";
+
 import { onNewDevice } from "../device";
 
 /** Every file on the device, by URI. */
 export const files = new Map<string, Uint8Array>();
 
-onNewDevice(() => files.clear());
+/** `before` holds a download up, and `cutShort` ends it early without an error. */
+export const downloads = {
+  count: 0,
+  before: Promise.resolve(),
+  cutShort: false,
+};
+
+onNewDevice(() => {
+  files.clear();
+  Object.assign(downloads, {
+    count: 0,
+    before: Promise.resolve(),
+    cutShort: false,
+  });
+});
 
 class Entry {
   uri: string;
@@ -18,6 +35,21 @@ class Entry {
 }
 
 export class File extends Entry {
+  /** As on Android, it writes straight to the destination, and a failure leaves that behind. */
+  static async downloadFileAsync(
+    url: string,
+    to: File,
+    { signal }: DownloadOptions = {},
+  ) {
+    if (to.exists) throw new Error("Destination already exists");
+    downloads.count += 1;
+    to.create();
+    await downloads.before;
+    const { data } = await axios.get(url, { responseType: "arraybuffer" });
+    if (signal?.aborted) throw new Error("The operation was aborted.");
+    to.write(downloads.cutShort ? data.subarray(0, 10) : data);
+    return to;
+  }
   get exists() {
     return files.has(this.uri);
   }

@@ -1,8 +1,12 @@
 import type { Listen } from "../types";
 import { listenForAccount } from "./account";
 import { listenForBreathing } from "./breathing";
+import { listenForHealth } from "./health";
+import { listenForKept } from "./kept";
 import { listenForLock } from "./lock";
 import { listenForProgress } from "./progress";
+import { listenForReminder } from "./reminder";
+import { listenForSounds } from "./sounds";
 import { listenForSync } from "./sync";
 
 export const LISTENERS: ((listen: Listen) => void)[] = [
@@ -11,4 +15,8 @@ export const LISTENERS: ((listen: Listen) => void)[] = [
   listenForBreathing,
   listenForLock,
   listenForAccount,
+  listenForKept,
+  listenForSounds,
+  listenForHealth,
+  listenForReminder,
 ];

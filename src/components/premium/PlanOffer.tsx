@@ -1,0 +1,92 @@
+import { useEffect, useState, type ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { useAppDispatch } from "@/src/hooks/useStore";
+import { useTask } from "@/src/hooks/useTask";
+import { messageOf } from "@/src/lib/errors";
+import type { Plan } from "@/src/services/billing/billingService";
+import {
+  buyPlan,
+  fetchPlans,
+  restorePurchase,
+} from "@/src/store/thunks/premium";
+import type { AppThunk } from "@/src/store/types";
+import { layout } from "@/src/ui/styles/layout";
+
+import Action from "../common/Action";
+import Callout from "../common/Callout";
+import ErrorText from "../common/ErrorText";
+import Quiet from "../common/Quiet";
+import PlanChoice from "./PlanChoice";
+
+/** The plans, with Buy and Restore. */
+export default function PlanOffer({
+  onUnlocked,
+}: {
+  onUnlocked(): void;
+}): ReactElement {
+  const dispatch = useAppDispatch();
+  const [plans, setPlans] = useState<Plan[]>([]);
+  const [plansError, setPlansError] = useState<string | null>(null);
+  const [picked, setPicked] = useState<Plan>();
+  const [outcome, setOutcome] = useState<string | null>(null);
+  const [restoring, setRestoring] = useState(false);
+  const task = useTask();
+  const chosen = picked ?? plans[0];
+
+  useEffect(() => {
+    if (plansError === null)
+      dispatch(fetchPlans()).then(setPlans, (error) =>
+        setPlansError(messageOf(error)),
+      );
+  }, [dispatch, plansError]);
+
+  function attempt(plan: Plan | null): void {
+    const [unlock, otherwise]: [AppThunk<Promise<boolean>>, string] = plan
+      ? [buyPlan(plan.id), "The purchase was cancelled. Nothing has changed."]
+      : [restorePurchase(), "This account has no current purchase to restore."];
+    void task.run(async () => {
+      setOutcome(null);
+      setRestoring(!plan);
+      if (await dispatch(unlock)) onUnlocked();
+      else setOutcome(otherwise);
+    });
+  }
+
+  return (
+    <>
+      {plansError && (
+        <Callout message={plansError}>
+          <Action mode="text" onPress={() => setPlansError(null)}>
+            Retry
+          </Action>
+        </Callout>
+      )}
+      {chosen && (
+        <PlanChoice plans={plans} chosen={chosen} onChoose={setPicked} />
+      )}
+      <View style={styles.actions}>
+        <ErrorText>{task.error}</ErrorText>
+        {outcome && <Callout message={outcome} />}
+        <Quiet style={layout.centredText}>
+          This version takes no payment. Buy unlocks Premium free of charge.
+        </Quiet>
+        <Action
+          mode="contained"
+          disabled={!chosen}
+          busy={task.busy && !restoring}
+          onPress={() => chosen && attempt(chosen)}
+        >
+          Buy
+        </Action>
+        <Action busy={task.busy && restoring} onPress={() => attempt(null)}>
+          Restore
+        </Action>
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { flexGrow: 1, justifyContent: "flex-end", gap: 12 },
+});

@@ -1,0 +1,75 @@
+import {
+  mdiCheckCircleOutline,
+  mdiCloudOutline,
+  mdiLockOutline,
+  mdiPause,
+  mdiPlay,
+} from "@mdi/js";
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { Icon, Text, TouchableRipple, useTheme } from "react-native-paper";
+
+import { CATEGORIES } from "@/src/constants/sounds";
+import { useEmblemSize } from "@/src/hooks/useEmblemSize";
+import { useSound } from "@/src/hooks/useSound";
+import { useAppSelector } from "@/src/hooks/useStore";
+import type { Sound } from "@/src/lib/schemas/catalogue";
+import { clockTime } from "@/src/lib/words";
+import { layout } from "@/src/ui/styles/layout";
+
+import Emblem from "../common/Emblem";
+import ErrorText from "../common/ErrorText";
+import Quiet from "../common/Quiet";
+
+const RESERVED_HEIGHT = 560;
+
+/** The player's one calm thing: the emblem plays and pauses. */
+export default function NowPlaying({ sound }: { sound: Sound }): ReactElement {
+  const { colors } = useTheme();
+  const size = useEmblemSize(RESERVED_HEIGHT);
+  const { playing, locked, saved, note, toggle } = useSound(sound);
+  const loading = useAppSelector(({ sounds }) => sounds.state === "loading");
+  const error = useAppSelector(({ sounds }) => sounds.error);
+
+  return (
+    <View style={[layout.centred, styles.calm]}>
+      <TouchableRipple
+        role="button"
+        aria-label={locked ? "Unlock" : playing ? "Pause" : "Play"}
+        borderless
+        onPress={toggle}
+        style={{ borderRadius: size / 2 }}
+      >
+        <View>
+          <Emblem size={size} color={colors.primary} />
+          <View style={[StyleSheet.absoluteFill, layout.centred]}>
+            <Icon
+              source={locked ? mdiLockOutline : playing ? mdiPause : mdiPlay}
+              size={size / 4.5}
+              color={colors.onPrimary}
+            />
+          </View>
+        </View>
+      </TouchableRipple>
+      <Text variant="headlineSmall" style={layout.centredText}>
+        {sound.title}
+      </Text>
+      <Quiet variant="bodyLarge">
+        {loading
+          ? "Loading…"
+          : `${CATEGORIES[sound.category].name} · ${clockTime(sound.durationS)}`}
+      </Quiet>
+      <View style={[layout.row, layout.centred]}>
+        <Icon
+          source={saved ? mdiCheckCircleOutline : mdiCloudOutline}
+          size={18}
+          color={saved ? colors.primary : colors.onSurfaceVariant}
+        />
+        <Quiet aria-live="polite">{note ?? "Not on this device yet"}</Quiet>
+      </View>
+      <ErrorText>{error}</ErrorText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ calm: { flexGrow: 1, gap: 8 } });

@@ -1,0 +1,67 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { Icon, Text, TouchableRipple, useTheme } from "react-native-paper";
+
+import { layout } from "@/src/ui/styles/layout";
+
+import Quiet from "../common/Quiet";
+
+interface Props {
+  icon: string;
+  title: string;
+  detail: string;
+  /** Its accessible name, where the title and the detail don't say what it does. */
+  label?: string;
+  active?: boolean;
+  onPress(): void;
+}
+
+export default function SoundLine({
+  icon,
+  title,
+  detail,
+  label,
+  active,
+  onPress,
+}: Props): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <TouchableRipple
+      role="button"
+      aria-label={label ?? `${title}, ${detail}`}
+      borderless
+      onPress={() => onPress()}
+      style={styles.shape}
+    >
+      <View style={[layout.target, styles.line]}>
+        <View
+          style={[
+            layout.centred,
+            styles.disc,
+            {
+              backgroundColor: active
+                ? colors.primary
+                : colors.secondaryContainer,
+            },
+          ]}
+        >
+          <Icon
+            source={icon}
+            size={22}
+            color={active ? colors.onPrimary : colors.onSecondaryContainer}
+          />
+        </View>
+        <View style={layout.fill}>
+          <Text variant="bodyLarge">{title}</Text>
+          <Quiet>{detail}</Quiet>
+        </View>
+      </View>
+    </TouchableRipple>
+  );
+}
+
+const styles = StyleSheet.create({
+  shape: { borderRadius: 12, marginHorizontal: -6 },
+  line: { flexDirection: "row", alignItems: "center", gap: 12, padding: 6 },
+  disc: { width: 40, height: 40, borderRadius: 20 },
+});

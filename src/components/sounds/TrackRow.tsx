@@ -1,0 +1,46 @@
+import {
+  mdiCloudOffOutline,
+  mdiLockOutline,
+  mdiPlay,
+  mdiVolumeHigh,
+} from "@mdi/js";
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+
+import { useSound } from "@/src/hooks/useSound";
+import type { Sound } from "@/src/lib/schemas/catalogue";
+import { clockTime } from "@/src/lib/words";
+
+import SoundLine from "./SoundLine";
+
+export default function TrackRow({ sound }: { sound: Sound }): ReactElement {
+  const navigation = useNavigation();
+  const { playing, locked, saved, note, play } = useSound(sound);
+  const facts = [
+    clockTime(sound.durationS),
+    sound.premium && "Premium",
+    note,
+  ].filter(Boolean);
+  const idle = locked
+    ? mdiLockOutline
+    : note && !saved
+      ? mdiCloudOffOutline
+      : mdiPlay;
+
+  async function open(): Promise<void> {
+    if (await play()) navigation.navigate("Player");
+  }
+
+  return (
+    <SoundLine
+      icon={playing ? mdiVolumeHigh : idle}
+      title={sound.title}
+      detail={facts.join(" · ")}
+      label={[sound.title, ...facts, locked && "locked", playing && "playing"]
+        .filter(Boolean)
+        .join(", ")}
+      active={playing}
+      onPress={() => void open()}
+    />
+  );
+}

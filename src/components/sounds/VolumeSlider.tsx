@@ -1,0 +1,31 @@
+import Slider from "@react-native-community/slider";
+import type { ReactElement } from "react";
+import { useTheme } from "react-native-paper";
+
+import { TARGET } from "@/src/ui/styles/layout";
+
+export interface VolumeProps {
+  /** From 0 to 1. */
+  value: number;
+  onChange(value: number): void;
+}
+
+export default function VolumeSlider({
+  value,
+  onChange,
+}: VolumeProps): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <Slider
+      accessibilityLabel="Volume"
+      step={0.05}
+      value={value}
+      onValueChange={(level) => onChange(Math.round(level * 100) / 100)}
+      tapToSeek
+      minimumTrackTintColor={colors.primary}
+      maximumTrackTintColor={colors.outline}
+      thumbTintColor={colors.primary}
+      style={{ flex: 1, height: TARGET }}
+    />
+  );
+}

@@ -1,0 +1,66 @@
+import { useNavigation } from "@react-navigation/native";
+
+import type { Sound } from "@/src/lib/schemas/catalogue";
+import {
+  selectAvailability,
+  selectIsPlaying,
+} from "@/src/store/selectors/sounds";
+import { notify } from "@/src/store/slices/statusSlice";
+import { pauseSound, playSound } from "@/src/store/thunks/sounds";
+
+import { usePremium } from "./usePremium";
+import { useAppDispatch, useAppSelector } from "./useStore";
+
+interface SoundControl {
+  playing: boolean;
+  locked: boolean;
+  saved: boolean;
+  /** "Saved offline", "Available when online", or null. */
+  note: string | null;
+  /** Resolves to false if it opened the paywall, or said why it can't play. */
+  play(): Promise<boolean>;
+  toggle(): void;
+}
+
+const NOTES = {
+  saved: "Saved offline",
+  unavailable: "Available when online",
+  streams: null,
+};
+
+/** What a sound's controls show and do, wherever they are. */
+export function useSound(sound: Sound): SoundControl {
+  const dispatch = useAppDispatch();
+  const navigation = useNavigation();
+  const playing = useAppSelector((state) => selectIsPlaying(state, sound.id));
+  const availability = useAppSelector((state) =>
+    selectAvailability(state, sound.id),
+  );
+  const outOfReach = useAppSelector(
+    ({ status }) => !status.online && availability === "unavailable",
+  );
+  // Expiry doesn't cut off what is playing.
+  const locked = !usePremium() && sound.premium && !playing;
+
+  async function play(): Promise<boolean> {
+    if (locked) {
+      navigation.navigate("Paywall", { soundId: sound.id });
+      return false;
+    }
+    if (outOfReach && !playing) {
+      dispatch(notify(`Connect to play "${sound.title}" and save it.`));
+      return false;
+    }
+    await dispatch(playSound(sound));
+    return true;
+  }
+
+  return {
+    playing,
+    locked,
+    saved: availability === "saved",
+    note: NOTES[availability],
+    play,
+    toggle: () => void (playing ? dispatch(pauseSound()) : play()),
+  };
+}

@@ -1,0 +1,38 @@
+import { isAnyOf } from "@reduxjs/toolkit";
+
+import { reminders } from "@/src/services/reminder/reminders";
+
+import { accountClosing } from "../slices/accountSlice";
+import { keptLoaded } from "../slices/keptSlice";
+import {
+  exchangeReminder,
+  scheduleReminder,
+  selectReminderTime,
+} from "../thunks/reminder";
+import type { Listen } from "../types";
+import { appReturned, onChanceToRefresh } from "./kept";
+
+/** The time zone and the permission can change while the app is away. */
+const appArrived = isAnyOf(keptLoaded, appReturned);
+
+export function listenForReminder(listen: Listen): void {
+  if (!reminders) return;
+  const { schedule } = reminders;
+
+  listen({
+    predicate: (action, state, before) =>
+      state.kept.loaded &&
+      (appArrived(action) ||
+        selectReminderTime(state) !== selectReminderTime(before)),
+    effect: (_action, { dispatch }) => dispatch(scheduleReminder()),
+  });
+
+  onChanceToRefresh(listen, exchangeReminder);
+
+  listen({
+    actionCreator: accountClosing,
+    async effect({ payload: { reason } }) {
+      if (reason === "signedOut" || reason === "deleted") await schedule(null);
+    },
+  });
+}

@@ -1,0 +1,49 @@
+import { accountClosing } from "../slices/accountSlice";
+import { soundsChanged } from "../slices/soundsSlice";
+import { connectionChanged } from "../slices/statusSlice";
+import { clearSoundCache, readSoundCache } from "../thunks/sounds";
+import type { Listen } from "../types";
+
+export function listenForSounds(listen: Listen): void {
+  listen({
+    predicate: (_action, { sounds }, { sounds: before }) =>
+      sounds.loop !== before.loop ||
+      sounds.volume !== before.volume ||
+      sounds.timer !== before.timer,
+    effect: (_action, { extra }) => extra.playback?.applySettings(),
+  });
+
+  // A silent player sends no reports, so its sleep timer is ended from here.
+  listen({
+    predicate: (_action, state, before) =>
+      state.sounds.timer !== before.sounds.timer,
+    async effect(
+      _action,
+      { cancelActiveListeners, delay, dispatch, getState, extra },
+    ) {
+      cancelActiveListeners();
+      const { timer } = getState().sounds;
+      if (!timer) return;
+      while (Date.now() < timer.endsAt) await delay(timer.endsAt - Date.now());
+      extra.playback?.applySettings();
+      dispatch(soundsChanged({ timer: null }));
+    },
+  });
+
+  listen({
+    actionCreator: connectionChanged,
+    async effect({ payload: online }, { dispatch, extra }) {
+      if (online) extra.playback?.saveOffline();
+      else await dispatch(readSoundCache());
+    },
+  });
+
+  listen({
+    actionCreator: accountClosing,
+    async effect({ payload: { reason } }, { dispatch, extra }) {
+      extra.playback?.close();
+      extra.playback = null;
+      if (reason === "deleted") await dispatch(clearSoundCache());
+    },
+  });
+}

@@ -1,0 +1,74 @@
+import { isCounted } from "@/src/lib/progress/activity";
+import { whenCalm } from "@/src/services/backgroundWork";
+import { healthStore } from "@/src/services/health/healthStore";
+import type { HealthStore } from "@/src/services/health/types";
+import { duringOwnPrompt } from "@/src/services/ownPrompt";
+import { exclusively } from "@/src/services/storage/exclusive";
+
+import { HEALTH_OFF, type Kept } from "../slices/keptSlice";
+import type { AppThunk } from "../types";
+import { keep } from "./kept";
+import { saveSession } from "./records";
+
+export function turnHealthOn(store: HealthStore): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { account }) => {
+    await duringOwnPrompt(store.askPermission);
+    if (!(await store.isAllowed()))
+      throw new Error(
+        `${store.name} didn't give permission. ${store.howToAllow}`,
+      );
+    if (!account.closed.aborted)
+      await dispatch(
+        keep("health", ({ due }) => ({ on: true, due, stopped: null })),
+      );
+  };
+}
+
+export function turnHealthOff(
+  stopped: Kept["health"]["stopped"] = null,
+): AppThunk<Promise<void>> {
+  return keep("health", () => ({ ...HEALTH_OFF, stopped }));
+}
+
+/** Only the device on which a session begins writes it, so a second device never does. */
+export function queueForHealth(id: string): AppThunk<Promise<void>> {
+  return keep("health", (health) =>
+    health.on ? { ...health, due: [...health.due, id] } : health,
+  );
+}
+
+/** Checks the permission, and writes the sessions that are due and have ended. A failure leaves them due. */
+export function syncHealth(): AppThunk<Promise<void>> {
+  return (dispatch, getState, { account }) =>
+    exclusively("health", async () => {
+      await whenCalm();
+      const isOn = (): boolean =>
+        !account.closed.aborted && getState().kept.health.on;
+      const stop = async (why: Kept["health"]["stopped"]): Promise<void> => {
+        if (isOn()) await dispatch(turnHealthOff(why));
+      };
+      if (!healthStore || !isOn()) return;
+      if (!(await healthStore.isAvailable())) return stop("unsupported");
+      if (!(await healthStore.isAllowed())) return stop("revoked");
+
+      for (const id of getState().kept.health.due) {
+        const session = account.storage.tables.sessions.get(id)?.record;
+        if (!session || !isOn()) continue;
+        if (isCounted(session) && !session.healthSynced) {
+          const start = new Date(session.startedAt);
+          const end = new Date(start.getTime() + session.durationS * 1000);
+          if ((await healthStore.write(id, start, end)) === "unsupported")
+            return stop("unsupported");
+          if (account.closed.aborted) return;
+          await dispatch(saveSession({ ...session, healthSynced: true }));
+        }
+        if (!isOn()) return;
+        await dispatch(
+          keep("health", (health) => ({
+            ...health,
+            due: health.due.filter((other) => other !== id),
+          })),
+        );
+      }
+    });
+}

@@ -1,0 +1,49 @@
+import { unlocksPremium } from "@/src/lib/entitlement";
+import type { Entitlement } from "@/src/lib/schemas/account";
+import type {
+  BillingService,
+  Plan,
+} from "@/src/services/billing/billingService";
+
+import type { AppThunk, OpenAccount } from "../types";
+import { keep } from "./kept";
+
+/** Store billing takes the local version's place here. */
+async function billingFor({ api }: OpenAccount): Promise<BillingService> {
+  const { createLocalBilling } =
+    await import("@/src/services/billing/localBilling").catch(() => {
+      throw new Error("The plans couldn't be loaded. Check your connection.");
+    });
+  return createLocalBilling(api);
+}
+
+export function fetchPlans(): AppThunk<Promise<Plan[]>> {
+  return async (_dispatch, _getState, { account }) =>
+    (await billingFor(account)).getPlans();
+}
+
+/** Resolves to whether premium is now unlocked. */
+function obtain(
+  ask: (billing: BillingService) => Promise<Entitlement | "cancelled" | null>,
+): AppThunk<Promise<boolean>> {
+  return async (dispatch, getState, { account }) => {
+    const before = getState().kept.entitlement;
+    const answer = await ask(await billingFor(account));
+    if (answer === "cancelled" || account.closed.aborted) return false;
+    const unlocks = unlocksPremium(answer, new Date());
+    // A slow "none" mustn't undo a purchase made meanwhile.
+    await dispatch(
+      keep("entitlement", (now) => (unlocks || now === before ? answer : now)),
+    );
+    return unlocks;
+  };
+}
+
+export const buyPlan = (planId: string): AppThunk<Promise<boolean>> =>
+  obtain((billing) => billing.purchase(planId));
+
+export const restorePurchase = (): AppThunk<Promise<boolean>> =>
+  obtain((billing) => billing.restore());
+
+export const refreshEntitlement = (): AppThunk<Promise<boolean>> =>
+  obtain((billing) => billing.getEntitlement());
