@@ -10,13 +10,14 @@ import {
   writeFileSync,
 } from "node:fs";
 import { createRequire } from "node:module";
-import { join } from "node:path";
+import { join, relative, sep } from "node:path";
+import { fileURLToPath } from "node:url";
 import { brotliCompressSync, gzipSync } from "node:zlib";
 
 import { build } from "esbuild";
 
 const require = createRequire(import.meta.url);
-process.chdir(new URL("..", import.meta.url).pathname);
+process.chdir(fileURLToPath(new URL("..", import.meta.url)));
 
 function filesIn(path) {
   if (!statSync(path).isDirectory()) return [path];
@@ -78,7 +79,7 @@ const WEB_SOURCES = [
   "babel.config.js",
   "metro.config.js",
 ];
-await buildIfStale("web", WEB_SOURCES, () => {
+await buildIfStale("web", WEB_SOURCES, async (version) => {
   execFileSync(
     process.execPath,
     [
@@ -99,11 +100,24 @@ await buildIfStale("web", WEB_SOURCES, () => {
       },
     },
   );
-  for (const file of filesIn("dist/web").filter((name) =>
+  const files = filesIn("dist/web").filter((name) =>
     /\.(js|ttf|wav)$/.test(name),
-  )) {
+  );
+  for (const file of files) {
     const bytes = readFileSync(file);
     writeFileSync(`${file}.br`, brotliCompressSync(bytes));
     writeFileSync(`${file}.gz`, gzipSync(bytes));
   }
+  const addresses = files.map(
+    (file) => `/${relative("dist/web", file).replaceAll(sep, "/")}`,
+  );
+  await build({
+    entryPoints: ["src/serviceWorker.ts"],
+    outfile: "dist/web/sw.js",
+    bundle: true,
+    define: {
+      FILES: JSON.stringify(addresses),
+      VERSION: JSON.stringify(version),
+    },
+  });
 });

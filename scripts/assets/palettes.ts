@@ -53,6 +53,10 @@ function scheme(seed: string, dark: boolean): object {
     inverseSurface: ink(20, 90),
     inverseOnSurface: ink(95, 16),
     inversePrimary: primary(80, 38),
+    surfaceDisabled: ground(87, 20),
+    onSurfaceDisabled: ink(58, 50),
+    shadow: "#000000",
+    scrim: "#000000",
     backdrop: "rgba(0, 0, 0, 0.5)",
     elevation: {
       level0: "transparent",

@@ -9,6 +9,7 @@ import Action from "@/src/components/common/Action";
 import Callout from "@/src/components/common/Callout";
 import Page from "@/src/components/common/Page";
 import { whenCalm } from "@/src/services/backgroundWork";
+import { keepAppForOffline } from "@/src/services/offlineApp";
 
 const loaders: (() => Promise<unknown>)[] = [];
 
@@ -49,4 +50,6 @@ export async function prefetchScreens(): Promise<void> {
     await whenCalm();
     await load().catch(() => undefined);
   }
+  await whenCalm();
+  await keepAppForOffline();
 }

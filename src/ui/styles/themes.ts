@@ -1,4 +1,4 @@
-import { MD3DarkTheme, MD3LightTheme, type MD3Theme } from "react-native-paper";
+import { configureFonts, type MD3Theme } from "react-native-paper";
 
 import { DISPLAY_FONT } from "./fonts";
 import palettes from "./palettes.json";
@@ -7,12 +7,16 @@ import type { PaletteName } from "./seeds";
 /** The file is already semibold; asking for a weight as well would make Android fall back to its own font. */
 const display = { fontFamily: DISPLAY_FONT, fontWeight: "400" } as const;
 
+/** Built whole, because importing Paper's own themes would bundle every one of its components. */
 export function buildTheme(palette: PaletteName, dark: boolean): MD3Theme {
-  const base = dark ? MD3DarkTheme : MD3LightTheme;
-  const { fonts } = base;
+  const fonts = configureFonts();
   return {
-    ...base,
-    colors: { ...base.colors, ...palettes[palette][dark ? "dark" : "light"] },
+    dark,
+    version: 3,
+    isV3: true,
+    roundness: 4,
+    animation: { scale: 1 },
+    colors: palettes[palette][dark ? "dark" : "light"],
     fonts: {
       ...fonts,
       displaySmall: { ...fonts.displaySmall, ...display },

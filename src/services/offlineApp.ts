@@ -1,0 +1,2 @@
+/** A phone's app is installed whole, so there is nothing to fetch. */
+export async function keepAppForOffline(): Promise<void> {}
