@@ -1,37 +1,57 @@
-import type { AsyncStorage } from "@react-native-async-storage/async-storage";
+import {
+  createAsyncStorage,
+  type AsyncStorage,
+} from "@react-native-async-storage/async-storage";
 import { randomUUID } from "expo-crypto";
 import * as z from "zod/mini";
 
 import type { Author } from "@/src/lib/records/merge";
 import { RECORD_KINDS, type RecordKind } from "@/src/lib/vocabulary";
 
-import { Documents } from "./documents";
+import { Documents, type KeyValues } from "./documents";
 import { exclusively } from "./exclusive";
+import type { RowOf } from "./row";
 import { Table, type TableEvents } from "./table";
-import type { VoiceFiles } from "./voiceFiles";
+import { openVoiceFiles, type VoiceFiles } from "./voiceFiles";
+import { WriteGate } from "./writeGate";
 
 export const PROGRESS_KEY = "progress";
 export const cursorKey = (kind: RecordKind): string => `cursor:${kind}`;
 const WRITER_KEY = "writer";
 
+const voicesOf = (rows: RowOf<"reflections">[]): (string | null)[] =>
+  rows.map(({ record }) => (record.deleted ? null : record.voicePath));
+
 /** Everything that one account keeps on this device. */
 export class AccountStorage {
   readonly tables: { [K in RecordKind]: Table<K> };
   readonly documents: Documents;
+  readonly voices: VoiceFiles;
+  private readonly gate = new WriteGate();
   private loading?: Promise<void>;
   private writer?: Promise<string>;
 
   constructor(
     readonly userId: string,
     private readonly storage: AsyncStorage,
-    readonly voices: VoiceFiles,
+    voices: VoiceFiles,
     private readonly events: TableEvents,
   ) {
-    this.documents = new Documents(storage);
+    const gated: KeyValues = {
+      getMany: (keys) => storage.getMany(keys),
+      getAllKeys: () => storage.getAllKeys(),
+      removeMany: (keys) => storage.removeMany(keys),
+      setMany: (entries) => this.gate.pass(() => storage.setMany(entries)),
+    };
+    this.voices = {
+      ...voices,
+      write: (name, bytes) => this.gate.pass(() => voices.write(name, bytes)),
+    };
+    this.documents = new Documents(gated);
     this.tables = {
-      sessions: new Table("sessions", storage, userId, events),
-      moods: new Table("moods", storage, userId, events),
-      reflections: new Table("reflections", storage, userId, events),
+      sessions: new Table("sessions", gated, userId, events),
+      moods: new Table("moods", gated, userId, events),
+      reflections: new Table("reflections", gated, userId, events),
     };
   }
 
@@ -61,38 +81,57 @@ export class AccountStorage {
 
   /** Removes those of the voice files that no reflection names any more. */
   async releaseVoices(names: (string | null)[]): Promise<void> {
-    const candidates = names.filter((name) => name !== null);
-    if (candidates.length === 0) return;
+    if (names.every((name) => name === null)) return;
     await this.load();
-    const used = new Set(this.namedVoices());
-    await Promise.all(
-      candidates
-        .filter((name) => !used.has(name))
-        .map((name) => this.voices.remove(name)),
-    );
+    await this.removeUnnamed(names);
   }
 
-  /** Keeps only what the server lacks. Cursors go first, so that a stop halfway can't skip records later. */
-  async keepOnlyUnsent(): Promise<void> {
-    await this.load();
-    await exclusively(this.userId, () =>
-      this.documents.remove(PROGRESS_KEY, ...RECORD_KINDS.map(cursorKey)),
-    );
-    const voices = this.namedVoices();
-    for (const kind of RECORD_KINDS) await this.tables[kind].removeSynced();
-    await this.releaseVoices(voices);
+  /** Keeps only the records that the server lacks, and resolves to how many they are. */
+  keepOnlyUnsent(): Promise<number> {
+    return exclusively(this.userId, async () => {
+      // Cursors go first, so that a stop halfway can't skip records later. The writer's name goes
+      // because its counts are in the rows: after a restored backup it could use one twice.
+      await this.documents.remove(
+        PROGRESS_KEY,
+        WRITER_KEY,
+        ...RECORD_KINDS.map(cursorKey),
+      );
+      const keys = await this.storage.getAllKeys();
+      const { sessions, moods, reflections } = this.tables;
+      await sessions.removeSynced(keys);
+      await moods.removeSynced(keys);
+      await this.removeUnnamed(voicesOf(await reflections.removeSynced(keys)));
+      return RECORD_KINDS.reduce(
+        (count, kind) => count + this.tables[kind].all().length,
+        0,
+      );
+    });
   }
 
+  /** Removes everything, for good: nothing can be written through this object again. */
   async erase(): Promise<void> {
+    await this.gate.shut();
     await exclusively(this.userId, () => this.storage.clear());
-    await Promise.all(
-      (await this.voices.names()).map((name) => this.voices.remove(name)),
-    );
+    await this.voices.clear();
   }
 
-  private namedVoices(): (string | null)[] {
-    return this.tables.reflections
-      .all()
-      .map(({ record }) => (record.deleted ? null : record.voicePath));
+  private async removeUnnamed(names: (string | null)[]): Promise<void> {
+    const named = new Set(voicesOf(this.tables.reflections.all()));
+    for (const name of names)
+      if (name !== null && !named.has(name)) await this.voices.remove(name);
   }
+}
+
+const UNWATCHED: TableEvents = { changed() {}, unreadable() {} };
+
+export function openAccountStorage(
+  userId: string,
+  events = UNWATCHED,
+): AccountStorage {
+  return new AccountStorage(
+    userId,
+    createAsyncStorage(`account-${userId}`),
+    openVoiceFiles(userId),
+    events,
+  );
 }

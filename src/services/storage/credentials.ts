@@ -1,20 +1,35 @@
+import * as z from "zod/mini";
+
 import type { Credentials } from "@/src/lib/schemas/account";
 
+import { unlessSlow } from "./patience";
 import { secrets } from "./secureStore";
+import { failedToWrite } from "./storageError";
+
+const essentials = z.object({
+  token: z.string(),
+  user: z.object({ id: z.string() }),
+});
 
 /** The token and its user are one item, so a token is never paired with another account's records. */
 export async function readCredentials(): Promise<Credentials | null> {
-  return JSON.parse(
-    (await secrets.read("credentials")) ?? "null",
-  ) as Credentials | null;
+  const stored: unknown = JSON.parse(
+    (await unlessSlow(secrets.read("credentials"))) ?? "null",
+  );
+  return essentials.safeParse(stored).success ? (stored as Credentials) : null;
 }
 
 export function writeCredentials(credentials: Credentials): Promise<void> {
-  return secrets.write("credentials", JSON.stringify(credentials));
+  return secrets
+    .write("credentials", JSON.stringify(credentials))
+    .catch(failedToWrite);
 }
 
-/** Leaves a newer sign-in, made in another tab, alone. */
-export async function forgetCredentials(token: string): Promise<void> {
-  if ((await readCredentials())?.token === token)
-    await secrets.remove("credentials");
+export function removeCredentials(): Promise<void> {
+  return secrets.remove("credentials");
+}
+
+/** Whether the next launch would open this account. */
+export async function isSignedInHere(userId: string): Promise<boolean> {
+  return (await readCredentials())?.user.id === userId;
 }

@@ -1,7 +1,13 @@
 import type { AsyncStorage } from "@react-native-async-storage/async-storage";
 import type * as z from "zod/mini";
 
+import { unlessSlow } from "./patience";
 import { failedToWrite, unreadable } from "./storageError";
+
+export type KeyValues = Pick<
+  AsyncStorage,
+  "getMany" | "setMany" | "removeMany" | "getAllKeys"
+>;
 
 /** Raise this, and migrate in `decode`, when the shape of anything in an account's storage changes. */
 const FORMAT = 1;
@@ -25,18 +31,16 @@ export function decode<T>(text: string, schema: z.ZodMiniType<T>): T {
 
 /** An account's values that aren't synced records, such as a draft or its streak. */
 export class Documents {
-  constructor(private readonly storage: AsyncStorage) {}
+  constructor(private readonly storage: KeyValues) {}
 
   /** Null when there is none. Rejects when there is one that can't be read, so that it isn't overwritten. */
   async read<T>(key: string, schema: z.ZodMiniType<T>): Promise<T | null> {
-    const text = await this.storage
-      .getItem(key)
-      .catch((cause) => Promise.reject(unreadable(cause)));
+    const text = (await unlessSlow(this.storage.getMany([key])))[key] ?? null;
     return text === null ? null : decode(text, schema);
   }
 
   write(key: string, value: unknown): Promise<void> {
-    return this.storage.setItem(key, encode(value)).catch(failedToWrite);
+    return this.storage.setMany({ [key]: encode(value) }).catch(failedToWrite);
   }
 
   remove(...keys: string[]): Promise<void> {

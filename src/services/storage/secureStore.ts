@@ -1,8 +1,9 @@
 import * as SecureStore from "expo-secure-store";
 
 import { deviceStorage } from "./deviceStorage";
+import { unlessSlow } from "./patience";
 
-export const SECRET_NAMES = ["credentials", "lock"] as const;
+export const SECRET_NAMES = ["credentials", "lock", "retiredTokens"] as const;
 export type SecretName = (typeof SECRET_NAMES)[number];
 
 export interface Secrets {
@@ -16,10 +17,17 @@ const OPTIONS = {
   keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
 };
 const INSTALLED = "installed";
+/** Shorter than the wait for the secret itself. */
+const MARK_WAIT_MS = 2000;
 
 /** The iOS keychain outlives an uninstall, so a new install starts by emptying it. */
 async function forgetEarlierInstall(): Promise<void> {
-  if ((await deviceStorage.getItem(INSTALLED)) !== null) return;
+  // A new install's storage is empty and quick, so one that can't be read isn't new.
+  const mark = await unlessSlow(
+    deviceStorage.getItem(INSTALLED),
+    MARK_WAIT_MS,
+  ).catch(() => "");
+  if (mark !== null) return;
   await Promise.all(
     SECRET_NAMES.map((name) => SecureStore.deleteItemAsync(name, OPTIONS)),
   );

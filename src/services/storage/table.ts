@@ -1,17 +1,15 @@
-import type { AsyncStorage } from "@react-native-async-storage/async-storage";
-
 import { chunks } from "@/src/lib/chunks";
 import type { RecordKind } from "@/src/lib/vocabulary";
 
 import { whenCalm } from "../backgroundWork";
-import { decode, encode } from "./documents";
+import { encode, type KeyValues } from "./documents";
 import { exclusively } from "./exclusive";
 import { ROW_SCHEMAS, type RowOf } from "./row";
+import { readRows, type Found } from "./rowReads";
 import { failedToWrite } from "./storageError";
 
 /** Small enough that decoding one read doesn't hold up a frame for long. */
 const ROWS_PER_READ = 250;
-const SLOW_READ_MS = 5000;
 
 export interface TableEvents {
   /** The table's rows are different now. `written` has the ids that this tab wrote, if it did. */
@@ -20,13 +18,19 @@ export interface TableEvents {
   unreadable(): void;
 }
 
+/** Gives the documents to write together with an update's rows, or null to write nothing at all. */
+type Alongside = (read: {
+  missed: boolean;
+}) => Promise<Record<string, unknown> | null>;
+
 /** The records of one kind: a storage row each, and a copy in memory that follows every write. */
 export class Table<K extends RecordKind> {
+  /** By storage key. */
   private readonly rows = new Map<string, RowOf<K>>();
 
   constructor(
     readonly kind: K,
-    private readonly storage: AsyncStorage,
+    private readonly storage: KeyValues,
     private readonly lockName: string,
     private readonly events: TableEvents,
   ) {}
@@ -36,125 +40,130 @@ export class Table<K extends RecordKind> {
   }
 
   get(id: string): RowOf<K> | undefined {
-    return this.rows.get(id);
+    return this.rows.get(this.key(id));
   }
 
-  /** Reads this kind's share of `keys`. A slow read is reported and passed, and shown when it ends. */
+  /** Reads this kind's share of `keys`. A slow row is reported and passed, and shown when it comes. */
   async load(keys: string[]): Promise<void> {
-    const prefix = this.key("");
-    const ids = keys
-      .filter((key) => key.startsWith(prefix))
-      .map((key) => key.slice(prefix.length));
-    for (const chunk of chunks(ids, ROWS_PER_READ)) {
+    // A row already in memory was written since its read began.
+    const add = ({ rows }: Found<RowOf<K>>): void => {
+      for (const [key, row] of rows)
+        if (row && !this.rows.has(key)) this.rows.set(key, row);
+    };
+    for (const chunk of this.shareOf(keys)) {
       await whenCalm();
-      await new Promise<void>((next) => {
-        let late = false;
-        const timer = setTimeout(() => {
-          late = true;
-          this.events.unreadable();
-          next();
-        }, SLOW_READ_MS);
-        void this.loadWhatReads(chunk).then(() => {
-          clearTimeout(timer);
-          if (late) this.events.changed(this.kind);
-          next();
-        });
-      });
+      add(
+        await this.read(chunk, (late) => {
+          add(late);
+          this.events.changed(this.kind);
+        }),
+      );
     }
     this.events.changed(this.kind);
   }
 
   /** Reads again what another tab wrote. */
-  refresh(ids: string[]): Promise<void> {
-    return exclusively(this.lockName, async () => {
-      for (const [id, row] of await this.read(ids))
-        if (row) this.rows.set(id, row);
-      this.events.changed(this.kind);
-    });
+  async refresh(ids: string[]): Promise<void> {
+    await this.update(ids, () => []);
   }
 
   /**
-   * Replaces each row with those that `change` returns, in one write together with `documents`.
-   * `change` sees what storage holds now, whichever tab wrote it. Resolves to the ids that were
-   * left alone because their rows are unreadable.
+   * Replaces each row with those that `change` returns, in one write. `change` sees what storage
+   * holds now, whichever tab wrote it. Resolves to the ids that were left alone because their rows
+   * are unreadable.
    */
   update(
     ids: string[],
     change: (stored: RowOf<K> | undefined, id: string) => RowOf<K>[],
-    documents: Record<string, unknown> = {},
+    alongside: Alongside = async () => ({}),
   ): Promise<string[]> {
     return exclusively(this.lockName, async () => {
-      const stored = await this.read(ids);
-      const rows = [...stored].flatMap(([id, row]) => change(row, id));
-      const entries = [
-        ...rows.map((row) => [this.key(row.record.id), row] as const),
-        ...Object.entries(documents),
-      ];
-      if (entries.length > 0) {
-        await this.storage
-          .setMany(
-            Object.fromEntries(
-              entries.map(([key, value]) => [key, encode(value)]),
-            ),
-          )
-          .catch(failedToWrite);
-      }
-      for (const row of rows) this.rows.set(row.record.id, row);
-      if (rows.length > 0)
-        this.events.changed(
-          this.kind,
-          rows.map(({ record }) => record.id),
+      const found = await this.read(ids.map((id) => this.key(id)));
+      if (this.catchUp(found)) this.events.changed(this.kind);
+      const isReadable = (id: string): boolean => found.rows.has(this.key(id));
+
+      const documents = await alongside(found);
+      if (documents) {
+        await this.write(
+          ids
+            .filter(isReadable)
+            .flatMap((id) => change(found.rows.get(this.key(id)), id)),
+          documents,
         );
-      return ids.filter((id) => !stored.has(id));
+      }
+      return ids.filter((id) => !isReadable(id));
     });
   }
 
-  /** Removes the rows that the server has. */
-  removeSynced(): Promise<void> {
-    return exclusively(this.lockName, async () => {
-      for (const chunk of chunks([...this.rows.keys()], ROWS_PER_READ)) {
-        const synced = [...(await this.read(chunk))]
-          .filter(([, row]) => row?.syncState === "synced")
-          .map(([id]) => id);
-        await this.storage.removeMany(synced.map((id) => this.key(id)));
-        for (const id of synced) this.rows.delete(id);
+  /** Removes those of `keys` that the server has, and resolves to them. The caller holds the account's lock. */
+  async removeSynced(keys: string[]): Promise<RowOf<K>[]> {
+    const removed: RowOf<K>[] = [];
+    this.rows.clear();
+    for (const chunk of this.shareOf(keys)) {
+      const synced: string[] = [];
+      for (const [key, row] of (await this.read(chunk)).rows) {
+        if (row?.syncState === "synced") {
+          synced.push(key);
+          removed.push(row);
+        } else if (row) this.rows.set(key, row);
       }
-    });
+      await this.storage.removeMany(synced);
+    }
+    return removed;
   }
 
   private key(id: string): string {
     return `${this.kind}:${id}`;
   }
 
-  /** An absent row maps to undefined, and a corrupt one is left out. */
+  private shareOf(keys: string[]): string[][] {
+    const prefix = this.key("");
+    return chunks(
+      keys.filter((key) => key.startsWith(prefix)),
+      ROWS_PER_READ,
+    );
+  }
+
   private async read(
-    ids: string[],
-  ): Promise<Map<string, RowOf<K> | undefined>> {
-    const texts = await this.storage.getMany(ids.map((id) => this.key(id)));
-    const found = new Map<string, RowOf<K> | undefined>();
-    for (const id of ids) {
-      const text = texts[this.key(id)] ?? null;
-      try {
-        found.set(
-          id,
-          text === null ? undefined : decode(text, ROW_SCHEMAS[this.kind]),
-        );
-      } catch {
-        this.events.unreadable();
-      }
-    }
+    keys: string[],
+    onLate?: (found: Found<RowOf<K>>) => void,
+  ): Promise<Found<RowOf<K>>> {
+    const schema = ROW_SCHEMAS[this.kind];
+    const found = await readRows<RowOf<K>>(this.storage, keys, schema, onLate);
+    if (keys.some((key) => !found.rows.has(key))) this.events.unreadable();
     return found;
   }
 
-  /** One bad row fails a whole read, so a failed read is tried again row by row. */
-  private async loadWhatReads(ids: string[]): Promise<void> {
-    try {
-      // A row already in memory was written since this read began.
-      for (const [id, row] of await this.read(ids))
-        if (row && !this.rows.has(id)) this.rows.set(id, row);
-    } catch {
-      if (ids.length === 1) this.events.unreadable();
-      else await Promise.all(ids.map((id) => this.loadWhatReads([id])));
+  /** Makes memory agree with what was read, and says whether it had to. An unchanged row keeps its identity. */
+  private catchUp({ rows }: Found<RowOf<K>>): boolean {
+    const stale = [...rows].filter(
+      ([key, row]) =>
+        JSON.stringify(row) !== JSON.stringify(this.rows.get(key)),
+    );
+    for (const [key, row] of stale) {
+      if (row) this.rows.set(key, row);
+      else this.rows.delete(key);
     }
+    return stale.length > 0;
+  }
+
+  private async write(
+    rows: RowOf<K>[],
+    documents: Record<string, unknown>,
+  ): Promise<void> {
+    const keyed = rows.map((row) => [this.key(row.record.id), row] as const);
+    const entries = [...keyed, ...Object.entries(documents)];
+    if (entries.length === 0) return;
+    await this.storage
+      .setMany(
+        Object.fromEntries(entries.map(([key, value]) => [key, encode(value)])),
+      )
+      .catch(failedToWrite);
+    for (const [key, row] of keyed) this.rows.set(key, row);
+    if (rows.length > 0)
+      this.events.changed(
+        this.kind,
+        rows.map(({ record }) => record.id),
+      );
   }
 }

@@ -6,6 +6,8 @@ export interface VoiceFiles {
   read(name: string): Promise<Uint8Array<ArrayBuffer>>;
   write(name: string, bytes: Uint8Array<ArrayBuffer>): Promise<void>;
   remove(name: string): Promise<void>;
+  /** Removes them all, and any that was left half written. */
+  clear(): Promise<void>;
 }
 
 const PARTIAL = ".part";
@@ -34,6 +36,9 @@ export function openVoiceFiles(userId: string): VoiceFiles {
     async remove(name) {
       const file = new File(folder, name);
       if (file.exists) file.delete();
+    },
+    async clear() {
+      if (folder.exists) folder.delete();
     },
   };
 }

@@ -1,7 +1,8 @@
 import type { VoiceFiles } from "./voiceFiles";
 
 export function openVoiceFiles(userId: string): VoiceFiles {
-  const folder = (): Promise<Cache> => caches.open(`voice-${userId}`);
+  const cacheName = `voice-${userId}`;
+  const folder = (): Promise<Cache> => caches.open(cacheName);
   return {
     names: async () =>
       (await (await folder()).keys()).map(({ url }) =>
@@ -16,6 +17,9 @@ export function openVoiceFiles(userId: string): VoiceFiles {
       (await folder()).put(`/${name}`, new Response(bytes)),
     async remove(name) {
       await (await folder()).delete(`/${name}`);
+    },
+    async clear() {
+      await caches.delete(cacheName);
     },
   };
 }

@@ -18,7 +18,7 @@ const waiting = <K extends RecordKind>(table: Table<K>): RowOf<K>[] =>
 
 /** Decides when to sync, and runs one round at a time: send, upload voice notes, pull. */
 export class Outbox {
-  private readonly link: SyncLink;
+  readonly link: SyncLink;
   private online = false;
   private stopped = false;
   private wanted = false;

@@ -34,10 +34,30 @@ export async function requeue<K extends RecordKind>(
   }
 }
 
+/** Undefined when there is one that can't be read. */
+function readCursor(
+  { storage }: SyncLink,
+  kind: RecordKind,
+): Promise<string | null | undefined> {
+  return storage.documents
+    .read(cursorKey(kind), z.string())
+    .catch(() => undefined);
+}
+
+/** One pull's view of the stored cursor. */
+interface Bookmark {
+  stored: string | null | undefined;
+  /** A row couldn't be read just now, so the next pull must bring its change again. */
+  held: boolean;
+  /** Another tab has pulled or signed out meanwhile, so the page in hand may leave a gap. */
+  overtaken: boolean;
+}
+
 async function applyPage<K extends RecordKind>(
   link: SyncLink,
   table: Table<K>,
   page: ChangesPage<RecordOf[K]>,
+  bookmark: Bookmark,
 ): Promise<void> {
   const { storage } = link;
   const author = await storage.author();
@@ -70,8 +90,14 @@ async function applyPage<K extends RecordKind>(
 
   await link.mayContinue();
   // The cursor is written with the rows that it covers, so it can never be ahead of them.
-  await table.update([...remotes.keys()], merge, {
-    [cursorKey(table.kind)]: page.cursor,
+  await table.update([...remotes.keys()], merge, async ({ missed }) => {
+    bookmark.overtaken =
+      (await readCursor(link, table.kind)) !== bookmark.stored;
+    bookmark.held ||= missed;
+    if (bookmark.overtaken) return null;
+    if (bookmark.held) return {};
+    bookmark.stored = page.cursor;
+    return { [cursorKey(table.kind)]: page.cursor };
   });
   await storage.releaseVoices(earlierVoices);
 }
@@ -80,8 +106,9 @@ async function pullFrom<K extends RecordKind>(
   link: SyncLink,
   table: Table<K>,
   start: string | null,
+  bookmark: Bookmark,
 ): Promise<void> {
-  for (let cursor = start, more = true; more;) {
+  for (let cursor = start, more = true; more && !bookmark.overtaken;) {
     await link.mayContinue();
     const page = await link.api<ChangesPage<RecordOf[K]>>(
       "GET",
@@ -89,7 +116,7 @@ async function pullFrom<K extends RecordKind>(
       { params: { cursor } },
     );
     await link.mayContinue();
-    if (page.cursor !== cursor) await applyPage(link, table, page);
+    if (page.cursor !== cursor) await applyPage(link, table, page, bookmark);
     ({ cursor, more } = page);
   }
 }
@@ -99,15 +126,20 @@ export async function pull<K extends RecordKind>(
   link: SyncLink,
   table: Table<K>,
 ): Promise<void> {
-  const cursor = await link.storage.documents
-    .read(cursorKey(table.kind), z.string())
-    .catch(() => null);
-  try {
-    await pullFrom(link, table, cursor);
-  } catch (error) {
-    if (!hasCode(error, "cursor_unknown")) throw error;
-    // The server went back to a backup. Whatever a full pull doesn't confirm is sent again.
+  const stored = await readCursor(link, table.kind);
+  const bookmark: Bookmark = { stored, held: false, overtaken: false };
+
+  // The server went back to a backup, or may have. Whatever a full pull doesn't confirm is sent again.
+  async function afresh(): Promise<void> {
     await requeue(table, "synced");
-    await pullFrom(link, table, null);
+    await pullFrom(link, table, null, bookmark);
   }
+
+  if (stored === undefined) await afresh();
+  else {
+    await pullFrom(link, table, stored, bookmark).catch((error) =>
+      hasCode(error, "cursor_unknown") ? afresh() : Promise.reject(error),
+    );
+  }
+  if (bookmark.overtaken) await pull(link, table);
 }

@@ -1,3 +1,30 @@
+import { watchConnection } from "@/src/services/connection";
+import { revokeRetiredTokens } from "@/src/services/leaving";
+import { removeSharedFiles } from "@/src/services/shareFile";
+
+import { accountClosed, accountOpened } from "../slices/accountSlice";
+import { rowsLoaded } from "../slices/recordsSlice";
+import { connectionChanged } from "../slices/statusSlice";
 import type { Listen } from "../types";
 
-export function listenForAccount(_listen: Listen): void {}
+/** Finishes what a sign-out without a connection, or an app stopped soon after sharing, left undone. */
+export function listenForAccount(listen: Listen): void {
+  listen({
+    actionCreator: accountClosed,
+    async effect(_action, { extra, take }) {
+      const stopWatching = watchConnection((online) => {
+        if (online) void extra.closing.then(revokeRetiredTokens);
+      });
+      await take(accountOpened.match);
+      stopWatching();
+    },
+  });
+
+  listen({
+    actionCreator: connectionChanged,
+    effect: ({ payload: online }) =>
+      online ? revokeRetiredTokens() : undefined,
+  });
+
+  listen({ actionCreator: rowsLoaded, effect: removeSharedFiles });
+}

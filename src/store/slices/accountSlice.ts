@@ -5,9 +5,9 @@ import {
 } from "@reduxjs/toolkit";
 
 import type { User } from "@/src/lib/schemas/account";
+import type { CloseReason } from "@/src/services/leaving";
 
-/** Only "signedOut" and "deleted" remove anything from the device. */
-export type CloseReason = "signedOut" | "deleted" | "expired" | "forgotPin";
+export type { CloseReason };
 
 interface AccountState {
   status: "opening" | "signedOut" | "signedIn";
@@ -15,6 +15,8 @@ interface AccountState {
   /** True after a sign-in, and false after a launch with a stored one. */
   justSignedIn: boolean;
   closedBecause: CloseReason | null;
+  /** How many unsent records the last sign-out left hidden on the device. */
+  keptUnsent: number;
 }
 
 const initialState: AccountState = {
@@ -22,6 +24,7 @@ const initialState: AccountState = {
   user: null,
   justSignedIn: false,
   closedBecause: null,
+  keptUnsent: 0,
 };
 
 /** The last moment at which the open account can be written to. */
@@ -38,8 +41,8 @@ export const accountSlice = createSlice({
       _state,
       { payload }: PayloadAction<{ user: User; justSignedIn: boolean }>,
     ) => ({
+      ...initialState,
       status: "signedIn" as const,
-      closedBecause: null,
       ...payload,
     }),
     accountClosed: (
@@ -50,11 +53,14 @@ export const accountSlice = createSlice({
       status: "signedOut" as const,
       closedBecause: payload,
     }),
+    unsentKept(state, { payload }: PayloadAction<number>) {
+      state.keptUnsent = payload;
+    },
     userChanged(state, { payload }: PayloadAction<User>) {
       if (state.user?.id === payload.id) state.user = payload;
     },
   },
 });
 
-export const { accountOpened, accountClosed, userChanged } =
+export const { accountOpened, accountClosed, unsentKept, userChanged } =
   accountSlice.actions;

@@ -1,32 +1,32 @@
-import { createAsyncStorage } from "@react-native-async-storage/async-storage";
-
 import { messageOf } from "@/src/lib/errors";
 import type { Credentials } from "@/src/lib/schemas/account";
 import type { RecordKind } from "@/src/lib/vocabulary";
 import { createApi } from "@/src/services/api/client";
-import { AccountStorage } from "@/src/services/storage/accountStorage";
+import { leaveDevice } from "@/src/services/leaving";
+import { openAccountStorage } from "@/src/services/storage/accountStorage";
 import {
-  forgetCredentials,
   readCredentials,
   writeCredentials,
 } from "@/src/services/storage/credentials";
 import { openTabChannel } from "@/src/services/storage/otherTabs";
-import { openVoiceFiles } from "@/src/services/storage/voiceFiles";
 import { Outbox } from "@/src/services/sync/outbox";
 
 import {
   accountClosed,
   accountClosing,
   accountOpened,
+  unsentKept,
   type CloseReason,
 } from "../slices/accountSlice";
 import { progressLearned } from "../slices/progressSlice";
 import { rowsChanged } from "../slices/recordsSlice";
 import { notify, unreadableRowsChanged } from "../slices/statusSlice";
 import type { AppDispatch, AppThunk, OpenAccount } from "../types";
+import { loadLock } from "./loadLock";
 import { exchangeProgress, readProgress } from "./progress";
 
-type TabMessage = { kind: RecordKind; ids: string[] } | { closed: CloseReason };
+type TabMessage =
+  { kind: RecordKind; ids: string[] } | { closed: CloseReason; token: string };
 
 /** Ties one account's storage, API and outbox to the store, until it closes. */
 function connect(
@@ -41,24 +41,19 @@ function connect(
   };
 
   const tabs = openTabChannel<TabMessage>(`account-${user.id}`, (message) => {
-    if ("closed" in message) whileOpen(closeAccount(message.closed));
-    else
-      storage.tables[message.kind]
-        .refresh(message.ids)
-        .catch(() => whileOpen(unreadableRowsChanged(true)));
+    if ("kind" in message)
+      void storage.tables[message.kind].refresh(message.ids);
+    // One token's end says nothing of a later sign-in.
+    else if (message.closed !== "expired" || message.token === token)
+      whileOpen(closeAccount(message.closed, { following: true }));
   });
-  const storage: AccountStorage = new AccountStorage(
-    user.id,
-    createAsyncStorage(`account-${user.id}`),
-    openVoiceFiles(user.id),
-    {
-      changed(kind, ids) {
-        whileOpen(rowsChanged({ [kind]: storage.tables[kind].all() }));
-        if (ids) tabs.tell({ kind, ids });
-      },
-      unreadable: () => whileOpen(unreadableRowsChanged(true)),
+  const storage = openAccountStorage(user.id, {
+    changed(kind, ids) {
+      whileOpen(rowsChanged({ [kind]: storage.tables[kind].all() }));
+      if (ids) tabs.tell({ kind, ids });
     },
-  );
+    unreadable: () => whileOpen(unreadableRowsChanged(true)),
+  });
   const api = createApi(token, ({ code }) =>
     whileOpen(closeAccount(code === "account_deleted" ? "deleted" : "expired")),
   );
@@ -69,7 +64,7 @@ function connect(
   function close(closed: CloseReason): void {
     outbox.stop();
     open.abort();
-    tabs.tell({ closed });
+    tabs.tell({ closed, token });
     tabs.close();
   }
   return {
@@ -102,6 +97,7 @@ function openAccount(
     );
     await Promise.all([
       ready,
+      dispatch(loadLock(account, justSignedIn)),
       Promise.race([
         progressShown,
         new Promise((done) => setTimeout(done, PROGRESS_WAIT_MS)),
@@ -135,25 +131,26 @@ export function enterAccount(
   };
 }
 
-/** Hides the account's records and returns to Welcome. What is removed from the device depends on `reason`. */
-export function closeAccount(reason: CloseReason): AppThunk<Promise<void>> {
+/**
+ * Hides the account's records and returns to Welcome. What is removed from the device depends on
+ * `reason`. A tab is `following` when it closes because another one did.
+ */
+export function closeAccount(
+  reason: CloseReason,
+  { following = false } = {},
+): AppThunk<Promise<void>> {
   return async (dispatch, _getState, context) => {
     const account = context.current;
     if (!account) return;
     dispatch(accountClosing({ userId: account.userId, reason }));
     context.current = null;
     account.close(reason);
-    dispatch(accountClosed(reason));
 
-    const tidy = async (): Promise<void> => {
-      // The token outlasts the erasing, so a deletion cut short is refused and finished at the next launch.
-      if (reason === "deleted") await account.storage.erase();
-      await forgetCredentials(account.token);
-      if (reason === "signedOut") await account.storage.keepOnlyUnsent();
-    };
-    context.closing = tidy().catch((error) =>
-      dispatch(notify(messageOf(error))),
+    context.closing = leaveDevice(account, reason, following).then(
+      (kept) => dispatch(unsentKept(kept)),
+      (error) => dispatch(notify(messageOf(error))),
     );
+    dispatch(accountClosed(reason));
     await context.closing;
   };
 }

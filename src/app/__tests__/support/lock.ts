@@ -1,0 +1,42 @@
+import { act, screen } from "@testing-library/react-native";
+
+import { changeTimeout, turnLockOn } from "@/src/store/thunks/lock";
+import { launchSignedIn, pass, tap, type, until } from "@/test/app";
+import { setAppState } from "@/test/device";
+
+export const PIN = "4781";
+
+/** On Home, with a lock set. */
+export async function launchWithLock(timeoutMin, method = "pin") {
+  const member = await launchSignedIn();
+  await act(async () => {
+    await member.store.dispatch(turnLockOn(PIN, method));
+    await member.store.dispatch(changeTimeout(timeoutMin));
+  });
+  return member;
+}
+
+export const goTo = (state) => act(async () => setAppState(state));
+
+export async function leaveFor(ms) {
+  await goTo("background");
+  await pass(ms);
+  await goTo("active");
+}
+
+export async function enterPin(pin, submit = "Unlock") {
+  await type("PIN", pin);
+  await tap(submit);
+}
+
+export const expectLocked = () =>
+  until(() => {
+    expect(screen.getByText("Locked")).toBeOnTheScreen();
+    expect(screen.queryByText(/^Streak/)).toBeNull();
+  });
+
+export const expectOpen = () =>
+  until(() => {
+    expect(screen.queryByText("Locked")).toBeNull();
+    expect(screen.getByText(/^Streak/)).toBeOnTheScreen();
+  });

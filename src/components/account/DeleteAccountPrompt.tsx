@@ -1,0 +1,67 @@
+import { useState, type ReactElement } from "react";
+
+import { useAppDispatch } from "@/src/hooks/useStore";
+import { useTask } from "@/src/hooks/useTask";
+import { plain } from "@/src/lib/typed";
+import { deleteAccount } from "@/src/store/thunks/dataControls";
+
+import Action from "../common/Action";
+import Field from "../common/Field";
+import Prompt from "../common/Prompt";
+import Quiet from "../common/Quiet";
+
+const WORD = "DELETE";
+
+interface Props {
+  email: string;
+  onDismiss(): void;
+}
+
+export default function DeleteAccountPrompt({
+  email,
+  onDismiss,
+}: Props): ReactElement {
+  const dispatch = useAppDispatch();
+  const task = useTask();
+  const [typed, setTyped] = useState("");
+
+  function submit(): void {
+    void task.run(async () => {
+      if (plain(typed) !== WORD)
+        throw new Error(`Type ${WORD} in capitals to go on.`);
+      await dispatch(deleteAccount());
+    });
+  }
+
+  return (
+    <Prompt
+      title="Delete your account?"
+      onDismiss={() => task.busy || onDismiss()}
+      actions={
+        <>
+          <Action mode="text" disabled={task.busy} onPress={onDismiss}>
+            Cancel
+          </Action>
+          <Action mode="text" destructive busy={task.busy} onPress={submit}>
+            Delete for good
+          </Action>
+        </>
+      }
+    >
+      <Quiet>
+        Every session, check-in, reflection and voice note of {email} is removed
+        from the server and from this device. This cannot be undone.
+      </Quiet>
+      <Field
+        label={`Type ${WORD}`}
+        value={typed}
+        onChangeText={setTyped}
+        error={task.error}
+        autoCapitalize="characters"
+        autoComplete="off"
+        autoCorrect={false}
+        onSubmitEditing={submit}
+      />
+    </Prompt>
+  );
+}

@@ -1,0 +1,56 @@
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { Text, useTheme } from "react-native-paper";
+import { SafeAreaView } from "react-native-safe-area-context";
+
+import { APP_NAME } from "@/src/constants/app";
+import { layout } from "@/src/ui/styles/layout";
+
+import Emblem from "../common/Emblem";
+import Page from "../common/Page";
+import Quiet from "../common/Quiet";
+
+interface Props {
+  title: string;
+  words?: string;
+  emblemSize?: number;
+  children: ReactNode;
+}
+
+/** The shape of the screens before the app: one calm thing in the centre, and the controls under the thumb. */
+export default function Doorway({
+  title,
+  words,
+  emblemSize = 144,
+  children,
+}: Props): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <SafeAreaView edges={["top"]} style={layout.fill}>
+      <Page>
+        <View style={[layout.centred, styles.hero]}>
+          <Emblem size={emblemSize} color={colors.primary} />
+          <Quiet variant="labelLarge">{APP_NAME}</Quiet>
+          <Text
+            role="heading"
+            variant="headlineSmall"
+            style={layout.centredText}
+          >
+            {title}
+          </Text>
+          {words && (
+            <Quiet variant="bodyLarge" style={layout.centredText}>
+              {words}
+            </Quiet>
+          )}
+        </View>
+        <View style={styles.controls}>{children}</View>
+      </Page>
+    </SafeAreaView>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: { flexGrow: 1, gap: 12, paddingHorizontal: 12, paddingTop: 24 },
+  controls: { gap: 8 },
+});

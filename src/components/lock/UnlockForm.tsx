@@ -1,0 +1,100 @@
+import { mdiFingerprint } from "@mdi/js";
+import { useEffect, useEffectEvent, useState, type ReactElement } from "react";
+import { AppState } from "react-native";
+
+import { usePinWait } from "@/src/hooks/usePinWait";
+import { useAppDispatch, useAppSelector } from "@/src/hooks/useStore";
+import { useTask } from "@/src/hooks/useTask";
+import { pinSchema } from "@/src/lib/lock/pin";
+import { countOf } from "@/src/lib/words";
+import { isOwnPromptOpen } from "@/src/services/ownPrompt";
+import { checkBiometrics, checkPin } from "@/src/store/thunks/lock";
+
+import Action from "../common/Action";
+import ErrorText from "../common/ErrorText";
+import Quiet from "../common/Quiet";
+import PinField from "./PinField";
+
+interface Props {
+  submitLabel: string;
+  onPassed(): void;
+}
+
+/** Asks for the lock: biometrics first where they are on, and the PIN always. */
+export default function UnlockForm({
+  submitLabel,
+  onPassed,
+}: Props): ReactElement {
+  const dispatch = useAppDispatch();
+  const biometric = useAppSelector(
+    (state) => state.lock.settings?.method === "biometric",
+  );
+  const waitS = usePinWait();
+  const task = useTask();
+  const [typed, setTyped] = useState("");
+
+  function attempt(check: () => Promise<boolean>): void {
+    void task.run(async () => (await check()) && onPassed());
+  }
+
+  const tryBiometrics = (): void => attempt(() => dispatch(checkBiometrics()));
+
+  function tryPin(): void {
+    attempt(() => {
+      const { data, error } = pinSchema.safeParse(typed);
+      if (error) throw new Error(error.issues[0]?.message);
+      setTyped("");
+      return dispatch(checkPin(data));
+    });
+  }
+
+  // The prompt is offered once each time the member arrives. Closing it isn't an arrival.
+  const offerBiometrics = useEffectEvent(() => biometric && tryBiometrics());
+  useEffect(() => {
+    let due = true;
+    function onState(state: string): void {
+      if (state === "background" && !isOwnPromptOpen()) due = true;
+      if (state !== "active" || !due) return;
+      due = false;
+      offerBiometrics();
+    }
+    onState(AppState.currentState);
+    const appState = AppState.addEventListener("change", onState);
+    return () => appState.remove();
+  }, []);
+
+  const waiting = waitS > 0;
+  return (
+    <>
+      <PinField
+        label="PIN"
+        value={typed}
+        onChangeText={setTyped}
+        error={task.error}
+        autoFocus={!biometric && !waiting}
+        disabled={waiting}
+        key={String(waiting)}
+        blurOnSubmit={false}
+        onSubmitEditing={tryPin}
+      />
+      {waiting && (
+        <>
+          <ErrorText>Too many wrong PINs.</ErrorText>
+          <Quiet role="timer">Try again in {countOf(waitS, "second")}.</Quiet>
+        </>
+      )}
+      <Action mode="contained" disabled={waiting} onPress={tryPin}>
+        {submitLabel}
+      </Action>
+      {biometric && (
+        <Action
+          icon={mdiFingerprint}
+          disabled={waiting}
+          onPress={tryBiometrics}
+        >
+          Use biometrics
+        </Action>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,30 @@
+/** The wall clock can be changed, and the steady one may stop while the device sleeps. */
+export interface Moment {
+  wallMs: number;
+  steadyMs: number;
+}
+
+export interface Departure extends Moment {
+  /** Whether a system prompt or sheet that the app opened was up. */
+  forOwnPrompt: boolean;
+}
+
+/** Time enough to answer a prompt. After that the member has left, whatever is still open. */
+export const OWN_PROMPT_MS = 60_000;
+
+/** Whether the app is to be locked at `now`, having been out of sight since `left`. */
+export function locksAfter(
+  left: Departure,
+  now: Moment,
+  timeoutMin: number,
+): boolean {
+  if (now.wallMs < left.wallMs) return true;
+  const awayMs = Math.max(
+    now.wallMs - left.wallMs,
+    now.steadyMs - left.steadyMs,
+  );
+  return (
+    awayMs >=
+    Math.max(timeoutMin * 60_000, left.forOwnPrompt ? OWN_PROMPT_MS : 0)
+  );
+}

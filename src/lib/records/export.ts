@@ -1,0 +1,62 @@
+import type {
+  MoodEntry,
+  RecordOf,
+  Reflection,
+  Session,
+} from "../schemas/records";
+import type { RecordKind } from "../vocabulary";
+import { MERGE, type Author } from "./merge";
+
+/** The part of the server's export that a device can add to. */
+export interface ExportedRecords {
+  sessions: Session[];
+  moods: MoodEntry[];
+  reflections: Reflection[];
+  voiceNotes: (Pick<Reflection, "voicePath" | "voiceDurationS"> & {
+    reflectionId: string;
+  })[];
+}
+
+function merged<K extends RecordKind>(
+  kind: K,
+  exported: RecordOf[K][],
+  unsent: RecordOf[K][],
+  author: Author,
+): RecordOf[K][] {
+  const records = new Map(exported.map((record) => [record.id, record]));
+  for (const local of unsent) {
+    const remote = records.get(local.id);
+    const kept = remote
+      ? MERGE[kind](local, remote, author)
+      : [{ record: local }];
+    for (const { record } of kept) records.set(record.id, record);
+  }
+  return [...records.values()];
+}
+
+/** The export as it would be once the unsent records had synced. */
+export function withUnsent(
+  file: ExportedRecords,
+  unsent: { [K in RecordKind]: RecordOf[K][] },
+  author: Author,
+): ExportedRecords {
+  const reflections = merged(
+    "reflections",
+    file.reflections,
+    unsent.reflections,
+    author,
+  ).filter((record): record is Reflection => !record.deleted);
+  return {
+    ...file,
+    sessions: merged("sessions", file.sessions, unsent.sessions, author),
+    moods: merged("moods", file.moods, unsent.moods, author),
+    reflections,
+    voiceNotes: reflections
+      .filter(({ voicePath }) => voicePath !== null)
+      .map(({ id, voicePath, voiceDurationS }) => ({
+        reflectionId: id,
+        voicePath,
+        voiceDurationS,
+      })),
+  };
+}

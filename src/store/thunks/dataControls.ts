@@ -1,0 +1,62 @@
+import { localDateOf } from "@/src/lib/calendar";
+import { withUnsent, type ExportedRecords } from "@/src/lib/records/export";
+import type { RecordOf } from "@/src/lib/schemas/records";
+import type { RecordKind } from "@/src/lib/vocabulary";
+import { hasCode } from "@/src/services/api/client";
+import { shareFile } from "@/src/services/shareFile";
+import type { Table } from "@/src/services/storage/table";
+
+import type { AppThunk } from "../types";
+import { closeAccount } from "./account";
+import { exchangeProgress } from "./progress";
+
+const unsentIn = <K extends RecordKind>(table: Table<K>): RecordOf[K][] =>
+  table
+    .all()
+    .filter(({ syncState }) => syncState !== "synced")
+    .map(({ record }) => record);
+
+export function exportData(): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { account }) => {
+    const { api, storage, outbox, closed } = account;
+    await storage.load();
+    // Taken before the server's, so that a record which syncs meanwhile is in one or the other.
+    const unsent = {
+      sessions: unsentIn(storage.tables.sessions),
+      moods: unsentIn(storage.tables.moods),
+      reflections: unsentIn(storage.tables.reflections),
+    };
+    await dispatch(exchangeProgress(outbox.link));
+    const file = withUnsent(
+      await api<ExportedRecords>("POST", "/account/export"),
+      unsent,
+      await storage.author(),
+    );
+    // The share sheet would open above the lock screen, or for whoever is here next.
+    if (closed.aborted || getState().lock.locked)
+      throw new Error("The app locked before the export was ready. Try again.");
+    await shareFile({
+      name: `stress-relief-mindfulness-${localDateOf(new Date())}.json`,
+      mimeType: "application/json",
+      bytes: new TextEncoder().encode(JSON.stringify(file, null, 2)),
+    });
+  };
+}
+
+/** The server goes first. Nothing leaves the device until it has agreed. */
+export function deleteAccount(): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { account: { api, outbox, closed } }) => {
+    try {
+      await api("DELETE", "/account");
+    } catch (cause) {
+      if (!hasCode(cause, "unreachable")) throw cause;
+      // If it was only the reply that got lost, the next call finds out.
+      void outbox.syncNow();
+      throw new Error(
+        "The server can't be reached, so nothing was deleted. Check your connection and try again.",
+        { cause },
+      );
+    }
+    if (!closed.aborted) await dispatch(closeAccount("deleted"));
+  };
+}
