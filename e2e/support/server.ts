@@ -21,7 +21,12 @@ export async function startServer(
 ) {
   const dataDir = mkdtempSync(join(tmpdir(), "mindfulness-"));
   const child = spawn(command[0]!, command.slice(1), {
-    env: { PATH: process.env.PATH, PORT: "0", DATA_DIR: dataDir },
+    env: {
+      PATH: process.env.PATH,
+      NODE_ENV: process.env.NODE_ENV,
+      PORT: "0",
+      DATA_DIR: dataDir,
+    },
     stdio: ["ignore", "pipe", "inherit"],
   });
   const exited = once(child, "exit");
