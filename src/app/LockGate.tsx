@@ -1,5 +1,5 @@
 import { useEffect, type ReactElement, type ReactNode } from "react";
-import { Keyboard, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useTheme } from "react-native-paper";
 
 import { CoveredContext } from "@/src/hooks/useCovered";
@@ -35,10 +35,6 @@ export default function LockGate({
     hideFromSwitcher(true).catch(ignore);
     return () => void hideFromSwitcher(false).catch(ignore);
   }, [hasLock]);
-
-  useEffect(() => {
-    if (locked) Keyboard.dismiss();
-  }, [locked]);
 
   if (offerSetup && !locked) return <LockSetupScreen />;
   return (

@@ -19,14 +19,17 @@ export default function LockScreen(): ReactElement {
   useEffect(() => leaveOnBack(), []);
 
   return (
-    <Doorway title="Locked">
+    <Doorway title="Locked" reservedHeight={460}>
       <Panel>
         {unreadable ? (
           <>
             <ErrorText>
               {"The lock's settings couldn't be read, so the app stays locked."}
             </ErrorText>
-            <Action mode="contained" onPress={() => dispatch(reloadLock())}>
+            <Action
+              mode="contained"
+              onPress={() => void dispatch(reloadLock())}
+            >
               Try again
             </Action>
           </>
@@ -37,7 +40,10 @@ export default function LockScreen(): ReactElement {
           />
         )}
       </Panel>
-      <Action mode="text" onPress={() => dispatch(closeAccount("forgotPin"))}>
+      <Action
+        mode="text"
+        onPress={() => void dispatch(closeAccount("forgotPin"))}
+      >
         Forgot PIN
       </Action>
       <Quiet variant="bodySmall" style={layout.centredText}>

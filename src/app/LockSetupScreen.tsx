@@ -13,7 +13,7 @@ export default function LockSetupScreen(): ReactElement {
     <Doorway
       title="Keep your journal private"
       words="Lock the app on this device. You can change this later in Settings."
-      emblemSize={96}
+      reservedHeight={600}
     >
       <Panel>
         <LockSetupForm />

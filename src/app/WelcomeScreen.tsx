@@ -10,6 +10,7 @@ export default function WelcomeScreen(): ReactElement {
     <Doorway
       title="Calmer in about a minute, with your eyes closed."
       words="Gentle pulses pace your breath. A private journal and quiet sounds are here when you want them."
+      reservedHeight={520}
     >
       <ClosedNotice />
       <EmailSignIn />

@@ -15,7 +15,8 @@ export function usePinWait(): number {
   useEffect(() => {
     let timer: ReturnType<typeof setTimeout>;
     function tick(): void {
-      const leftMs = Math.max(0, (endsAt ?? 0) - performance.now());
+      const leftMs =
+        endsAt === null ? 0 : Math.max(0, endsAt - performance.now());
       const left = Math.ceil(leftMs / 1000);
       setSeconds(left);
       // A note that fails can only make the wait longer after a restart.

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { Text, useTheme } from "react-native-paper";
 import { SafeAreaView } from "react-native-safe-area-context";
 
@@ -10,10 +10,14 @@ import Emblem from "../common/Emblem";
 import Page from "../common/Page";
 import Quiet from "../common/Quiet";
 
+const SMALLEST_EMBLEM = 48;
+const LARGEST_EMBLEM = 144;
+
 interface Props {
   title: string;
   words?: string;
-  emblemSize?: number;
+  /** The height that the words and the controls need. The emblem gives way to them. */
+  reservedHeight: number;
   children: ReactNode;
 }
 
@@ -21,15 +25,21 @@ interface Props {
 export default function Doorway({
   title,
   words,
-  emblemSize = 144,
+  reservedHeight,
   children,
 }: Props): ReactElement {
   const { colors } = useTheme();
+  const room = useWindowDimensions().height - reservedHeight;
   return (
     <SafeAreaView edges={["top"]} style={layout.fill}>
       <Page>
         <View style={[layout.centred, styles.hero]}>
-          <Emblem size={emblemSize} color={colors.primary} />
+          {room >= SMALLEST_EMBLEM && (
+            <Emblem
+              size={Math.min(room, LARGEST_EMBLEM)}
+              color={colors.primary}
+            />
+          )}
           <Quiet variant="labelLarge">{APP_NAME}</Quiet>
           <Text
             role="heading"

@@ -2,9 +2,11 @@ import { mdiLogout } from "@mdi/js";
 import { useState, type ReactElement } from "react";
 
 import { useAppDispatch, useAppSelector } from "@/src/hooks/useStore";
+import { useTask } from "@/src/hooks/useTask";
 import { countOf } from "@/src/lib/words";
 import { selectOutboxCounts } from "@/src/store/selectors/records";
 import { closeAccount } from "@/src/store/thunks/account";
+import { signOutIfSynced } from "@/src/store/thunks/dataControls";
 
 import Action from "../common/Action";
 import Prompt from "../common/Prompt";
@@ -15,14 +17,15 @@ export default function SignOutButton(): ReactElement {
   const dispatch = useAppDispatch();
   const unsent = useAppSelector((state) => selectOutboxCounts(state).unsent);
   const [asking, setAsking] = useState(false);
-  const signOut = (): void => void dispatch(closeAccount("signedOut"));
+  const task = useTask();
+
+  function start(): void {
+    void task.run(async () => setAsking(!(await dispatch(signOutIfSynced()))));
+  }
 
   return (
     <>
-      <Action
-        icon={mdiLogout}
-        onPress={unsent > 0 ? () => setAsking(true) : signOut}
-      >
+      <Action icon={mdiLogout} busy={task.busy} onPress={start}>
         Sign out
       </Action>
       {asking && (
@@ -34,7 +37,10 @@ export default function SignOutButton(): ReactElement {
               <Action mode="text" onPress={() => setAsking(false)}>
                 Cancel
               </Action>
-              <Action mode="text" onPress={signOut}>
+              <Action
+                mode="text"
+                onPress={() => void dispatch(closeAccount("signedOut"))}
+              >
                 Sign out now
               </Action>
             </>

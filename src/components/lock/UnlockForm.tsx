@@ -71,9 +71,7 @@ export default function UnlockForm({
         value={typed}
         onChangeText={setTyped}
         error={task.error}
-        autoFocus={!biometric && !waiting}
-        disabled={waiting}
-        key={String(waiting)}
+        autoFocus={!biometric}
         blurOnSubmit={false}
         onSubmitEditing={tryPin}
       />

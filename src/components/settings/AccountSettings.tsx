@@ -38,7 +38,7 @@ export default function AccountSettings(): ReactElement {
       <Action
         icon={mdiTrayArrowDown}
         busy={exporting.busy}
-        onPress={() => exporting.run(() => dispatch(exportData()))}
+        onPress={() => void exporting.run(() => dispatch(exportData()))}
       >
         Export my data
       </Action>

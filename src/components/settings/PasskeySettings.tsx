@@ -67,7 +67,11 @@ export default function PasskeySettings(): ReactElement {
       {!passkeys && !listing.error && <Quiet>Looking for passkeys…</Quiet>}
       {listing.error && (
         <Callout message={listing.error}>
-          <Action mode="text" label="Retry listing passkeys" onPress={list}>
+          <Action
+            mode="text"
+            label="Retry listing passkeys"
+            onPress={() => void list()}
+          >
             Retry
           </Action>
         </Callout>

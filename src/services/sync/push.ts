@@ -9,6 +9,30 @@ import type { SyncLink } from "./link";
 
 export const MAX_TRIES = 3;
 
+/** A full batch of long reflections is megabytes, which a weak connection can't send before the timeout. */
+const BATCH_CHARACTERS = 250_000;
+
+function* batchesOf<K extends RecordKind>(
+  rows: RowOf<K>[],
+): Generator<RowOf<K>[]> {
+  let batch: RowOf<K>[] = [];
+  let characters = 0;
+  for (const row of rows) {
+    const size = JSON.stringify(row.record).length;
+    if (
+      batch.length === LIMITS.batchRecords ||
+      characters + size > BATCH_CHARACTERS
+    ) {
+      yield batch;
+      batch = [];
+      characters = 0;
+    }
+    batch.push(row);
+    characters += size;
+  }
+  if (batch.length > 0) yield batch;
+}
+
 /** Counts failed tries against rows, unless they have been synced or edited since they were sent. */
 export async function countTries<K extends RecordKind>(
   table: Table<K>,
@@ -50,7 +74,7 @@ export async function push<K extends RecordKind>(
   rows: RowOf<K>[],
 ): Promise<Set<string>> {
   const saved = new Set<string>();
-  for (const batch of chunks(rows, LIMITS.batchRecords)) {
+  for (const batch of batchesOf(rows)) {
     await link.mayContinue();
     const data = { records: batch.map(({ record }) => record) };
     const { results } = await link.api<{ results: PutResult[] }>(

@@ -1,4 +1,4 @@
-import { AppState } from "react-native";
+import { AppState, Keyboard } from "react-native";
 
 import {
   locksAfter,
@@ -26,9 +26,11 @@ export function listenForLock(listen: Listen): void {
       let departure: Departure | null = null;
 
       function lockIfDue(left: Departure, now: Moment): void {
-        const { settings } = getState().lock;
-        if (settings && locksAfter(left, now, settings.timeoutMin))
-          dispatch(lockEngaged());
+        const { settings, locked } = getState().lock;
+        if (locked || !settings || !locksAfter(left, now, settings.timeoutMin))
+          return;
+        Keyboard.dismiss();
+        dispatch(lockEngaged());
       }
 
       function leave(): void {

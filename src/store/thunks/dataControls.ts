@@ -6,6 +6,7 @@ import { hasCode } from "@/src/services/api/client";
 import { shareFile } from "@/src/services/shareFile";
 import type { Table } from "@/src/services/storage/table";
 
+import { selectOutboxCounts } from "../selectors/records";
 import type { AppThunk } from "../types";
 import { closeAccount } from "./account";
 import { exchangeProgress } from "./progress";
@@ -40,6 +41,25 @@ export function exportData(): AppThunk<Promise<void>> {
       mimeType: "application/json",
       bytes: new TextEncoder().encode(JSON.stringify(file, null, 2)),
     });
+  };
+}
+
+const LAST_SYNC_MS = 3000;
+
+/**
+ * Resolves to false, still signed in, when records are unsent. The last sync also notices a server
+ * restored from a backup, before this device gives up what may be the only copies.
+ */
+export function signOutIfSynced(): AppThunk<Promise<boolean>> {
+  return async (dispatch, getState, { account: { outbox, closed } }) => {
+    await Promise.race([
+      outbox.syncNow(),
+      new Promise((done) => setTimeout(done, LAST_SYNC_MS)),
+    ]);
+    if (closed.aborted) return true;
+    if (selectOutboxCounts(getState()).unsent > 0) return false;
+    await dispatch(closeAccount("signedOut"));
+    return true;
   };
 }
 

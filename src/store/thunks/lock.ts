@@ -72,7 +72,8 @@ export function checkPin(pin: string): AppThunk<Promise<boolean>> {
 /** Resolves to whether the member may go in. Changed biometrics are turned off until the member turns them on again. */
 export function checkBiometrics(): AppThunk<Promise<boolean>> {
   return async (dispatch, getState, { account }) => {
-    if ((getState().lock.waitEndsAt ?? 0) > performance.now()) return false;
+    const { waitEndsAt } = getState().lock;
+    if (waitEndsAt !== null && waitEndsAt > performance.now()) return false;
     const outcome = await biometrics.check(account.userId);
     if (outcome === "refused" || account.closed.aborted) return false;
     if (outcome === "changed") {

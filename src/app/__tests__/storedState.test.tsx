@@ -1,0 +1,123 @@
+import { screen } from "@testing-library/react-native";
+
+import { disk } from "@/test/__mocks__/@react-native-async-storage/async-storage";
+import { setConnected } from "@/test/__mocks__/@react-native-community/netinfo";
+import { keychain } from "@/test/__mocks__/expo-secure-store";
+import {
+  launchApp,
+  launchSignedIn,
+  pass,
+  see,
+  tap,
+  until,
+  withApp,
+} from "@/test/app";
+
+import sample from "./samples/device-1.json";
+import { enterPin, expectOpen, PIN } from "./support/lock";
+
+withApp();
+
+const KEY = "persist:preferences";
+const stored = () => disk.rows("device").get(KEY);
+
+async function chooseDusk() {
+  await tap("Settings");
+  await tap("Dusk", "radio");
+  await pass(100);
+}
+
+test("Appearance saves itself", async () => {
+  await launchSignedIn();
+  await chooseDusk();
+  await tap("Dark", "radio");
+  await see("Always dark");
+  await pass(100);
+  const store = await launchApp();
+  expect(store.getState().preferences).toMatchObject({
+    palette: "Dusk",
+    themeMode: "dark",
+  });
+});
+
+test.each([
+  ["corrupt", () => disk.rows("device").set(KEY, '{"palette":"\\"Mo')],
+  [
+    "from a later version",
+    () =>
+      disk
+        .rows("device")
+        .set(KEY, JSON.stringify({ _persist: '{"version":99}' })),
+  ],
+  [
+    "unreadable",
+    () =>
+      (disk.onRead = (key) =>
+        key === KEY && Promise.reject(new Error("I/O error"))),
+  ],
+  ["slow", () => (disk.onRead = (key) => key === KEY && new Promise(() => {}))],
+])(
+  "settings that are %s aren't overwritten until the member says so",
+  async (_what, spoil) => {
+    disk.rows("device").set(KEY, sample.databases.device[KEY]);
+    spoil();
+    const before = stored();
+    await launchSignedIn();
+    await chooseDusk();
+    expect(stored()).toBe(before);
+
+    await tap("Back");
+    await see(/settings couldn't be read/);
+    await tap("Use new settings");
+    await until(() => expect(stored()).toContain("Dusk"));
+  },
+);
+
+test("a setting that can't be stored says so", async () => {
+  await launchSignedIn();
+  disk.full = true;
+  await chooseDusk();
+  expect(await see(/settings couldn't be saved/)).toBeOnTheScreen();
+});
+
+test("an unreadable row is told of on Home", async () => {
+  const { user } = await launchSignedIn();
+  disk.rows(`account-${user.id}`).set("moods:1", "{");
+  await launchApp();
+  expect(
+    await see(/Some entries on this device couldn't be read/),
+  ).toBeOnTheScreen();
+});
+
+// The sample is what members' devices hold. Never edit it: migrate it, and add the new format's beside it.
+test("what the first release stored still opens", async () => {
+  for (const [name, rows] of Object.entries(sample.databases))
+    disk.databases.set(name, new Map(Object.entries(rows)));
+  for (const [name, text] of Object.entries(sample.keychain))
+    keychain.set(name, text);
+  setConnected(false);
+
+  const store = await launchApp();
+  await enterPin("0000");
+  await see("Wrong PIN. 3 tries left.");
+  await enterPin(PIN);
+  await expectOpen();
+  await until(() => expect(store.getState().records.loaded).toBe(true));
+
+  expect(store.getState()).toMatchObject({
+    account: { user: { email: "member@example.com" } },
+    status: { unreadableRows: false, unreadableSettings: false },
+    preferences: { palette: "Moss" },
+    lock: { settings: { timeoutMin: 5 } },
+    progress: { streak: { best: 1 }, badges: [{ code: "first_breath" }] },
+    records: {
+      sessions: [{ syncState: "synced", record: { durationS: 76 } }],
+      moods: [{ syncState: "local", record: { note: "Not sent yet" } }],
+      reflections: [
+        { record: { body: "Kept" } },
+        { record: { deleted: true } },
+      ],
+    },
+  });
+  expect(screen.queryByText(/couldn't be read/)).toBeNull();
+});
