@@ -97,6 +97,8 @@ await buildIfStale("web", WEB_SOURCES, async (version) => {
         NODE_ENV: "production",
         EXPO_OFFLINE: "1",
         EXPO_NO_TELEMETRY: "1",
+        // Lets default imports be run on first use, as named ones are.
+        EXPO_UNSTABLE_LIVE_BINDINGS: "0",
       },
     },
   );

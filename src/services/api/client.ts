@@ -1,4 +1,4 @@
-import axios, { isAxiosError, type AxiosRequestConfig } from "axios";
+import type { AxiosError, AxiosRequestConfig } from "axios";
 
 import { serverUrl } from "./serverUrl";
 
@@ -26,15 +26,14 @@ export function hasCode(error: unknown, code: string): boolean {
   return error instanceof ApiError && error.code === code;
 }
 
-function toApiError(error: unknown): unknown {
-  if (!isAxiosError(error)) return error;
-  if (!error.response)
+function toApiError({ response }: Pick<AxiosError, "response">): ApiError {
+  if (!response)
     return new ApiError(
       "unreachable",
       "The server can't be reached. Check your connection and try again.",
       null,
     );
-  const { status, data } = error.response;
+  const { status, data } = response;
   const { code, message } = (data ?? {}) as { code?: string; message?: string };
   return new ApiError(
     code ?? "unexpected_reply",
@@ -49,17 +48,19 @@ export function createApi(
   onUnauthorized?: (error: ApiError) => void,
 ): Api {
   return async (method, url, options) => {
-    try {
-      const headers = {
-        ...options?.headers,
-        Authorization: token && `Bearer ${token}`,
-      };
+    const baseURL = serverUrl();
+    const headers = {
+      ...options?.headers,
+      Authorization: token && `Bearer ${token}`,
       // Without a body there must be no content type, or the server refuses the call.
-      if (options?.data === undefined)
-        Object.assign(headers, { "Content-Type": false });
+      ...(options?.data === undefined && { "Content-Type": false }),
+    };
+    try {
+      // No screen waits on the network, so start-up does without axios.
+      const { default: axios } = await import("axios");
       return (
         await axios.request({
-          baseURL: serverUrl(),
+          baseURL,
           timeout: TIMEOUT_MS,
           ...options,
           method,
@@ -68,9 +69,8 @@ export function createApi(
         })
       ).data;
     } catch (thrown) {
-      const error = toApiError(thrown);
-      if (error instanceof ApiError && error.status === 401)
-        onUnauthorized?.(error);
+      const error = toApiError(thrown as AxiosError);
+      if (error.status === 401) onUnauthorized?.(error);
       throw error;
     }
   };
