@@ -3,7 +3,9 @@ import { createElement } from "react";
 
 import App from "@/src/app/App";
 import { launchStore } from "@/src/store/store";
+import { startApp } from "@/src/ui/launch";
 
-const store = launchStore();
-
-registerRootComponent(() => createElement(App, { store }));
+startApp(() => {
+  const store = launchStore();
+  registerRootComponent(() => createElement(App, { store }));
+});

@@ -4,7 +4,13 @@ import { setBackgroundColorAsync } from "expo-system-ui";
 
 import { FONT_FILES } from "./styles/fonts";
 
-void SplashScreen.preventAutoHideAsync();
+export function startApp(start: () => void): void {
+  void SplashScreen.preventAutoHideAsync();
+  start();
+}
+
+/** A phone takes one family and no list. */
+export const FONT_FALLBACK = "";
 
 /** Text laid out before its font has loaded would stay in the system's. */
 export function useFontsReady(): boolean {

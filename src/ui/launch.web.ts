@@ -1,10 +1,20 @@
-import { FontDisplay, loadAsync } from "expo-font";
-
 import { FONT_FILES } from "./styles/fonts";
 
-for (const [family, uri] of Object.entries(FONT_FILES)) {
-  loadAsync(family, { uri, display: FontDisplay.SWAP }).catch(() => undefined);
+/**
+ * Starts once the bundle's own script has returned. Some libraries throw and catch an error as they
+ * load, and while that script is on the stack, the first error makes V8 parse all of it again.
+ */
+export function startApp(start: () => void): void {
+  for (const [family, file] of Object.entries(FONT_FILES)) {
+    const face = new FontFace(family, `url("${file}")`, { display: "swap" });
+    document.fonts.add(face);
+    face.load().catch(() => undefined);
+  }
+  queueMicrotask(start);
 }
+
+/** What shows until the font arrives. */
+export const FONT_FALLBACK = ", system-ui, sans-serif";
 
 /** A browser swaps the font in when it arrives, so nothing waits for it. */
 export function useFontsReady(): boolean {
