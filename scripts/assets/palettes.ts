@@ -27,9 +27,9 @@ function scheme(seed: string, dark: boolean): object {
   ): object => {
     const on = `on${name[0]!.toUpperCase()}${name.slice(1)}`;
     return {
-      [name]: tone(38, 80),
+      [name]: tone(35, 80),
       [on]: tone(100, 16),
-      [`${name}Container`]: soft(86, 30),
+      [`${name}Container`]: soft(86, 28),
       [`${on}Container`]: tone(14, 92),
     };
   };
