@@ -14,7 +14,7 @@ const LAYERS = [
   "lib",
 ];
 const folder = (layer) => `./src/${layer}`;
-const TESTS = ["**/__tests__/**", "e2e/**", "test/**"];
+const TESTS = ["**/__tests__/**", "e2e/**", "release/**", "test/**"];
 
 module.exports = defineConfig([
   { ignores: ["dist", "android", "ios", ".expo", "test-results"] },

@@ -1,0 +1,138 @@
+import assert from "node:assert/strict";
+import {
+  cpSync,
+  existsSync,
+  readdirSync,
+  readFileSync,
+  symlinkSync,
+} from "node:fs";
+import { join, resolve } from "node:path";
+import { before, describe, test } from "node:test";
+
+import { run, scratchFolder } from "./support";
+
+const SERVER = { EXPO_PUBLIC_API_URL: "https://calm.example.com" };
+const read = (...path) => readFileSync(join(...path), "utf8");
+const matches = (text, pattern) =>
+  [...new Set([...text.matchAll(pattern)].map(([, found]) => found))].sort();
+
+/** The names in one of PRIVACY.md's tables. */
+const explained = (heading) =>
+  matches(
+    read("PRIVACY.md").split(`## ${heading}`)[1].split("\n## ")[0],
+    /`(\w+)`/g,
+  );
+
+test("the iOS and Android bundles export, with the server's address in them", () => {
+  const out = scratchFolder();
+  run(
+    ".",
+    "npx",
+    [
+      "expo",
+      "export",
+      "-p",
+      "ios",
+      "-p",
+      "android",
+      "--no-bytecode",
+      "--clear",
+      "--output-dir",
+      out,
+    ],
+    SERVER,
+  );
+  for (const platform of ["ios", "android"]) {
+    const { bundle } = JSON.parse(read(out, "metadata.json")).fileMetadata[
+      platform
+    ];
+    assert.ok(read(out, bundle).includes(SERVER.EXPO_PUBLIC_API_URL), platform);
+  }
+});
+
+describe("prebuild", () => {
+  const project = scratchFolder();
+  const ios = (pattern) => {
+    const folder = join(project, "ios/StressReliefMindfulness");
+    return read(
+      folder,
+      readdirSync(folder).find((name) => pattern.test(name)),
+    );
+  };
+  const manifest = () =>
+    read(project, "android/app/src/main/AndroidManifest.xml");
+
+  before(() => {
+    for (const path of ["package.json", "app.config.ts", "assets", "plugins"])
+      cpSync(path, join(project, path), { recursive: true });
+    symlinkSync(resolve("node_modules"), join(project, "node_modules"));
+    run(project, "npx", ["expo", "prebuild", "--no-install"], SERVER);
+  });
+
+  test("Android's permissions, the libraries' included, are exactly those that PRIVACY.md explains", () => {
+    const libraries = Object.keys(JSON.parse(read("package.json")).dependencies)
+      .map(
+        (name) => `node_modules/${name}/android/src/main/AndroidManifest.xml`,
+      )
+      .filter((path) => existsSync(path));
+    const all = [manifest(), ...libraries.map((path) => read(path))].join("\n");
+    const asked = matches(
+      all,
+      /<uses-permission\s[^>]*?android:name="[\w.]*\.(\w+)"/g,
+    );
+    const removed = matches(
+      all,
+      /<uses-permission\s[^>]*?android:name="[\w.]*\.(\w+)"[^>]*tools:node="remove"/g,
+    );
+    assert.deepEqual(
+      asked.filter((name) => !removed.includes(name)),
+      explained("Android permissions"),
+    );
+  });
+
+  test("iOS's usage strings are exactly those that PRIVACY.md explains, and are ours", () => {
+    const plist = ios(/^Info\.plist$/);
+    assert.deepEqual(
+      matches(plist, /<key>(\w+UsageDescription)</g),
+      explained("iOS permissions"),
+    );
+    for (const text of matches(
+      plist,
+      /<key>NS(?!LocalNetwork)\w+UsageDescription<\/key>\s*<string>([^<]*)/g,
+    )) {
+      assert.ok(read("app.config.ts").includes(text), text);
+    }
+  });
+
+  test("backups are off", () => {
+    assert.match(manifest(), /android:allowBackup="false"/);
+    assert.match(ios(/^AppDelegate/), /isExcludedFromBackup = true/);
+  });
+
+  test("the entitlements are Health and the server's passkeys, and not push", () => {
+    const entitlements = ios(/\.entitlements$/);
+    assert.deepEqual(matches(entitlements, /<key>([^<]+)/g), [
+      "com.apple.developer.associated-domains",
+      "com.apple.developer.healthkit",
+    ]);
+    assert.match(entitlements, /webcredentials:calm\.example\.com/);
+  });
+
+  test("background audio is on, and no other background mode", () => {
+    assert.match(
+      ios(/^Info\.plist$/),
+      /<key>UIBackgroundModes<\/key>\s*<array>\s*<string>audio<\/string>\s*<\/array>/,
+    );
+    assert.deepEqual(matches(manifest(), /foregroundServiceType="(\w+)"/g), [
+      "mediaPlayback",
+    ]);
+  });
+
+  test("plain HTTP is refused outside development", () => {
+    assert.doesNotMatch(manifest(), /usesCleartextTraffic="true"/);
+    assert.match(
+      ios(/^Info\.plist$/),
+      /<key>NSAllowsArbitraryLoads<\/key>\s*<false\/>/,
+    );
+  });
+});
