@@ -36,7 +36,7 @@ test("the iOS and Android bundles export, with the server's address in them", ()
       "-p",
       "android",
       "--no-bytecode",
-      "--clear",
+
       "--output-dir",
       out,
     ],
