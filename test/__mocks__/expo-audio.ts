@@ -1,2 +1,3 @@
 export * from "../audio/mode";
 export * from "../audio/player";
+export * from "../audio/recorder";

@@ -123,5 +123,5 @@ export default function CheckInForm({
 
 const styles = StyleSheet.create({
   footer: { margin: 12, marginTop: 4, paddingVertical: 12 },
-  note: { minHeight: 120 },
+  note: { minHeight: 96 },
 });

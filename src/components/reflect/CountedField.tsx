@@ -1,4 +1,5 @@
 import type { ComponentProps, ReactElement } from "react";
+import { StyleSheet } from "react-native";
 
 import { countCharacters } from "@/src/lib/limits";
 
@@ -24,8 +25,14 @@ export default function CountedField({
   return (
     <Field
       {...field}
+      contentStyle={[field.multiline && styles.lines, field.contentStyle]}
       hint={count}
       error={tooLong ? `${count}. ${tooLong}` : null}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  // Margin in place of padding, so that scrolled lines don't run under the label.
+  lines: { marginVertical: 12, paddingTop: 2, paddingBottom: 2 },
+});

@@ -75,5 +75,5 @@ export default function WritingFields({
 const styles = StyleSheet.create({
   fields: { gap: 4 },
   // Long text scrolls inside the field, so its count and the voice note stay in reach.
-  body: { minHeight: 220, maxHeight: 320 },
+  body: { minHeight: 210, maxHeight: 300 },
 });

@@ -1,6 +1,6 @@
 import { randomUUID } from "expo-crypto";
 
-import { draftOf, newDraft } from "@/src/lib/journal/draft";
+import { draftOf, isBlank, newDraft } from "@/src/lib/journal/draft";
 import { Editor } from "@/src/lib/journal/editor";
 import type { EditorStorage } from "@/src/lib/journal/storage";
 import { sameContent } from "@/src/lib/records/content";
@@ -33,7 +33,7 @@ function editorStorage(): AppThunk<EditorStorage> {
       },
       async saveReflection(base, edit) {
         const saved = await run(saveReflection(base, edit));
-        if (saved.id !== edit.id)
+        if (saved.id !== edit.id && !isBlank(saved))
           dispatch(
             notify(
               "This was also changed elsewhere, so both versions are kept.",

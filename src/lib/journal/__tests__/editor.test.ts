@@ -1,0 +1,168 @@
+import { randomUUID } from "node:crypto";
+import { setImmediate as settle } from "node:timers/promises";
+
+import fc from "fast-check";
+
+import { reflectionSchema } from "../../schemas/records";
+import { draftOf, draftSchema, newDraft } from "../draft";
+import { Editor } from "../editor";
+
+const take = (byte) => ({ bytes: Uint8Array.of(byte), seconds: 3 });
+
+/** A device in memory. Its "encoder" adds 100 to a recording's one byte. */
+function aDevice() {
+  const rows = new Map();
+  const drafts = new Map();
+  const files = new Map();
+  const faults = { full: false, encoder: async () => {} };
+  async function put(map, key, value) {
+    if (faults.full) throw new Error("Full.");
+    map.set(key, value);
+  }
+  function release(voicePath) {
+    if (![...rows.values()].some((row) => row.voicePath === voicePath)) files.delete(voicePath);
+  }
+  const storage = {
+    userId: "member",
+    now: () => new Date(),
+    newId: randomUUID,
+    follow: (version) => version,
+    async saveReflection(base, edit) {
+      await put(rows, edit.id, reflectionSchema.parse(edit));
+      release(base?.voicePath);
+      return rows.get(edit.id);
+    },
+    async deleteReflection(id) {
+      const { voicePath } = rows.get(id);
+      rows.delete(id);
+      release(voicePath);
+    },
+    writeDraft: (draft) => put(drafts, draft.id, draftSchema.parse(draft)),
+    removeDraft: async (id) => void drafts.delete(id),
+    voices: {
+      read: async (name) => files.get(name),
+      write: (name, bytes) => put(files, name, bytes),
+      remove: async (name) => void files.delete(name),
+    },
+    toAac: (bytes) => faults.encoder().then(() => Uint8Array.of(bytes[0] + 100)),
+  };
+  /** An editor on whatever the device holds, as after a restart. */
+  function open() {
+    const [draft] = drafts.values();
+    const [row] = rows.values();
+    const start = draft ?? (row ? draftOf(row) : newDraft(randomUUID(), new Date()));
+    return new Editor(storage, start, Boolean(draft));
+  }
+  const stored = () => ({
+    rows: [...rows.values()],
+    drafts: [...drafts.values()],
+    files: [...files.values()].map((bytes) => bytes[0]),
+  });
+  return { faults, open, stored };
+}
+
+const NOTHING = { rows: [], drafts: [], files: [] };
+
+test("what is typed during a save is left for the next one", async () => {
+  const { open, stored } = aDevice();
+  const editor = open();
+  editor.write({ body: "One" });
+  const saving = editor.save();
+  await Promise.resolve();
+  editor.write({ body: "One two" });
+  await saving;
+  expect(editor.state.dirty).toBe(true);
+  await editor.save();
+  expect(stored().rows).toMatchObject([{ body: "One two" }]);
+});
+
+test("text past a limit stays a draft, while its voice note is recorded with the last text that fitted", async () => {
+  const { open, stored } = aDevice();
+  const editor = open();
+  editor.write({ title: "Fits" });
+  await editor.save();
+  editor.write({ title: "x".repeat(81) });
+  await editor.addVoice(take(1));
+  await settle();
+  expect(stored()).toMatchObject({
+    rows: [{ title: "Fits", voiceDurationS: 3 }],
+    drafts: [{ title: "x".repeat(81), take: null }],
+    files: [101],
+  });
+});
+
+test("a recording outlasts a full disk, a missing encoder and a restart", async () => {
+  const { faults, open, stored } = aDevice();
+  const editor = open();
+  Object.assign(faults, { full: true, encoder: () => Promise.reject(new Error("Offline.")) });
+  await editor.addVoice(take(1));
+  expect(editor.state).toMatchObject({ dirty: true, error: "Full." });
+
+  faults.full = false;
+  await editor.save();
+  await editor.convertTake();
+  expect(stored()).toMatchObject({ rows: [], files: [1] });
+
+  faults.encoder = async () => {};
+  await open().convertTake();
+  expect(stored()).toMatchObject({ rows: [{ voiceDurationS: 3 }], drafts: [], files: [101] });
+});
+
+test.each(["remove", "removeVoice"])("%s during a conversion leaves nothing behind", async (action) => {
+  const { faults, open, stored } = aDevice();
+  let encoded;
+  faults.encoder = () => new Promise((resolve) => (encoded = resolve));
+  const editor = open();
+  await editor.addVoice(take(1));
+  await editor[action]();
+  encoded();
+  await settle();
+  expect(stored()).toEqual(NOTHING);
+});
+
+test("after any run of edits and faults, a restart finds just what was last saved", async () => {
+  const step = fc.oneof(
+    fc.record({ title: fc.constantFrom("", "Tea", "🌊".repeat(80), "x".repeat(81)) }),
+    fc.record({ body: fc.constantFrom("", "Rain\n", "y".repeat(10_001)) }),
+    fc.record({ mood: fc.constantFrom(null, 4) }),
+    fc.constantFrom("save", "record", "unrecord", "disk", "restart", "wait"),
+    fc.constantFrom("save", "record", "wait"),
+  );
+  await fc.assert(
+    fc.asyncProperty(fc.array(step, { maxLength: 30, size: "max" }), async (steps) => {
+      const { faults, open, stored } = aDevice();
+      const wanted = { title: "", body: "", mood: null };
+      let recorded = false;
+      let editor = open();
+      async function restart() {
+        faults.full = false;
+        await settle();
+        await editor.convertTake();
+        expect(await editor.save()).toBe(true);
+        editor.abandon();
+        editor = open();
+      }
+
+      for (const next of steps) {
+        if (typeof next === "object") editor.write({ ...Object.assign(wanted, next) });
+        else if (next === "save") void editor.save();
+        else if (next === "wait") await settle();
+        else if (next === "disk") faults.full = !faults.full;
+        else if (next === "restart") await restart();
+        else if (recorded !== (next === "record")) {
+          recorded = !recorded;
+          void (recorded ? editor.addVoice(take(1)) : editor.removeVoice());
+        }
+      }
+      await restart();
+      await editor.convertTake();
+
+      expect(editor.state.draft).toMatchObject(wanted);
+      expect(stored().files).toEqual(recorded ? [101] : []);
+      expect(stored().rows.length).toBeLessThanOrEqual(1);
+      await editor.remove();
+      expect(stored()).toEqual(NOTHING);
+    }),
+    { numRuns: 500 },
+  );
+});

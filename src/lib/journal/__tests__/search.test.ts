@@ -1,0 +1,48 @@
+import fc from "fast-check";
+
+import { excerpt, headingOf } from "../draft";
+import { search } from "../search";
+
+const finds = (query, body, title = "") => search([{ title, body }], query).length === 1;
+
+test.each([
+  ["cafe", "Café"],
+  ["CAFÉ", "cafe"],
+  ["café", "cafe\u0301"],
+  ["istanbul", "İstanbul"],
+  ["strasse", "Straße"],
+  ["lodz", "Łódź"],
+  ["οδοσ", "ΟΔΌΣ"],
+  ["didn't", "didn’t"],
+  ["مرحبا", "مَرْحَبًا"],
+  ["ｶﾞﾗｽ", "ガラス"],
+  [" tea ", "tea"],
+  ["100%", "100% sure"],
+  ["(", "a (small) thing"],
+  ["*", "2 * 3"],
+])("%j finds %j", (query, text) => expect(finds(query, text)).toBe(true));
+
+test.each([
+  ["%", "anything"],
+  ["a*", "aaa"],
+  ["a.c", "abc"],
+  ["(a|b)", "a"],
+  ["か", "が"],
+  ["하", "한"],
+])("%j doesn't find %j", (query, text) => expect(finds(query, text)).toBe(false));
+
+test("title and body are both searched, but not as one run of text", () => {
+  expect(["river", "walk", "river walk"].map((query) => finds(query, "walk", "River"))).toEqual([true, true, false]);
+});
+
+test("any word finds the entry that holds it", () => {
+  const text = fc.string({ unit: "grapheme" });
+  fc.assert(fc.property(text, text, text, (before, word, after) => finds(word, `${before} ${word} ${after}`)));
+});
+
+test("an entry is named by its title, or else by how it begins", () => {
+  expect(headingOf({ title: "River", body: "Walked." })).toBe("River");
+  expect(headingOf({ title: " ", body: "\nWalked\n\nfar." })).toBe("Walked far.");
+  expect(headingOf({ title: "", body: "" })).toBe("Untitled");
+  expect(excerpt("🌊".repeat(200))).toBe(`${"🌊".repeat(80)}…`);
+});
