@@ -10,7 +10,8 @@ export const labelled = (label) => until(() => screen.getByLabelText(label));
 export const valueOf = async (label) => (await labelled(label)).props.value;
 
 /** Matches a line of the Reflect list. */
-export const entry = (heading, ending = "") => new RegExp(`^${heading}, .*${ending}$`);
+export const entry = (heading, ending = "") =>
+  new RegExp(`^${heading}, .*${ending}$`);
 
 export async function newReflection(body?) {
   await tap("Reflect", "tab");
@@ -34,13 +35,17 @@ export async function logMood(face) {
 
 const live = (records) => records.filter(({ deleted }) => !deleted);
 
-export const onDevice = ({ store }) => live(store.getState().records.reflections.map(({ record }) => record));
+export const onDevice = ({ store }) =>
+  live(store.getState().records.reflections.map(({ record }) => record));
 
-export const onServer = async ({ token }) => live(await standIn.records("reflections", token));
+export const onServer = async ({ token }) =>
+  live(await standIn.records("reflections", token));
 
 /** Stores records on the server, as another device would. */
 export const put = ({ token, user }, kind, records) =>
   standIn.call("PUT", `/${kind}`, {
     token,
-    data: { records: records.map((record) => ({ ...record, userId: user.id })) },
+    data: {
+      records: records.map((record) => ({ ...record, userId: user.id })),
+    },
   });

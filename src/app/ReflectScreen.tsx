@@ -2,19 +2,19 @@ import { mdiMagnify, mdiNotebookOutline, mdiPlus } from "@mdi/js";
 import { useNavigation } from "@react-navigation/native";
 import { useCallback, useState, type ReactElement } from "react";
 import { FlatList, StyleSheet, View } from "react-native";
-import { ActivityIndicator, FAB } from "react-native-paper";
+import { ActivityIndicator } from "react-native-paper";
 
 import Action from "@/src/components/common/Action";
-import Field from "@/src/components/common/Field";
 import Page from "@/src/components/common/Page";
 import EmptyState from "@/src/components/reflect/EmptyState";
 import EntryRow from "@/src/components/reflect/EntryRow";
+import { NewButton, SearchField } from "@/src/components/reflect/ListControls";
 import DataBanners from "@/src/components/shell/DataBanners";
 import { useDrafts } from "@/src/hooks/useDrafts";
 import { useSearch } from "@/src/hooks/useSearch";
 import { useAppSelector } from "@/src/hooks/useStore";
 import type { Draft } from "@/src/lib/journal/draft";
-import { selectEntries } from "@/src/store/selectors/journal";
+import { selectEntries, type Entry } from "@/src/store/selectors/journal";
 import { layout } from "@/src/ui/styles/layout";
 
 const NO_DRAFTS: Draft[] = [];
@@ -31,6 +31,10 @@ export default function ReflectScreen(): ReactElement {
   const open = useCallback(
     (id?: string) => navigation.navigate("ReflectionEditor", { id }),
     [navigation],
+  );
+  const renderEntry = useCallback(
+    ({ item }: { item: Entry }) => <EntryRow entry={item} onOpen={open} />,
+    [open],
   );
 
   if (loaded && entries.length === 0)
@@ -60,30 +64,18 @@ export default function ReflectScreen(): ReactElement {
     <View style={[layout.fill, layout.column]}>
       <View style={styles.top}>
         <DataBanners />
-        <Field
-          label="Search"
-          inputMode="search"
-          autoCapitalize="none"
-          autoCorrect={false}
-          value={query}
-          onChangeText={setQuery}
-        />
+        <SearchField value={query} onChangeText={setQuery} />
       </View>
       <FlatList
         data={found}
-        renderItem={({ item }) => <EntryRow entry={item} onOpen={open} />}
-        windowSize={5}
+        renderItem={renderEntry}
+        windowSize={3}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         contentContainerStyle={styles.list}
         ListEmptyComponent={nothingFound}
       />
-      <FAB
-        icon={mdiPlus}
-        label="New"
-        onPress={() => open()}
-        style={styles.new}
-      />
+      <NewButton onPress={open} />
     </View>
   );
 }
@@ -91,5 +83,4 @@ export default function ReflectScreen(): ReactElement {
 const styles = StyleSheet.create({
   top: { paddingHorizontal: 20, paddingBottom: 12, gap: 8 },
   list: { flexGrow: 1, paddingHorizontal: 20, paddingBottom: 88 },
-  new: { position: "absolute", end: 20, bottom: 16 },
 });

@@ -15,7 +15,12 @@ export const microphone = {
 };
 
 onNewDevice(() =>
-  Object.assign(microphone, { answer: true, permission: null, busy: false, recorder: null }),
+  Object.assign(microphone, {
+    answer: true,
+    permission: null,
+    busy: false,
+    recorder: null,
+  }),
 );
 
 export async function requestRecordingPermissionsAsync() {
@@ -33,9 +38,13 @@ export const RecordingPresets = {
 /** Real AAC, which the server accepts. Jest can load only mediabunny's CommonJS build. */
 function silence(seconds) {
   jest.doMock("mediabunny", () =>
-    jest.requireActual("../../node_modules/mediabunny/dist/bundles/mediabunny.node.cjs"),
+    jest.requireActual(
+      "../../node_modules/mediabunny/dist/bundles/mediabunny.node.cjs",
+    ),
   );
-  return require("../../server/__tests__/support/recordings").aRecording(seconds);
+  return require("../../server/__tests__/support/recordings").aRecording(
+    seconds,
+  );
 }
 
 /** As on a phone, its file is whole only after a stop, and a stopped recorder forgets its length. */
@@ -63,7 +72,8 @@ class AudioRecorder {
     if (this.state !== "prepared") return;
     this.state = "recording";
     this.startedAt = performance.now();
-    if (forDuration) this.limit = setTimeout(() => this.stop(), forDuration * 1000);
+    if (forDuration)
+      this.limit = setTimeout(() => this.stop(), forDuration * 1000);
   }
   /** A phone call: it pauses, and sends no event. */
   interrupt() {
@@ -76,7 +86,9 @@ class AudioRecorder {
     const isRecording = this.state === "recording";
     return {
       isRecording,
-      durationMillis: isRecording ? performance.now() - this.startedAt : this.pausedMs,
+      durationMillis: isRecording
+        ? performance.now() - this.startedAt
+        : this.pausedMs,
     };
   }
   stop() {
@@ -96,8 +108,10 @@ class AudioRecorder {
     const seconds = this.getStatus().durationMillis / 1000;
     clearTimeout(this.limit);
     Object.assign(this, { state: "stopped", pausedMs: 0 });
-    if (seconds > 0) files.set(this.uri!, Uint8Array.from(await silence(seconds)));
-    for (const listener of this.listeners) listener({ isFinished: true, url: this.uri });
+    if (seconds > 0)
+      files.set(this.uri!, Uint8Array.from(await silence(seconds)));
+    for (const listener of this.listeners)
+      listener({ isFinished: true, url: this.uri });
   }
 }
 

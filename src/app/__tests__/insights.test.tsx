@@ -3,7 +3,15 @@ import { screen } from "@testing-library/react-native";
 import { aMood, aSession, several } from "@/server/__tests__/support/records";
 import { disk } from "@/test/__mocks__/@react-native-async-storage/async-storage";
 import { setConnected } from "@/test/__mocks__/@react-native-community/netinfo";
-import { launchSignedIn, pass, see, tap, type, until, withApp } from "@/test/app";
+import {
+  launchSignedIn,
+  pass,
+  see,
+  tap,
+  type,
+  until,
+  withApp,
+} from "@/test/app";
 import { labelled, logMood, put, valueOf } from "@/test/journal";
 import { standIn } from "@/test/standIn";
 
@@ -11,7 +19,8 @@ withApp();
 beforeEach(() => jest.setSystemTime(new Date(2026, 2, 10, 22)));
 
 const NOTE = "Note (optional)";
-const moodsOf = ({ store }) => store.getState().records.moods.map(({ record }) => record);
+const moodsOf = ({ store }) =>
+  store.getState().records.moods.map(({ record }) => record);
 
 test("acceptance check 1: a new account is empty", async () => {
   await launchSignedIn();
@@ -35,7 +44,11 @@ test("acceptance check 3: a mood after a gap restarts the streak and keeps the b
   await labelled("Current streak: 1 day");
   await labelled("Best streak: 5 days");
   await until(async () =>
-    expect(await standIn.call("GET", "/streak", member)).toMatchObject({ current: 1, best: 5, lastActiveDate: "2026-03-10" }),
+    expect(await standIn.call("GET", "/streak", member)).toMatchObject({
+      current: 1,
+      best: 5,
+      lastActiveDate: "2026-03-10",
+    }),
   );
 });
 
@@ -57,7 +70,13 @@ test("acceptance check 10: moods of 2, 4, 4 and 5 average 3.8, even offline", as
 
 test("earlier months open, each with its own summary", async () => {
   const member = await standIn.signIn();
-  await put(member, "moods", several(3, (week) => aMood({ localDate: `2026-01-${12 + 7 * week}`, tags: ["sleep"] })));
+  await put(
+    member,
+    "moods",
+    several(3, (week) =>
+      aMood({ localDate: `2026-01-${12 + 7 * week}`, tags: ["sleep"] }),
+    ),
+  );
   await put(member, "sessions", [
     aSession({ localDate: "2026-01-12", durationS: 150 }),
     aSession({ localDate: "2026-03-01", durationS: 90 }),
@@ -72,7 +91,12 @@ test("earlier months open, each with its own summary", async () => {
   await see("February 2026");
   await see("Check in a few times to see patterns.");
   await tap("Previous month");
-  for (const fact of ["Average mood: 4.0", "Most common tag: Sleep", "Best day of the week: Monday", "Mindful minutes: 2"])
+  for (const fact of [
+    "Average mood: 4.0",
+    "Most common tag: Sleep",
+    "Best day of the week: Monday",
+    "Mindful minutes: 2",
+  ])
     await labelled(fact);
   expect(screen.queryByLabelText("Previous month")).toBeNull();
   await tap("Next month");
@@ -81,11 +105,17 @@ test("earlier months open, each with its own summary", async () => {
 
 test("a third day earns a badge, and the streak lapses while the app stays open", async () => {
   const member = await standIn.signIn();
-  await put(member, "moods", ["2026-03-08", "2026-03-09"].map((localDate) => aMood({ localDate })));
+  await put(
+    member,
+    "moods",
+    ["2026-03-08", "2026-03-09"].map((localDate) => aMood({ localDate })),
+  );
   await launchSignedIn(member);
   await see("Streak: 2 days");
   await logMood("Okay");
-  await until(() => screen.getByText("Badge earned: Three days"), { stepMs: 500 });
+  await until(() => screen.getByText("Badge earned: Three days"), {
+    stepMs: 500,
+  });
 
   for (let hour = 0; hour < 25; hour++) await pass(3_600_000);
   expect(screen.getByText("Streak: 3 days")).toBeTruthy();
@@ -103,7 +133,8 @@ test("a check-in needs a face and a note that fits, and a failed save loses noth
   await see("281 / 280. Shorten the note to save it.");
 
   await tap("Low", "radio");
-  for (const tag of ["Health", "Family", "Work", "Family"]) await tap(tag, "checkbox");
+  for (const tag of ["Health", "Family", "Work", "Family"])
+    await tap(tag, "checkbox");
   await type(NOTE, "🌊".repeat(280));
   disk.full = true;
   await tap("Save");
@@ -115,7 +146,12 @@ test("a check-in needs a face and a note that fits, and a failed save loses noth
   await labelled("Check-ins: 1");
   await until(async () =>
     expect(await standIn.records("moods", app.token)).toMatchObject([
-      { mood: 2, tags: ["work", "health"], note: "🌊".repeat(280), localDate: "2026-03-10" },
+      {
+        mood: 2,
+        tags: ["work", "health"],
+        note: "🌊".repeat(280),
+        localDate: "2026-03-10",
+      },
     ]),
   );
 });

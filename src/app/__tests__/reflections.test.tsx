@@ -4,15 +4,38 @@ import { aReflection, several } from "@/server/__tests__/support/records";
 import { closeAccount } from "@/src/store/thunks/account";
 import { disk } from "@/test/__mocks__/@react-native-async-storage/async-storage";
 import { setConnected } from "@/test/__mocks__/@react-native-community/netinfo";
-import { launchApp, launchSignedIn, pass, see, tap, type, until, withApp } from "@/test/app";
+import {
+  launchApp,
+  launchSignedIn,
+  pass,
+  see,
+  tap,
+  type,
+  until,
+  withApp,
+} from "@/test/app";
 import { setAppState } from "@/test/device";
-import { BODY, entry, labelled, leaveBy, newReflection, onDevice, onServer, put, TITLE, valueOf } from "@/test/journal";
+import {
+  BODY,
+  entry,
+  labelled,
+  leaveBy,
+  newReflection,
+  onDevice,
+  onServer,
+  put,
+  TITLE,
+  valueOf,
+} from "@/test/journal";
 import { standIn } from "@/test/standIn";
 
 withApp();
 
 const bodies = (records) => records.map(({ body }) => body).sort();
-const headings = () => screen.queryAllByLabelText(/, Synced$/).map(({ props }) => props.accessibilityLabel.split(",")[0]);
+const headings = () =>
+  screen
+    .queryAllByLabelText(/, Synced$/)
+    .map(({ props }) => props.accessibilityLabel.split(",")[0]);
 
 async function launchWith(reflections) {
   const member = await standIn.signIn();
@@ -35,7 +58,9 @@ test("acceptance check 6: a reflection saved offline is local, then synced", asy
 
   await act(async () => setConnected(true));
   await labelled(entry("Flight", "Synced"));
-  expect(await onServer(app)).toMatchObject([{ title: "Flight", body, mood: 4 }]);
+  expect(await onServer(app)).toMatchObject([
+    { title: "Flight", body, mood: 4 },
+  ]);
 });
 
 test("it saves every 10 s, on leaving the app and on Back, always as the one entry", async () => {
@@ -125,7 +150,9 @@ test("unsaved text survives an expired sign-in", async () => {
   await labelled("Email");
   await standIn.fault({ mode: "none" });
   await launchSignedIn(app);
-  await until(async () => expect(bodies(await onServer(app))).toEqual(["Mid-sentence"]));
+  await until(async () =>
+    expect(bodies(await onServer(app))).toEqual(["Mid-sentence"]),
+  );
 });
 
 test("an open editor writes nothing back into a deleted account", async () => {
@@ -136,28 +163,39 @@ test("an open editor writes nothing back into a deleted account", async () => {
   expect([...disk.rows(`account-${user.id}`).keys()]).toEqual([]);
 });
 
-test.each(["before", "after"])("an edit from elsewhere that arrives %s a save leaves two versions, not three", async (when) => {
-  const original = aReflection();
-  const app = await launchWith([original]);
-  await tap(entry("Morning"));
-  await type(BODY, "Mine");
-  if (when === "after") {
-    setConnected(false);
+test.each(["before", "after"])(
+  "an edit from elsewhere that arrives %s a save leaves two versions, not three",
+  async (when) => {
+    const original = aReflection();
+    const app = await launchWith([original]);
+    await tap(entry("Morning"));
+    await type(BODY, "Mine");
+    if (when === "after") {
+      setConnected(false);
+      await pass(10_000);
+    }
+    await put(app, "reflections", [
+      { ...original, body: "Theirs", revision: { phone: 2 } },
+    ]);
+    await act(async () => setConnected(true));
+    await until(() => expect(bodies(onDevice(app))).toContain("Theirs"));
     await pass(10_000);
-  }
-  await put(app, "reflections", [{ ...original, body: "Theirs", revision: { phone: 2 } }]);
-  await act(async () => setConnected(true));
-  await until(() => expect(bodies(onDevice(app))).toContain("Theirs"));
-  await pass(10_000);
-  await type(BODY, "Mine, longer");
-  await leaveBy("Done");
-  await until(async () => expect(bodies(await onServer(app))).toEqual(["Mine, longer", "Theirs"]));
-});
+    await type(BODY, "Mine, longer");
+    await leaveBy("Done");
+    await until(async () =>
+      expect(bodies(await onServer(app))).toEqual(["Mine, longer", "Theirs"]),
+    );
+  },
+);
 
 test("the list is newest first, and search narrows it", async () => {
   await launchWith([
     aReflection({ title: "Café", createdAt: "2026-03-02T08:00:00Z" }),
-    aReflection({ title: "Oldest", body: "100% (really) at the cafe", createdAt: "2026-03-01T08:00:00Z" }),
+    aReflection({
+      title: "Oldest",
+      body: "100% (really) at the cafe",
+      createdAt: "2026-03-01T08:00:00Z",
+    }),
     aReflection({ title: "Newest", createdAt: "2026-03-02T08:00:00.500Z" }),
   ]);
   await until(() => expect(headings()).toEqual(["Newest", "Café", "Oldest"]));
@@ -186,7 +224,9 @@ test("deleting quotes the reflection, and can be cancelled", async () => {
 });
 
 test("250 full reflections survive a restart on storage that refuses rows over 2 MB", async () => {
-  const all = several(250, (index) => aReflection({ body: String(index).padEnd(10_000, "静") }));
+  const all = several(250, (index) =>
+    aReflection({ body: String(index).padEnd(10_000, "静") }),
+  );
   const member = await standIn.signIn();
   await put(member, "reflections", all.slice(0, 125));
   await put(member, "reflections", all.slice(125));

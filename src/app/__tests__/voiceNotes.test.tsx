@@ -5,19 +5,38 @@ import { setConnected } from "@/test/__mocks__/@react-native-community/netinfo";
 import { files } from "@/test/__mocks__/expo-file-system";
 import { openSettings } from "@/test/__mocks__/expo-linking";
 import { sheet } from "@/test/__mocks__/expo-sharing";
-import { killApp, launchSignedIn, pass, see, tap, until, withApp } from "@/test/app";
+import {
+  killApp,
+  launchSignedIn,
+  pass,
+  see,
+  tap,
+  until,
+  withApp,
+} from "@/test/app";
 import { audioSession } from "@/test/audio/mode";
 import { players } from "@/test/audio/player";
 import { microphone } from "@/test/audio/recorder";
 import { resetDevice, setAppState } from "@/test/device";
-import { BODY, entry, labelled, leaveBy, newReflection, onDevice, onServer, valueOf } from "@/test/journal";
+import {
+  BODY,
+  entry,
+  labelled,
+  leaveBy,
+  newReflection,
+  onDevice,
+  onServer,
+  valueOf,
+} from "@/test/journal";
 import { standIn } from "@/test/standIn";
 
 withApp();
 
 const SYNCED = entry("Aloud", "voice note, Synced");
-const serverFiles = ({ user }) => standIn.call("GET", `/__stand-in/voice-files?userId=${user.id}`);
-const voicePlayer = () => [...players].find(({ uri }) => uri?.includes("/voice/"));
+const serverFiles = ({ user }) =>
+  standIn.call("GET", `/__stand-in/voice-files?userId=${user.id}`);
+const voicePlayer = () =>
+  [...players].find(({ uri }) => uri?.includes("/voice/"));
 
 async function recordFor(seconds) {
   await tap("Record");
@@ -50,7 +69,9 @@ test("acceptance check 5: text and a 20 s recording are kept, and deleting remov
   await expectToPlay();
   expect(files.size).toBe(1);
   expect(await serverFiles(app)).toHaveLength(1);
-  expect(await onServer(app)).toMatchObject([{ voiceDurationS: 20, voiceStored: true }]);
+  expect(await onServer(app)).toMatchObject([
+    { voiceDurationS: 20, voiceStored: true },
+  ]);
 
   await tap("Delete reflection");
   await leaveBy("Delete");
@@ -75,7 +96,9 @@ test("the microphone is asked for at the first Record, and a refusal leads to se
   expect(screen.queryByText(/Recording needs the microphone/)).toBeNull();
   expect(microphone.recorder!.options).toMatchObject({
     extension: ".m4a",
-    ...(process.env.EXPO_OS === "android" ? { outputFormat: "mpeg4", audioEncoder: "aac" } : { outputFormat: "aac " }),
+    ...(process.env.EXPO_OS === "android"
+      ? { outputFormat: "mpeg4", audioEncoder: "aac" }
+      : { outputFormat: "aac " }),
   });
   await leaveBy("Done");
 });
@@ -101,7 +124,11 @@ test("a recording stops by itself at five minutes", async () => {
   await newReflection("Aloud");
   await recordFor(305);
   await see("5:00");
-  await until(async () => expect(await onServer(app)).toMatchObject([{ voiceDurationS: 300, voiceStored: true }]));
+  await until(async () =>
+    expect(await onServer(app)).toMatchObject([
+      { voiceDurationS: 300, voiceStored: true },
+    ]),
+  );
 });
 
 test.each([
@@ -113,19 +140,30 @@ test.each([
     "Forgot PIN",
     async (app) => {
       await act(() => app.store.dispatch(closeAccount("forgotPin")));
-      await until(() => expect([...files.keys()]).toEqual([expect.stringMatching(/\/voice\/.*\.m4a$/)]));
+      await until(() =>
+        expect([...files.keys()]).toEqual([
+          expect.stringMatching(/\/voice\/.*\.m4a$/),
+        ]),
+      );
       await launchSignedIn(app);
     },
   ],
-])("%s keeps what was recorded, and gives haptics back", async (_name, interrupt) => {
-  const app = await launchSignedIn();
-  await newReflection("Aloud");
-  await recordFor(7);
-  await interrupt(app);
-  await until(async () => expect(await onServer(app)).toMatchObject([{ body: "Aloud", voiceDurationS: 7, voiceStored: true }]));
-  expect(microphone.recorder).toBeNull();
-  expect(audioSession.mode.allowsRecording).toBe(false);
-});
+])(
+  "%s keeps what was recorded, and gives haptics back",
+  async (_name, interrupt) => {
+    const app = await launchSignedIn();
+    await newReflection("Aloud");
+    await recordFor(7);
+    await interrupt(app);
+    await until(async () =>
+      expect(await onServer(app)).toMatchObject([
+        { body: "Aloud", voiceDurationS: 7, voiceStored: true },
+      ]),
+    );
+    expect(microphone.recorder).toBeNull();
+    expect(audioSession.mode.allowsRecording).toBe(false);
+  },
+);
 
 test("a note can be saved as a file, and deleted on its own", async () => {
   const app = await launchWithNote();
@@ -134,7 +172,11 @@ test("a note can be saved as a file, and deleted on its own", async () => {
   await tap("Save voice note");
   await until(() =>
     expect(sheet.shared).toEqual([
-      { name: expect.stringMatching(/^voice-note-[\d-]+\.m4a$/), mimeType: "audio/mp4", bytes: note![1] },
+      {
+        name: expect.stringMatching(/^voice-note-[\d-]+\.m4a$/),
+        mimeType: "audio/mp4",
+        bytes: note![1],
+      },
     ]),
   );
 
@@ -169,9 +211,13 @@ test("a failed upload keeps the file, and Retry sends it", async () => {
   await standIn.fault({ mode: "fail", method: "PUT", path: "/reflections/" });
   const app = await launchWithNote();
   await leaveBy("Done");
-  await until(() => screen.getByLabelText(entry("Aloud", "Sync failed")), { stepMs: 500 });
+  await until(() => screen.getByLabelText(entry("Aloud", "Sync failed")), {
+    stepMs: 500,
+  });
   expect(files.size).toBe(1);
-  expect(await onServer(app)).toMatchObject([{ body: "Aloud", voiceStored: false }]);
+  expect(await onServer(app)).toMatchObject([
+    { body: "Aloud", voiceStored: false },
+  ]);
 
   await standIn.fault({ mode: "none" });
   await tap("Retry sync");

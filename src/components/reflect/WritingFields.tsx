@@ -1,5 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { useEffect, type ReactElement } from "react";
+import { memo, useEffect, type ReactElement } from "react";
 import { useController, useForm } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
 
@@ -13,11 +13,7 @@ import CountedField from "./CountedField";
 
 const KEPT = "Kept as a draft on this device. It syncs once shortened.";
 
-export default function WritingFields({
-  editor,
-}: {
-  editor: Editor;
-}): ReactElement {
+function WritingFields({ editor }: { editor: Editor }): ReactElement {
   const { draft } = editor.state;
   const { control, subscribe, trigger } = useForm({
     resolver: zodResolver(reflectionFormSchema),
@@ -71,6 +67,8 @@ export default function WritingFields({
     </>
   );
 }
+
+export default memo(WritingFields);
 
 const styles = StyleSheet.create({
   fields: { gap: 4 },

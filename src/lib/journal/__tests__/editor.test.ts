@@ -20,7 +20,8 @@ function aDevice() {
     map.set(key, value);
   }
   function release(voicePath) {
-    if (![...rows.values()].some((row) => row.voicePath === voicePath)) files.delete(voicePath);
+    if (![...rows.values()].some((row) => row.voicePath === voicePath))
+      files.delete(voicePath);
   }
   const storage = {
     userId: "member",
@@ -44,13 +45,15 @@ function aDevice() {
       write: (name, bytes) => put(files, name, bytes),
       remove: async (name) => void files.delete(name),
     },
-    toAac: (bytes) => faults.encoder().then(() => Uint8Array.of(bytes[0] + 100)),
+    toAac: (bytes) =>
+      faults.encoder().then(() => Uint8Array.of(bytes[0] + 100)),
   };
   /** An editor on whatever the device holds, as after a restart. */
   function open() {
     const [draft] = drafts.values();
     const [row] = rows.values();
-    const start = draft ?? (row ? draftOf(row) : newDraft(randomUUID(), new Date()));
+    const start =
+      draft ?? (row ? draftOf(row) : newDraft(randomUUID(), new Date()));
     return new Editor(storage, start, Boolean(draft));
   }
   const stored = () => ({
@@ -94,7 +97,10 @@ test("text past a limit stays a draft, while its voice note is recorded with the
 test("a recording outlasts a full disk, a missing encoder and a restart", async () => {
   const { faults, open, stored } = aDevice();
   const editor = open();
-  Object.assign(faults, { full: true, encoder: () => Promise.reject(new Error("Offline.")) });
+  Object.assign(faults, {
+    full: true,
+    encoder: () => Promise.reject(new Error("Offline.")),
+  });
   await editor.addVoice(take(1));
   expect(editor.state).toMatchObject({ dirty: true, error: "Full." });
 
@@ -105,64 +111,77 @@ test("a recording outlasts a full disk, a missing encoder and a restart", async 
 
   faults.encoder = async () => {};
   await open().convertTake();
-  expect(stored()).toMatchObject({ rows: [{ voiceDurationS: 3 }], drafts: [], files: [101] });
+  expect(stored()).toMatchObject({
+    rows: [{ voiceDurationS: 3 }],
+    drafts: [],
+    files: [101],
+  });
 });
 
-test.each(["remove", "removeVoice"])("%s during a conversion leaves nothing behind", async (action) => {
-  const { faults, open, stored } = aDevice();
-  let encoded;
-  faults.encoder = () => new Promise((resolve) => (encoded = resolve));
-  const editor = open();
-  await editor.addVoice(take(1));
-  await editor[action]();
-  encoded();
-  await settle();
-  expect(stored()).toEqual(NOTHING);
-});
+test.each(["remove", "removeVoice"])(
+  "%s during a conversion leaves nothing behind",
+  async (action) => {
+    const { faults, open, stored } = aDevice();
+    let encoded;
+    faults.encoder = () => new Promise((resolve) => (encoded = resolve));
+    const editor = open();
+    await editor.addVoice(take(1));
+    await editor[action]();
+    encoded();
+    await settle();
+    expect(stored()).toEqual(NOTHING);
+  },
+);
 
 test("after any run of edits and faults, a restart finds just what was last saved", async () => {
   const step = fc.oneof(
-    fc.record({ title: fc.constantFrom("", "Tea", "🌊".repeat(80), "x".repeat(81)) }),
+    fc.record({
+      title: fc.constantFrom("", "Tea", "🌊".repeat(80), "x".repeat(81)),
+    }),
     fc.record({ body: fc.constantFrom("", "Rain\n", "y".repeat(10_001)) }),
     fc.record({ mood: fc.constantFrom(null, 4) }),
     fc.constantFrom("save", "record", "unrecord", "disk", "restart", "wait"),
     fc.constantFrom("save", "record", "wait"),
   );
   await fc.assert(
-    fc.asyncProperty(fc.array(step, { maxLength: 30, size: "max" }), async (steps) => {
-      const { faults, open, stored } = aDevice();
-      const wanted = { title: "", body: "", mood: null };
-      let recorded = false;
-      let editor = open();
-      async function restart() {
-        faults.full = false;
-        await settle();
-        await editor.convertTake();
-        expect(await editor.save()).toBe(true);
-        editor.abandon();
-        editor = open();
-      }
-
-      for (const next of steps) {
-        if (typeof next === "object") editor.write({ ...Object.assign(wanted, next) });
-        else if (next === "save") void editor.save();
-        else if (next === "wait") await settle();
-        else if (next === "disk") faults.full = !faults.full;
-        else if (next === "restart") await restart();
-        else if (recorded !== (next === "record")) {
-          recorded = !recorded;
-          void (recorded ? editor.addVoice(take(1)) : editor.removeVoice());
+    fc.asyncProperty(
+      fc.array(step, { maxLength: 30, size: "max" }),
+      async (steps) => {
+        const { faults, open, stored } = aDevice();
+        const wanted = { title: "", body: "", mood: null };
+        let recorded = false;
+        let editor = open();
+        async function restart() {
+          faults.full = false;
+          await settle();
+          await editor.convertTake();
+          expect(await editor.save()).toBe(true);
+          editor.abandon();
+          editor = open();
         }
-      }
-      await restart();
-      await editor.convertTake();
 
-      expect(editor.state.draft).toMatchObject(wanted);
-      expect(stored().files).toEqual(recorded ? [101] : []);
-      expect(stored().rows.length).toBeLessThanOrEqual(1);
-      await editor.remove();
-      expect(stored()).toEqual(NOTHING);
-    }),
+        for (const next of steps) {
+          if (typeof next === "object")
+            editor.write({ ...Object.assign(wanted, next) });
+          else if (next === "save") void editor.save();
+          else if (next === "wait") await settle();
+          else if (next === "disk") faults.full = !faults.full;
+          else if (next === "restart") await restart();
+          else if (recorded !== (next === "record")) {
+            recorded = !recorded;
+            void (recorded ? editor.addVoice(take(1)) : editor.removeVoice());
+          }
+        }
+        await restart();
+        await editor.convertTake();
+
+        expect(editor.state.draft).toMatchObject(wanted);
+        expect(stored().files).toEqual(recorded ? [101] : []);
+        expect(stored().rows.length).toBeLessThanOrEqual(1);
+        await editor.remove();
+        expect(stored()).toEqual(NOTHING);
+      },
+    ),
     { numRuns: 500 },
   );
 });

@@ -3,7 +3,8 @@ import fc from "fast-check";
 import { excerpt, headingOf } from "../draft";
 import { search } from "../search";
 
-const finds = (query, body, title = "") => search([{ title, body }], query).length === 1;
+const finds = (query, body, title = "") =>
+  search([{ title, body }], query).length === 1;
 
 test.each([
   ["cafe", "Café"],
@@ -29,20 +30,32 @@ test.each([
   ["(a|b)", "a"],
   ["か", "が"],
   ["하", "한"],
-])("%j doesn't find %j", (query, text) => expect(finds(query, text)).toBe(false));
+])("%j doesn't find %j", (query, text) =>
+  expect(finds(query, text)).toBe(false),
+);
 
 test("title and body are both searched, but not as one run of text", () => {
-  expect(["river", "walk", "river walk"].map((query) => finds(query, "walk", "River"))).toEqual([true, true, false]);
+  expect(
+    ["river", "walk", "river walk"].map((query) =>
+      finds(query, "walk", "River"),
+    ),
+  ).toEqual([true, true, false]);
 });
 
 test("any word finds the entry that holds it", () => {
   const text = fc.string({ unit: "grapheme" });
-  fc.assert(fc.property(text, text, text, (before, word, after) => finds(word, `${before} ${word} ${after}`)));
+  fc.assert(
+    fc.property(text, text, text, (before, word, after) =>
+      finds(word, `${before} ${word} ${after}`),
+    ),
+  );
 });
 
 test("an entry is named by its title, or else by how it begins", () => {
   expect(headingOf({ title: "River", body: "Walked." })).toBe("River");
-  expect(headingOf({ title: " ", body: "\nWalked\n\nfar." })).toBe("Walked far.");
+  expect(headingOf({ title: " ", body: "\nWalked\n\nfar." })).toBe(
+    "Walked far.",
+  );
   expect(headingOf({ title: "", body: "" })).toBe("Untitled");
   expect(excerpt("🌊".repeat(200))).toBe(`${"🌊".repeat(80)}…`);
 });

@@ -5,8 +5,11 @@ import { mergeBadges, newBadges } from "../badges";
 
 const NOW = new Date("2027-03-10T08:00:00Z");
 const NOTHING = { sessions: [], bestStreak: 0, reflections: 0, checkIns: 0 };
-const earned = (practice) => newBadges([], { ...NOTHING, ...practice }, NOW).map(({ code }) => code);
-const one = (kind, durationS) => ({ sessions: [{ kind, durationS, completed: false }] });
+const earned = (practice) =>
+  newBadges([], { ...NOTHING, ...practice }, NOW).map(({ code }) => code);
+const one = (kind, durationS) => ({
+  sessions: [{ kind, durationS, completed: false }],
+});
 
 test.each([
   ["first_breath", one("breathe", 59), one("breathe", 60)],
@@ -23,7 +26,13 @@ test.each([
 });
 
 test("each badge is awarded once and kept, however the counts rise and fall", () => {
-  const practices = fc.array(fc.record({ bestStreak: fc.nat(35), reflections: fc.nat(15), checkIns: fc.nat(35) }));
+  const practices = fc.array(
+    fc.record({
+      bestStreak: fc.nat(35),
+      reflections: fc.nat(15),
+      checkIns: fc.nat(35),
+    }),
+  );
   fc.assert(
     fc.property(practices, (history) => {
       let held = [];
@@ -52,7 +61,9 @@ test("a merge keeps each badge's earliest time, in either order", () => {
       const merged = mergeBadges(a, b);
       expect(merged).toEqual(mergeBadges(b, a));
       for (const { code, earnedAt } of [...a, ...b])
-        expect(merged.find((badge) => badge.code === code)!.earnedAt <= earnedAt).toBe(true);
+        expect(
+          merged.find((badge) => badge.code === code)!.earnedAt <= earnedAt,
+        ).toBe(true);
     }),
   );
 });

@@ -4,23 +4,102 @@ import { dateOfDay } from "../../calendar";
 import { activeDates } from "../activity";
 import { mergeStreak, streakShown } from "../streak";
 
-const streak = (current, best, lastActiveDate) => ({ current, best, lastActiveDate });
+const streak = (current, best, lastActiveDate) => ({
+  current,
+  best,
+  lastActiveDate,
+});
 
-test.each([{why:"new account",stored:[],dates:[],today:"2027-03-10",merged:streak(0,0,null),shown:0},
-{why:"twice in one day",stored:[],dates:["2027-03-10", "2027-03-10"],today:"2027-03-10",merged:streak(1,1,"2027-03-10"),shown:1},
-{why:"acceptance check 3",stored:[streak(5,5,"2027-03-08")],dates:["2027-03-10"],today:"2027-03-10",merged:streak(1,5,"2027-03-10"),shown:1},
-{why:"still alive until today ends",stored:[streak(5,5,"2027-03-08")],dates:[],today:"2027-03-09",merged:streak(5,5,"2027-03-08"),shown:5},
-{why:"lapsed, nothing logged yet",stored:[streak(5,5,"2027-03-08")],dates:[],today:"2027-03-10",merged:streak(5,5,"2027-03-08"),shown:0},
-{why:"a late sync fills the gap",stored:[streak(5,5,"2027-03-08")],dates:["2027-03-10", "2027-03-09"],today:"2027-03-10",merged:streak(7,7,"2027-03-10"),shown:7},
-{why:"flew west, today is before the last active date",stored:[streak(5,5,"2027-03-08")],dates:["2027-03-07"],today:"2027-03-07",merged:streak(5,5,"2027-03-08"),shown:5},
-{why:"across a clock change",stored:[],dates:["2027-03-13", "2027-03-14", "2027-03-15"],today:"2027-03-15",merged:streak(3,3,"2027-03-15"),shown:3},
-{why:"across a leap day",stored:[],dates:["2028-02-28", "2028-02-29", "2028-03-01"],today:"2028-03-01",merged:streak(3,3,"2028-03-01"),shown:3},
-{why:"a missed leap day",stored:[],dates:["2028-02-28", "2028-03-01"],today:"2028-03-01",merged:streak(1,1,"2028-03-01"),shown:1}])("$why", ({ stored, dates, today, merged, shown }) => {
+test.each([
+  {
+    why: "new account",
+    stored: [],
+    dates: [],
+    today: "2027-03-10",
+    merged: streak(0, 0, null),
+    shown: 0,
+  },
+  {
+    why: "twice in one day",
+    stored: [],
+    dates: ["2027-03-10", "2027-03-10"],
+    today: "2027-03-10",
+    merged: streak(1, 1, "2027-03-10"),
+    shown: 1,
+  },
+  {
+    why: "acceptance check 3",
+    stored: [streak(5, 5, "2027-03-08")],
+    dates: ["2027-03-10"],
+    today: "2027-03-10",
+    merged: streak(1, 5, "2027-03-10"),
+    shown: 1,
+  },
+  {
+    why: "still alive until today ends",
+    stored: [streak(5, 5, "2027-03-08")],
+    dates: [],
+    today: "2027-03-09",
+    merged: streak(5, 5, "2027-03-08"),
+    shown: 5,
+  },
+  {
+    why: "lapsed, nothing logged yet",
+    stored: [streak(5, 5, "2027-03-08")],
+    dates: [],
+    today: "2027-03-10",
+    merged: streak(5, 5, "2027-03-08"),
+    shown: 0,
+  },
+  {
+    why: "a late sync fills the gap",
+    stored: [streak(5, 5, "2027-03-08")],
+    dates: ["2027-03-10", "2027-03-09"],
+    today: "2027-03-10",
+    merged: streak(7, 7, "2027-03-10"),
+    shown: 7,
+  },
+  {
+    why: "flew west, today is before the last active date",
+    stored: [streak(5, 5, "2027-03-08")],
+    dates: ["2027-03-07"],
+    today: "2027-03-07",
+    merged: streak(5, 5, "2027-03-08"),
+    shown: 5,
+  },
+  {
+    why: "across a clock change",
+    stored: [],
+    dates: ["2027-03-13", "2027-03-14", "2027-03-15"],
+    today: "2027-03-15",
+    merged: streak(3, 3, "2027-03-15"),
+    shown: 3,
+  },
+  {
+    why: "across a leap day",
+    stored: [],
+    dates: ["2028-02-28", "2028-02-29", "2028-03-01"],
+    today: "2028-03-01",
+    merged: streak(3, 3, "2028-03-01"),
+    shown: 3,
+  },
+  {
+    why: "a missed leap day",
+    stored: [],
+    dates: ["2028-02-28", "2028-03-01"],
+    today: "2028-03-01",
+    merged: streak(1, 1, "2028-03-01"),
+    shown: 1,
+  },
+])("$why", ({ stored, dates, today, merged, shown }) => {
   expect(mergeStreak(stored, dates)).toEqual(merged);
   expect(streakShown(merged, today)).toBe(shown);
 });
 
-const days = fc.array(fc.integer({ min: 21_000, max: 21_030 }), { maxLength: 40, size: "max" });
+const days = fc.array(fc.integer({ min: 21_000, max: 21_030 }), {
+  maxLength: 40,
+  size: "max",
+});
 const dates = days.map((list) => list.map(dateOfDay));
 
 test("it agrees with the rule applied a day at a time", () => {
@@ -32,7 +111,9 @@ test("it agrees with the rule applied a day at a time", () => {
         best = Math.max(best, current);
         last = day;
       }
-      expect(mergeStreak([], active.map(dateOfDay))).toEqual(streak(current, best, current ? dateOfDay(last) : null));
+      expect(mergeStreak([], active.map(dateOfDay))).toEqual(
+        streak(current, best, current ? dateOfDay(last) : null),
+      );
     }),
   );
 });
@@ -43,7 +124,9 @@ test("devices that sync late agree, whatever each had stored", () => {
       const stored = [mergeStreak([], phone), mergeStreak([], laptop)];
       const all = mergeStreak([], [...phone, ...laptop]);
       expect(mergeStreak(stored, [...laptop, ...phone])).toEqual(all);
-      expect(mergeStreak(stored, [])).toEqual(mergeStreak([...stored].reverse(), []));
+      expect(mergeStreak(stored, [])).toEqual(
+        mergeStreak([...stored].reverse(), []),
+      );
     }),
   );
 });
@@ -53,7 +136,9 @@ test("the best never falls, and merging again changes nothing", () => {
     fc.property(dates, dates, (earlier, later) => {
       const before = mergeStreak([], earlier);
       const after = mergeStreak([before], later);
-      expect(after.best).toBeGreaterThanOrEqual(Math.max(before.best, after.current));
+      expect(after.best).toBeGreaterThanOrEqual(
+        Math.max(before.best, after.current),
+      );
       expect(mergeStreak([after, before], later)).toEqual(after);
     }),
   );
@@ -66,5 +151,9 @@ test("a day is active with a mood, a completed session, or a minute of one", () 
     { localDate: "2027-03-03", completed: true, durationS: 10 },
   ];
   const moods = [{ localDate: "2027-03-03" }, { localDate: "2027-03-04" }];
-  expect(activeDates(sessions, moods)).toEqual(["2027-03-02", "2027-03-03", "2027-03-04"]);
+  expect(activeDates(sessions, moods)).toEqual([
+    "2027-03-02",
+    "2027-03-03",
+    "2027-03-04",
+  ]);
 });
