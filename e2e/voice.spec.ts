@@ -40,7 +40,8 @@ async function expectToPlay(page) {
 }
 
 test.describe("with the microphone allowed", () => {
-  test.use({ permissions: ["microphone"] });
+  // Without the service worker, the encoder is never on the device before it is asked for.
+  test.use({ permissions: ["microphone"], serviceWorkers: "block" });
 
   test("acceptance check 5: text and a 20 s recording are kept, and deleting removes the file", async ({
     page,

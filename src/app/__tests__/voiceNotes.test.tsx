@@ -30,11 +30,19 @@ import {
 } from "@/test/journal";
 import { standIn } from "@/test/standIn";
 
+import {
+  enterPin,
+  expectLocked,
+  launchWithLock,
+  leaveFor,
+  PIN,
+} from "./support/lock";
+
 withApp();
 
 const SYNCED = entry("Aloud", "voice note, Synced");
 const serverFiles = ({ user }) =>
-  standIn.call("GET", `/__stand-in/voice-files?userId=${user.id}`);
+  act(() => standIn.call("GET", `/__stand-in/voice-files?userId=${user.id}`));
 const voicePlayer = () =>
   [...players].find(({ uri }) => uri?.includes("/voice/"));
 
@@ -145,7 +153,10 @@ test.each([
           expect.stringMatching(/\/voice\/.*\.m4a$/),
         ]),
       );
-      await launchSignedIn(app);
+      Object.assign(
+        app,
+        await launchSignedIn(await standIn.signIn(app.user.email)),
+      );
     },
   ],
 ])(
@@ -245,4 +256,17 @@ test("a second device fetches the note to play it, and says so when it can't", a
   await act(async () => setConnected(true));
   await expectToPlay();
   expect(Buffer.compare(files.get(voicePlayer()!.uri!)!, recorded!)).toBe(0);
+});
+
+test("the text and the recording are there after the lock", async () => {
+  await launchWithLock(0);
+  await newReflection("Aloud");
+  await recordFor(4);
+  await leaveFor(1);
+  await expectLocked();
+  await until(() => expect(microphone.recorder).toBeNull());
+  await enterPin(PIN);
+  await see("0:04");
+  expect(await valueOf(BODY)).toBe("Aloud");
+  await see("Synced");
 });
