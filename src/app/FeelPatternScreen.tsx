@@ -23,28 +23,19 @@ const FEELS: [PhaseKind, string][] = [
 export default function FeelPatternScreen(): ReactElement {
   const { colors } = useTheme();
   const { phase, play } = useSample(ONE_BREATH);
-  const size = useEmblemSize(560);
+  const size = useEmblemSize(480);
 
   return (
-    <Page
-      intro="Three feels are all there is to learn. A session ends with three heartbeats."
-      footer={
-        <Action
-          mode="contained"
-          icon={mdiPlay}
-          onPress={play}
-          style={styles.play}
-        >
-          Play one breath
-        </Action>
-      }
-    >
+    <Page intro="Three feels are all there is to learn. A session ends with three heartbeats.">
       <HapticsNotice />
       <BreathCircle
         phase={phase}
         label={phase ? PHASE_LABELS[phase.kind] : "Ready"}
         size={size}
       />
+      <Action mode="contained" icon={mdiPlay} onPress={play}>
+        Play one breath
+      </Action>
       <View>
         {FEELS.map(([kind, feel]) => (
           <Text
@@ -73,5 +64,4 @@ const styles = StyleSheet.create({
     overflow: "hidden",
     textAlign: "center",
   },
-  play: { margin: 16 },
 });

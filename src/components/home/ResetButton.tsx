@@ -25,6 +25,7 @@ export default function ResetButton(): ReactElement {
     describePattern(ritual, selectBreathLength(state, ritual)),
   );
   const size = useEmblemSize(520);
+  const small = size < 240;
 
   function reset(): void {
     dispatch(startBreathing(ritual, 1, 0));
@@ -45,14 +46,14 @@ export default function ResetButton(): ReactElement {
       <Emblem size={size} color={colors.primary} />
       <View style={[StyleSheet.absoluteFill, layout.centred]}>
         <Text
-          variant="displaySmall"
+          variant={small ? "headlineMedium" : "displaySmall"}
           maxFontSizeMultiplier={1.15}
           style={{ color: colors.onPrimary }}
         >
           Reset
         </Text>
         <Text
-          variant="labelLarge"
+          variant={small ? "labelMedium" : "labelLarge"}
           maxFontSizeMultiplier={1.15}
           style={{ color: colors.onPrimary }}
         >{`${pattern} · 1 min`}</Text>

@@ -1,0 +1,140 @@
+import { randomUUID } from "node:crypto";
+
+import { bodyField, newReflection, titleField } from "./journalPages";
+import { choosePin, lockScreen } from "./lockPages";
+import { expect, expectAccessible, test } from "./support/fixtures";
+import { button, signInAs, tab } from "./support/pages";
+import { newEmail } from "./support/server";
+
+const SIZES = [
+  [320, 568, "light"],
+  [320, 568, "dark"],
+  [390, 844, "light"],
+  [390, 844, "dark"],
+  [1280, 800, "light"],
+  [1280, 800, "dark"],
+] as const;
+
+/** One check-in on each day of this month so far, and three today. */
+function checkIns() {
+  const today = new Date();
+  const days = [
+    ...Array.from({ length: today.getDate() }, (_, day) => day + 1),
+    today.getDate(),
+    today.getDate(),
+  ];
+  return days.map((day, i) => ({
+    id: randomUUID(),
+    mood: [2, 3, 3, 4, 3, 5, 4][i % 7],
+    tags: ["sleep"],
+    createdAt: new Date(
+      today.getFullYear(),
+      today.getMonth(),
+      day,
+      12,
+    ).toISOString(),
+  }));
+}
+
+/** The buttons, tabs and choices in sight that are too small for a thumb. */
+const smallTargets = (page) =>
+  page.evaluate(() =>
+    [
+      ...document.querySelectorAll(
+        "button, [role=button], [role=tab], [role=radio], [role=checkbox], [role=switch]",
+      ),
+    ]
+      .filter((control) => control.checkVisibility())
+      .map((control) => [
+        control.ariaLabel ?? control.textContent,
+        control.getBoundingClientRect(),
+      ])
+      .filter(([, { width, height }]) => width < 47.5 || height < 47.5)
+      .map(([name]) => name),
+  );
+
+for (const [width, height, colorScheme] of SIZES) {
+  test.describe(`${width} px, ${colorScheme}`, () => {
+    test.use({
+      viewport: { width, height },
+      colorScheme,
+      hasTouch: width < 600,
+      isMobile: width < 600,
+    });
+
+    test("every screen is accessible, fits, and has targets of 48 px", async ({
+      page,
+      server,
+    }, { outputDir }) => {
+      test.slow();
+      let count = 0;
+      async function check(name, sign) {
+        await expect(sign.first()).toBeVisible({ timeout: 30_000 });
+        // Paper's fields and the circle take a moment to settle.
+        await page.waitForTimeout(300);
+        await page.screenshot({
+          path: `${outputDir}/${String(++count).padStart(2, "0")}-${name}.png`,
+        });
+        await expectAccessible(page);
+        expect(await smallTargets(page), name).toEqual([]);
+      }
+      const email = newEmail();
+      await server.call("PUT", "/moods", {
+        ...(await server.signIn(email)),
+        data: { records: checkIns() },
+      });
+
+      await page.goto(server.url);
+      await check("welcome", button(page, "Send code"));
+      await signInAs(page, server, email);
+      await check("lock-setup", button(page, "Skip"));
+      await choosePin(page);
+      await check("home", page.getByText(/Streak: [1-9]/));
+
+      await tab(page, "Breathe").click();
+      await check("breathe", button(page, /^Box/));
+      await button(page, /^Long exhale/).click();
+      await check("paywall", button(page, /^Restore/));
+      await button(page, "Close").click();
+      await button(page, "Feel the pattern").click();
+      await check("feel", button(page, "Play one breath"));
+      await button(page, "Close").click();
+      await button(page, "Start").click();
+      await check("session", page.getByText("Hold", { exact: true }));
+      await button(page, "End").click();
+      await check("closing", button(page, "Done"));
+      await button(page, "Check in").click();
+      await check("check-in", button(page, "Save"));
+      await button(page, "Close").click();
+
+      await newReflection(page);
+      await titleField(page).fill("After the rain");
+      await bodyField(page).fill(
+        "A slow walk home. The street was quiet, and for once so was I.",
+      );
+      await check("editor", button(page, "Done"));
+      await button(page, "Done").click();
+      await check("reflect", button(page, /^After the rain/));
+
+      await tab(page, "Sounds").click();
+      await check("sounds", button(page, /^Gentle rain/));
+      await button(page, /^Gentle rain/).click();
+      await check(
+        "player",
+        page.getByText("Saved offline").filter({ visible: true }),
+      );
+      await button(page, "Close").click();
+      await tab(page, "Insights").click();
+      await check(
+        "insights",
+        page.getByRole("img", { name: /Average mood by day/ }),
+      );
+      await button(page, "Settings").click();
+      await check("settings", button(page, "Sign out"));
+      await button(page, "Sign out").scrollIntoViewIfNeeded();
+      await check("settings-end", button(page, "Sign out"));
+      await page.reload();
+      await check("lock", lockScreen(page));
+    });
+  });
+}
