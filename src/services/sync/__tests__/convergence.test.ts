@@ -1,6 +1,7 @@
 import fc from "fast-check";
 
 import { ApiError } from "@/src/services/api/client";
+import { standIn } from "@/test/standIn";
 
 import { backUp, restore, twoDevices, withDevices } from "./devices";
 
@@ -118,6 +119,9 @@ test("two devices with random edits, deletions and faults end equal, with nothin
         expect(await device.storage.voices.names()).toEqual(
           expect.arrayContaining([...owed.values()].filter(Boolean)),
         );
+
+      // A backup copies every account, so earlier runs would slow later ones.
+      await standIn.call("DELETE", "/account", a.member);
     }),
     { numRuns: Number(process.env.SYNC_RUNS ?? 15), endOnFailure: true },
   );
