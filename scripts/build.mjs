@@ -16,6 +16,8 @@ import { brotliCompressSync, gzipSync } from "node:zlib";
 
 import { build } from "esbuild";
 
+import { splitFirstBundle } from "./splitFirstBundle.mjs";
+
 const require = createRequire(import.meta.url);
 process.chdir(fileURLToPath(new URL("..", import.meta.url)));
 
@@ -40,6 +42,7 @@ async function buildIfStale(name, sources, make) {
     ...sources,
     "package-lock.json",
     "scripts/build.mjs",
+    "scripts/splitFirstBundle.mjs",
   ]);
   if (
     existsSync(`dist/${name}`) &&
@@ -102,6 +105,7 @@ await buildIfStale("web", WEB_SOURCES, async (version) => {
       },
     },
   );
+  splitFirstBundle("dist/web");
   const files = filesIn("dist/web").filter((name) =>
     /\.(js|ttf|wav)$/.test(name),
   );
@@ -110,9 +114,10 @@ await buildIfStale("web", WEB_SOURCES, async (version) => {
     writeFileSync(`${file}.br`, brotliCompressSync(bytes));
     writeFileSync(`${file}.gz`, gzipSync(bytes));
   }
-  const addresses = files.map(
-    (file) => `/${relative("dist/web", file).replaceAll(sep, "/")}`,
-  );
+  // The AAC encoder is larger than all the rest, and is fetched only to convert a recording.
+  const addresses = files
+    .filter((file) => !file.includes("aacEncoder"))
+    .map((file) => `/${relative("dist/web", file).replaceAll(sep, "/")}`);
   await build({
     entryPoints: ["src/serviceWorker.ts"],
     outfile: "dist/web/sw.js",

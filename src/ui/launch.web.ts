@@ -8,7 +8,6 @@ export function startApp(start: () => void): void {
   for (const [family, file] of Object.entries(FONT_FILES)) {
     const face = new FontFace(family, `url("${file}")`, { display: "swap" });
     document.fonts.add(face);
-    face.load().catch(() => undefined);
   }
   queueMicrotask(start);
 }

@@ -59,7 +59,9 @@ export class AccountStorage {
   load(): Promise<void> {
     this.loading ??= this.storage.getAllKeys().then(
       async (keys) => {
-        for (const kind of RECORD_KINDS) await this.tables[kind].load(keys);
+        // Reflections first: a member waits for that list, while the others only feed figures.
+        for (const kind of [...RECORD_KINDS].reverse())
+          await this.tables[kind].load(keys);
       },
       () => this.events.unreadable(),
     );
