@@ -36,8 +36,10 @@ test("acceptance check 2: Reset paces 4-7-8 by touch, saves a completed Session,
     expect(screen.getByText(label)).toBeOnTheScreen();
     expect(screen.getByText(`${left} left`)).toBeOnTheScreen();
   }
+  // The screen stays awake until the last heartbeat.
+  await pass(58_750);
   expect(wakeLocks.size).toBe(1);
-  await pass(60_000);
+  await pass(1000);
 
   expect(feltPhases()).toEqual([
     ...[0, 19, 38, 57].flatMap((s) => [

@@ -46,3 +46,6 @@ export function pulsesOf(phase: Phase): Pulse[] {
 export const CLOSING_PULSES: Pulse[] = [0, 150, 800, 950, 1600, 1750].map(
   (atMs) => ({ atMs, level: 1 }),
 );
+
+/** By then the closing pattern has been felt. */
+export const CLOSING_MS = 2000;

@@ -2,6 +2,7 @@ import { isAnyOf } from "@reduxjs/toolkit";
 import { AppState } from "react-native";
 
 import { PHASE_LABELS } from "@/src/constants/breathing";
+import { CLOSING_MS } from "@/src/lib/breathing/pulses";
 import { holdBackgroundWork } from "@/src/services/backgroundWork";
 import { setAwake, setDim } from "@/src/services/breathing/screen";
 import { tones } from "@/src/services/breathing/tones";
@@ -9,7 +10,7 @@ import { announce } from "@/src/ui/announce";
 
 import { selectIsBreathing, selectPhase } from "../selectors/breathing";
 import { accountClosing, accountOpened } from "../slices/accountSlice";
-import { sessionBegun } from "../slices/breathingSlice";
+import { sessionBegun, sessionLeft } from "../slices/breathingSlice";
 import { preferencesChanged } from "../slices/preferencesSlice";
 import { leaveBreathing, pauseBreathing } from "../thunks/breathing";
 import type { Listen } from "../types";
@@ -19,7 +20,7 @@ export function listenForBreathing(listen: Listen): void {
   listen({
     predicate: (_action, state, before) =>
       selectIsBreathing(state) && !selectIsBreathing(before),
-    async effect(_action, { dispatch, condition }) {
+    async effect(_action, { dispatch, condition, getState }) {
       const release = holdBackgroundWork();
       const appState = AppState.addEventListener(
         "change",
@@ -27,8 +28,12 @@ export function listenForBreathing(listen: Listen): void {
       );
       setAwake(true);
       await condition((_next, state) => !selectIsBreathing(state));
-      setAwake(false);
       appState.remove();
+      // The closing pattern needs a lit screen and a free thread, like any other pulse.
+      const { pace } = getState().breathing;
+      if (pace?.status === "finished" && pace.completed)
+        await condition(sessionLeft.match, CLOSING_MS);
+      if (!selectIsBreathing(getState())) setAwake(false);
       release();
     },
   });
