@@ -8,6 +8,7 @@ import { soundCache, type SoundLink } from "./cache";
 export class TrackSource {
   private file: SoundLink | null = null;
   private link: SoundLink | null = null;
+  private openedFile = false;
   private saving = false;
   private readonly wanted = new AbortController();
 
@@ -19,6 +20,7 @@ export class TrackSource {
   /** A link is signed anew each time, so asking again renews an expired one. */
   async locate(): Promise<{ uri: string; local: boolean }> {
     this.file = await soundCache.find(this.sound.id).catch(() => null);
+    this.openedFile = this.file !== null;
     if (this.file) return { uri: this.file.url, local: true };
     this.link = await this.sign();
     return { uri: this.link.url, local: false };
@@ -26,7 +28,7 @@ export class TrackSource {
 
   /** After the player failed: a file that it can't play isn't worth keeping. */
   async distrust(): Promise<void> {
-    if (this.file) await soundCache.remove(this.sound.id);
+    if (this.openedFile) await soundCache.remove(this.sound.id);
   }
 
   /** Makes sure that the track is cached. Resolves to the file's address if it takes a stream's place. */

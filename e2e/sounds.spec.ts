@@ -1,0 +1,198 @@
+import { addEar, level, position } from "./support/ear";
+import { expect, expectAccessible, test as base } from "./support/fixtures";
+import { button, openSignedIn, tab } from "./support/pages";
+
+const test = base.extend({
+  member: async ({ page, server }, use) => {
+    const member = await server.signIn();
+    // A new server answers once it has made its tracks.
+    await server.call("GET", "/sounds", member);
+    await addEar(page);
+    await openSignedIn(page, server, member);
+    await tab(page, "Sounds").click();
+    await use(member);
+  },
+});
+test.slow();
+
+const saved = (page) => page.getByText("Saved offline", { exact: true });
+
+async function expectSound(page) {
+  await expect.poll(() => level(page)).toBeGreaterThan(0.005);
+  const before = await position(page);
+  await expect.poll(() => position(page)).toBeGreaterThan(before);
+}
+
+async function skipTo(page, seconds) {
+  await page.evaluate(`ear.element.currentTime = ${seconds}`);
+}
+
+test("acceptance check 8: a rain track played online replays offline, and an unplayed one is available when online", async ({
+  page,
+  context,
+  server,
+  member,
+}) => {
+  await expect(
+    button(page, "Rain on the roof, 1:00, Premium, locked"),
+  ).toBeVisible();
+  await expectAccessible(page);
+  await button(page, "Gentle rain, 1:00").click();
+  await expectSound(page);
+  await expect(saved(page)).toBeVisible();
+  await expectAccessible(page);
+
+  await page.getByRole("switch", { name: "Loop" }).click();
+  await skipTo(page, 58);
+  await expect(button(page, "Play")).toBeVisible();
+  await expect
+    .poll(async () => (await server.call("GET", "/sessions", member)).records)
+    .toMatchObject([
+      { kind: "sound", soundId: "gentle-rain", completed: true },
+    ]);
+  await button(page, "Close").click();
+
+  await context.setOffline(true);
+  await expect(
+    button(page, "Ocean waves, 1:00, Available when online"),
+  ).toBeVisible();
+  expect(await level(page)).toBe(0);
+  await button(page, "Gentle rain, 1:00, Saved offline").click();
+  await expectSound(page);
+});
+
+test("a cached track plays after a cold start with the API unreachable, until the cache is cleared", async ({
+  page,
+  server,
+  member: _,
+}) => {
+  await button(page, /^Gentle rain,/).click();
+  await expectSound(page);
+  await expect(saved(page)).toBeVisible();
+
+  await page.route(/\/(sounds|rituals|entitlement|sessions)\b/, (route) =>
+    route.abort(),
+  );
+  await page.goto(server.url);
+  await button(page, "Play Gentle rain").click();
+  await expectSound(page);
+  await tab(page, "Sounds").click();
+  await expect(
+    button(page, "Ocean waves, 1:00, Available when online"),
+  ).toBeVisible();
+  await expectSound(page);
+
+  await button(page, "Pause Gentle rain").click();
+  await button(page, "Settings").click();
+  await expect(page.getByText(/^1 sound, [\d.]+ MB$/)).toBeVisible();
+  await expect(page.getByText(/^Needs the phone app/)).toHaveCount(2);
+  await expectAccessible(page);
+  await button(page, "Clear audio cache").click();
+  await expect(page.getByText("Empty", { exact: true })).toBeVisible();
+  expect(
+    await page.evaluate(
+      async () => (await (await caches.open("sounds")).keys()).length,
+    ),
+  ).toBe(0);
+});
+
+test("a track plays before its download ends, and a refused link is renewed", async ({
+  page,
+  member: _,
+}) => {
+  let refused = 0;
+  await page.route(/\/audio\?/, async (route) => {
+    if (route.request().resourceType() !== "media") return;
+    if (refused++ > 0) return route.continue();
+    await route.continue({
+      url: route
+        .request()
+        .url()
+        .replace(/expires=\d+/, "expires=1"),
+    });
+  });
+  await button(page, /^Ocean waves,/).click();
+  await expectSound(page);
+  expect(refused).toBeGreaterThan(1);
+  await expect(page.getByText("Not on this device yet")).toBeVisible();
+  await expect(page.getByRole("alert")).toHaveCount(0);
+});
+
+test("a loop has no gap at its seam", async ({ page, member: _ }) => {
+  await button(page, /^White noise,/).click();
+  await expect.poll(() => page.evaluate("ear.element?.src")).toMatch(/^blob:/);
+  await button(page, "Pause").click();
+  await skipTo(page, 57);
+  await button(page, "Play").click();
+
+  const quietest = await page.evaluate<number>(`new Promise((done) => {
+    let quietest = 1;
+    const timer = setInterval(() => {
+      const at = ear.element.currentTime;
+      if (at > 30 && at < 59) return;
+      const samples = ear.samples();
+      for (let start = 0; start < samples.length; start += 64)
+        quietest = Math.min(quietest, Math.max(...samples.subarray(start, start + 64).map(Math.abs)));
+      if (at < 1 || at > 30) return;
+      clearInterval(timer);
+      done(quietest);
+    }, 100);
+  })`);
+  expect(quietest).toBeGreaterThan(0.005);
+});
+
+test("the player works by keyboard, and the sleep timer stops it", async ({
+  page,
+  member: _,
+}) => {
+  await button(page, /^White noise,/).press("Enter");
+  await expectSound(page);
+  expect(
+    await page.evaluate(() => navigator.mediaSession.metadata?.title),
+  ).toBe("White noise");
+
+  const volume = page.getByRole("slider", { name: "Volume" });
+  await volume.press("Home");
+  await expect.poll(() => level(page)).toBeLessThan(0.0001);
+  await volume.press("End");
+  await expectSound(page);
+
+  await page.getByRole("radio", { name: "15 min" }).press("Space");
+  await expect(page.getByText(/^Fades out at/)).toBeVisible();
+  await page.evaluate(() => {
+    const { now } = Date;
+    Date.now = () => now() + 15 * 60_000;
+  });
+  await expect(button(page, "Play")).toBeVisible();
+  await expect(page.getByRole("radio", { name: "Off" })).toBeChecked();
+  await expect.poll(() => level(page)).toBe(0);
+});
+
+test("acceptance check 7: a premium ritual opens the paywall, and plays after a purchase", async ({
+  page,
+  server,
+  member,
+}) => {
+  await tab(page, "Breathe").click();
+  await button(page, /^Long exhale.*premium/).click();
+  await expect(page.getByRole("radio", { name: /for 30 days/ })).toHaveCount(2);
+  await expect(page.getByText(/takes no payment/)).toBeVisible();
+  await expectAccessible(page);
+  await button(page, "Buy").click();
+  await expect(page.getByText("Inhale", { exact: true }).first()).toBeVisible();
+  await expect(page.getByText(/^Long exhale · /)).toBeVisible();
+  expect(await server.call("GET", "/entitlement", member)).toMatchObject({
+    status: "active",
+  });
+});
+
+test("a premium track plays after a purchase, and Close returns to the list", async ({
+  page,
+  member: _,
+}) => {
+  await button(page, /^Rain on the roof,/).click();
+  await button(page, "Buy").click();
+  await expectSound(page);
+  await button(page, "Close").click();
+  await expect(button(page, "Pink noise, 1:00, Premium")).toBeVisible();
+});

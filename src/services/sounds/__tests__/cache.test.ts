@@ -1,0 +1,70 @@
+import { soundCache } from "../cache";
+import { soundFiles } from "../soundFiles";
+
+const MB = 1_000_000;
+let disk: Map<string, number>;
+
+// Files of this size can't be held in memory, so only their sizes are. An address is the size that it delivers.
+beforeEach(() => {
+  jest.useFakeTimers({
+    doNotFake: ["nextTick", "setImmediate", "queueMicrotask"],
+  });
+  disk = new Map();
+  Object.assign(soundFiles, {
+    names: async () => [...disk.keys()],
+    sizeOf: async (name) => disk.get(name) ?? null,
+    download: async (url, name) => void disk.set(name, Number(url)),
+    remove: async (name) => void disk.delete(name),
+  });
+});
+afterEach(() => jest.useRealTimers());
+
+function save(id, sizeBytes, signal = new AbortController().signal) {
+  jest.advanceTimersByTime(1000);
+  return soundCache.download(
+    { id, storageKey: `${id}.flac` },
+    { url: String(sizeBytes), sizeBytes },
+    signal,
+  );
+}
+const cached = async () =>
+  (await soundCache.list()).map(({ soundId }) => soundId).sort();
+
+test("past 500 MB, the least recently played file goes", async () => {
+  await save("a", 200 * MB);
+  await save("b", 200 * MB);
+  await save("c", 100 * MB);
+  expect(await cached()).toEqual(["a", "b", "c"]);
+  jest.advanceTimersByTime(1000);
+  await soundCache.markPlayed("a");
+  await save("d", 1);
+  expect(await cached()).toEqual(["a", "c", "d"]);
+  expect(disk.size).toBe(3);
+});
+
+test("a track larger than the cache, or no longer wanted, evicts nothing", async () => {
+  await save("a", 400 * MB);
+  await expect(save("huge", 501 * MB)).rejects.toThrow("too large");
+  const wanted = new AbortController();
+  wanted.abort();
+  await expect(save("late", 400 * MB, wanted.signal)).rejects.toThrow(
+    "no longer wanted",
+  );
+  expect(await cached()).toEqual(["a"]);
+  expect(disk.size).toBe(1);
+});
+
+test("a shortened file and one left by a killed download are swept away", async () => {
+  await save("a", 5 * MB);
+  disk.set([...disk.keys()][0], MB).set("left-over.flac", MB);
+  expect(await soundCache.find("a")).toBeNull();
+  expect(await cached()).toEqual([]);
+  expect(disk.size).toBe(0);
+});
+
+test("new audio for a track takes the old file's place", async () => {
+  await save("a", 5 * MB);
+  await save("a", 6 * MB);
+  expect([...disk.values()]).toEqual([6 * MB]);
+  expect((await soundCache.find("a")).url).toMatch(/\.flac$/);
+});
