@@ -23,6 +23,9 @@ const project = (platform, testPathIgnorePatterns) => ({
   transformIgnorePatterns: [`node_modules/(?!(${ES_MODULES.join("|")}))`],
   moduleNameMapper: {
     "^@/(.*)$": "<rootDir>/$1",
+    // As in metro.config.js.
+    "^@react-native-vector-icons/material-design-icons$":
+      "<rootDir>/src/ui/Icon.tsx",
     // Calls go over real HTTP to the stand-in server, and Jest has no XMLHttpRequest.
     "^axios$": "<rootDir>/node_modules/axios/dist/node/axios.cjs",
   },

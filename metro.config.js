@@ -2,8 +2,8 @@ const { getDefaultConfig } = require("expo/metro-config");
 
 const config = getDefaultConfig(__dirname);
 
-// The address is written into the bundle, and a cached module would keep the last one.
-config.cacheVersion += process.env.EXPO_PUBLIC_API_URL ?? "";
+// These settings are written into the bundle, and a cached module would keep their last values.
+config.cacheVersion += `${process.env.EXPO_PUBLIC_API_URL} ${process.env.EXPO_PUBLIC_BILLING_MODE}`;
 
 // A module is run when it is first used, and not at start-up.
 config.transformer.getTransformOptions = async () => ({

@@ -30,7 +30,9 @@ function filesIn(path) {
 }
 
 function fingerprint(paths) {
-  const hash = createHash("sha256");
+  const hash = createHash("sha256").update(
+    process.env.EXPO_PUBLIC_BILLING_MODE ?? "",
+  );
   for (const file of paths.filter(existsSync).flatMap(filesIn))
     hash.update(file).update(readFileSync(file));
   return hash.digest("hex");

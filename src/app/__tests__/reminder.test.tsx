@@ -1,6 +1,5 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { openSettings } from "expo-linking";
-import { TimePickerModal } from "react-native-paper-dates";
 
 import { closeAccount } from "@/src/store/thunks/account";
 import { setReminder } from "@/src/store/thunks/reminder";
@@ -52,10 +51,14 @@ test("setting, changing and clearing the time leaves exactly what was chosen", a
 
   await tap("Change time");
   await act(async () =>
-    fireEvent(screen.UNSAFE_getByType(TimePickerModal), "confirm", {
-      hours: 7,
-      minutes: 5,
-    }),
+    fireEvent(
+      screen.UNSAFE_getAllByProps({ confirmLabel: "Set" })[0],
+      "confirm",
+      {
+        hours: 7,
+        minutes: 5,
+      },
+    ),
   );
   await see(/^Every day at 0?7:05/);
   await scheduledAre([7, 5]);

@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import { deviceStorage } from "@/src/services/storage/deviceStorage";
 import { selectSessions } from "@/src/store/selectors/records";
+import { preferencesChanged } from "@/src/store/slices/preferencesSlice";
 import { closeAccount } from "@/src/store/thunks/account";
 import { setConnected } from "@/test/__mocks__/@react-native-community/netinfo";
 import { downloads, files } from "@/test/__mocks__/expo-file-system";
@@ -256,14 +257,14 @@ test("Settings shows the cache's size, and clears all but what is playing", asyn
 });
 
 test("signing out stops and saves the listening, and the next account has no last sound", async () => {
-  const { store, token, user } = await playRain();
+  const { store, user } = await playRain();
   await pass(10_000);
   await act(() => store.dispatch(closeAccount("signedOut")));
   expect(players.size).toBe(0);
 
   await launchSignedIn();
   await see("Choose a sound");
-  await launchSignedIn({ token, user });
+  const { token } = await launchSignedIn(await standIn.signIn(user.email));
   await row("Play Gentle rain");
   await until(async () =>
     expect(await standIn.records("sessions", token)).toMatchObject([
@@ -299,4 +300,16 @@ test("an empty list says why, and Retry fills it", async () => {
     "Sleep",
   ])
     expect(screen.getByRole("heading", { name })).toBeOnTheScreen();
+});
+
+test("a paused sound gives up the audio before tones play, so that they don't stop another app's", async () => {
+  const { store } = await playRain();
+  await tap("Pause");
+  await tap("Close");
+  await act(async () => store.dispatch(preferencesChanged({ tones: true })));
+  await tap("Home", "tab");
+  await tap("Reset");
+  await until(() =>
+    expect(audioSession.mode.interruptionMode).toBe("mixWithOthers"),
+  );
 });

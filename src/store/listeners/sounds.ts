@@ -1,3 +1,4 @@
+import { selectIsBreathing } from "../selectors/breathing";
 import { accountClosing } from "../slices/accountSlice";
 import { soundsChanged } from "../slices/soundsSlice";
 import { connectionChanged } from "../slices/statusSlice";
@@ -28,6 +29,15 @@ export function listenForSounds(listen: Listen): void {
       extra.playback?.applySettings();
       dispatch(soundsChanged({ timer: null }));
     },
+  });
+
+  // A paused sound still holds the audio for its lock-screen controls, and a tone would then stop another app's.
+  listen({
+    predicate: (_action, state) =>
+      state.sounds.state === "paused" &&
+      state.preferences.tones &&
+      selectIsBreathing(state),
+    effect: (_action, { extra }) => extra.playback?.close(),
   });
 
   listen({
