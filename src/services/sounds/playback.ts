@@ -44,7 +44,8 @@ export class Playback {
     private readonly owner: PlaybackOwner,
   ) {}
 
-  play(sound: Sound): void {
+  /** Resolves once the speaker holds the track, or has failed to. It never rejects. */
+  async play(sound: Sound): Promise<void> {
     const { track } = this;
     if (track?.source.sound.id === sound.id && this.state !== "stopped") {
       if (this.state === "paused") this.resume(track);
@@ -61,7 +62,7 @@ export class Playback {
       positionS: 0,
     };
     this.enter("loading");
-    void this.open(this.track);
+    await this.open(this.track);
   }
 
   pause(): void {

@@ -9,7 +9,7 @@ import { soundCache } from "@/src/services/sounds/cache";
 import { Playback } from "@/src/services/sounds/playback";
 
 import { selectIsBreathing } from "../selectors/breathing";
-import { selectIsPlaying } from "../selectors/sounds";
+import { selectAvailability, selectIsPlaying } from "../selectors/sounds";
 import { soundsChanged } from "../slices/soundsSlice";
 import { notify } from "../slices/statusSlice";
 import type { AppThunk } from "../types";
@@ -70,10 +70,12 @@ function createPlayback(): AppThunk<Playback> {
   };
 }
 
-export function play(track: Sound): AppThunk {
-  return (dispatch, _getState, context) => {
+/** Waits for a cached track to open, which is quick unless it must queue behind the drawing of the next screen. */
+export function play(track: Sound): AppThunk<Promise<void>> {
+  return async (dispatch, getState, context) => {
     context.playback ??= dispatch(createPlayback());
     dispatch(soundsChanged({ track, error: null }));
-    context.playback.play(track);
+    const opening = context.playback.play(track);
+    if (selectAvailability(getState(), track.id) === "saved") await opening;
   };
 }

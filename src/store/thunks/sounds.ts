@@ -16,7 +16,7 @@ export function playSound(sound: Sound): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { account }) => {
     try {
       const { play } = await loadPlayer();
-      if (!account.closed.aborted) dispatch(play(sound));
+      if (!account.closed.aborted) await dispatch(play(sound));
     } catch (error) {
       dispatch(notify(messageOf(error)));
     }
