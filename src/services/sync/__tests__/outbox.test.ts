@@ -50,7 +50,8 @@ test("three tries, 2 s and 8 s apart, end in failed, and only a manual retry sen
     await eventually(() =>
       expect(a.row(id)).toMatchObject({ syncState: "local", tries }),
     );
-    await eventually(() => expect(jest.getTimerCount()).toBe(1));
+    // The wait begins when the whole round has ended, and a call in flight has a timer too.
+    await eventually(() => expect(a.outbox["backoff"]).toBeDefined());
     a.outbox.syncSoon();
     await jest.advanceTimersByTimeAsync(backoffMs - 1);
     expect(uploads(a)).toBe(tries);
