@@ -50,8 +50,12 @@ export async function storeVoiceNote(
   const file = voiceFileName(id, voicePath);
   // This name may still be down for removal, if a deletion was cut short and then undone.
   await removeDiscardedFiles(context, member.id);
-  await writeVoiceFile(config, member.id, file, m4a);
   try {
+    await writeVoiceFile(config, member.id, file, m4a).catch(async (error) => {
+      // Deleting the account takes its folder from under the write. If so, this read is refused.
+      await member.read((scope) => liveReflection(scope, id));
+      throw error;
+    });
     await member.write(async (scope) => {
       const current = await liveReflection(scope, id);
       if (current.voicePath !== before.voicePath) throw superseded();
