@@ -51,7 +51,8 @@ for (const [name, source] of Object.entries(SOURCES)) {
     await signInAs(page, server, email);
     await button(page, "Skip").click();
     await button(page, "Reset").click();
-    await page.clock.runFor(80_000);
+    // The last seconds pass in real time, as the save after them does.
+    await page.clock.runFor(73_000);
     await button(page, "Done").click();
     await page.getByText("Streak: 1 day").waitFor();
 

@@ -1,14 +1,23 @@
 import { unreadable } from "./storageError";
 
 const SLOW_READ_MS = 3000;
+const STEP_MS = 50;
 
-/** Gives up on a read that fails or takes too long, so that nothing waits for ever behind it. */
+/**
+ * Gives up on a read that fails or takes too long, so that nothing waits for ever behind it.
+ * The wait is counted in steps, so that time in which the app was frozen uses up only one.
+ */
 export function unlessSlow<T>(
   read: Promise<T>,
   waitMs = SLOW_READ_MS,
 ): Promise<T> {
   return new Promise((resolve, reject) => {
-    const timer = setTimeout(() => reject(unreadable()), waitMs);
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    function wait(leftMs: number): void {
+      if (leftMs <= 0) reject(unreadable());
+      else timer = setTimeout(() => wait(leftMs - STEP_MS), STEP_MS);
+    }
+    wait(waitMs);
     void read
       .then(resolve, (cause) => reject(unreadable(cause)))
       .finally(() => clearTimeout(timer));

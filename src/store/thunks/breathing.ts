@@ -126,10 +126,14 @@ export function endBreathing(): AppThunk {
   return (_dispatch, _getState, { pacer }) => pacer?.end();
 }
 
-/** Closes the session. One that hasn't finished is ended and saved first. */
+/** Closes the session. One that hasn't finished is ended and saved first, and a failed save gets one more try. */
 export function leaveBreathing(): AppThunk {
-  return (dispatch, _getState, context) => {
-    if (context.current) context.pacer?.end();
+  return (dispatch, getState, context) => {
+    if (context.current) {
+      if (getState().breathing.saving.status === "failed")
+        void dispatch(saveBreathing());
+      context.pacer?.end();
+    }
     context.pacer?.dispose();
     context.pacer = null;
     dispatch(sessionLeft());

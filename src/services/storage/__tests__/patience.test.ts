@@ -1,0 +1,20 @@
+import { unlessSlow } from "../patience";
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+test("a read is given up after 3 s", async () => {
+  const outcome = unlessSlow(new Promise(() => {})).catch(
+    ({ message }) => message,
+  );
+  await jest.advanceTimersByTimeAsync(3000);
+  expect(await outcome).toMatch(/couldn't be read/);
+});
+
+test("a read survives a freeze, after which every overdue timer fires first", async () => {
+  let finish;
+  const outcome = unlessSlow(new Promise((done) => (finish = done)));
+  jest.runOnlyPendingTimers();
+  finish("row");
+  expect(await outcome).toBe("row");
+});
