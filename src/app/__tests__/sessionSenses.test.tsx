@@ -158,6 +158,7 @@ describe("Screen dim", () => {
         fireEvent(cover(), event, { nativeEvent: { actionName: "activate" } }),
       );
       expect(screen.getByRole("button", { name: "Pause" })).toBeOnTheScreen();
+      expect(screen.getByText("1:15 left")).toBeOnTheScreen();
       expect(display).toEqual({ system: 0.7, window: null });
       expect(wakeLocks.size).toBe(1);
     },

@@ -43,6 +43,9 @@ export default function Breathing({
     animation.current.startTime = phase?.startedAt ?? monotonicClock.now();
   }, [phase, reducedMotion]);
 
+  // An animation outlives its element, and then wakes the main thread on every frame.
+  useLayoutEffect(() => () => animation.current?.cancel(), []);
+
   return (
     <div
       ref={element}

@@ -8,8 +8,7 @@ import { useAppDispatch, useAppSelector } from "@/src/hooks/useStore";
 import type { Pace, PauseCause } from "@/src/lib/breathing/pacer";
 import { clockTime } from "@/src/lib/words";
 import { selectPhase } from "@/src/store/selectors/breathing";
-import { dimChanged } from "@/src/store/slices/breathingSlice";
-import { togglePause } from "@/src/store/thunks/breathing";
+import { liftDim, togglePause } from "@/src/store/thunks/breathing";
 import { onSpaceKey } from "@/src/ui/keyboard";
 import { layout } from "@/src/ui/styles/layout";
 
@@ -77,7 +76,7 @@ export default function RunningSession({
         {!dimmed && <TimeLeft />}
         {!dimmed && <Quiet style={layout.centredText}>{caption}</Quiet>}
       </Stage>
-      {dimmed && <DimCover onLift={() => dispatch(dimChanged(false))} />}
+      {dimmed && <DimCover onLift={() => dispatch(liftDim())} />}
     </>
   );
 }

@@ -70,6 +70,11 @@ export class Pacer {
     private readonly output: PacerOutput,
   ) {}
 
+  /** What was last reported. */
+  get latest(): Pace {
+    return this.pace;
+  }
+
   /** Starts, or after a pause begins the interrupted breath again from its inhale. */
   play(countInMs: number): void {
     if (this.pace.status !== "paused") return;

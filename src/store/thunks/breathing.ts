@@ -15,6 +15,7 @@ import { createCuedPacer } from "@/src/services/breathing/cuedPacer";
 
 import { selectBreathLength, selectIsBreathing } from "../selectors/breathing";
 import {
+  dimChanged,
   paced,
   savingChanged,
   sessionBegun,
@@ -77,11 +78,13 @@ export function startBreathing(
     };
 
     function onPace(pace: Pace): void {
-      const before = getState().breathing.pace;
-      dispatch(paced(pace));
+      const { pace: before, dimmed } = getState().breathing;
       const newPhase =
         pace.status === "running" &&
         !(before?.status === "running" && before.phase === pace.phase);
+      // A dimmed screen shows no seconds.
+      if (dimmed && pace.status === "running" && !newPhase) return;
+      dispatch(paced(pace));
       if (pace.status === "finished") void dispatch(saveBreathing());
       else if (pace.status === "paused" || newPhase)
         dispatch(checkpointSession(sessionOf(setup, pace)));
@@ -120,6 +123,13 @@ export function togglePause(): AppThunk {
         ? pauseBreathing("member")
         : resumeBreathing(),
     );
+}
+
+export function liftDim(): AppThunk {
+  return (dispatch, _getState, { pacer }) => {
+    if (pacer) dispatch(paced(pacer.latest));
+    dispatch(dimChanged(false));
+  };
 }
 
 export function endBreathing(): AppThunk {
