@@ -1,4 +1,4 @@
-import { isAnyOf } from "@reduxjs/toolkit";
+import { createSelector, isAnyOf } from "@reduxjs/toolkit";
 
 import { BADGES } from "@/src/constants/badges";
 import { activeDates } from "@/src/lib/progress/activity";
@@ -14,7 +14,14 @@ import { progressLearned } from "../slices/progressSlice";
 import { rowsChanged, rowsLoaded } from "../slices/recordsSlice";
 import { notify } from "../slices/statusSlice";
 import { storeProgress } from "../thunks/progress";
-import type { Listen } from "../types";
+import type { Listen, RootState } from "../types";
+
+/** Remembered, so that saving a reflection doesn't walk years of dates. */
+const selectStreakWithRecords = createSelector(
+  [(state: RootState) => state.progress.streak, selectSessions, selectMoods],
+  (stored, sessions, moods) =>
+    mergeStreak([stored], activeDates(sessions, moods)),
+);
 
 /** The streak and badges follow the records, wherever those came from. */
 export function listenForProgress(listen: Listen): void {
@@ -24,10 +31,7 @@ export function listenForProgress(listen: Listen): void {
       const state = getState();
       const sessions = selectSessions(state);
       const moods = selectMoods(state);
-      const streak = mergeStreak(
-        [state.progress.streak],
-        activeDates(sessions, moods),
-      );
+      const streak = selectStreakWithRecords(state);
       const practice = {
         sessions,
         bestStreak: streak.best,
