@@ -15,11 +15,13 @@ test("acceptance check 6: a reflection saved offline is local, then synced", asy
   await context.setOffline(true);
   await bodyField(page).fill("Above the clouds");
   await button(page, "Done").click();
-  await expect(page.getByText("Local, not synced yet")).toBeVisible();
+  await expect(
+    entry(page, "Above the clouds", "Local, not synced yet"),
+  ).toBeVisible();
   expect(await onServer(server, member)).toEqual([]);
 
   await context.setOffline(false);
-  await expect(page.getByText("Synced", { exact: true })).toBeVisible();
+  await expect(entry(page, "Above the clouds", "Synced")).toBeVisible();
   expect(await onServer(server, member)).toMatchObject([
     { body: "Above the clouds" },
   ]);
