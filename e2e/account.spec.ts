@@ -1,8 +1,8 @@
 import { readFile } from "node:fs/promises";
 
-import { bodyField, logMood, newReflection } from "./journalPages";
-import { lockAtOnce } from "./lockPages";
 import { expect, expectAccessible, test } from "./support/fixtures";
+import { bodyField, logMood, newReflection } from "./support/journal";
+import { lockAtOnce } from "./support/lock";
 import { button, signInAs, tab } from "./support/pages";
 
 test("acceptance check 11: after deleting the account, the same email opens an empty app", async ({

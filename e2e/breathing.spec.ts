@@ -1,6 +1,12 @@
 import { decodePulses } from "../test/pulseDecoder";
 import { expect, expectAccessible, test } from "./support/fixtures";
-import { button, openSignedIn, signInAs, tab } from "./support/pages";
+import {
+  button,
+  openSignedIn,
+  setVisibility,
+  signInAs,
+  tab,
+} from "./support/pages";
 import { newEmail } from "./support/server";
 
 test.beforeEach(({ page }) =>
@@ -77,21 +83,13 @@ test("a hidden tab pauses at 0:30, and is still paused on return", async ({
   page,
   member: _,
 }) => {
-  const show = (state) =>
-    page.evaluate((value) => {
-      Object.defineProperty(document, "visibilityState", {
-        value,
-        configurable: true,
-      });
-      document.dispatchEvent(new Event("visibilitychange"));
-    }, state);
   await takeClock(page);
   await button(page, "Reset").tap();
   await page.clock.runFor(30_000);
-  await show("hidden");
+  await setVisibility(page, "hidden");
   const played = await pulses(page);
   await page.clock.runFor(20_000);
-  await show("visible");
+  await setVisibility(page, "visible");
   await page.clock.runFor(5000);
   await expect(
     page.getByText("Stopped at 0:30. The app left the screen."),

@@ -1,8 +1,8 @@
 import { randomUUID } from "node:crypto";
 
-import { bodyField, newReflection, titleField } from "./journalPages";
-import { choosePin, lockScreen } from "./lockPages";
 import { expect, expectAccessible, test } from "./support/fixtures";
+import { bodyField, newReflection, titleField } from "./support/journal";
+import { choosePin, lockScreen } from "./support/lock";
 import { button, signInAs, tab } from "./support/pages";
 import { newEmail } from "./support/server";
 

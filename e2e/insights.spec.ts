@@ -1,6 +1,6 @@
 import { dateOfDay, dayNumber, localDateOf } from "../src/lib/calendar";
-import { logMood } from "./journalPages";
 import { expect, expectAccessible, test } from "./support/fixtures";
+import { logMood } from "./support/journal";
 import { button, openSignedIn, tab } from "./support/pages";
 
 const fact = (page, name) => page.getByRole("listitem", { name, exact: true });

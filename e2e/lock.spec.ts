@@ -1,4 +1,5 @@
-import { bodyField, newReflection } from "./journalPages";
+import { expect, expectAccessible, test } from "./support/fixtures";
+import { bodyField, newReflection } from "./support/journal";
 import {
   choosePin,
   enterPin,
@@ -7,8 +8,7 @@ import {
   lockScreen,
   PIN,
   pinField,
-} from "./lockPages";
-import { expect, expectAccessible, test } from "./support/fixtures";
+} from "./support/lock";
 import { button, signInAs, tab } from "./support/pages";
 import { newEmail } from "./support/server";
 

@@ -1,5 +1,5 @@
-import { bodyField, entry, newReflection, titleField } from "./journalPages";
 import { expect, expectAccessible, test } from "./support/fixtures";
+import { bodyField, entry, newReflection, titleField } from "./support/journal";
 import { button, tab } from "./support/pages";
 
 const onServer = async (server, member) =>

@@ -1,6 +1,11 @@
-import { bodyField, entry, newReflection } from "./journalPages";
-import { enterPin, leaveAndReturn, lockAtOnce, lockScreen } from "./lockPages";
 import { expect, test } from "./support/fixtures";
+import { bodyField, entry, newReflection } from "./support/journal";
+import {
+  enterPin,
+  leaveAndReturn,
+  lockAtOnce,
+  lockScreen,
+} from "./support/lock";
 import { button, signInAs, tab } from "./support/pages";
 
 async function secondTab(context, server) {

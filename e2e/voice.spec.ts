@@ -3,8 +3,8 @@ import { join } from "node:path";
 
 import { BufferSource, Input, MP4 } from "mediabunny";
 
-import { bodyField, entry, newReflection } from "./journalPages";
 import { expect, expectAccessible, test } from "./support/fixtures";
+import { bodyField, entry, newReflection } from "./support/journal";
 import { button, openSignedIn, tab } from "./support/pages";
 
 const SYNCED_NOTE = "voice note, Synced";

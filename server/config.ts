@@ -2,6 +2,7 @@ import { homedir } from "node:os";
 import { join, resolve } from "node:path";
 import * as z from "zod/mini";
 
+import { APP_NAME, APP_SLUG } from "../src/lib/product";
 import { StartupError } from "./errors";
 
 export interface Config {
@@ -20,9 +21,6 @@ export interface Config {
   appleAppIds: string[];
   android?: { packageName: string; fingerprints: string[] };
 }
-
-export const COMMAND = "stress-relief-mindfulness";
-export const PRODUCT = "Stress Relief Mindfulness";
 
 function wholeNumber(min: number, max: number, fallback: number) {
   const message = `must be a whole number from ${min} to ${max}`;
@@ -65,7 +63,8 @@ function list(item: z.ZodMiniType, example: string) {
   );
 }
 
-const matching = (pattern: RegExp) => z.string().check(z.regex(pattern));
+const matching = (pattern: RegExp, message?: string) =>
+  z.string().check(z.regex(pattern, message));
 
 const settingsSchema = z.object({
   PORT: wholeNumber(0, 65_535, 3000),
@@ -73,19 +72,13 @@ const settingsSchema = z.object({
   DATA_DIR: z.optional(z.string()),
   MEDIA_DIR: z.optional(z.string()),
   DATABASE_URL: z.optional(
-    z
-      .string()
-      .check(
-        z.regex(
-          /^postgres(ql)?:\/\//,
-          "must be a URL like postgres://user:password@host/database",
-        ),
-      ),
+    matching(
+      /^postgres(ql)?:\/\//,
+      "must be a URL like postgres://user:password@host/database",
+    ),
   ),
   SMTP_URL: z.optional(url(["smtp", "smtps"], "smtps://user:password@host")),
-  MAIL_FROM: z.optional(
-    z.string().check(z.regex(/\S@\S/, "must hold an email address")),
-  ),
+  MAIL_FROM: z.optional(matching(/\S@\S/, "must hold an email address")),
   PUBLIC_URL: z.optional(
     url(["http", "https"], "https://calm.example.com").check(
       z.refine(
@@ -105,9 +98,7 @@ const settingsSchema = z.object({
     "ABCDE12345.com.example.calm",
   ),
   ANDROID_PACKAGE: z.optional(
-    z
-      .string()
-      .check(z.regex(/^\w+(\.\w+)+$/, "must be a name like com.example.calm")),
+    matching(/^\w+(\.\w+)+$/, "must be a name like com.example.calm"),
   ),
   ANDROID_CERT_SHA256: list(
     matching(/^[0-9a-f]{2}(:[0-9a-f]{2}){31}$/i),
@@ -118,7 +109,7 @@ const settingsSchema = z.object({
 function defaultDataDir(env: Record<string, string | undefined>): string {
   const base =
     env.XDG_DATA_HOME || env.LOCALAPPDATA || join(homedir(), ".local", "share");
-  return join(base, COMMAND);
+  return join(base, APP_SLUG);
 }
 
 const isLocal = ({ hostname }: URL): boolean =>
@@ -170,7 +161,7 @@ export function readConfig(env: Record<string, string | undefined>): Config {
     smtpUrl: settings.SMTP_URL,
     mailFrom:
       settings.MAIL_FROM ??
-      `${PRODUCT} <no-reply@${publicUrl?.hostname ?? "localhost"}>`,
+      `${APP_NAME} <no-reply@${publicUrl?.hostname ?? "localhost"}>`,
     publicUrl,
     trustedProxies: settings.TRUST_PROXY,
     signInsPerClient: settings.SIGN_INS_PER_CLIENT,

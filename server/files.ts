@@ -10,9 +10,8 @@ import {
 } from "node:fs/promises";
 import { dirname, join } from "node:path";
 
+import { HOUR_MS } from "../src/lib/calendar";
 import { codeOf } from "./errors";
-
-const HOUR_MS = 3_600_000;
 
 /** Beside the finished files, so that a rename never crosses file systems. */
 const partialsIn = (root: string): string => join(root, ".partial");

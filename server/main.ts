@@ -3,14 +3,15 @@ import { extname } from "node:path";
 import { fileURLToPath } from "node:url";
 
 import { version } from "../package.json";
+import { APP_SLUG } from "../src/lib/product";
 import { createCodeSender } from "./auth/mail";
-import { COMMAND, readConfig } from "./config";
+import { readConfig } from "./config";
 import { StartupError } from "./errors";
 import { serve } from "./serve";
 import { openStorage } from "./storage";
 import { createTrackMaker } from "./synthesis/maker";
 
-const HELP = `Usage: ${COMMAND} [--help] [--version]
+const HELP = `Usage: ${APP_SLUG} [--help] [--version]
 
 Serves the app and its API on one port. Settings come from the environment:
 
@@ -65,7 +66,7 @@ async function main([option]: string[]): Promise<void> {
   if (option === undefined) return start();
   if (option === "--help" || option === "-h") return print(HELP);
   if (option === "--version" || option === "-v") return print(version);
-  throw new StartupError(`Unknown option ${option}. Try ${COMMAND} --help.`);
+  throw new StartupError(`Unknown option ${option}. Try ${APP_SLUG} --help.`);
 }
 
 // Members are still served after whatever reads the terminal's lines has gone.

@@ -1,3 +1,4 @@
+import { selectSessions } from "@/src/store/selectors/records";
 import { impacts } from "./__mocks__/expo-haptics";
 import { decodePulses } from "./pulseDecoder";
 
@@ -11,3 +12,5 @@ export function feltPhases() {
   }));
   return decodePulses(felt).map(({ name, at }) => `${name} ${at / 1000}`);
 }
+
+export const savedSessions = (store) => selectSessions(store.getState());

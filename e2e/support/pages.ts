@@ -7,6 +7,20 @@ export const button = (page: Page, name: string | RegExp): Locator =>
 export const tab = (page: Page, name: string): Locator =>
   page.getByRole("tab", { name });
 
+/** A headless tab never hides by itself, so it is told what a browser would tell it. */
+export function setVisibility(
+  page: Page,
+  state: "hidden" | "visible",
+): Promise<void> {
+  return page.evaluate((value) => {
+    Object.defineProperty(document, "visibilityState", {
+      value,
+      configurable: true,
+    });
+    document.dispatchEvent(new Event("visibilitychange"));
+  }, state);
+}
+
 /** Opens Home in a browser on which `member` signed in earlier. */
 export async function openSignedIn(
   page: Page,

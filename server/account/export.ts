@@ -1,5 +1,6 @@
 import * as z from "zod/mini";
 
+import { listVoiceNotes } from "../../src/lib/records/export";
 import { entitlementSchema, userSchema } from "../../src/lib/schemas/account";
 import { id, timestamp } from "../../src/lib/schemas/fields";
 import { badgeSchema, streakSchema } from "../../src/lib/schemas/progress";
@@ -56,13 +57,7 @@ export async function exportAccount(
       sessions: await allRecords(scope, "sessions"),
       moods: await allRecords(scope, "moods"),
       reflections,
-      voiceNotes: reflections
-        .filter(({ voicePath }) => voicePath !== null)
-        .map(({ id: reflectionId, voicePath, voiceDurationS }) => ({
-          reflectionId,
-          voicePath,
-          voiceDurationS,
-        })),
+      voiceNotes: listVoiceNotes(reflections),
       ...progress,
       entitlement: await readEntitlement(scope, now),
       passkeys: await listPasskeys(scope),

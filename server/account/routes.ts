@@ -1,12 +1,12 @@
 import * as z from "zod/mini";
 
 import { PLAN_DAYS } from "../../src/lib/entitlement";
+import { exportFileName } from "../../src/lib/records/export";
 import {
   entitlementSchema,
   reminderTimeSchema,
   userSchema,
 } from "../../src/lib/schemas/account";
-import { COMMAND } from "../config";
 import type { Context } from "../context";
 import type { Api } from "../http/api";
 import { NO_CONTENT } from "../http/schemas";
@@ -87,7 +87,7 @@ export function accountRoutes(api: Api, context: Context): void {
     },
     async ({ member }, reply) => {
       const file = await exportAccount(member, now());
-      const name = `${COMMAND}-${localDateIn(file.user.timezone, now())}.json`;
+      const name = exportFileName(localDateIn(file.user.timezone, now()));
       reply.header("content-disposition", `attachment; filename="${name}"`);
       return file;
     },

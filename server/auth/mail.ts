@@ -1,4 +1,5 @@
-import { type Config, PRODUCT } from "../config";
+import { APP_NAME } from "../../src/lib/product";
+import type { Config } from "../config";
 
 export type SendCode = (email: string, code: string) => Promise<void>;
 
@@ -26,7 +27,7 @@ export async function createCodeSender(
     await transport.sendMail({
       from: mailFrom,
       to: { name: "", address: email },
-      subject: `Your ${PRODUCT} sign-in code`,
+      subject: `Your ${APP_NAME} sign-in code`,
       text: [
         `Your sign-in code is ${code}.`,
         `It works once, for ${CODE_MINUTES} minutes.`,

@@ -3,6 +3,7 @@ import type { FastifyInstance } from "fastify";
 import { sql } from "kysely";
 
 import { DAY_MS } from "../../src/lib/calendar";
+import { countOf } from "../../src/lib/words";
 import type { Context } from "../context";
 import type { Queries } from "../db/database";
 import { ApiError } from "../errors";
@@ -20,8 +21,8 @@ function tooManyTries(waitMs: number): ApiError {
   const minutes = Math.ceil(waitMs / 60_000);
   const wait =
     minutes > 90
-      ? `${Math.ceil(minutes / 60)} hours`
-      : `${minutes} ${minutes === 1 ? "minute" : "minutes"}`;
+      ? countOf(Math.ceil(minutes / 60), "hour")
+      : countOf(minutes, "minute");
   return new ApiError(
     429,
     "rate_limited",

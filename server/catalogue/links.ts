@@ -1,9 +1,10 @@
 import { createHmac, timingSafeEqual } from "node:crypto";
 
+import { HOUR_MS } from "../../src/lib/calendar";
 import type { Context } from "../context";
 
 /** A player asks for ranges for as long as it plays, so a link outlasts the longest sleep timer. */
-const LINK_MS = 2 * 60 * 60_000;
+const LINK_MS = 2 * HOUR_MS;
 
 /** The key is in the database, so a link holds across restarts and on every server. */
 async function signatureOf(

@@ -3,7 +3,7 @@ import { jsonSchemaTransform } from "fastify-type-provider-zod";
 import * as z from "zod/mini";
 
 import { version } from "../../package.json";
-import { PRODUCT } from "../config";
+import { APP_NAME } from "../../src/lib/product";
 import type { Context } from "../context";
 import { ApiError } from "../errors";
 import type { Api } from "./api";
@@ -14,7 +14,7 @@ export async function serviceRoutes(api: Api, { db }: Context): Promise<void> {
   await api.register(swagger, {
     openapi: {
       openapi: "3.1.0",
-      info: { title: PRODUCT, version },
+      info: { title: APP_NAME, version },
       components: {
         securitySchemes: { token: { type: "http", scheme: "bearer" } },
       },

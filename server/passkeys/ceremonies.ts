@@ -3,9 +3,9 @@ import type {
   PublicKeyCredentialRequestOptionsJSON,
 } from "@simplewebauthn/server";
 
+import { APP_NAME } from "../../src/lib/product";
 import { id } from "../../src/lib/schemas/fields";
 import { readUser } from "../account/users";
-import { PRODUCT } from "../config";
 import type { Context } from "../context";
 import { type Member, memberOf } from "../db/member";
 import { ApiError } from "../errors";
@@ -84,7 +84,7 @@ export async function startRegistration(
   const passkeys = await member.read(listPasskeys);
   const { generateRegistrationOptions } = await webAuthn();
   const options = await generateRegistrationOptions({
-    rpName: PRODUCT,
+    rpName: APP_NAME,
     rpID: party.id,
     userID: new TextEncoder().encode(member.id),
     userName: email,

@@ -1,3 +1,4 @@
+import { voiceOf } from "../../src/lib/records/content";
 import type { RecordOf } from "../../src/lib/schemas/records";
 import type { RecordKind } from "../../src/lib/vocabulary";
 import type { Context } from "../context";
@@ -8,9 +9,8 @@ import { removeVoiceFile, voiceFileName } from "./files";
 export function voiceFileOf(
   record: RecordOf[RecordKind] | undefined,
 ): string | undefined {
-  return record && "voicePath" in record && record.voicePath !== null
-    ? voiceFileName(record.id, record.voicePath)
-    : undefined;
+  const name = record && voiceOf(record);
+  return name ? voiceFileName(record.id, name) : undefined;
 }
 
 /** Noted in the transaction that drops them, so that a crash neither loses a file nor leaves one. */

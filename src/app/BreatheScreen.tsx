@@ -8,7 +8,6 @@ import DurationPicker from "@/src/components/breathing/DurationPicker";
 import RitualRow from "@/src/components/breathing/RitualRow";
 import Action from "@/src/components/common/Action";
 import Page from "@/src/components/common/Page";
-import Panel from "@/src/components/common/Panel";
 import Quiet from "@/src/components/common/Quiet";
 import Section from "@/src/components/common/Section";
 import { usePremium } from "@/src/hooks/usePremium";
@@ -62,7 +61,7 @@ export default function BreatheScreen(): ReactElement {
   }
 
   const footer = (
-    <Panel style={[layout.row, styles.start]}>
+    <View style={layout.row}>
       <View style={styles.summary}>
         <Text variant="titleMedium">{chosen.name}</Text>
         <Quiet aria-live="polite">
@@ -80,7 +79,7 @@ export default function BreatheScreen(): ReactElement {
       >
         Start
       </Action>
-    </Panel>
+    </View>
   );
   return (
     <Page footer={footer}>
@@ -112,7 +111,6 @@ export default function BreatheScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  start: { margin: 12, marginTop: 4, paddingVertical: 12 },
   summary: { flexGrow: 3, flexShrink: 1 },
   button: { flexGrow: 1 },
 });

@@ -5,7 +5,7 @@ import { Icon, Text, useTheme } from "react-native-paper";
 
 import Action from "@/src/components/common/Action";
 import Callout from "@/src/components/common/Callout";
-import Panel from "@/src/components/common/Panel";
+import Footer from "@/src/components/common/Footer";
 import Quiet from "@/src/components/common/Quiet";
 import SoundBar from "@/src/components/sounds/SoundBar";
 import TrackRow from "@/src/components/sounds/TrackRow";
@@ -83,11 +83,9 @@ export default function SoundsScreen(): ReactElement {
         )}
       />
       {current && (
-        <View style={layout.column}>
-          <Panel style={styles.bar}>
-            <SoundBar sound={current} />
-          </Panel>
-        </View>
+        <Footer>
+          <SoundBar sound={current} />
+        </Footer>
       )}
     </View>
   );
@@ -96,5 +94,4 @@ export default function SoundsScreen(): ReactElement {
 const styles = StyleSheet.create({
   list: { padding: 20, paddingTop: 0 },
   category: { paddingTop: 16, paddingBottom: 4 },
-  bar: { margin: 12, marginTop: 4, paddingVertical: 8 },
 });

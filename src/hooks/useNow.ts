@@ -1,7 +1,7 @@
 import { useEffect, useState } from "react";
 import { AppState } from "react-native";
 
-const HOUR_MS = 3_600_000;
+import { HOUR_MS } from "@/src/lib/calendar";
 
 /** The time, refreshed on each local hour and on return, so that "today" moves while the app is open. */
 export function useNow(): Date {

@@ -1,3 +1,4 @@
+import { mdiLockOutline, mdiPause, mdiPlay } from "@mdi/js";
 import { useNavigation } from "@react-navigation/native";
 
 import type { Sound } from "@/src/lib/schemas/catalogue";
@@ -19,13 +20,20 @@ interface SoundControl {
   note: string | null;
   /** Resolves to false if it opened the paywall, or said why it can't play. */
   play(): Promise<boolean>;
-  toggle(): void;
+  /** Its one button, which plays, pauses or opens the paywall. */
+  toggle: { icon: string; label: string; onPress(): void };
 }
 
 const NOTES = {
   saved: "Saved offline",
   unavailable: "Available when online",
   streams: null,
+};
+
+const TOGGLES = {
+  locked: { icon: mdiLockOutline, label: "Unlock" },
+  playing: { icon: mdiPause, label: "Pause" },
+  silent: { icon: mdiPlay, label: "Play" },
 };
 
 /** What a sound's controls show and do, wherever they are. */
@@ -61,6 +69,9 @@ export function useSound(sound: Sound): SoundControl {
     saved: availability === "saved",
     note: NOTES[availability],
     play,
-    toggle: () => void (playing ? dispatch(pauseSound()) : play()),
+    toggle: {
+      ...TOGGLES[locked ? "locked" : playing ? "playing" : "silent"],
+      onPress: () => void (playing ? dispatch(pauseSound()) : play()),
+    },
   };
 }

@@ -1,5 +1,6 @@
 import { useRef, useState } from "react";
 
+import { revokeUri } from "@/src/services/storage/folder";
 import { playVoice } from "@/src/services/voice/playback";
 import { openVoiceNote } from "@/src/store/thunks/voice";
 
@@ -36,10 +37,10 @@ export function useVoicePlayer(id: string, name: string): VoicePlayer {
   async function play(): Promise<void> {
     wanted.current = true;
     setFailure(null);
-    const source = await dispatch(openVoiceNote(id, name));
-    if (!wanted.current) return source.close();
+    const uri = await dispatch(openVoiceNote(id, name));
+    if (!wanted.current) return revokeUri(uri);
     setPosition(0);
-    stopPlaying.current = playVoice(source, {
+    stopPlaying.current = playVoice(uri, {
       progressed: setPosition,
       ended(failed) {
         stop();

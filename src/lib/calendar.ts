@@ -1,4 +1,5 @@
-export const DAY_MS = 86_400_000;
+export const HOUR_MS = 3_600_000;
+export const DAY_MS = 24 * HOUR_MS;
 
 /** The "YYYY-MM-DD" of an instant, in a zone that is `offsetMinutes` behind UTC at that instant. */
 export function localDateOf(

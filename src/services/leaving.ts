@@ -9,30 +9,20 @@ import {
   type AccountStorage,
 } from "./storage/accountStorage";
 import { readCredentials, removeCredentials } from "./storage/credentials";
-import { decode, encode } from "./storage/documents";
 import { exclusively } from "./storage/exclusive";
-import { unlessSlow } from "./storage/patience";
-import { secrets } from "./storage/secureStore";
+import { secretMap } from "./storage/secretMap";
 
 /** Only "signedOut" and "deleted" remove records from the device. */
 export type CloseReason = "signedOut" | "deleted" | "expired" | "forgotPin";
 
 /** Tokens that the member has given up and the server has yet to revoke, with their user ids. */
-const retiredSchema = z.record(z.string(), z.string());
-type Retired = z.infer<typeof retiredSchema>;
-
-async function readRetired(): Promise<Retired> {
-  const text = await unlessSlow(secrets.read("retiredTokens"));
-  return text === null ? {} : decode(text, retiredSchema);
-}
+const retiredTokens = secretMap("retiredTokens", z.string());
+type Retired = Record<string, string>;
 
 function changeRetired(change: (retired: Retired) => Retired): Promise<void> {
-  return exclusively("retiredTokens", async () => {
-    const retired = change(await readRetired().catch(() => ({})));
-    await (Object.keys(retired).length > 0
-      ? secrets.write("retiredTokens", encode(retired))
-      : secrets.remove("retiredTokens"));
-  });
+  return exclusively("retiredTokens", async () =>
+    retiredTokens.write(change(await retiredTokens.read().catch(() => ({})))),
+  );
 }
 
 /** Resolves to whether the server is done with the token. Its account may turn out to be deleted. */
@@ -51,7 +41,7 @@ async function revoke(token: string, userId: string): Promise<boolean> {
 /** Whatever fails is tried again by the next call. */
 export async function revokeRetiredTokens(): Promise<void> {
   try {
-    for (const [token, userId] of Object.entries(await readRetired())) {
+    for (const [token, userId] of Object.entries(await retiredTokens.read())) {
       if (await revoke(token, userId))
         await changeRetired(({ [token]: _revoked, ...others }) => others);
     }

@@ -13,6 +13,7 @@ import {
 import type * as z from "zod/mini";
 
 import { deviceStorage } from "@/src/services/storage/deviceStorage";
+import { SLOW_READ_MS } from "@/src/services/storage/patience";
 
 /** The member chose to go on with new settings, in place of stored ones that can't be read. */
 export const unreadableStateReplaced = createAction("persisted/replaced");
@@ -24,8 +25,6 @@ export interface Persistence<S> {
   /** Numbered from 2. The highest number is the current version. */
   migrations?: MigrationManifest;
 }
-
-const SLOW_READ_MS = 3000;
 
 /**
  * Keeps a slice on the device. After a slow, failed or corrupt read, redux-persist would write the

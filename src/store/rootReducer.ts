@@ -1,3 +1,5 @@
+import { combineReducers } from "@reduxjs/toolkit";
+
 import { accountSlice } from "./slices/accountSlice";
 import { breathingSlice } from "./slices/breathingSlice";
 import { keptSlice } from "./slices/keptSlice";
@@ -9,7 +11,6 @@ import { recordsReducer } from "./slices/recordsSlice";
 import { soundSettingsSchema, soundsSlice } from "./slices/soundsSlice";
 import { statusSlice } from "./slices/statusSlice";
 import { persisted } from "./persisted";
-import { combineReducers } from "@reduxjs/toolkit";
 
 // The state's type is inferred from the slices, so it can't be written out here.
 // eslint-disable-next-line @typescript-eslint/explicit-module-boundary-types

@@ -3,7 +3,7 @@ import { readFileSync } from "node:fs";
 
 import { act, screen } from "@testing-library/react-native";
 
-import { openVoiceFiles } from "@/src/services/storage/voiceFiles";
+import { openAccountStorage } from "@/src/services/storage/accountStorage";
 import { saveReflection } from "@/src/store/thunks/records";
 import { files } from "@/test/__mocks__/expo-file-system";
 import {
@@ -46,7 +46,7 @@ withApp();
 
 async function speak({ store, user }) {
   const voicePath = `${randomUUID()}.m4a`;
-  await openVoiceFiles(user.id).write(
+  await openAccountStorage(user.id).voices.write(
     voicePath,
     readFileSync("src/services/sync/__tests__/samples/silence.m4a"),
   );

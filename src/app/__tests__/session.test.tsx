@@ -13,13 +13,10 @@ import {
   until,
   withApp,
 } from "@/test/app";
-import { feltPhases } from "@/test/breathing";
+import { feltPhases, savedSessions } from "@/test/breathing";
 import { standIn } from "@/test/standIn";
 
 withApp();
-
-const saved = (store) =>
-  store.getState().records.sessions.map(({ record }) => record);
 
 test("acceptance check 2: Reset paces 4-7-8 by touch, saves a completed Session, and starts the streak", async () => {
   const { token } = await launchSignedIn();
@@ -72,7 +69,7 @@ test("a double tap on Reset starts one session", async () => {
   });
   expect(impacts).toHaveLength(1);
   await pass(80_000);
-  expect(saved(store)).toHaveLength(1);
+  expect(savedSessions(store)).toHaveLength(1);
 });
 
 test("the default ritual works with no network, and its Session is sent later", async () => {
@@ -103,7 +100,9 @@ test.each([
     await pass(ms);
     await tap("End");
     await see(/^Saved/);
-    expect(saved(store)).toMatchObject([{ durationS, completed: false }]);
+    expect(savedSessions(store)).toMatchObject([
+      { durationS, completed: false },
+    ]);
     await tap("Done");
     await see(`Streak: ${streak}`);
   },
@@ -118,7 +117,7 @@ test("a session begun at 23:58 belongs to that day, and setting the clock change
   await pass(200_000);
   jest.setSystemTime(new Date(2026, 2, 12, 7, 0));
   await pass(110_000);
-  expect(saved(store)).toMatchObject([
+  expect(savedSessions(store)).toMatchObject([
     { localDate: "2026-03-09", durationS: 304, completed: true },
   ]);
   expect(feltPhases().at(-1)).toBe("end 304");
@@ -139,7 +138,9 @@ test.each(["Retry", "Done"])(
     disk.full = false;
     await tap(name);
     await until(() =>
-      expect(saved(store)).toMatchObject([{ durationS: 76, completed: true }]),
+      expect(savedSessions(store)).toMatchObject([
+        { durationS: 76, completed: true },
+      ]),
     );
   },
 );
@@ -203,6 +204,6 @@ describe("the Breathe list", () => {
     await tap("Play one breath");
     await pass(30_000);
     expect(feltPhases()).toEqual(["inhale 0", "holdFull 4", "exhale 7"]);
-    expect(saved(store)).toEqual([]);
+    expect(savedSessions(store)).toEqual([]);
   });
 });

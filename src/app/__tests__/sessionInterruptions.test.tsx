@@ -14,14 +14,11 @@ import {
   until,
   withApp,
 } from "@/test/app";
-import { feltPhases } from "@/test/breathing";
+import { feltPhases, savedSessions } from "@/test/breathing";
 import { setAppState } from "@/test/device";
 import { standIn } from "@/test/standIn";
 
 withApp();
-
-const saved = (store) =>
-  store.getState().records.sessions.map(({ record }) => record);
 
 test("after a ten-minute pause mid-exhale, Resume counts in and begins that breath again", async () => {
   const { store } = await launchSignedIn();
@@ -36,7 +33,9 @@ test("after a ten-minute pause mid-exhale, Resume counts in and begins that brea
   await pass(62_000);
   expect(feltPhases().slice(0, 2)).toEqual(["inhale 0", "holdFull 4"]);
   expect(feltPhases().at(-1)).toBe("end 57");
-  expect(saved(store)).toMatchObject([{ durationS: 76, completed: true }]);
+  expect(savedSessions(store)).toMatchObject([
+    { durationS: 76, completed: true },
+  ]);
 });
 
 test.each(["background", "inactive"])(
@@ -72,7 +71,9 @@ test("killed at minute 40, the next launch saves one Session within a cycle of i
   );
   const { store } = await launchSignedIn({ token, user });
   await pass(1000);
-  expect(saved(store)).toMatchObject([{ completed: false, durationS: 2398 }]);
+  expect(savedSessions(store)).toMatchObject([
+    { completed: false, durationS: 2398 },
+  ]);
 });
 
 test("Back pauses and asks, and ending from there saves", async () => {
@@ -99,7 +100,9 @@ test("Back pauses and asks, and ending from there saves", async () => {
   await goBack();
   await tap("End and save");
   await see("1 breath, 0:25");
-  expect(saved(store)).toMatchObject([{ durationS: 25, completed: false }]);
+  expect(savedSessions(store)).toMatchObject([
+    { durationS: 25, completed: false },
+  ]);
 });
 
 test("a sync or a catalogue change leaves the plan and its timing untouched", async () => {

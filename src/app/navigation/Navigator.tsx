@@ -9,7 +9,7 @@ import { useTheme } from "react-native-paper";
 
 import Header from "@/src/components/common/Header";
 import IconAction from "@/src/components/common/IconAction";
-import { APP_NAME } from "@/src/constants/app";
+import { APP_NAME } from "@/src/lib/product";
 
 import SessionScreen from "../SessionScreen";
 import { lazyScreen } from "./lazyScreen";

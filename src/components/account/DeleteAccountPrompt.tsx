@@ -5,10 +5,8 @@ import { useTask } from "@/src/hooks/useTask";
 import { plain } from "@/src/lib/typed";
 import { deleteAccount } from "@/src/store/thunks/dataControls";
 
-import Action from "../common/Action";
+import Confirm from "../common/Confirm";
 import Field from "../common/Field";
-import Prompt from "../common/Prompt";
-import Quiet from "../common/Quiet";
 
 const WORD = "DELETE";
 
@@ -34,24 +32,14 @@ export default function DeleteAccountPrompt({
   }
 
   return (
-    <Prompt
+    <Confirm
       title="Delete your account?"
-      onDismiss={() => task.busy || onDismiss()}
-      actions={
-        <>
-          <Action mode="text" disabled={task.busy} onPress={onDismiss}>
-            Cancel
-          </Action>
-          <Action mode="text" destructive busy={task.busy} onPress={submit}>
-            Delete for good
-          </Action>
-        </>
-      }
+      message={`Every session, check-in, reflection and voice note of ${email} is removed from the server and from this device. This cannot be undone.`}
+      action="Delete for good"
+      busy={task.busy}
+      onConfirm={submit}
+      onCancel={onDismiss}
     >
-      <Quiet>
-        Every session, check-in, reflection and voice note of {email} is removed
-        from the server and from this device. This cannot be undone.
-      </Quiet>
       <Field
         label={`Type ${WORD}`}
         value={typed}
@@ -62,6 +50,6 @@ export default function DeleteAccountPrompt({
         autoCorrect={false}
         onSubmitEditing={submit}
       />
-    </Prompt>
+    </Confirm>
   );
 }

@@ -3,7 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { Text, useTheme } from "react-native-paper";
 import { SafeAreaView } from "react-native-safe-area-context";
 
-import { APP_NAME } from "@/src/constants/app";
+import { APP_NAME } from "@/src/lib/product";
 import { layout } from "@/src/ui/styles/layout";
 
 import Emblem from "../common/Emblem";

@@ -9,8 +9,7 @@ import { closeAccount } from "@/src/store/thunks/account";
 import { signOutIfSynced } from "@/src/store/thunks/dataControls";
 
 import Action from "../common/Action";
-import Prompt from "../common/Prompt";
-import Quiet from "../common/Quiet";
+import Confirm from "../common/Confirm";
 
 /** Asks first only when something hasn't reached the server. */
 export default function SignOutButton(): ReactElement {
@@ -29,29 +28,18 @@ export default function SignOutButton(): ReactElement {
         Sign out
       </Action>
       {asking && (
-        <Prompt
+        <Confirm
           title="Sign out now?"
-          onDismiss={() => setAsking(false)}
-          actions={
-            <>
-              <Action mode="text" onPress={() => setAsking(false)}>
-                Cancel
-              </Action>
-              <Action
-                mode="text"
-                onPress={() => void dispatch(closeAccount("signedOut"))}
-              >
-                Sign out now
-              </Action>
-            </>
-          }
-        >
-          <Quiet>
-            {unsent > 0
+          message={
+            unsent > 0
               ? `${countOf(unsent, "entry hasn't", "entries haven't")} synced yet. What is unsent stays on this device, hidden, and is sent when you sign in here again.`
-              : "Everything has synced now."}
-          </Quiet>
-        </Prompt>
+              : "Everything has synced now."
+          }
+          action="Sign out now"
+          destructive={false}
+          onConfirm={() => void dispatch(closeAccount("signedOut"))}
+          onCancel={() => setAsking(false)}
+        />
       )}
     </>
   );

@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { Text, TouchableRipple, useTheme } from "react-native-paper";
+import { Text, useTheme } from "react-native-paper";
 
-import { spaceActivates } from "@/src/ui/keyboard";
 import { layout, TARGET } from "@/src/ui/styles/layout";
+import Checkable from "./Checkable";
 
 interface Props<T> {
   label: string;
@@ -41,16 +41,13 @@ export default function Choice<T extends string | number>({
         const chosen = many
           ? value.includes(option.value)
           : value === option.value;
-        const choose = (): void => onChoose(option.value);
         return (
-          <TouchableRipple
+          <Checkable
             key={option.value}
             role={many ? "checkbox" : "radio"}
-            aria-checked={chosen}
-            aria-label={option.label}
-            borderless
-            onPress={choose}
-            {...spaceActivates(choose)}
+            label={option.label}
+            checked={chosen}
+            onPress={() => onChoose(option.value)}
             style={[
               layout.target,
               layout.centred,
@@ -73,7 +70,7 @@ export default function Choice<T extends string | number>({
             >
               {option.label}
             </Text>
-          </TouchableRipple>
+          </Checkable>
         );
       })}
     </View>

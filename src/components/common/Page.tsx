@@ -1,23 +1,18 @@
 import type { ReactElement, ReactNode } from "react";
-import {
-  KeyboardAvoidingView,
-  ScrollView,
-  StyleSheet,
-  View,
-} from "react-native";
+import { KeyboardAvoidingView, ScrollView, StyleSheet } from "react-native";
 import { useTheme } from "react-native-paper";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useBottomInset } from "@/src/hooks/useBottomInset";
 import { layout } from "@/src/ui/styles/layout";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import Footer from "./Footer";
 import { HEADER_HEIGHT } from "./Header";
 import Quiet from "./Quiet";
 
 interface Props {
   intro?: string;
   children: ReactNode;
-  /** Stays under the thumb while the rest scrolls. */
   footer?: ReactNode;
 }
 
@@ -43,9 +38,7 @@ export default function Page({ intro, children, footer }: Props): ReactElement {
         {intro && <Quiet variant="bodyLarge">{intro}</Quiet>}
         {children}
       </ScrollView>
-      {footer && (
-        <View style={[layout.column, { paddingBottom: bottom }]}>{footer}</View>
-      )}
+      {footer && <Footer>{footer}</Footer>}
     </KeyboardAvoidingView>
   );
 }

@@ -4,8 +4,7 @@ import type { ReactElement } from "react";
 import { useBiometricsSupport } from "@/src/hooks/useBiometricsSupport";
 import type { LockSettings } from "@/src/lib/lock/settings";
 
-import SettingRow from "../common/SettingRow";
-import Toggle from "../common/Toggle";
+import ToggleRow from "../common/ToggleRow";
 
 interface Props {
   method: LockSettings["method"];
@@ -21,16 +20,12 @@ export default function BiometricsRow({
   const on = method === "biometric";
   if (!supported && !on) return null;
   return (
-    <SettingRow
+    <ToggleRow
       icon={mdiFingerprint}
       title="Use biometrics"
       state={on ? "With the PIN as a fallback" : "Off"}
-    >
-      <Toggle
-        label="Use biometrics"
-        value={on}
-        onChange={(wanted) => onChange(wanted ? "biometric" : "pin")}
-      />
-    </SettingRow>
+      value={on}
+      onChange={(wanted) => onChange(wanted ? "biometric" : "pin")}
+    />
   );
 }

@@ -16,12 +16,11 @@ import { saveMood } from "@/src/store/thunks/records";
 
 import Action from "../common/Action";
 import Choice from "../common/Choice";
+import Confirm from "../common/Confirm";
+import CountedField from "../common/CountedField";
 import ErrorText from "../common/ErrorText";
 import Page from "../common/Page";
-import Panel from "../common/Panel";
 import Section from "../common/Section";
-import CountedField from "../reflect/CountedField";
-import LossPrompt from "../reflect/LossPrompt";
 import MoodPicker from "./MoodPicker";
 
 const TAGS = MOOD_TAGS.map((value) => ({ value, label: tagName(value) }));
@@ -67,7 +66,7 @@ export default function CheckInForm({
   }
 
   const footer = (
-    <Panel style={styles.footer}>
+    <>
       <ErrorText>{saving.error}</ErrorText>
       <Action
         mode="contained"
@@ -76,7 +75,7 @@ export default function CheckInForm({
       >
         Save
       </Action>
-    </Panel>
+    </>
   );
   return (
     <Page footer={footer}>
@@ -108,20 +107,18 @@ export default function CheckInForm({
         tooLong={note.fieldState.invalid && "Shorten the note to save it."}
       />
       {asking && (
-        <LossPrompt
+        <Confirm
           title="Discard this check-in?"
+          message="Your note hasn't been saved."
           action="Discard"
           onConfirm={leave}
           onCancel={() => setAsking(false)}
-        >
-          {"Your note hasn't been saved."}
-        </LossPrompt>
+        />
       )}
     </Page>
   );
 }
 
 const styles = StyleSheet.create({
-  footer: { margin: 12, marginTop: 4, paddingVertical: 12 },
   note: { minHeight: 96 },
 });

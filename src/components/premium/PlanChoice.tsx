@@ -1,11 +1,11 @@
 import { mdiRadioboxBlank, mdiRadioboxMarked } from "@mdi/js";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { Icon, Text, TouchableRipple, useTheme } from "react-native-paper";
+import { Icon, Text, useTheme } from "react-native-paper";
 
 import type { Plan } from "@/src/services/billing/billingService";
-import { spaceActivates } from "@/src/ui/keyboard";
 import { layout } from "@/src/ui/styles/layout";
+import Checkable from "../common/Checkable";
 
 import Quiet from "../common/Quiet";
 
@@ -25,16 +25,12 @@ export default function PlanChoice({
     <View role="radiogroup" aria-label="Plan" style={styles.plans}>
       {plans.map((plan) => {
         const checked = plan === chosen;
-        const choose = (): void => onChoose(plan);
         return (
-          <TouchableRipple
+          <Checkable
             key={plan.id}
-            role="radio"
-            aria-checked={checked}
-            aria-label={`${plan.name}, ${plan.price}. ${plan.description}`}
-            borderless
-            onPress={choose}
-            {...spaceActivates(choose)}
+            label={`${plan.name}, ${plan.price}. ${plan.description}`}
+            checked={checked}
+            onPress={() => onChoose(plan)}
             style={[
               styles.plan,
               { borderColor: checked ? colors.primary : colors.outlineVariant },
@@ -55,7 +51,7 @@ export default function PlanChoice({
                 <Quiet>{plan.description}</Quiet>
               </View>
             </View>
-          </TouchableRipple>
+          </Checkable>
         );
       })}
     </View>

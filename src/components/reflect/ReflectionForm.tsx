@@ -13,13 +13,12 @@ import { notify } from "@/src/store/slices/statusSlice";
 import { layout } from "@/src/ui/styles/layout";
 
 import Action from "../common/Action";
+import Confirm from "../common/Confirm";
 import ErrorText from "../common/ErrorText";
 import Page from "../common/Page";
-import Panel from "../common/Panel";
 import Quiet from "../common/Quiet";
 import Section from "../common/Section";
 import DataBanners from "../shell/DataBanners";
-import LossPrompt from "./LossPrompt";
 import RecordControls from "./RecordControls";
 import SyncStatus from "./SyncStatus";
 import VoiceNote from "./VoiceNote";
@@ -72,7 +71,7 @@ export default function ReflectionForm({
       ? "draft"
       : syncState;
   const footer = (
-    <Panel style={styles.footer}>
+    <>
       <ErrorText>{error}</ErrorText>
       <View style={layout.row}>
         <View style={styles.status}>
@@ -87,7 +86,7 @@ export default function ReflectionForm({
           Done
         </Action>
       </View>
-    </Panel>
+    </>
   );
 
   return (
@@ -113,31 +112,28 @@ export default function ReflectionForm({
         </Action>
       )}
       {asking === "delete" && (
-        <LossPrompt
+        <Confirm
           title="Delete this reflection?"
+          message={`“${headingOf(draft)}”${voiceFile ? " and its voice note" : ""} will be removed from all your devices.`}
           action="Delete"
           onConfirm={() => void remove()}
           onCancel={() => setAsking(null)}
-        >
-          {`“${headingOf(draft)}”${voiceFile ? " and its voice note" : ""} will be removed from all your devices.`}
-        </LossPrompt>
+        />
       )}
       {asking === "discard" && (
-        <LossPrompt
+        <Confirm
           title="Leave without saving?"
+          message={error ?? ""}
           action="Discard changes"
           onConfirm={discard}
           onCancel={() => setAsking(null)}
-        >
-          {error ?? ""}
-        </LossPrompt>
+        />
       )}
     </Page>
   );
 }
 
 const styles = StyleSheet.create({
-  footer: { margin: 12, marginTop: 4, paddingVertical: 12 },
   status: { flexGrow: 3, flexShrink: 1, flexBasis: 130 },
   done: { flexGrow: 1, minWidth: 96 },
 });

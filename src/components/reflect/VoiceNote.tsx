@@ -12,10 +12,10 @@ import { layout } from "@/src/ui/styles/layout";
 
 import Action from "../common/Action";
 import Callout from "../common/Callout";
+import Confirm from "../common/Confirm";
 import ErrorText from "../common/ErrorText";
 import IconAction from "../common/IconAction";
 import Quiet from "../common/Quiet";
-import LossPrompt from "./LossPrompt";
 
 interface Props {
   draft: Draft;
@@ -81,14 +81,13 @@ export default function VoiceNote({
       )}
       <ErrorText>{error ?? sharing.error}</ErrorText>
       {asking && (
-        <LossPrompt
+        <Confirm
           title="Delete this voice note?"
+          message={`The ${length} recording will be removed from all your devices.`}
           action="Delete"
           onConfirm={onDelete}
           onCancel={() => setAsking(false)}
-        >
-          {`The ${length} recording will be removed from all your devices.`}
-        </LossPrompt>
+        />
       )}
     </>
   );

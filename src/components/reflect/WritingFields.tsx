@@ -6,10 +6,10 @@ import { StyleSheet, View } from "react-native";
 import type { Editor } from "@/src/lib/journal/editor";
 import { LIMITS } from "@/src/lib/limits";
 import { reflectionFormSchema } from "@/src/lib/schemas/records";
+import CountedField from "../common/CountedField";
 
 import Section from "../common/Section";
 import MoodPicker from "../mood/MoodPicker";
-import CountedField from "./CountedField";
 
 const KEPT = "Kept as a draft on this device. It syncs once shortened.";
 

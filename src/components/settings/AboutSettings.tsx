@@ -2,8 +2,7 @@ import { mdiInformationOutline } from "@mdi/js";
 import Constants from "expo-constants";
 import type { ReactElement } from "react";
 
-import { APP_NAME } from "@/src/constants/app";
-
+import { APP_NAME } from "@/src/lib/product";
 import Section from "../common/Section";
 import SettingRow from "../common/SettingRow";
 

@@ -1,17 +1,17 @@
 import { mdiCheck, mdiPaletteOutline, mdiThemeLightDark } from "@mdi/js";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { Icon, Text, TouchableRipple, useTheme } from "react-native-paper";
+import { Icon, Text, useTheme } from "react-native-paper";
 
 import { useAppDispatch, useAppSelector } from "@/src/hooks/useStore";
 import {
   preferencesChanged,
   type Preferences,
 } from "@/src/store/slices/preferencesSlice";
-import { spaceActivates } from "@/src/ui/keyboard";
 import { layout } from "@/src/ui/styles/layout";
 import { PALETTE_NAMES, type PaletteName } from "@/src/ui/styles/seeds";
 import { buildTheme } from "@/src/ui/styles/themes";
+import Checkable from "../common/Checkable";
 
 import Choice from "../common/Choice";
 import Section from "../common/Section";
@@ -32,13 +32,10 @@ interface SwatchProps {
 function Swatch({ name, chosen, onChoose }: SwatchProps): ReactElement {
   const { colors } = buildTheme(name, useTheme().dark);
   return (
-    <TouchableRipple
-      role="radio"
-      aria-label={name}
-      aria-checked={chosen}
-      borderless
+    <Checkable
+      label={name}
+      checked={chosen}
       onPress={onChoose}
-      {...spaceActivates(onChoose)}
       style={styles.swatch}
     >
       <View style={[layout.target, layout.centred, styles.swatchContent]}>
@@ -55,7 +52,7 @@ function Swatch({ name, chosen, onChoose }: SwatchProps): ReactElement {
         </View>
         <Text variant="labelLarge">{name}</Text>
       </View>
-    </TouchableRipple>
+    </Checkable>
   );
 }
 

@@ -3,7 +3,7 @@ import { useEffect, type ReactElement } from "react";
 
 import { useAppDispatch, useAppSelector } from "@/src/hooks/useStore";
 import { useTask } from "@/src/hooks/useTask";
-import { CACHE_BYTES } from "@/src/lib/eviction";
+import { CACHE_BYTES } from "@/src/lib/sounds/eviction";
 import { countOf } from "@/src/lib/words";
 import { clearSoundCache, readSoundCache } from "@/src/store/thunks/sounds";
 

@@ -20,7 +20,7 @@ import ErrorText from "../common/ErrorText";
 import Prompt from "../common/Prompt";
 import Section from "../common/Section";
 import SettingRow from "../common/SettingRow";
-import Toggle from "../common/Toggle";
+import ToggleRow from "../common/ToggleRow";
 import BiometricsRow from "../lock/BiometricsRow";
 import LockSetupForm from "../lock/LockSetupForm";
 import NewPinForm from "../lock/NewPinForm";
@@ -76,17 +76,13 @@ export default function LockSettings(): ReactElement {
 
   return (
     <Section title="Privacy">
-      <SettingRow
+      <ToggleRow
         icon={mdiLockOutline}
         title="App lock"
         state={settings ? "On" : "Off"}
-      >
-        <Toggle
-          label="App lock"
-          value={settings !== null}
-          onChange={(on) => (on ? setUp() : change(turnLockOff()))}
-        />
-      </SettingRow>
+        value={settings !== null}
+        onChange={(on) => (on ? setUp() : change(turnLockOff()))}
+      />
       {settings && (
         <>
           <BiometricsRow

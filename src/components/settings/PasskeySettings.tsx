@@ -14,8 +14,8 @@ import type { AppThunk } from "@/src/store/types";
 
 import Action from "../common/Action";
 import Callout from "../common/Callout";
+import Confirm from "../common/Confirm";
 import ErrorText from "../common/ErrorText";
-import Prompt from "../common/Prompt";
 import Quiet from "../common/Quiet";
 import Section from "../common/Section";
 import SettingRow from "../common/SettingRow";
@@ -87,28 +87,13 @@ export default function PasskeySettings(): ReactElement {
       )}
       <ErrorText>{changing.error}</ErrorText>
       {removing && (
-        <Prompt
+        <Confirm
           title="Remove this passkey?"
-          onDismiss={() => setRemoving(null)}
-          actions={
-            <>
-              <Action mode="text" onPress={() => setRemoving(null)}>
-                Cancel
-              </Action>
-              <Action
-                mode="text"
-                destructive
-                onPress={() => change(removePasskey(removing.id))}
-              >
-                Remove passkey
-              </Action>
-            </>
-          }
-        >
-          <Quiet>
-            The passkey added {addedOn(removing)} will no longer let you in.
-          </Quiet>
-        </Prompt>
+          message={`The passkey added ${addedOn(removing)} will no longer let you in.`}
+          action="Remove passkey"
+          onConfirm={() => change(removePasskey(removing.id))}
+          onCancel={() => setRemoving(null)}
+        />
       )}
     </Section>
   );

@@ -18,8 +18,7 @@ import Action from "../common/Action";
 import Callout from "../common/Callout";
 import ErrorText from "../common/ErrorText";
 import Section from "../common/Section";
-import SettingRow from "../common/SettingRow";
-import Toggle from "../common/Toggle";
+import ToggleRow from "../common/ToggleRow";
 
 const SUGGESTED = "20:00";
 /** The picker's clock face doesn't fit a narrower screen. */
@@ -46,7 +45,7 @@ export default function ReminderSettings(): ReactElement {
 
   return (
     <Section title="Reminder">
-      <SettingRow
+      <ToggleRow
         icon={mdiBellOutline}
         title="Daily reminder"
         state={
@@ -54,13 +53,9 @@ export default function ReminderSettings(): ReactElement {
             ? `Every day at ${timeInWords(new Date(2000, 0, 1, hour, minute))}`
             : "Off"
         }
-      >
-        <Toggle
-          label="Daily reminder"
-          value={time !== null}
-          onChange={(on) => (on ? setPicking(true) : set(null))}
-        />
-      </SettingRow>
+        value={time !== null}
+        onChange={(on) => (on ? setPicking(true) : set(null))}
+      />
       {time && (
         <Action icon={mdiClockOutline} onPress={() => setPicking(true)}>
           Change time

@@ -1,10 +1,4 @@
-import {
-  mdiCheckCircleOutline,
-  mdiCloudOutline,
-  mdiLockOutline,
-  mdiPause,
-  mdiPlay,
-} from "@mdi/js";
+import { mdiCheckCircleOutline, mdiCloudOutline } from "@mdi/js";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { Icon, Text, TouchableRipple, useTheme } from "react-native-paper";
@@ -27,7 +21,7 @@ const RESERVED_HEIGHT = 560;
 export default function NowPlaying({ sound }: { sound: Sound }): ReactElement {
   const { colors } = useTheme();
   const size = useEmblemSize(RESERVED_HEIGHT);
-  const { playing, locked, saved, note, toggle } = useSound(sound);
+  const { saved, note, toggle } = useSound(sound);
   const loading = useAppSelector(({ sounds }) => sounds.state === "loading");
   const error = useAppSelector(({ sounds }) => sounds.error);
 
@@ -35,16 +29,16 @@ export default function NowPlaying({ sound }: { sound: Sound }): ReactElement {
     <View style={[layout.centred, styles.calm]}>
       <TouchableRipple
         role="button"
-        aria-label={locked ? "Unlock" : playing ? "Pause" : "Play"}
+        aria-label={toggle.label}
         borderless
-        onPress={toggle}
+        onPress={toggle.onPress}
         style={{ borderRadius: size / 2 }}
       >
         <View>
           <Emblem size={size} color={colors.primary} />
           <View style={[StyleSheet.absoluteFill, layout.centred]}>
             <Icon
-              source={locked ? mdiLockOutline : playing ? mdiPause : mdiPlay}
+              source={toggle.icon}
               size={size / 4.5}
               color={colors.onPrimary}
             />

@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { Icon, useTheme } from "react-native-paper";
 
 import { useAppDispatch, useAppSelector } from "@/src/hooks/useStore";
-import { SLEEP_MINUTES } from "@/src/lib/sleepTimer";
+import { SLEEP_MINUTES } from "@/src/lib/sounds/sleepTimer";
 import { timeInWords } from "@/src/lib/timeOfDay";
 import { soundsChanged } from "@/src/store/slices/soundsSlice";
 import { setSleepTimer } from "@/src/store/thunks/sounds";
@@ -12,7 +12,7 @@ import { setSleepTimer } from "@/src/store/thunks/sounds";
 import Choice from "../common/Choice";
 import Panel from "../common/Panel";
 import SettingRow from "../common/SettingRow";
-import Toggle from "../common/Toggle";
+import ToggleRow from "../common/ToggleRow";
 import VolumeSlider from "./VolumeSlider";
 
 const TIMERS = [
@@ -38,17 +38,13 @@ export default function PlayerControls(): ReactElement {
           onChange={(level) => dispatch(soundsChanged({ volume: level }))}
         />
       </View>
-      <SettingRow
+      <ToggleRow
         icon={mdiRepeat}
         title="Loop"
         state={loop ? "Repeats" : "Plays once"}
-      >
-        <Toggle
-          label="Loop"
-          value={loop}
-          onChange={(on) => dispatch(soundsChanged({ loop: on }))}
-        />
-      </SettingRow>
+        value={loop}
+        onChange={(on) => dispatch(soundsChanged({ loop: on }))}
+      />
       <SettingRow
         icon={mdiTimerOutline}
         title="Sleep timer"

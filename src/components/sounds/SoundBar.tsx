@@ -1,4 +1,4 @@
-import { mdiHeadphones, mdiLockOutline, mdiPause, mdiPlay } from "@mdi/js";
+import { mdiHeadphones } from "@mdi/js";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
@@ -22,7 +22,7 @@ const STATES = {
 /** The current sound in one row: it opens the player, and plays or pauses. */
 export default function SoundBar({ sound }: { sound: Sound }): ReactElement {
   const navigation = useNavigation();
-  const { playing, locked, saved, note, toggle } = useSound(sound);
+  const { playing, saved, note, toggle } = useSound(sound);
   const state = useAppSelector(({ sounds }) => sounds.state);
   const error = useAppSelector(({ sounds }) => sounds.error);
   const detail =
@@ -41,11 +41,7 @@ export default function SoundBar({ sound }: { sound: Sound }): ReactElement {
             onPress={() => navigation.navigate("Player")}
           />
         </View>
-        <IconAction
-          icon={locked ? mdiLockOutline : playing ? mdiPause : mdiPlay}
-          label={`${locked ? "Unlock" : playing ? "Pause" : "Play"} ${sound.title}`}
-          onPress={toggle}
-        />
+        <IconAction {...toggle} label={`${toggle.label} ${sound.title}`} />
       </View>
       <ErrorText>{error}</ErrorText>
     </View>

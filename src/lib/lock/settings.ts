@@ -4,7 +4,7 @@ import { timestamp } from "../schemas/fields";
 
 export const LOCK_TIMEOUTS = [0, 1, 5] as const;
 export const PIN_TRIES = 5;
-export const PIN_WAIT_MS = 60_000;
+const PIN_WAIT_MS = 60_000;
 
 export const lockSettingsSchema = z.object({
   enabled: z.literal(true),

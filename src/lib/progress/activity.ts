@@ -2,7 +2,7 @@ import type { MoodEntry, Session } from "../schemas/records";
 
 type Length = Pick<Session, "completed" | "durationS">;
 
-export const COUNTED_SECONDS = 60;
+const COUNTED_SECONDS = 60;
 
 export function isCounted(session: Length): boolean {
   return session.completed || session.durationS >= COUNTED_SECONDS;

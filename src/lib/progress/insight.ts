@@ -6,7 +6,7 @@ import { countedMinutes } from "./activity";
 
 type CheckIn = Pick<MoodEntry, "localDate" | "mood" | "tags">;
 
-export const SUMMARY_CHECK_INS = 3;
+const SUMMARY_CHECK_INS = 3;
 const WEEKDAY_CHECK_INS = 2;
 
 const moodSum = (moods: readonly CheckIn[]): number =>

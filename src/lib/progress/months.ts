@@ -1,12 +1,14 @@
 import { monthOf } from "../calendar";
 import type { MoodEntry } from "../schemas/records";
 
-const MONTH_NAMES =
-  "January February March April May June July August September October November December".split(
-    " ",
-  );
-const WEEKDAY_NAMES =
-  "Monday Tuesday Wednesday Thursday Friday Saturday Sunday".split(" ");
+const MONTHS = new Intl.DateTimeFormat("en", {
+  month: "long",
+  timeZone: "UTC",
+});
+const WEEKDAYS = new Intl.DateTimeFormat("en", {
+  weekday: "long",
+  timeZone: "UTC",
+});
 
 function dayIn(month: string, monthsOn: number, day: number): Date {
   const date = new Date(`${month}-01`);
@@ -24,12 +26,13 @@ export function daysInMonth(month: string): number {
 
 /** "March". */
 export function monthName(month: string): string {
-  return MONTH_NAMES[Number(month.slice(5)) - 1] ?? "";
+  return MONTHS.format(dayIn(month, 0, 1));
 }
 
 /** 1 is Monday. */
 export function weekdayName(weekday: number): string {
-  return WEEKDAY_NAMES[weekday - 1] ?? "";
+  // This month began on a Monday.
+  return WEEKDAYS.format(dayIn("2024-01", 0, weekday));
 }
 
 /** The months that can be opened: this one, and all that have a record or lie between. */

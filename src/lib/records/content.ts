@@ -1,4 +1,15 @@
-import type { Deletion, Reflection, Session } from "../schemas/records";
+import type {
+  Deletion,
+  RecordOf,
+  Reflection,
+  Session,
+} from "../schemas/records";
+import type { RecordKind } from "../vocabulary";
+
+/** The file name of its voice note, if it is a reflection that has one. */
+export function voiceOf(record: RecordOf[RecordKind]): string | null {
+  return "voicePath" in record ? record.voicePath : null;
+}
 
 /** Whether two versions of a reflection hold the same thing for the member. */
 export function sameContent(

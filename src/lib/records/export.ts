@@ -1,3 +1,4 @@
+import { APP_SLUG } from "../product";
 import type {
   MoodEntry,
   RecordOf,
@@ -15,6 +16,22 @@ export interface ExportedRecords {
   voiceNotes: (Pick<Reflection, "voicePath" | "voiceDurationS"> & {
     reflectionId: string;
   })[];
+}
+
+export function exportFileName(localDate: string): string {
+  return `${APP_SLUG}-${localDate}.json`;
+}
+
+export function listVoiceNotes(
+  reflections: Reflection[],
+): ExportedRecords["voiceNotes"] {
+  return reflections
+    .filter(({ voicePath }) => voicePath !== null)
+    .map(({ id, voicePath, voiceDurationS }) => ({
+      reflectionId: id,
+      voicePath,
+      voiceDurationS,
+    }));
 }
 
 function merged<K extends RecordKind>(
@@ -51,12 +68,6 @@ export function withUnsent(
     sessions: merged("sessions", file.sessions, unsent.sessions, author),
     moods: merged("moods", file.moods, unsent.moods, author),
     reflections,
-    voiceNotes: reflections
-      .filter(({ voicePath }) => voicePath !== null)
-      .map(({ id, voicePath, voiceDurationS }) => ({
-        reflectionId: id,
-        voicePath,
-        voiceDurationS,
-      })),
+    voiceNotes: listVoiceNotes(reflections),
   };
 }

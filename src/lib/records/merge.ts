@@ -1,3 +1,4 @@
+import { sameJson } from "../sameJson";
 import type { Deletion, RecordOf, Reflection } from "../schemas/records";
 import type { RecordKind } from "../vocabulary";
 import { combineSessions, sameContent } from "./content";
@@ -65,9 +66,7 @@ export const MERGE: {
 } = {
   sessions(local, remote) {
     const record = combineSessions(remote, local);
-    return [
-      { record, onServer: JSON.stringify(record) === JSON.stringify(remote) },
-    ];
+    return [{ record, onServer: sameJson(record, remote) }];
   },
   moods: (_local, remote) => [{ record: remote, onServer: true }],
   reflections: mergeReflections,

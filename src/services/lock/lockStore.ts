@@ -1,33 +1,14 @@
-import * as z from "zod/mini";
-
 import { lockSettingsSchema, type LockSettings } from "@/src/lib/lock/settings";
 
-import { decode, encode } from "../storage/documents";
 import { exclusively } from "../storage/exclusive";
-import { unlessSlow } from "../storage/patience";
-import { secrets } from "../storage/secureStore";
-import { failedToWrite } from "../storage/storageError";
+import { secretMap } from "../storage/secretMap";
 
 /** By user id. An account whose sign-in ended by itself keeps its lock while another is in use. */
-const locksSchema = z.record(z.string(), lockSettingsSchema);
-type Locks = z.infer<typeof locksSchema>;
-
-async function readLocks(): Promise<Locks> {
-  const text = await secrets.read("lock");
-  return text === null ? {} : decode(text, locksSchema);
-}
-
-function writeLocks(locks: Locks): Promise<void> {
-  return (
-    Object.keys(locks).length > 0
-      ? secrets.write("lock", encode(locks))
-      : secrets.remove("lock")
-  ).catch(failedToWrite);
-}
+const locks = secretMap("lock", lockSettingsSchema);
 
 /** Null when the account has no lock. Rejects when that can't be told. */
 export async function readLock(userId: string): Promise<LockSettings | null> {
-  return (await readLocks())[userId] ?? null;
+  return (await locks.read())[userId] ?? null;
 }
 
 /** Null removes the lock. */
@@ -39,10 +20,9 @@ export function withLock<T>(
   task: (stored: LockSettings | null, save: SaveLock) => Promise<T>,
 ): Promise<T> {
   return exclusively("lock", async () => {
-    const { [userId]: stored = null, ...others } =
-      await unlessSlow(readLocks());
+    const { [userId]: stored = null, ...others } = await locks.read();
     return task(stored, (settings) =>
-      writeLocks(settings ? { ...others, [userId]: settings } : others),
+      locks.write(settings ? { ...others, [userId]: settings } : others),
     );
   });
 }
@@ -50,9 +30,9 @@ export function withLock<T>(
 /** For an account that has been signed out. Locks that can't be read go too, or nobody could get in again. */
 export function removeLock(userId: string): Promise<void> {
   return exclusively("lock", async () => {
-    const { [userId]: _removed, ...others } = await unlessSlow(
-      readLocks(),
-    ).catch((): Locks => ({}));
-    await writeLocks(others);
+    const { [userId]: _removed, ...others } = await locks
+      .read()
+      .catch((): Record<string, LockSettings> => ({}));
+    await locks.write(others);
   });
 }

@@ -6,13 +6,14 @@ import {
   cachedSoundSchema,
   withinLimit,
   type CachedSound,
-} from "@/src/lib/eviction";
+} from "@/src/lib/sounds/eviction";
+import { sameJson } from "@/src/lib/sameJson";
 import type { Sound } from "@/src/lib/schemas/catalogue";
 
 import { deviceStorage } from "../storage/deviceStorage";
 import { Documents } from "../storage/documents";
 import { exclusively } from "../storage/exclusive";
-import { soundFiles } from "./soundFiles";
+import { openFolder } from "../storage/folder";
 
 // A download gets a new name, and enters the index only once it is whole. Any other file is swept away.
 
@@ -23,6 +24,7 @@ export interface SoundLink {
 
 const INDEX = "cachedSounds";
 const documents = new Documents(deviceStorage);
+const soundFiles = openFolder("cache", "sounds");
 const downloading = new Set<string>();
 
 /** All of it can be fetched again, so an index that can't be read counts as empty. */
@@ -48,8 +50,7 @@ function revise(
     for (const name of await soundFiles.names())
       if (!wanted.has(name) && !downloading.has(name))
         await soundFiles.remove(name);
-    if (JSON.stringify(sounds) !== JSON.stringify(stored))
-      await documents.write(INDEX, sounds);
+    if (!sameJson(sounds, stored)) await documents.write(INDEX, sounds);
     return sounds;
   });
 }

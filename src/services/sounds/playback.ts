@@ -1,6 +1,9 @@
-import { ListeningLog, type SessionKeeper } from "@/src/lib/listeningLog";
+import {
+  ListeningLog,
+  type SessionKeeper,
+} from "@/src/lib/sounds/listeningLog";
 import type { Sound } from "@/src/lib/schemas/catalogue";
-import { fadeAt, type SleepTimer } from "@/src/lib/sleepTimer";
+import { fadeAt, type SleepTimer } from "@/src/lib/sounds/sleepTimer";
 
 import type { Api } from "../api/client";
 import { TrackSource } from "./source";

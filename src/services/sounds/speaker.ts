@@ -1,7 +1,6 @@
 import { createAudioPlayer, type AudioStatus } from "expo-audio";
 
-import { APP_NAME } from "@/src/constants/app";
-
+import { APP_NAME } from "@/src/lib/product";
 import { setAudioUse } from "../audioMode";
 
 export type SpeakerState =

@@ -1,5 +1,4 @@
-import { APP_NAME } from "@/src/constants/app";
-
+import { APP_NAME } from "@/src/lib/product";
 import { GaplessLoop } from "./gaplessLoop";
 import type { Speaker, SpeakerListener, SpeakerState } from "./speaker";
 

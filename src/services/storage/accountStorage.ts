@@ -5,14 +5,15 @@ import {
 import { randomUUID } from "expo-crypto";
 import * as z from "zod/mini";
 
+import { voiceOf } from "@/src/lib/records/content";
 import type { Author } from "@/src/lib/records/merge";
 import { RECORD_KINDS, type RecordKind } from "@/src/lib/vocabulary";
 
 import { Documents, type KeyValues } from "./documents";
 import { exclusively } from "./exclusive";
+import { openFolder, type Folder } from "./folder";
 import type { RowOf } from "./row";
 import { Table, type TableEvents } from "./table";
-import { openVoiceFiles, type VoiceFiles } from "./voiceFiles";
 import { WriteGate } from "./writeGate";
 
 export const PROGRESS_KEY = "progress";
@@ -20,13 +21,13 @@ export const cursorKey = (kind: RecordKind): string => `cursor:${kind}`;
 const WRITER_KEY = "writer";
 
 const voicesOf = (rows: RowOf<"reflections">[]): (string | null)[] =>
-  rows.map(({ record }) => (record.deleted ? null : record.voicePath));
+  rows.map(({ record }) => voiceOf(record));
 
 /** Everything that one account keeps on this device. */
 export class AccountStorage {
   readonly tables: { [K in RecordKind]: Table<K> };
   readonly documents: Documents;
-  readonly voices: VoiceFiles;
+  readonly voices: Folder;
   private readonly gate = new WriteGate();
   private loading?: Promise<void>;
   private writer?: Promise<string>;
@@ -34,7 +35,7 @@ export class AccountStorage {
   constructor(
     readonly userId: string,
     private readonly storage: AsyncStorage,
-    voices: VoiceFiles,
+    voices: Folder,
     private readonly events: TableEvents,
   ) {
     const gated: KeyValues = {
@@ -66,6 +67,14 @@ export class AccountStorage {
       () => this.events.unreadable(),
     );
     return this.loading;
+  }
+
+  /** A document, or null. One that can't be read is reported, and left as it is. */
+  readOrReport<T>(key: string, schema: z.ZodMiniType<T>): Promise<T | null> {
+    return this.documents.read(key, schema).catch(() => {
+      this.events.unreadable();
+      return null;
+    });
   }
 
   /** This device's name in revisions. If it can't be read or stored, a new one serves as well. */
@@ -133,7 +142,7 @@ export function openAccountStorage(
   return new AccountStorage(
     userId,
     createAsyncStorage(`account-${userId}`),
-    openVoiceFiles(userId),
+    openFolder("document", "voice", userId),
     events,
   );
 }

@@ -1,6 +1,6 @@
 import { unreadable } from "./storageError";
 
-const SLOW_READ_MS = 3000;
+export const SLOW_READ_MS = 3000;
 const STEP_MS = 50;
 
 /**

@@ -1,6 +1,7 @@
 import { combineSessions, sameContent } from "@/src/lib/records/content";
 import { splitOff } from "@/src/lib/records/merge";
 import { nextRevision } from "@/src/lib/records/revision";
+import { sameJson } from "@/src/lib/sameJson";
 import {
   moodSchema,
   reflectionSchema,
@@ -34,9 +35,7 @@ export async function writeSession(
   const checked = sessionSchema.parse(session);
   await updateOne(tables.sessions, checked.id, (stored) => {
     const record = stored ? combineSessions(stored.record, checked) : checked;
-    return JSON.stringify(record) === JSON.stringify(stored?.record)
-      ? []
-      : [unsent(record)];
+    return sameJson(record, stored?.record) ? [] : [unsent(record)];
   });
 }
 

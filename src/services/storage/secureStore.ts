@@ -3,7 +3,7 @@ import * as SecureStore from "expo-secure-store";
 import { deviceStorage } from "./deviceStorage";
 import { unlessSlow } from "./patience";
 
-export const SECRET_NAMES = ["credentials", "lock", "retiredTokens"] as const;
+const SECRET_NAMES = ["credentials", "lock", "retiredTokens"] as const;
 export type SecretName = (typeof SECRET_NAMES)[number];
 
 export interface Secrets {

@@ -1,4 +1,5 @@
 import { chunks } from "@/src/lib/chunks";
+import { sameJson } from "@/src/lib/sameJson";
 import type { RecordKind } from "@/src/lib/vocabulary";
 
 import { whenCalm } from "../backgroundWork";
@@ -137,8 +138,7 @@ export class Table<K extends RecordKind> {
   /** Makes memory agree with what was read, and says whether it had to. An unchanged row keeps its identity. */
   private catchUp({ rows }: Found<RowOf<K>>): boolean {
     const stale = [...rows].filter(
-      ([key, row]) =>
-        JSON.stringify(row) !== JSON.stringify(this.rows.get(key)),
+      ([key, row]) => !sameJson(row, this.rows.get(key)),
     );
     for (const [key, row] of stale) {
       if (row) this.rows.set(key, row);

@@ -2,7 +2,9 @@ import * as z from "zod/mini";
 
 import { chunks } from "@/src/lib/chunks";
 import { LIMITS } from "@/src/lib/limits";
+import { voiceOf } from "@/src/lib/records/content";
 import { MERGE } from "@/src/lib/records/merge";
+import { sameJson } from "@/src/lib/sameJson";
 import type { ChangesPage, RecordOf } from "@/src/lib/schemas/records";
 import type { RecordKind } from "@/src/lib/vocabulary";
 
@@ -16,7 +18,7 @@ import {
 } from "../storage/row";
 import type { Table } from "../storage/table";
 import type { SyncLink } from "./link";
-import { awaitsUpload, voiceOf } from "./voices";
+import { awaitsUpload } from "./voices";
 
 /** Puts the rows that are in `state` back in the outbox. */
 export async function requeue<K extends RecordKind>(
@@ -82,8 +84,7 @@ async function applyPage<K extends RecordKind>(
       if (onServer && !awaitsUpload(record, files))
         return [{ record, syncState: "synced", tries: 0 }];
       const stillWaiting =
-        stored?.syncState !== "synced" &&
-        JSON.stringify(record) === JSON.stringify(stored?.record);
+        stored?.syncState !== "synced" && sameJson(record, stored?.record);
       return stillWaiting ? [] : [unsent(record)];
     });
   };

@@ -1,5 +1,6 @@
 import { chunks } from "@/src/lib/chunks";
 import { LIMITS } from "@/src/lib/limits";
+import { sameJson } from "@/src/lib/sameJson";
 import type { PutResult } from "@/src/lib/schemas/records";
 import type { RecordKind } from "@/src/lib/vocabulary";
 
@@ -43,13 +44,11 @@ export async function countTries<K extends RecordKind>(
     sent.filter(({ record }) => table.get(record.id)?.syncState === "local"),
     LIMITS.batchRecords,
   )) {
-    const versions = new Map(
-      batch.map(({ record }) => [record.id, JSON.stringify(record)]),
-    );
+    const versions = new Map(batch.map(({ record }) => [record.id, record]));
     await table.update([...versions.keys()], (stored, id) => {
       if (
         stored?.syncState !== "local" ||
-        JSON.stringify(stored.record) !== versions.get(id)
+        !sameJson(stored.record, versions.get(id))
       )
         return [];
       const tries = stored.tries + count;

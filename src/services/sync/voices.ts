@@ -1,3 +1,4 @@
+import { voiceOf } from "@/src/lib/records/content";
 import type { RecordOf } from "@/src/lib/schemas/records";
 import type { RecordKind } from "@/src/lib/vocabulary";
 
@@ -8,10 +9,6 @@ type AnyRecord = RecordOf[RecordKind];
 
 /** A five-minute note is a few megabytes, which a weak connection can't move in the usual 15 s. */
 const TRANSFER_TIMEOUT_MS = 120_000;
-
-export function voiceOf(record: AnyRecord): string | null {
-  return "voicePath" in record ? record.voicePath : null;
-}
 
 /** Whether this device has the record's voice note and the server doesn't. */
 export function awaitsUpload(record: AnyRecord, files: Set<string>): boolean {

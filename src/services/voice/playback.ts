@@ -1,6 +1,6 @@
 import { createAudioPlayer } from "expo-audio";
 
-import type { VoiceSource } from "./source";
+import { setAudioUse } from "../audioMode";
 
 export interface PlaybackEvents {
   progressed(seconds: number): void;
@@ -8,15 +8,12 @@ export interface PlaybackEvents {
   ended(failed: boolean): void;
 }
 
+/** Until the mode is set, an iPhone's silent switch mutes playback. */
+export const prepareToPlay = (): Promise<void> => setAudioUse();
+
 /** Plays a voice note from its start. Returns the way to stop it. */
-export function playVoice(
-  source: VoiceSource,
-  events: PlaybackEvents,
-): () => void {
-  const player = createAudioPlayer(
-    { uri: source.uri },
-    { updateInterval: 250 },
-  );
+export function playVoice(uri: string, events: PlaybackEvents): () => void {
+  const player = createAudioPlayer({ uri }, { updateInterval: 250 });
   let begun = false;
   const updates = player.addListener("playbackStatusUpdate", (status) => {
     if (status.error) events.ended(true);
@@ -34,6 +31,5 @@ export function playVoice(
     player.pause();
     player.remove();
     player.release();
-    source.close();
   };
 }

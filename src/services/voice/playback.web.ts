@@ -1,12 +1,11 @@
+import { revokeUri } from "../storage/folder";
 import type { PlaybackEvents } from "./playback";
-import type { VoiceSource } from "./source";
+
+export async function prepareToPlay(): Promise<void> {}
 
 /** expo-audio's web player would join the start-up bundle, and leaves a refused `play` unhandled. */
-export function playVoice(
-  source: VoiceSource,
-  events: PlaybackEvents,
-): () => void {
-  const audio = new Audio(source.uri);
+export function playVoice(uri: string, events: PlaybackEvents): () => void {
+  const audio = new Audio(uri);
   const playing = new AbortController();
   const { signal } = playing;
   const progressed = (): void => events.progressed(audio.currentTime);
@@ -21,6 +20,6 @@ export function playVoice(
   return () => {
     playing.abort();
     audio.pause();
-    source.close();
+    revokeUri(uri);
   };
 }

@@ -4,10 +4,9 @@ import { healthStore } from "@/src/services/health/healthStore";
 
 import { sessionBegun } from "../slices/breathingSlice";
 import { keptLoaded } from "../slices/keptSlice";
-import { notify } from "../slices/statusSlice";
+import { appReturned, notify } from "../slices/statusSlice";
 import { queueForHealth, syncHealth } from "../thunks/health";
 import type { Listen } from "../types";
-import { appReturned } from "./kept";
 
 const permissionMayHaveChanged = isAnyOf(keptLoaded, appReturned);
 

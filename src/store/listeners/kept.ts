@@ -1,17 +1,13 @@
-import { createAction, isAnyOf } from "@reduxjs/toolkit";
-import { AppState } from "react-native";
+import { isAnyOf } from "@reduxjs/toolkit";
 
 import { whenCalm } from "@/src/services/backgroundWork";
 
 import { accountOpened } from "../slices/accountSlice";
 import { keptLoaded } from "../slices/keptSlice";
-import { connectionChanged } from "../slices/statusSlice";
+import { appReturned, connectionChanged } from "../slices/statusSlice";
 import { loadKept } from "../thunks/kept";
 import { refreshEntitlement } from "../thunks/premium";
 import type { AppThunk, Listen } from "../types";
-
-/** The app came back to the front, with an account open. */
-export const appReturned = createAction("app/returned");
 
 /** Runs `refresh` whenever the server may have news: at launch, on a new connection and on return. */
 export function onChanceToRefresh(
@@ -34,14 +30,7 @@ export function onChanceToRefresh(
 export function listenForKept(listen: Listen): void {
   listen({
     actionCreator: accountOpened,
-    async effect(_action, { dispatch, extra }) {
-      const appState = AppState.addEventListener(
-        "change",
-        (state) => state === "active" && dispatch(appReturned()),
-      );
-      extra.account.closed.addEventListener("abort", () => appState.remove());
-      await dispatch(loadKept());
-    },
+    effect: (_action, { dispatch }) => dispatch(loadKept()),
   });
 
   onChanceToRefresh(listen, refreshEntitlement);

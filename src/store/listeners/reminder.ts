@@ -4,13 +4,14 @@ import { reminders } from "@/src/services/reminder/reminders";
 
 import { accountClosing } from "../slices/accountSlice";
 import { keptLoaded } from "../slices/keptSlice";
+import { appReturned } from "../slices/statusSlice";
 import {
   exchangeReminder,
   scheduleReminder,
   selectReminderTime,
 } from "../thunks/reminder";
 import type { Listen } from "../types";
-import { appReturned, onChanceToRefresh } from "./kept";
+import { onChanceToRefresh } from "./kept";
 
 /** The time zone and the permission can change while the app is away. */
 const appArrived = isAnyOf(keptLoaded, appReturned);

@@ -4,7 +4,7 @@ import { watchConnection } from "@/src/services/connection";
 
 import { accountOpened } from "../slices/accountSlice";
 import { rowsLoaded } from "../slices/recordsSlice";
-import { connectionChanged } from "../slices/statusSlice";
+import { appReturned, connectionChanged } from "../slices/statusSlice";
 import { refreshCatalogue } from "../thunks/catalogue";
 import { recoverSessions } from "../thunks/checkpoints";
 import type { Listen } from "../types";
@@ -18,6 +18,11 @@ export function listenForSync(listen: Listen): void {
     actionCreator: accountOpened,
     async effect(_action, { dispatch, delay, extra }) {
       const { outbox, storage, closed } = extra.account;
+      const appState = AppState.addEventListener(
+        "change",
+        (state) => state === "active" && dispatch(appReturned()),
+      );
+      closed.addEventListener("abort", () => appState.remove());
       await delay(SETTLE_MS);
       if (closed.aborted) return;
 
@@ -26,20 +31,20 @@ export function listenForSync(listen: Listen): void {
         outbox.setOnline(online);
         if (online) void dispatch(refreshCatalogue());
       });
-      const appState = AppState.addEventListener("change", (state) => {
-        if (state !== "active") return;
-        void outbox.syncNow();
-        void dispatch(refreshCatalogue());
-      });
-      closed.addEventListener("abort", () => {
-        stopWatching();
-        appState.remove();
-      });
+      closed.addEventListener("abort", stopWatching);
 
       await storage.load();
       if (closed.aborted) return;
       dispatch(rowsLoaded());
       await dispatch(recoverSessions());
+    },
+  });
+
+  listen({
+    actionCreator: appReturned,
+    effect(_action, { dispatch, extra }) {
+      void extra.account.outbox.syncNow();
+      void dispatch(refreshCatalogue());
     },
   });
 }

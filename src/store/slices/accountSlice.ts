@@ -12,8 +12,6 @@ export type { CloseReason };
 interface AccountState {
   status: "opening" | "signedOut" | "signedIn";
   user: User | null;
-  /** True after a sign-in, and false after a launch with a stored one. */
-  justSignedIn: boolean;
   closedBecause: CloseReason | null;
   /** How many unsent records the last sign-out left hidden on the device. */
   keptUnsent: number;
@@ -22,7 +20,6 @@ interface AccountState {
 const initialState: AccountState = {
   status: "opening",
   user: null,
-  justSignedIn: false,
   closedBecause: null,
   keptUnsent: 0,
 };
@@ -37,13 +34,10 @@ export const accountSlice = createSlice({
   name: "account",
   initialState,
   reducers: {
-    accountOpened: (
-      _state,
-      { payload }: PayloadAction<{ user: User; justSignedIn: boolean }>,
-    ) => ({
+    accountOpened: (_state, { payload }: PayloadAction<User>) => ({
       ...initialState,
       status: "signedIn" as const,
-      ...payload,
+      user: payload,
     }),
     accountClosed: (
       _state,

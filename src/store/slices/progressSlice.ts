@@ -2,6 +2,7 @@ import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 
 import { mergeBadges } from "@/src/lib/progress/badges";
 import { mergeStreak, NO_STREAK } from "@/src/lib/progress/streak";
+import { sameJson } from "@/src/lib/sameJson";
 import type { Badge, Streak } from "@/src/lib/schemas/progress";
 
 import { accountClosed } from "./accountSlice";
@@ -23,7 +24,7 @@ export const progressSlice = createSlice({
         streak: mergeStreak([state.streak, payload.streak], []),
         badges: mergeBadges(state.badges, payload.badges),
       };
-      return JSON.stringify(merged) === JSON.stringify(state) ? state : merged;
+      return sameJson(merged, state) ? state : merged;
     },
   },
   extraReducers: (builder) =>

@@ -2,7 +2,7 @@ import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 import * as z from "zod/mini";
 
 import type { Sound } from "@/src/lib/schemas/catalogue";
-import type { SleepTimer } from "@/src/lib/sleepTimer";
+import type { SleepTimer } from "@/src/lib/sounds/sleepTimer";
 import type { PlayState } from "@/src/services/sounds/playback";
 
 import { accountClosed } from "./accountSlice";

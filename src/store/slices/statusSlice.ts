@@ -1,4 +1,8 @@
-import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
+import {
+  createAction,
+  createSlice,
+  type PayloadAction,
+} from "@reduxjs/toolkit";
 import { REHYDRATE } from "redux-persist";
 
 import { unreadableStateReplaced } from "../persisted";
@@ -18,6 +22,9 @@ const initialState: StatusState = {
   unreadableRows: false,
   unreadableSettings: false,
 };
+
+/** The app came back to the front, with an account open. */
+export const appReturned = createAction("status/appReturned");
 
 export const statusSlice = createSlice({
   name: "status",

@@ -10,6 +10,7 @@ import {
 } from "@/src/services/storage/credentials";
 import { openTabChannel } from "@/src/services/storage/otherTabs";
 import { Outbox } from "@/src/services/sync/outbox";
+import { wait } from "@/src/services/wait";
 
 import {
   accountClosed,
@@ -98,13 +99,10 @@ function openAccount(
     await Promise.all([
       ready,
       dispatch(loadLock(account, justSignedIn)),
-      Promise.race([
-        progressShown,
-        new Promise((done) => setTimeout(done, PROGRESS_WAIT_MS)),
-      ]),
+      Promise.race([progressShown, wait(PROGRESS_WAIT_MS)]),
     ]);
     context.current = account;
-    dispatch(accountOpened({ user: credentials.user, justSignedIn }));
+    dispatch(accountOpened(credentials.user));
   };
 }
 

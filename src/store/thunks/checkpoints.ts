@@ -1,6 +1,5 @@
 import { sessionSchema, type Session } from "@/src/lib/schemas/records";
 
-import { unreadableRowsChanged } from "../slices/statusSlice";
 import type { AppThunk, OpenAccount } from "../types";
 import { saveSession } from "./records";
 
@@ -34,12 +33,9 @@ export function finishSession(
 /** Saves the sessions that a killed app left. One still running in another tab later adds to the same record. */
 export function recoverSessions(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { account }) => {
-    const { documents } = account.storage;
-    for (const key of await documents.keys(PREFIX)) {
+    for (const key of await account.storage.documents.keys(PREFIX)) {
       if (running.get(account)?.has(key)) continue;
-      const session = await documents
-        .read(key, sessionSchema)
-        .catch(() => void dispatch(unreadableRowsChanged(true)));
+      const session = await account.storage.readOrReport(key, sessionSchema);
       if (session && !account.closed.aborted)
         await dispatch(finishSession(session));
     }

@@ -1,10 +1,15 @@
 import { localDateOf } from "@/src/lib/calendar";
-import { withUnsent, type ExportedRecords } from "@/src/lib/records/export";
+import {
+  exportFileName,
+  withUnsent,
+  type ExportedRecords,
+} from "@/src/lib/records/export";
 import type { RecordOf } from "@/src/lib/schemas/records";
 import type { RecordKind } from "@/src/lib/vocabulary";
 import { hasCode } from "@/src/services/api/client";
 import { shareFile } from "@/src/services/shareFile";
 import type { Table } from "@/src/services/storage/table";
+import { wait } from "@/src/services/wait";
 
 import { selectOutboxCounts } from "../selectors/records";
 import type { AppThunk } from "../types";
@@ -37,7 +42,7 @@ export function exportData(): AppThunk<Promise<void>> {
     if (closed.aborted || getState().lock.locked)
       throw new Error("The app locked before the export was ready. Try again.");
     await shareFile({
-      name: `stress-relief-mindfulness-${localDateOf(new Date())}.json`,
+      name: exportFileName(localDateOf(new Date())),
       mimeType: "application/json",
       bytes: new TextEncoder().encode(JSON.stringify(file, null, 2)),
     });
@@ -52,10 +57,7 @@ const LAST_SYNC_MS = 3000;
  */
 export function signOutIfSynced(): AppThunk<Promise<boolean>> {
   return async (dispatch, getState, { account: { outbox, closed } }) => {
-    await Promise.race([
-      outbox.syncNow(),
-      new Promise((done) => setTimeout(done, LAST_SYNC_MS)),
-    ]);
+    await Promise.race([outbox.syncNow(), wait(LAST_SYNC_MS)]);
     if (closed.aborted) return true;
     if (selectOutboxCounts(getState()).unsent > 0) return false;
     await dispatch(closeAccount("signedOut"));

@@ -18,14 +18,13 @@ export function readDraft(id: string): AppThunk<Promise<Draft | null>> {
 export function readDrafts(): AppThunk<Promise<Draft[]>> {
   return async (dispatch, _getState, { current }) => {
     if (!current) return [];
-    const { documents } = current.storage;
-    const report = (): null => {
+    const { storage } = current;
+    const keys = await storage.documents.keys(PREFIX).catch(() => {
       dispatch(unreadableRowsChanged(true));
-      return null;
-    };
-    const keys = (await documents.keys(PREFIX).catch(report)) ?? [];
+      return [];
+    });
     const drafts = await Promise.all(
-      keys.map((key) => documents.read(key, draftSchema).catch(report)),
+      keys.map((key) => storage.readOrReport(key, draftSchema)),
     );
     return drafts.filter((draft) => draft !== null);
   };

@@ -1,9 +1,9 @@
 import type * as z from "zod/mini";
 
+import { sameJson } from "@/src/lib/sameJson";
 import { exclusively } from "@/src/services/storage/exclusive";
 
 import { KEPT, keptChanged, keptLoaded, type Kept } from "../slices/keptSlice";
-import { unreadableRowsChanged } from "../slices/statusSlice";
 import type { AppThunk } from "../types";
 
 const QUEUE = "kept";
@@ -13,9 +13,7 @@ export function loadKept(): AppThunk<Promise<void>> {
     exclusively(QUEUE, async () => {
       const entries = await Promise.all(
         Object.entries<z.ZodMiniType>(KEPT).map(async ([key, schema]) => {
-          const value = await account.storage.documents
-            .read(key, schema)
-            .catch(() => void dispatch(unreadableRowsChanged(true)));
+          const value = await account.storage.readOrReport(key, schema);
           return value ? [[key, value]] : [];
         }),
       );
@@ -34,7 +32,7 @@ export function keep<K extends keyof Kept>(
       if (account.closed.aborted) return;
       const kept: Kept = getState().kept;
       const value = change(kept[key]);
-      if (JSON.stringify(value) === JSON.stringify(kept[key])) return;
+      if (sameJson(value, kept[key])) return;
       await account.storage.documents.write(key, value);
       if (!account.closed.aborted) dispatch(keptChanged({ [key]: value }));
     });

@@ -1,7 +1,7 @@
 import { randomUUID } from "expo-crypto";
 
 import { messageOf } from "@/src/lib/errors";
-import type { CachedSound } from "@/src/lib/eviction";
+import type { CachedSound } from "@/src/lib/sounds/eviction";
 import type { Sound } from "@/src/lib/schemas/catalogue";
 import { hasCode } from "@/src/services/api/client";
 import { whenCalm } from "@/src/services/backgroundWork";

@@ -2,7 +2,6 @@ import * as z from "zod/mini";
 
 import { readLock, withLock } from "@/src/services/lock/lockStore";
 import { isSignedInHere } from "@/src/services/storage/credentials";
-import { unlessSlow } from "@/src/services/storage/patience";
 
 import {
   lockLearned,
@@ -20,7 +19,7 @@ export function loadLock(
   justSignedIn: boolean,
 ): AppThunk<Promise<void>> {
   return async (dispatch) => {
-    const settings = await unlessSlow(readLock(userId)).catch(() => undefined);
+    const settings = await readLock(userId).catch(() => undefined);
     dispatch(settings === undefined ? lockUnreadable() : lockLearned(settings));
     if (!justSignedIn) return;
     dispatch(lockOpened());

@@ -2,7 +2,7 @@ import { localDateOf } from "@/src/lib/calendar";
 import type { Draft } from "@/src/lib/journal/draft";
 import { shareFile } from "@/src/services/shareFile";
 import { downloadVoice } from "@/src/services/sync/voices";
-import { openSource, type VoiceSource } from "@/src/services/voice/source";
+import { prepareToPlay } from "@/src/services/voice/playback";
 
 import type { AppThunk, OpenAccount } from "../types";
 
@@ -21,13 +21,15 @@ async function ensureOnDevice(
   });
 }
 
+/** Resolves to an address for `playVoice`. */
 export function openVoiceNote(
   id: string,
   name: string,
-): AppThunk<Promise<VoiceSource>> {
+): AppThunk<Promise<string>> {
   return async (_dispatch, _getState, { account }) => {
     await ensureOnDevice(account, id, name);
-    return openSource(account.storage, name);
+    await prepareToPlay();
+    return account.storage.voices.uriOf(name);
   };
 }
 

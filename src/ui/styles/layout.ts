@@ -1,7 +1,7 @@
 import { StyleSheet } from "react-native";
 
 export const TARGET = 48;
-export const COLUMN_WIDTH = 560;
+const COLUMN_WIDTH = 560;
 
 export const layout = StyleSheet.create({
   fill: { flex: 1 },

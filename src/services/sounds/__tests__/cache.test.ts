@@ -1,21 +1,23 @@
 import { soundCache } from "../cache";
-import { soundFiles } from "../soundFiles";
 
 const MB = 1_000_000;
-let disk: Map<string, number>;
+const mockDisk = new Map<string, number>();
 
 // Files of this size can't be held in memory, so only their sizes are. An address is the size that it delivers.
+jest.mock("../../storage/folder", () => ({
+  openFolder: () => ({
+    names: async () => [...mockDisk.keys()],
+    sizeOf: async (name) => mockDisk.get(name) ?? null,
+    uriOf: async (name) => `file:///cache/${name}`,
+    download: async (url, name) => void mockDisk.set(name, Number(url)),
+    remove: async (name) => void mockDisk.delete(name),
+  }),
+}));
 beforeEach(() => {
   jest.useFakeTimers({
     doNotFake: ["nextTick", "setImmediate", "queueMicrotask"],
   });
-  disk = new Map();
-  Object.assign(soundFiles, {
-    names: async () => [...disk.keys()],
-    sizeOf: async (name) => disk.get(name) ?? null,
-    download: async (url, name) => void disk.set(name, Number(url)),
-    remove: async (name) => void disk.delete(name),
-  });
+  mockDisk.clear();
 });
 afterEach(() => jest.useRealTimers());
 
@@ -39,7 +41,7 @@ test("past 500 MB, the least recently played file goes", async () => {
   await soundCache.markPlayed("a");
   await save("d", 1);
   expect(await cached()).toEqual(["a", "c", "d"]);
-  expect(disk.size).toBe(3);
+  expect(mockDisk.size).toBe(3);
 });
 
 test("a track larger than the cache, or no longer wanted, evicts nothing", async () => {
@@ -51,20 +53,20 @@ test("a track larger than the cache, or no longer wanted, evicts nothing", async
     "no longer wanted",
   );
   expect(await cached()).toEqual(["a"]);
-  expect(disk.size).toBe(1);
+  expect(mockDisk.size).toBe(1);
 });
 
 test("a shortened file and one left by a killed download are swept away", async () => {
   await save("a", 5 * MB);
-  disk.set([...disk.keys()][0], MB).set("left-over.flac", MB);
+  mockDisk.set([...mockDisk.keys()][0], MB).set("left-over.flac", MB);
   expect(await soundCache.find("a")).toBeNull();
   expect(await cached()).toEqual([]);
-  expect(disk.size).toBe(0);
+  expect(mockDisk.size).toBe(0);
 });
 
 test("new audio for a track takes the old file's place", async () => {
   await save("a", 5 * MB);
   await save("a", 6 * MB);
-  expect([...disk.values()]).toEqual([6 * MB]);
+  expect([...mockDisk.values()]).toEqual([6 * MB]);
   expect((await soundCache.find("a")).url).toMatch(/\.flac$/);
 });

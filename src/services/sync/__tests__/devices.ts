@@ -6,12 +6,12 @@ import { createAsyncStorage } from "@react-native-async-storage/async-storage";
 
 import { createApi } from "@/src/services/api/client";
 import { AccountStorage } from "@/src/services/storage/accountStorage";
+import { openFolder } from "@/src/services/storage/folder";
 import {
   writeDeletion,
   writeMood,
   writeReflection,
 } from "@/src/services/storage/recordWrites";
-import { openVoiceFiles } from "@/src/services/storage/voiceFiles";
 import { disk } from "@/test/__mocks__/@react-native-async-storage/async-storage";
 import { standIn, withStandIn } from "@/test/standIn";
 
@@ -62,7 +62,7 @@ export class Device {
     this.storage = new AccountStorage(
       member.user.id,
       createAsyncStorage(name),
-      openVoiceFiles(name),
+      openFolder("document", "voice", name),
       {
         changed() {},
         unreadable: this.unreadable,

@@ -1,7 +1,7 @@
 import type { Page } from "@playwright/test";
 
-import { expect } from "./support/fixtures";
-import { button } from "./support/pages";
+import { expect } from "./fixtures";
+import { button, setVisibility } from "./pages";
 
 export const PIN = "4781";
 
@@ -9,17 +9,9 @@ export const lockScreen = (page: Page) =>
   page.getByRole("heading", { name: "Locked" });
 export const pinField = (page: Page) => page.getByLabel("PIN", { exact: true });
 
-/** A headless tab never hides by itself, so it is told what a browser would tell it. */
 export async function leaveAndReturn(page: Page): Promise<void> {
-  for (const state of ["hidden", "visible"]) {
-    await page.evaluate((value) => {
-      Object.defineProperty(document, "visibilityState", {
-        value,
-        configurable: true,
-      });
-      document.dispatchEvent(new Event("visibilitychange"));
-    }, state);
-  }
+  await setVisibility(page, "hidden");
+  await setVisibility(page, "visible");
 }
 
 export async function enterPin(page: Page, pin: string): Promise<void> {

@@ -1,6 +1,6 @@
 import * as z from "zod/mini";
 
-import { catalogueId, timestamp } from "./schemas/fields";
+import { catalogueId, timestamp } from "../schemas/fields";
 
 export const CACHE_BYTES = 500_000_000;
 

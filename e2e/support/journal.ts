@@ -1,6 +1,6 @@
 import type { Page } from "@playwright/test";
 
-import { button, tab } from "./support/pages";
+import { button, tab } from "./pages";
 
 export const bodyField = (page: Page) => page.getByLabel("Your thoughts");
 export const titleField = (page: Page) => page.getByLabel("Title (optional)");

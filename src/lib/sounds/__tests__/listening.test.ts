@@ -3,7 +3,6 @@ import fc from "fast-check";
 import { withinLimit } from "../eviction";
 import { ListeningLog, LONGEST_PAUSE_MS } from "../listeningLog";
 import { FADE_MS, fadeAt } from "../sleepTimer";
-import { partsOfTime, timeOfDay } from "../timeOfDay";
 
 function listener() {
   let ids = 0;
@@ -110,9 +109,4 @@ test("eviction removes the fewest of the least recently played, and never the pl
       );
     }),
   );
-});
-
-test("a time of day is written as HH:mm, with the picker's hour 24 as midnight", () => {
-  expect([timeOfDay(8, 5), timeOfDay(24, 0)]).toEqual(["08:05", "00:00"]);
-  expect(partsOfTime("08:05")).toEqual({ hour: 8, minute: 5 });
 });

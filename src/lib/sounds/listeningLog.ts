@@ -1,6 +1,6 @@
-import { localDateOf } from "./calendar";
-import { LIMITS } from "./limits";
-import type { Session } from "./schemas/records";
+import { localDateOf } from "../calendar";
+import { LIMITS } from "../limits";
+import type { Session } from "../schemas/records";
 
 export type SoundSession = Omit<Session, "userId">;
 

@@ -3,7 +3,7 @@ import { StyleSheet } from "react-native";
 
 import { countCharacters } from "@/src/lib/limits";
 
-import Field from "../common/Field";
+import Field from "./Field";
 
 type Props = Omit<ComponentProps<typeof Field>, "error" | "hint"> & {
   value: string;
@@ -12,8 +12,7 @@ type Props = Omit<ComponentProps<typeof Field>, "error" | "hint"> & {
   tooLong?: string | false;
 };
 
-const grouped = (count: number): string =>
-  String(count).replace(/\B(?=(\d{3})+$)/g, ",");
+const grouped = new Intl.NumberFormat("en").format;
 
 /** A field that counts towards a limit. It has no `maxLength`, which would cut pasted text without a word. */
 export default function CountedField({

@@ -1,0 +1,24 @@
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { useBottomInset } from "@/src/hooks/useBottomInset";
+import { layout } from "@/src/ui/styles/layout";
+
+import Panel from "./Panel";
+
+/** The panel that stays under the thumb while the rest of a screen scrolls. */
+export default function Footer({
+  children,
+}: {
+  children: ReactNode;
+}): ReactElement {
+  return (
+    <View style={[layout.column, { paddingBottom: useBottomInset() }]}>
+      <Panel style={styles.panel}>{children}</Panel>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { margin: 12, marginTop: 4, paddingVertical: 12 },
+});
