@@ -78,6 +78,15 @@ onEachEngine("voice notes", (engine) => {
     );
   });
 
+  it("gives no other recording in place of the one that is named", async () => {
+    const { member, path } = await withNote();
+    assert.equal((await member.get(`${path}?name=a1.m4a`)).status, 200);
+    assert.deepEqual(refusal(await member.get(`${path}?name=b2.m4a`)), [
+      409,
+      "voice_superseded",
+    ]);
+  });
+
   it("names and measures a note for a reflection that has none", async () => {
     const { member, path, current } = await withReflection(null);
     assert.deepEqual(refusal(await member.get(path)), [404, "voice_missing"]);

@@ -22,8 +22,23 @@ const superseded = (): ApiError =>
   new ApiError(
     409,
     "voice_superseded",
-    "This recording isn't the reflection's current voice note. Save the reflection first.",
+    "This recording isn't the reflection's current voice note. Sync the reflection first.",
   );
+
+/** A reflection, and optionally the `voicePath` that the caller believes it to have. */
+interface Note {
+  id: string;
+  name?: string;
+}
+
+async function namedBy(
+  member: Member,
+  { id, name }: Note,
+): Promise<Reflection> {
+  const reflection = await member.read((scope) => liveReflection(scope, id));
+  if (name !== undefined && name !== reflection.voicePath) throw superseded();
+  return reflection;
+}
 
 /** A change that devices pull, but no edit: the revision stays. */
 async function setStored(
@@ -39,11 +54,10 @@ async function setStored(
 export async function storeVoiceNote(
   context: Context,
   member: Member,
-  { id, name, bytes }: { id: string; name?: string; bytes: Uint8Array },
+  { id, name, bytes }: Note & { bytes: Uint8Array },
 ): Promise<void> {
   const { config, now } = context;
-  const before = await member.read((scope) => liveReflection(scope, id));
-  if (name !== undefined && name !== before.voicePath) throw superseded();
+  const before = await namedBy(member, { id, name });
   const { m4a, voiceDurationS } = await acceptRecording(bytes);
 
   const voicePath = before.voicePath ?? `${randomUUID()}.m4a`;
@@ -84,9 +98,9 @@ export async function storeVoiceNote(
 export async function findVoiceNote(
   { config }: Context,
   member: Member,
-  id: string,
+  { id, name }: Note,
 ): Promise<string> {
-  const reflection = await member.read((scope) => liveReflection(scope, id));
+  const reflection = await namedBy(member, { id, name });
   const file = voiceFileOf(reflection);
   if (file && (await sizeOfFile(join(voiceFolder(config, member.id), file))))
     return file;

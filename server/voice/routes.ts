@@ -9,6 +9,7 @@ import { voiceFolder } from "./files";
 import { deleteVoiceNote, findVoiceNote, storeVoiceNote } from "./notes";
 
 const PATH = "/reflections/:id/voice";
+const querystring = z.object({ name: z.optional(voicePathSchema) });
 
 export function voiceRoutes(api: Api, context: Context): void {
   void api.register(async (uploads: Api) => {
@@ -29,7 +30,7 @@ export function voiceRoutes(api: Api, context: Context): void {
           description:
             "The body is the bytes of an AAC recording (.m4a or .aac).",
           params: idParams,
-          querystring: z.object({ name: z.optional(voicePathSchema) }),
+          querystring,
           response: NO_CONTENT,
         },
       },
@@ -45,10 +46,17 @@ export function voiceRoutes(api: Api, context: Context): void {
     PATH,
     {
       compress: false,
-      schema: { summary: "A voice note, with Range", params: idParams },
+      schema: {
+        summary: "A voice note, with Range",
+        params: idParams,
+        querystring,
+      },
     },
-    async ({ member, params }, reply) => {
-      const file = await findVoiceNote(context, member, params.id);
+    async ({ member, params, query }, reply) => {
+      const file = await findVoiceNote(context, member, {
+        ...params,
+        ...query,
+      });
       return reply
         .type("audio/mp4")
         .sendFile(file, voiceFolder(context.config, member.id), {

@@ -3,15 +3,17 @@ import { AppState } from "react-native";
 
 import { HOUR_MS } from "@/src/lib/calendar";
 
-/** The time, refreshed on each local hour and on return, so that "today" moves while the app is open. */
-export function useNow(): Date {
+/** The time, refreshed on each local hour, on return and at `deadlineMs`, so that an open screen keeps up with the clock. */
+export function useNow(deadlineMs = 0): Date {
   const [now, setNow] = useState(() => new Date());
 
   useEffect(() => {
     const refresh = (): void => setNow(new Date());
     const intoHour =
       (now.getTime() - now.getTimezoneOffset() * 60_000) % HOUR_MS;
-    const timer = setTimeout(refresh, HOUR_MS - intoHour);
+    const toDeadline =
+      deadlineMs > now.getTime() ? deadlineMs - Date.now() : Infinity;
+    const timer = setTimeout(refresh, Math.min(HOUR_MS - intoHour, toDeadline));
     const appState = AppState.addEventListener(
       "change",
       (state) => state === "active" && refresh(),
@@ -20,7 +22,7 @@ export function useNow(): Date {
       clearTimeout(timer);
       appState.remove();
     };
-  }, [now]);
+  }, [now, deadlineMs]);
 
   return now;
 }

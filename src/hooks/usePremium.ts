@@ -1,9 +1,10 @@
-import { unlocksPremium } from "@/src/lib/entitlement";
+import { graceEnd, unlocksPremium } from "@/src/lib/entitlement";
 
 import { useNow } from "./useNow";
 import { useAppSelector } from "./useStore";
 
 export function usePremium(): boolean {
   const entitlement = useAppSelector((state) => state.kept.entitlement);
-  return unlocksPremium(entitlement, useNow());
+  const now = useNow(entitlement ? graceEnd(entitlement.expiresAt) : undefined);
+  return unlocksPremium(entitlement, now);
 }

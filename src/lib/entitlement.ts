@@ -8,13 +8,17 @@ export const PLAN_DAYS = {
 } as const;
 export const GRACE_DAYS = 3;
 
+/** In milliseconds, like `Date.now()`. */
+export function graceEnd(expiresAt: string): number {
+  return Date.parse(expiresAt) + GRACE_DAYS * DAY_MS;
+}
+
 export function entitlementStatus(
   expiresAt: string,
   now: Date,
 ): Entitlement["status"] {
-  const overdueMs = now.getTime() - Date.parse(expiresAt);
-  if (overdueMs < 0) return "active";
-  return overdueMs < GRACE_DAYS * DAY_MS ? "grace" : "expired";
+  if (now.getTime() < Date.parse(expiresAt)) return "active";
+  return now.getTime() < graceEnd(expiresAt) ? "grace" : "expired";
 }
 
 /** Goes by the date too, so that a stored "active" runs out on a device that stays offline. */

@@ -23,6 +23,7 @@ import {
   until,
   withApp,
 } from "@/test/app";
+import { leaveBy, newReflection } from "@/test/journal";
 import { standIn } from "@/test/standIn";
 
 import {
@@ -112,6 +113,27 @@ describe("Export my data", () => {
     expect(copies()).toHaveLength(1);
     await pass(5 * 60_000);
     expect(copies()).toEqual([]);
+  });
+
+  test("holds a draft whole, which Sign out then counts as unsent", async () => {
+    const long = "word ".repeat(2100);
+    await launchSignedIn();
+    await newReflection(long);
+    await leaveBy("Back");
+    await tap("Settings");
+    await tap("Export my data");
+    await until(() => expect(sheet.shared).toHaveLength(1));
+    expect(
+      JSON.parse(Buffer.from(sheet.shared[0].bytes).toString()),
+    ).toMatchObject({
+      reflections: [],
+      drafts: [{ body: long }],
+    });
+
+    await tap("Sign out");
+    await see(/^1 entry hasn't synced yet/);
+    await tap("Sign out now");
+    await see(/keeps 1 unsent entry/);
   });
 
   test("says when the server can't be reached", async () => {

@@ -145,6 +145,16 @@ test("premium holds offline through its grace, then relocks without cutting off 
   expect(selectSessions(store.getState()).length).toBeGreaterThan(0);
 });
 
+test("an open screen relocks at the moment when the grace ends", async () => {
+  const member = await standIn.signIn();
+  await grant(member.token, 120_000 / DAY_MS - 3);
+  await launchSignedIn(member);
+  await tap("Breathe", "tab");
+  await row(/^Long exhale, 4-8\./);
+  await pass(120_000);
+  expect(screen.getByRole("button", { name: LOCKED })).toBeOnTheScreen();
+});
+
 test("an entitlement comes from the server at launch, and is never the next account's", async () => {
   const member = await standIn.signIn();
   await grant(member.token, 10);

@@ -139,7 +139,7 @@ test("a sign-in that lapses mid-session silences it, and keeps its time for that
   await pass(20_000);
   expect(impacts).toEqual([]);
   const again = await launchSignedIn({ token, user });
-  expect(saved(again.store)).toMatchObject([
+  expect(savedSessions(again.store)).toMatchObject([
     { durationS: 25, completed: false },
   ]);
 });

@@ -1,25 +1,24 @@
 import { mdiLogout } from "@mdi/js";
 import { useState, type ReactElement } from "react";
 
-import { useAppDispatch, useAppSelector } from "@/src/hooks/useStore";
+import { useAppDispatch } from "@/src/hooks/useStore";
 import { useTask } from "@/src/hooks/useTask";
 import { countOf } from "@/src/lib/words";
-import { selectOutboxCounts } from "@/src/store/selectors/records";
 import { closeAccount } from "@/src/store/thunks/account";
 import { signOutIfSynced } from "@/src/store/thunks/dataControls";
 
 import Action from "../common/Action";
 import Confirm from "../common/Confirm";
+import ErrorText from "../common/ErrorText";
 
 /** Asks first only when something hasn't reached the server. */
 export default function SignOutButton(): ReactElement {
   const dispatch = useAppDispatch();
-  const unsent = useAppSelector((state) => selectOutboxCounts(state).unsent);
-  const [asking, setAsking] = useState(false);
+  const [unsent, setUnsent] = useState(0);
   const task = useTask();
 
   function start(): void {
-    void task.run(async () => setAsking(!(await dispatch(signOutIfSynced()))));
+    void task.run(async () => setUnsent(await dispatch(signOutIfSynced())));
   }
 
   return (
@@ -27,18 +26,15 @@ export default function SignOutButton(): ReactElement {
       <Action icon={mdiLogout} busy={task.busy} onPress={start}>
         Sign out
       </Action>
-      {asking && (
+      <ErrorText>{task.error}</ErrorText>
+      {unsent > 0 && (
         <Confirm
           title="Sign out now?"
-          message={
-            unsent > 0
-              ? `${countOf(unsent, "entry hasn't", "entries haven't")} synced yet. What is unsent stays on this device, hidden, and is sent when you sign in here again.`
-              : "Everything has synced now."
-          }
+          message={`${countOf(unsent, "entry hasn't", "entries haven't")} synced yet. What is unsent stays on this device, hidden, and is sent when you sign in here again.`}
           action="Sign out now"
           destructive={false}
           onConfirm={() => void dispatch(closeAccount("signedOut"))}
-          onCancel={() => setAsking(false)}
+          onCancel={() => setUnsent(0)}
         />
       )}
     </>

@@ -4,7 +4,7 @@ import { useController, useForm } from "react-hook-form";
 import { StyleSheet } from "react-native";
 
 import { useLeaveGuard } from "@/src/hooks/useLeaveGuard";
-import { useAppDispatch } from "@/src/hooks/useStore";
+import { useAppDispatch, useAppSelector } from "@/src/hooks/useStore";
 import { useTask } from "@/src/hooks/useTask";
 import { useUnloadGuard } from "@/src/hooks/useUnloadGuard";
 import { tagName } from "@/src/lib/journal/moods";
@@ -12,6 +12,7 @@ import { LIMITS } from "@/src/lib/limits";
 import { moodFormSchema } from "@/src/lib/schemas/records";
 import { MOOD_TAGS, type MoodTag } from "@/src/lib/vocabulary";
 import { notify } from "@/src/store/slices/statusSlice";
+import { keep } from "@/src/store/thunks/kept";
 import { saveMood } from "@/src/store/thunks/records";
 
 import Action from "../common/Action";
@@ -31,10 +32,11 @@ export default function CheckInForm({
   initialMood?: number;
 }): ReactElement {
   const dispatch = useAppDispatch();
+  const keptNote = useAppSelector((state) => state.kept.checkInNote);
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(moodFormSchema),
     mode: "onChange",
-    defaultValues: { mood: initialMood, tags: [], note: "" },
+    defaultValues: { mood: initialMood, tags: [], note: keptNote },
   });
   const mood = useController({ control, name: "mood" });
   const tags = useController({ control, name: "tags" });
@@ -52,11 +54,21 @@ export default function CheckInForm({
   });
   useUnloadGuard(hasNote);
 
+  // Kept as it is typed, since the sign-in or the app may end first. If storage is full, Save says so.
+  function keepNote(text: string): void {
+    dispatch(keep("checkInNote", () => text)).catch(() => undefined);
+  }
+
+  function close(): void {
+    keepNote("");
+    leave();
+  }
+
   const save = handleSubmit(async (checkIn) => {
     await dispatch(saveMood(checkIn));
     setSaved(true);
     dispatch(notify("Check-in saved."));
-    leave();
+    close();
   });
 
   function toggle(tag: MoodTag): void {
@@ -102,7 +114,10 @@ export default function CheckInForm({
         multiline
         contentStyle={styles.note}
         value={noteText}
-        onChangeText={note.field.onChange}
+        onChangeText={(text) => {
+          note.field.onChange(text);
+          keepNote(text);
+        }}
         limit={LIMITS.noteCharacters}
         tooLong={note.fieldState.invalid && "Shorten the note to save it."}
       />
@@ -111,7 +126,7 @@ export default function CheckInForm({
           title="Discard this check-in?"
           message="Your note hasn't been saved."
           action="Discard"
-          onConfirm={leave}
+          onConfirm={close}
           onCancel={() => setAsking(false)}
         />
       )}

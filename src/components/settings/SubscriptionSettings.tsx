@@ -14,7 +14,7 @@ import SettingRow from "../common/SettingRow";
 export default function SubscriptionSettings(): ReactElement {
   const navigation = useNavigation();
   const end = useAppSelector(({ kept }) => kept.entitlement?.expiresAt);
-  const now = useNow();
+  const now = useNow(end ? Date.parse(end) : undefined);
   const premium = usePremium();
   const active = premium && end && entitlementStatus(end, now) === "active";
 

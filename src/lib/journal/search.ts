@@ -18,12 +18,19 @@ const PLAIN: Record<string, string> = {
 };
 const NOT_PLAIN = new RegExp(`[${Object.keys(PLAIN).join("")}]`, "g");
 
-/** Text without case or accents. A search compares this as plain text, so no character is special. */
+/** Soft hyphens, joiners and direction marks, which pasted text brings along. */
+const INVISIBLE = /[\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069]/g;
+/** Any white space but a single plain space. */
+const SPACING = /\s{2,}|[^\S ]/g;
+
+/** Text without case, accents or spacing. A search compares this as plain text, so no character is special. */
 function foldForSearch(text: string): string {
   return text
     .normalize("NFKD")
     .toLowerCase()
     .replace(ACCENTS, "")
+    .replace(INVISIBLE, "")
+    .replace(SPACING, " ")
     .replace(NOT_PLAIN, (letter) => PLAIN[letter] ?? letter)
     .normalize("NFC");
 }
@@ -39,7 +46,7 @@ const folded = new WeakMap<Searchable, string>();
 export function searchTextOf(entry: Searchable): string {
   let text = folded.get(entry);
   if (text === undefined) {
-    text = foldForSearch(`${entry.title}\n${entry.body}`);
+    text = `${foldForSearch(entry.title)}\n${foldForSearch(entry.body)}`;
     folded.set(entry, text);
   }
   return text;

@@ -1,4 +1,4 @@
-import type { AxiosError, AxiosRequestConfig } from "axios";
+import type { AxiosError, AxiosRequestConfig, AxiosResponse } from "axios";
 
 import { serverUrl } from "./serverUrl";
 
@@ -26,6 +26,17 @@ export function hasCode(error: unknown, code: string): boolean {
   return error instanceof ApiError && error.code === code;
 }
 
+/** A call that asked for bytes gets its refusal as bytes too. */
+function refusalIn({ data, config, headers }: AxiosResponse): {
+  code?: string;
+  message?: string;
+} {
+  if (!String(headers["content-type"]).includes("json")) return {};
+  return config.responseType === "arraybuffer"
+    ? JSON.parse(new TextDecoder().decode(data))
+    : (data ?? {});
+}
+
 function toApiError({ response }: Pick<AxiosError, "response">): ApiError {
   if (!response)
     return new ApiError(
@@ -33,8 +44,8 @@ function toApiError({ response }: Pick<AxiosError, "response">): ApiError {
       "The server can't be reached. Check your connection and try again.",
       null,
     );
-  const { status, data } = response;
-  const { code, message } = (data ?? {}) as { code?: string; message?: string };
+  const { status } = response;
+  const { code, message } = refusalIn(response);
   return new ApiError(
     code ?? "unexpected_reply",
     message ?? `The server answered with error ${status}. Try again soon.`,

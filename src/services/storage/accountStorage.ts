@@ -17,6 +17,7 @@ import { Table, type TableEvents } from "./table";
 import { WriteGate } from "./writeGate";
 
 export const PROGRESS_KEY = "progress";
+export const DRAFT_PREFIX = "draft:";
 export const cursorKey = (kind: RecordKind): string => `cursor:${kind}`;
 const WRITER_KEY = "writer";
 
@@ -97,7 +98,18 @@ export class AccountStorage {
     await this.removeUnnamed(names);
   }
 
-  /** Keeps only the records that the server lacks, and resolves to how many they are. */
+  /** How many entries the server lacks. A draft and its reflection are one. */
+  async countUnsent(): Promise<number> {
+    const drafts = await this.documents.keys(DRAFT_PREFIX);
+    return new Set([
+      ...drafts.map((key) => key.slice(DRAFT_PREFIX.length)),
+      ...RECORD_KINDS.flatMap((kind) =>
+        this.tables[kind].unsent().map(({ id }) => id),
+      ),
+    ]).size;
+  }
+
+  /** Keeps only the entries that the server lacks, and resolves to how many they are. */
   keepOnlyUnsent(): Promise<number> {
     return exclusively(this.userId, async () => {
       // Cursors go first, so that a stop halfway can't skip records later. The writer's name goes
@@ -112,10 +124,7 @@ export class AccountStorage {
       await sessions.removeSynced(keys);
       await moods.removeSynced(keys);
       await this.removeUnnamed(voicesOf(await reflections.removeSynced(keys)));
-      return RECORD_KINDS.reduce(
-        (count, kind) => count + this.tables[kind].all().length,
-        0,
-      );
+      return this.countUnsent();
     });
   }
 

@@ -1,5 +1,6 @@
 import { chunks } from "@/src/lib/chunks";
 import { sameJson } from "@/src/lib/sameJson";
+import type { RecordOf } from "@/src/lib/schemas/records";
 import type { RecordKind } from "@/src/lib/vocabulary";
 
 import { whenCalm } from "../backgroundWork";
@@ -38,6 +39,13 @@ export class Table<K extends RecordKind> {
 
   all(): RowOf<K>[] {
     return [...this.rows.values()];
+  }
+
+  /** The records that the server lacks. */
+  unsent(): RecordOf[K][] {
+    return this.all()
+      .filter(({ syncState }) => syncState !== "synced")
+      .map(({ record }) => record);
   }
 
   get(id: string): RowOf<K> | undefined {

@@ -12,6 +12,8 @@ import { accountClosed } from "./accountSlice";
 export const KEPT = {
   entitlement: z.nullable(entitlementSchema),
   lastSoundId: z.nullable(z.string()),
+  /** The note of a check-in that was neither saved nor discarded. */
+  checkInNote: z.string(),
   health: z.object({
     on: z.boolean(),
     /** The sessions begun here while it was on, and not yet written. */
@@ -31,6 +33,7 @@ export const HEALTH_OFF: Kept["health"] = { on: false, due: [], stopped: null };
 const initialState: Kept & { loaded: boolean; reminderBlocked: boolean } = {
   entitlement: null,
   lastSoundId: null,
+  checkInNote: "",
   health: HEALTH_OFF,
   reminder: null,
   loaded: false,

@@ -4,23 +4,14 @@ import {
   withUnsent,
   type ExportedRecords,
 } from "@/src/lib/records/export";
-import type { RecordOf } from "@/src/lib/schemas/records";
-import type { RecordKind } from "@/src/lib/vocabulary";
 import { hasCode } from "@/src/services/api/client";
 import { shareFile } from "@/src/services/shareFile";
-import type { Table } from "@/src/services/storage/table";
 import { wait } from "@/src/services/wait";
 
-import { selectOutboxCounts } from "../selectors/records";
 import type { AppThunk } from "../types";
 import { closeAccount } from "./account";
+import { readDrafts } from "./drafts";
 import { exchangeProgress } from "./progress";
-
-const unsentIn = <K extends RecordKind>(table: Table<K>): RecordOf[K][] =>
-  table
-    .all()
-    .filter(({ syncState }) => syncState !== "synced")
-    .map(({ record }) => record);
 
 export function exportData(): AppThunk<Promise<void>> {
   return async (dispatch, getState, { account }) => {
@@ -28,10 +19,19 @@ export function exportData(): AppThunk<Promise<void>> {
     await storage.load();
     // Taken before the server's, so that a record which syncs meanwhile is in one or the other.
     const unsent = {
-      sessions: unsentIn(storage.tables.sessions),
-      moods: unsentIn(storage.tables.moods),
-      reflections: unsentIn(storage.tables.reflections),
+      sessions: storage.tables.sessions.unsent(),
+      moods: storage.tables.moods.unsent(),
+      reflections: storage.tables.reflections.unsent(),
     };
+    const drafts = (await dispatch(readDrafts())).map(
+      ({ id, createdAt, title, body, mood }) => ({
+        id,
+        createdAt,
+        title,
+        body,
+        mood,
+      }),
+    );
     await dispatch(exchangeProgress(outbox.link));
     const file = withUnsent(
       await api<ExportedRecords>("POST", "/account/export"),
@@ -44,7 +44,9 @@ export function exportData(): AppThunk<Promise<void>> {
     await shareFile({
       name: exportFileName(localDateOf(new Date())),
       mimeType: "application/json",
-      bytes: new TextEncoder().encode(JSON.stringify(file, null, 2)),
+      bytes: new TextEncoder().encode(
+        JSON.stringify({ ...file, drafts }, null, 2),
+      ),
     });
   };
 }
@@ -52,16 +54,21 @@ export function exportData(): AppThunk<Promise<void>> {
 const LAST_SYNC_MS = 3000;
 
 /**
- * Resolves to false, still signed in, when records are unsent. The last sync also notices a server
- * restored from a backup, before this device gives up what may be the only copies.
+ * Resolves to how many entries are unsent, and signs out only if none is. The last sync also notices
+ * a server restored from a backup, before this device gives up what may be the only copies.
  */
-export function signOutIfSynced(): AppThunk<Promise<boolean>> {
-  return async (dispatch, getState, { account: { outbox, closed } }) => {
+export function signOutIfSynced(): AppThunk<Promise<number>> {
+  return async (
+    dispatch,
+    _getState,
+    { account: { outbox, storage, closed } },
+  ) => {
     await Promise.race([outbox.syncNow(), wait(LAST_SYNC_MS)]);
-    if (closed.aborted) return true;
-    if (selectOutboxCounts(getState()).unsent > 0) return false;
-    await dispatch(closeAccount("signedOut"));
-    return true;
+    await storage.load();
+    const unsent = await storage.countUnsent();
+    if (closed.aborted) return 0;
+    if (unsent === 0) await dispatch(closeAccount("signedOut"));
+    return unsent;
   };
 }
 

@@ -1,17 +1,16 @@
 import { createAction } from "@reduxjs/toolkit";
 
 import { draftSchema, type Draft } from "@/src/lib/journal/draft";
+import { DRAFT_PREFIX } from "@/src/services/storage/accountStorage";
 
 import { unreadableRowsChanged } from "../slices/statusSlice";
 import type { AppThunk } from "../types";
-
-const PREFIX = "draft:";
 
 export const draftsChanged = createAction("drafts/changed");
 
 export function readDraft(id: string): AppThunk<Promise<Draft | null>> {
   return (_dispatch, _getState, { account }) =>
-    account.storage.documents.read(PREFIX + id, draftSchema);
+    account.storage.documents.read(DRAFT_PREFIX + id, draftSchema);
 }
 
 /** Those that can't be read are reported, and left as they are. */
@@ -19,7 +18,7 @@ export function readDrafts(): AppThunk<Promise<Draft[]>> {
   return async (dispatch, _getState, { current }) => {
     if (!current) return [];
     const { storage } = current;
-    const keys = await storage.documents.keys(PREFIX).catch(() => {
+    const keys = await storage.documents.keys(DRAFT_PREFIX).catch(() => {
       dispatch(unreadableRowsChanged(true));
       return [];
     });
@@ -32,14 +31,14 @@ export function readDrafts(): AppThunk<Promise<Draft[]>> {
 
 export function writeDraft(draft: Draft): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { account }) => {
-    await account.storage.documents.write(PREFIX + draft.id, draft);
+    await account.storage.documents.write(DRAFT_PREFIX + draft.id, draft);
     dispatch(draftsChanged());
   };
 }
 
 export function removeDraft(id: string): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { account }) => {
-    await account.storage.documents.remove(PREFIX + id);
+    await account.storage.documents.remove(DRAFT_PREFIX + id);
     dispatch(draftsChanged());
   };
 }
