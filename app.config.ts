@@ -44,7 +44,7 @@ const config: ExpoConfig = {
       "com.google.android.c2dm.permission.RECEIVE",
     ],
   },
-  web: { output: "single", favicon: "./assets/images/icon.png" },
+  web: { output: "single" },
   plugins: [
     // The first plugin's changes are made last.
     "./plugins/withNoPush",

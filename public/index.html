@@ -7,13 +7,19 @@
       content="width=device-width, initial-scale=1, viewport-fit=cover"
     />
     <title>%WEB_TITLE%</title>
+    <link
+      rel="icon"
+      href="data:image/svg+xml,%3Csvg xmlns='http://www.w3.org/2000/svg' viewBox='-50 -50 100 100' fill='%232F7774'%3E%3Ccircle r='50' opacity='.4'/%3E%3Ccircle r='32'/%3E%3C/svg%3E"
+    />
     <style id="expo-reset">
       html {
         background: #faf5ec;
+        color: #47504f;
       }
       @media (prefers-color-scheme: dark) {
         html {
           background: #000;
+          color: #b5bfbe;
         }
       }
       html,
@@ -27,10 +33,26 @@
       #root {
         display: flex;
       }
+      #splash {
+        position: fixed;
+        inset: 0;
+        z-index: -1;
+        display: grid;
+        place-items: center;
+        margin: 0;
+        font:
+          500 14px Roboto,
+          "Helvetica Neue",
+          Helvetica,
+          Arial,
+          sans-serif;
+      }
     </style>
   </head>
   <body>
     <noscript>This app needs JavaScript.</noscript>
+    <!-- Also has the browser find its fonts while the scripts compile. -->
+    <p id="splash">Stress Relief Mindfulness</p>
     <div id="root"></div>
   </body>
 </html>

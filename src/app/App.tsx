@@ -19,6 +19,8 @@ import Navigator from "./navigation/Navigator";
 
 const WelcomeScreen = lazyScreen(() => import("./WelcomeScreen"));
 const PAPER_SETTINGS = { icon: Icon };
+// Named here, the navigation libraries load while storage is being read, and not after.
+const NAVIGATOR = <Navigator />;
 
 function Shell(): ReactElement | null {
   const theme = useChosenTheme();
@@ -41,7 +43,7 @@ function Shell(): ReactElement | null {
         <ErrorBoundary>
           {userId ? (
             <LockGate key={userId}>
-              <Navigator />
+              {NAVIGATOR}
               <Notices />
             </LockGate>
           ) : (

@@ -21,6 +21,7 @@ export function useFontsReady(): boolean {
 }
 
 export function revealApp(background: string, dark: boolean): void {
+  document.getElementById("splash")?.remove();
   Object.assign(document.documentElement.style, {
     background,
     colorScheme: dark ? "dark" : "light",
