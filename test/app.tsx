@@ -20,6 +20,8 @@ let store: ReturnType<typeof launchStore> | null = null;
 /** Sets a test file up to run the whole app against the stand-in, on a clock that the test moves. */
 export function withApp() {
   withStandIn();
+  // Real replies arrive between a test's steps, and React would warn of each.
+  beforeEach(() => void (globalThis.IS_REACT_ACT_ENVIRONMENT = false));
   beforeEach(() =>
     jest.useFakeTimers({
       doNotFake: ["nextTick", "setImmediate", "queueMicrotask"],

@@ -1,4 +1,4 @@
-import { act, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import { tap, type, until } from "./app";
 import { standIn } from "./standIn";
@@ -39,15 +39,13 @@ export const onDevice = ({ store }) =>
   live(store.getState().records.reflections.map(({ record }) => record));
 
 export const onServer = async ({ token }) =>
-  live(await act(() => standIn.records("reflections", token)));
+  live(await standIn.records("reflections", token));
 
 /** Stores records on the server, as another device would. */
 export const put = ({ token, user }, kind, records) =>
-  act(() =>
-    standIn.call("PUT", `/${kind}`, {
-      token,
-      data: {
-        records: records.map((record) => ({ ...record, userId: user.id })),
-      },
-    }),
-  );
+  standIn.call("PUT", `/${kind}`, {
+    token,
+    data: {
+      records: records.map((record) => ({ ...record, userId: user.id })),
+    },
+  });

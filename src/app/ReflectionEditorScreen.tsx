@@ -1,7 +1,26 @@
-import { lazyScreen } from "./navigation/lazyScreen";
+import type { ReactElement } from "react";
+import { ActivityIndicator } from "react-native-paper";
+
+import ErrorText from "@/src/components/common/ErrorText";
+import Page from "@/src/components/common/Page";
+import ReflectionForm from "@/src/components/reflect/ReflectionForm";
+import { useEditor } from "@/src/hooks/useEditor";
+
 import type { ScreenProps } from "./navigation/routes";
 
-export default lazyScreen<ScreenProps<"ReflectionEditor">>(async () => {
-  const { ReflectionLoader } = await import("@/src/components/reflect/forms");
-  return { default: ({ route }) => <ReflectionLoader id={route.params?.id} /> };
-});
+/** Opens the reflection whose id it is given, or a new one without. */
+export default function ReflectionEditorScreen({
+  route,
+}: ScreenProps<"ReflectionEditor">): ReactElement {
+  const { editor, error } = useEditor(route.params?.id);
+  if (editor) return <ReflectionForm editor={editor} />;
+  return (
+    <Page>
+      {error ? (
+        <ErrorText>{error}</ErrorText>
+      ) : (
+        <ActivityIndicator aria-label="Opening the reflection" />
+      )}
+    </Page>
+  );
+}

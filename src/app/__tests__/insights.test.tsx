@@ -47,9 +47,7 @@ test("acceptance check 3: a mood after a gap restarts the streak and keeps the b
   await labelled("Current streak: 1 day");
   await labelled("Best streak: 5 days");
   await until(async () =>
-    expect(
-      await act(() => standIn.call("GET", "/streak", member)),
-    ).toMatchObject({
+    expect(await standIn.call("GET", "/streak", member)).toMatchObject({
       current: 1,
       best: 5,
       lastActiveDate: "2026-03-10",
@@ -150,7 +148,7 @@ test("a check-in needs a face and a note that fits, and a failed save loses noth
   await tap("Save");
   await labelled("Check-ins: 1");
   await until(async () =>
-    expect(await act(() => standIn.records("moods", app.token))).toMatchObject([
+    expect(await standIn.records("moods", app.token)).toMatchObject([
       {
         mood: 2,
         tags: ["work", "health"],

@@ -42,7 +42,7 @@ withApp();
 
 const SYNCED = entry("Aloud", "voice note, Synced");
 const serverFiles = ({ user }) =>
-  act(() => standIn.call("GET", `/__stand-in/voice-files?userId=${user.id}`));
+  standIn.call("GET", `/__stand-in/voice-files?userId=${user.id}`);
 const voicePlayer = () =>
   [...players].find(({ uri }) => uri?.includes("/voice/"));
 

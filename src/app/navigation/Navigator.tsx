@@ -19,10 +19,12 @@ import Tabs from "./Tabs";
 
 const Stack = createNativeStackNavigator<StackParams>();
 
-const MoodCheckInScreen = lazyScreen(() => import("../MoodCheckInScreen"));
-const ReflectionEditorScreen = lazyScreen(
-  () => import("../ReflectionEditorScreen"),
-);
+const MoodCheckInScreen = lazyScreen(async () => ({
+  default: (await import("../formScreens")).MoodCheckInScreen,
+}));
+const ReflectionEditorScreen = lazyScreen(async () => ({
+  default: (await import("../formScreens")).ReflectionEditorScreen,
+}));
 const FeelPatternScreen = lazyScreen(() => import("../FeelPatternScreen"));
 const PlayerScreen = lazyScreen(() => import("../PlayerScreen"));
 const PaywallScreen = lazyScreen(() => import("../PaywallScreen"));

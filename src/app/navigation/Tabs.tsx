@@ -8,6 +8,7 @@ import {
 } from "@mdi/js";
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { useEffect, type ComponentType, type ReactElement } from "react";
+import { enableScreens, screensEnabled } from "react-native-screens";
 
 import Header from "@/src/components/common/Header";
 import IconAction from "@/src/components/common/IconAction";
@@ -17,6 +18,9 @@ import Icon from "@/src/ui/Icon";
 import HomeScreen from "../HomeScreen";
 import { lazyScreen, prefetchScreens } from "./lazyScreen";
 import type { ScreenProps, TabParams } from "./routes";
+
+// It is off in a browser, where the keyboard would then walk through the tabs that are out of sight.
+if (!screensEnabled()) enableScreens();
 
 const Tab = createBottomTabNavigator<TabParams>();
 

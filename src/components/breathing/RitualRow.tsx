@@ -45,6 +45,7 @@ export default function RitualRow({
   return (
     <View
       style={[
+        styles.shape,
         styles.card,
         chosen && { backgroundColor: colors.elevation.level2 },
       ]}
@@ -53,6 +54,7 @@ export default function RitualRow({
         role="button"
         aria-label={`${ritual.name}, ${pattern}${locked ? ", premium" : chosen ? ", chosen" : ""}. ${ritual.description}`}
         onPress={onPress}
+        style={styles.shape}
       >
         <View style={styles.row}>
           <Icon
@@ -93,7 +95,8 @@ export default function RitualRow({
 }
 
 const styles = StyleSheet.create({
-  card: { borderRadius: 12, overflow: "hidden", marginHorizontal: -8 },
+  shape: { borderRadius: 12 },
+  card: { overflow: "hidden", marginHorizontal: -8 },
   row: { flexDirection: "row", alignItems: "center", gap: 12, padding: 12 },
   names: { justifyContent: "space-between", rowGap: 0 },
   length: { padding: 12, paddingTop: 4, gap: 8 },

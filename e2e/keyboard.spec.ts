@@ -1,0 +1,77 @@
+import { expect, test } from "./support/fixtures";
+import { entry } from "./support/journal";
+import { newEmail } from "./support/server";
+
+test.use({
+  hasTouch: false,
+  isMobile: false,
+  viewport: { width: 1280, height: 800 },
+});
+
+/** Presses Tab until `control` has the focus. Each stop on the way must be on the open screen. */
+async function tabTo(page, control) {
+  await control.waitFor();
+  for (let presses = 0; presses < 60; presses++) {
+    if (await control.evaluate((element) => element === document.activeElement))
+      return;
+    await page.keyboard.press("Tab");
+    expect(
+      await page.evaluate(
+        () => document.activeElement.closest("[aria-hidden=true]")?.innerText,
+      ),
+    ).toBeUndefined();
+  }
+  throw new Error(`Tab never reaches ${control}.`);
+}
+
+test("a new member gets through the app by keyboard, and sees where the focus is", async ({
+  page,
+  server,
+}) => {
+  test.slow();
+  async function press(name, role = "button") {
+    const control = page.getByRole(role, { name, exact: true });
+    await tabTo(page, control);
+    await expect(control).not.toHaveCSS("outline-style", "none");
+    await page.keyboard.press(role === "button" ? "Enter" : "Space");
+  }
+  async function write(label, text) {
+    await tabTo(page, page.getByLabel(label, { exact: true }));
+    await page.keyboard.type(text);
+  }
+
+  const email = newEmail();
+  await page.goto(server.url);
+  await write("Email", `${email}\n`);
+  await write("Code", `${await server.codeFor(email)}\n`);
+  await press("Skip");
+
+  await press("Breathe", "tab");
+  await press("5 min", "radio");
+  await press(/^Box/);
+  await press("Start");
+  await press("End");
+  await press("Check in");
+  await press("Good", "radio");
+  await press("Sleep", "checkbox");
+  await press("Save");
+
+  await press("Reflect", "tab");
+  await press("New");
+  await write("Your thoughts", "No mouse");
+  await press("Done");
+  await expect(entry(page, "No mouse", "Synced")).toBeVisible();
+
+  await press("Sounds", "tab");
+  await press(/^White noise,/);
+  await press("Loop", "switch");
+  await press("Close");
+  await press("Insights", "tab");
+  await expect(page.getByLabel("Current streak: 1 day")).toBeVisible();
+
+  await press("Settings");
+  await press("Moss", "radio");
+  await press("Delete account");
+  await write("Type DELETE", "DELETE\n");
+  await expect(page.getByText(/have been deleted/)).toBeVisible();
+});

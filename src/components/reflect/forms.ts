@@ -1,4 +1,0 @@
-// Both forms are fetched through this one file. Metro puts whatever two lazy files share,
-// here react-hook-form, into a bundle that every launch loads.
-export { default as CheckInForm } from "../mood/CheckInForm";
-export { default as ReflectionLoader } from "./ReflectionLoader";
