@@ -63,7 +63,8 @@ class AudioRecorder {
 
   async prepareToRecordAsync() {
     if (microphone.busy) throw new Error("Failed to prepare recorder");
-    this.uri = `file:///cache/Audio/recording-${randomUUID()}${this.options.extension}`;
+    const folder = process.env.EXPO_OS === "ios" ? "ExpoAudio" : "Audio";
+    this.uri = `file:///cache/${folder}/recording-${randomUUID()}${this.options.extension}`;
     this.state = "prepared";
   }
   record({ forDuration = undefined } = {}) {

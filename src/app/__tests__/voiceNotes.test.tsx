@@ -270,3 +270,12 @@ test("the text and the recording are there after the lock", async () => {
   expect(await valueOf(BODY)).toBe("Aloud");
   await see("Synced");
 });
+
+test("what a killed recorder left is removed at the next launch", async () => {
+  files.set(
+    `file:///cache/${process.env.EXPO_OS === "ios" ? "ExpoAudio" : "Audio"}/recording-1.m4a`,
+    new Uint8Array(9),
+  );
+  await launchSignedIn();
+  expect([...files.keys()]).toEqual([]);
+});

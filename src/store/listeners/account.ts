@@ -1,13 +1,14 @@
 import { watchConnection } from "@/src/services/connection";
 import { revokeRetiredTokens } from "@/src/services/leaving";
 import { removeSharedFiles } from "@/src/services/shareFile";
+import { removeUnfinishedRecordings } from "@/src/services/voice/leftovers";
 
 import { accountClosed, accountOpened } from "../slices/accountSlice";
 import { rowsLoaded } from "../slices/recordsSlice";
 import { connectionChanged } from "../slices/statusSlice";
 import type { Listen } from "../types";
 
-/** Finishes what a sign-out without a connection, or an app stopped soon after sharing, left undone. */
+/** Finishes what a sign-out without a connection, or an app stopped while sharing or recording, left undone. */
 export function listenForAccount(listen: Listen): void {
   listen({
     actionCreator: accountClosed,
@@ -27,4 +28,5 @@ export function listenForAccount(listen: Listen): void {
   });
 
   listen({ actionCreator: rowsLoaded, effect: removeSharedFiles });
+  listen({ actionCreator: accountOpened, effect: removeUnfinishedRecordings });
 }

@@ -1,0 +1,2 @@
+/** A browser records into memory. */
+export async function removeUnfinishedRecordings(): Promise<void> {}
