@@ -18,6 +18,8 @@ const project = (platform, testPathIgnorePatterns) => ({
   // Each file in test/__mocks__ stands in for the library of its name.
   roots: ["<rootDir>/src", "<rootDir>/test"],
   testPathIgnorePatterns,
+  // Real calls to the server go on while a test holds the clock.
+  fakeTimers: { doNotFake: ["nextTick", "setImmediate", "queueMicrotask"] },
   setupFilesAfterEnv: ["<rootDir>/test/setup.ts"],
   transform: { "\\.wav$": "<rootDir>/test/assetName.js" },
   transformIgnorePatterns: [`node_modules/(?!(${ES_MODULES.join("|")}))`],

@@ -22,11 +22,7 @@ export function withApp() {
   withStandIn();
   // Real replies arrive between a test's steps, and React would warn of each.
   beforeEach(() => void (globalThis.IS_REACT_ACT_ENVIRONMENT = false));
-  beforeEach(() =>
-    jest.useFakeTimers({
-      doNotFake: ["nextTick", "setImmediate", "queueMicrotask"],
-    }),
-  );
+  beforeEach(() => jest.useFakeTimers());
   afterEach(async () => {
     await killApp();
     jest.useRealTimers();
@@ -50,6 +46,9 @@ export async function until(check, { stepMs = 20, tries = 1000 } = {}) {
 }
 
 export const see = (text) => until(() => screen.getByText(text));
+
+export const seeButton = (name) =>
+  until(() => screen.getByRole("button", { name }));
 
 export async function tap(name, role = "button") {
   const control = await until(() =>

@@ -56,7 +56,7 @@ describe("the built-in tracks", () => {
       const { bytes } = await server.get(
         (await member.get(`/sounds/${id}/url`)).body.url,
       );
-      tracks.set(id, { bytes, ...decodeFlac(bytes) });
+      tracks.set(id, { bytes, ...(await decodeFlac(bytes)) });
     }
   });
   after(() => server.stop());

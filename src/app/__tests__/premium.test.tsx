@@ -13,6 +13,7 @@ import {
   launchSignedIn,
   pass,
   see,
+  seeButton,
   tap,
   until,
   withApp,
@@ -25,7 +26,6 @@ withApp();
 afterEach(() => delete process.env.EXPO_PUBLIC_BILLING_MODE);
 
 const LOCKED = /^Long exhale, .*, premium/;
-const row = (name) => until(() => screen.getByRole("button", { name }));
 const stored = (token) => standIn.call("GET", "/entitlement", { token });
 const grant = (token, days) =>
   standIn.call("PUT", "/entitlement", {
@@ -83,7 +83,7 @@ test("a purchase that is cancelled, fails or can't reach the server says so and 
   await tap("Buy");
   await see(/can't be reached/);
   await tap("Close");
-  await row(LOCKED);
+  await seeButton(LOCKED);
   expect(await stored(token)).toBeNull();
 });
 
@@ -125,7 +125,7 @@ test("premium holds offline through its grace, then relocks without cutting off 
 
   await act(async () => setConnected(false));
   const store = await launchApp();
-  await row("Play Rain on the roof");
+  await seeButton("Play Rain on the roof");
   await skipDays(32);
   await tap("Settings");
   await see(/with 3 days' grace$/);
@@ -140,7 +140,7 @@ test("premium holds offline through its grace, then relocks without cutting off 
   await tap("Unlock Rain on the roof");
   await tap("Close");
   await tap("Breathe", "tab");
-  await row(LOCKED);
+  await seeButton(LOCKED);
   expect(files.size).toBe(1);
   expect(selectSessions(store.getState()).length).toBeGreaterThan(0);
 });
@@ -150,7 +150,7 @@ test("an open screen relocks at the moment when the grace ends", async () => {
   await grant(member.token, 120_000 / DAY_MS - 3);
   await launchSignedIn(member);
   await tap("Breathe", "tab");
-  await row(/^Long exhale, 4-8\./);
+  await seeButton(/^Long exhale, 4-8\./);
   await pass(120_000);
   expect(screen.getByRole("button", { name: LOCKED })).toBeOnTheScreen();
 });
@@ -165,6 +165,6 @@ test("an entitlement comes from the server at launch, and is never the next acco
   await standIn.fault({ mode: "fail", path: "/entitlement" });
   await launchSignedIn();
   await tap("Sounds", "tab");
-  await row("Pink noise, 1:00, Premium, locked");
+  await seeButton("Pink noise, 1:00, Premium, locked");
   expect(soundPlayer()).toBeUndefined();
 });

@@ -11,6 +11,7 @@ import {
   launchSignedIn,
   pass,
   see,
+  seeButton,
   tap,
   until,
   withApp,
@@ -21,7 +22,6 @@ import { standIn } from "@/test/standIn";
 
 withApp();
 
-const row = (name) => until(() => screen.getByRole("button", { name }));
 const sounding = (from = /./) =>
   until(() =>
     expect(soundPlayer()).toMatchObject({
@@ -145,7 +145,7 @@ test("a partial or vanished file is never saved offline", async () => {
   await see("Saved offline");
   files.clear();
   await tap("Close");
-  await row("Gentle rain, 1:00, playing");
+  await seeButton("Gentle rain, 1:00, playing");
 });
 
 test("a cached file that won't play is fetched again", async () => {
@@ -203,10 +203,10 @@ test("a sleep timer that ran out during a pause doesn't stop what the lock scree
   await playRain();
   await tap("15 min", "radio");
   await act(async () => soundPlayer().pause());
-  await row("Play");
+  await seeButton("Play");
   jest.setSystemTime(Date.now() + 16 * 60_000);
   await act(async () => soundPlayer().play());
-  await row("Pause");
+  await seeButton("Pause");
   expect(soundPlayer()).toMatchObject({ playing: true, volume: 0.8 });
   expect(screen.getByRole("radio", { name: "Off" })).toBeChecked();
 });
@@ -244,7 +244,7 @@ test("Settings shows the cache's size, and clears all but what is playing", asyn
   await playRain();
   await tap("Close");
   await tap(/^Ocean waves,/);
-  await row("Pause");
+  await seeButton("Pause");
   await tap("Close");
   await tap("Settings");
   await see("2 sounds, 0.1 MB");
@@ -265,7 +265,7 @@ test("signing out stops and saves the listening, and the next account has no las
   await launchSignedIn();
   await see("Choose a sound");
   const { token } = await launchSignedIn(await standIn.signIn(user.email));
-  await row("Play Gentle rain");
+  await seeButton("Play Gentle rain");
   await until(async () =>
     expect(await standIn.records("sessions", token)).toMatchObject([
       { durationS: about(10) },
@@ -290,7 +290,7 @@ test("an empty list says why, and Retry fills it", async () => {
   await see(/^The sounds couldn't be loaded/);
   await standIn.fault({ mode: "none" });
   await tap("Retry");
-  await row("Gentle rain, 1:00");
+  await seeButton("Gentle rain, 1:00");
   for (const name of [
     "Rain",
     "Nature",

@@ -14,9 +14,7 @@ jest.mock("../../storage/folder", () => ({
   }),
 }));
 beforeEach(() => {
-  jest.useFakeTimers({
-    doNotFake: ["nextTick", "setImmediate", "queueMicrotask"],
-  });
+  jest.useFakeTimers();
   mockDisk.clear();
 });
 afterEach(() => jest.useRealTimers());

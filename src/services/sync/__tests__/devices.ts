@@ -24,11 +24,7 @@ export const SILENCE = new Uint8Array(
 /** The stand-in, and a clock that stands still, so that no backoff ends by itself. */
 export function withDevices() {
   withStandIn();
-  beforeEach(() =>
-    jest.useFakeTimers({
-      doNotFake: ["nextTick", "setImmediate", "queueMicrotask"],
-    }),
-  );
+  beforeEach(() => jest.useFakeTimers());
   afterEach(() => jest.useRealTimers());
 }
 
