@@ -13,6 +13,7 @@ import { deviceStorage } from "@/src/services/storage/deviceStorage";
 import { writeCredentials } from "@/src/services/storage/credentials";
 import { launchStore } from "@/src/store/store";
 
+import { moveClock } from "./clock";
 import { standIn, withStandIn } from "./standIn";
 
 let store: ReturnType<typeof launchStore> | null = null;
@@ -30,7 +31,7 @@ export function withApp() {
 }
 
 /** Moves the app's clock on. */
-export const pass = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
+export const pass = (ms) => act(() => moveClock(ms));
 
 /** Retries `check` while real calls finish. The app's clock moves on `stepMs` each time. */
 export async function until(check, { stepMs = 20, tries = 1000 } = {}) {
@@ -76,6 +77,8 @@ export async function launchApp() {
 /** Stops the app as the system would: nothing gets the chance to save. */
 export async function killApp() {
   if (!store) return;
+  // A real clock never stands still, and redux-persist writes on a timer of no delay.
+  await act(() => jest.advanceTimersByTimeAsync(0));
   store.dispatch((_dispatch, _getState, context) => {
     context.current?.close("expired");
     context.current = null;

@@ -27,12 +27,11 @@ async function chooseDusk() {
   await pass(100);
 }
 
-test("Appearance saves itself", async () => {
+test("Appearance saves itself, even just before a kill", async () => {
   await launchSignedIn();
   await chooseDusk();
   await tap("Dark", "radio");
   await see("Always dark");
-  await pass(100);
   const store = await launchApp();
   expect(store.getState().preferences).toMatchObject({
     palette: "Dusk",

@@ -13,6 +13,7 @@ import {
   writeReflection,
 } from "@/src/services/storage/recordWrites";
 import { disk } from "@/test/__mocks__/@react-native-async-storage/async-storage";
+import { moveClock } from "@/test/clock";
 import { standIn, withStandIn } from "@/test/standIn";
 
 import { Outbox } from "../outbox";
@@ -37,7 +38,7 @@ export async function eventually(check, stepMs = 0) {
       if (left === 0) throw error;
     }
     await realSleep(10);
-    await jest.advanceTimersByTimeAsync(stepMs);
+    await moveClock(stepMs);
   }
 }
 

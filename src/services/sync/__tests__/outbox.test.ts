@@ -1,3 +1,5 @@
+import { setTimeout as realSleep } from "node:timers/promises";
+
 import { writeSession } from "@/src/services/storage/recordWrites";
 import { standIn } from "@/test/standIn";
 
@@ -74,9 +76,13 @@ test("a call that takes 15 s is given up, and uses one try", async () => {
   await standIn.fault({ mode: "delay", method: "PUT", ms: 600_000 });
   const start = Date.now();
   a.outbox.setOnline(true);
-  await eventually(() => expect(a.row(id).tries).toBe(1), 250);
+  // `moveClock` would wait for the call.
+  while (a.row(id).tries === 0) {
+    await realSleep(10);
+    await jest.advanceTimersByTimeAsync(250);
+  }
   expect(Date.now() - start).toBeGreaterThanOrEqual(15_000);
-  expect(a.row(id).syncState).toBe("local");
+  expect(a.row(id)).toMatchObject({ syncState: "local", tries: 1 });
 });
 
 test("being offline uses no tries, even when the connection drops mid-call", async () => {
