@@ -148,6 +148,19 @@ test("a partial or vanished file is never saved offline", async () => {
   await seeButton("Gentle rain, 1:00, playing");
 });
 
+test("a download that fails after the connection is back is made again", async () => {
+  let fail;
+  downloads.before = new Promise((_done, reject) => (fail = reject));
+  await openRain();
+  await until(() => expect(downloads.count).toBe(1));
+  downloads.before = Promise.resolve();
+  await act(async () => setConnected(false));
+  await act(async () => setConnected(true));
+  fail(new Error("The connection was lost."));
+  await see("Saved offline");
+  expect([downloads.count, files.size]).toEqual([2, 1]);
+});
+
 test("a cached file that won't play is fetched again", async () => {
   await playRain();
   for (const bytes of files.values()) bytes.fill(0);

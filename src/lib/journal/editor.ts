@@ -27,6 +27,7 @@ export class Editor {
   private queue: Promise<unknown> = Promise.resolve();
   private edits = 0;
   private abandoned = false;
+  private conversionAsked = false;
   private unwrittenTake: Take["bytes"] | null = null;
   /** The draft that storage holds, if any. */
   private kept: Draft | null;
@@ -74,25 +75,15 @@ export class Editor {
 
   /** Makes the waiting recording the voice note. If that can't be done now, it goes on waiting. */
   async convertTake(): Promise<void> {
-    const { take } = this.state.draft;
-    if (!take || this.state.converting || this.unwrittenTake) return;
-    const { voices, toAac, newId } = this.storage;
-    const wanted = (): boolean =>
-      !this.abandoned && this.state.draft.take === take;
-
+    if (!this.state.draft.take) return;
+    // An attempt under way may be bound to fail, so a call during it earns another.
+    this.conversionAsked = true;
+    if (this.state.converting) return;
     this.set({ converting: true });
-    const aac = await voices
-      .read(take.name)
-      .then(toAac)
-      .catch(() => null);
-    if (aac && wanted())
-      await this.inTurn(async () => {
-        const voicePath = `${newId()}.m4a`;
-        await voices.write(voicePath, aac);
-        if (!wanted()) return voices.remove(voicePath);
-        this.edit({ voicePath, voiceDurationS: take.seconds, take: null });
-        await this.store();
-      });
+    while (this.conversionAsked) {
+      this.conversionAsked = false;
+      await this.attemptConversion();
+    }
     this.set({ converting: false });
   }
 
@@ -136,6 +127,27 @@ export class Editor {
       );
     this.queue = turn;
     return turn;
+  }
+
+  private async attemptConversion(): Promise<void> {
+    const { take } = this.state.draft;
+    if (!take || this.unwrittenTake) return;
+    const { voices, toAac, newId } = this.storage;
+    const wanted = (): boolean =>
+      !this.abandoned && this.state.draft.take === take;
+
+    const aac = await voices
+      .read(take.name)
+      .then(toAac)
+      .catch(() => null);
+    if (aac && wanted())
+      await this.inTurn(async () => {
+        const voicePath = `${newId()}.m4a`;
+        await voices.write(voicePath, aac);
+        if (!wanted()) return voices.remove(voicePath);
+        this.edit({ voicePath, voiceDurationS: take.seconds, take: null });
+        await this.store();
+      });
   }
 
   private async store(): Promise<void> {

@@ -9,7 +9,7 @@ export class TrackSource {
   private file: SoundLink | null = null;
   private link: SoundLink | null = null;
   private openedFile = false;
-  private saving = false;
+  private saving: Promise<unknown> = Promise.resolve();
   private readonly wanted = new AbortController();
 
   constructor(
@@ -31,28 +31,32 @@ export class TrackSource {
     if (this.openedFile) await soundCache.remove(this.sound.id);
   }
 
-  /** Makes sure that the track is cached. Resolves to the file's address if it takes a stream's place. */
-  async save(): Promise<string | null> {
-    if (this.saving) return null;
-    this.saving = true;
-    const { sound, file, link } = this;
-    this.link = null;
-    try {
-      if (file) await soundCache.markPlayed(sound.id);
-      // A different size means that an editor replaced the audio. Zero means that the server lost it.
-      if (file && [0, file.sizeBytes].includes(sound.sizeBytes)) return null;
-      const signed = link ?? (await this.sign());
-      if (signed.sizeBytes === file?.sizeBytes) return null;
-      await soundCache.download(sound, signed, this.wanted.signal);
-      this.file = await soundCache.find(sound.id);
-      return this.file?.url ?? null;
-    } finally {
-      this.saving = false;
-    }
+  /**
+   * Makes sure that the track is cached. Resolves to the file's address if it takes a stream's place.
+   * It waits its turn behind a download under way, which may be bound to fail.
+   */
+  save(): Promise<string | null> {
+    const turn = this.saving.then(() => this.attemptSave());
+    this.saving = turn.catch(() => undefined);
+    return turn;
   }
 
   abandon(): void {
     this.wanted.abort();
+  }
+
+  private async attemptSave(): Promise<string | null> {
+    if (this.wanted.signal.aborted) return null;
+    const { sound, file, link } = this;
+    this.link = null;
+    if (file) await soundCache.markPlayed(sound.id);
+    // A different size means that an editor replaced the audio. Zero means that the server lost it.
+    if (file && [0, file.sizeBytes].includes(sound.sizeBytes)) return null;
+    const signed = link ?? (await this.sign());
+    if (signed.sizeBytes === file?.sizeBytes) return null;
+    await soundCache.download(sound, signed, this.wanted.signal);
+    this.file = await soundCache.find(sound.id);
+    return this.file?.url ?? null;
   }
 
   private async sign(): Promise<SoundLink> {

@@ -118,6 +118,27 @@ test("a recording outlasts a full disk, a missing encoder and a restart", async 
   });
 });
 
+test.each([
+  ["the connection comes back", (editor) => editor.convertTake(), 101],
+  ["another recording is made", (editor) => editor.addVoice(take(2)), 102],
+])(
+  "when %s during a conversion that then fails, it converts again",
+  async (_what, happen, file) => {
+    const { faults, open, stored } = aDevice();
+    const editor = open();
+    let fail;
+    faults.encoder = () => new Promise((_done, reject) => (fail = reject));
+    await editor.addVoice(take(1));
+    await settle();
+    faults.encoder = async () => {};
+    await happen(editor);
+    fail(new Error("Offline."));
+    await settle();
+    expect(stored()).toMatchObject({ drafts: [], files: [file] });
+    expect(editor.state.converting).toBe(false);
+  },
+);
+
 test.each(["remove", "removeVoice"])(
   "%s during a conversion leaves nothing behind",
   async (action) => {
