@@ -29,7 +29,8 @@ test("neither of two tabs erases the other's records", async ({
   member,
 }) => {
   const other = await secondTab(context, server);
-  await context.route("**/reflections*", (route) => route.abort());
+  // Left unanswered, since refusals would use up an entry's three tries in ten seconds.
+  await context.route("**/reflections*", () => {});
   await Promise.all([write(page, "From one"), write(other, "From two")]);
   await expect(entry(page, "From two")).toBeVisible();
   await expect(entry(other, "From one")).toBeVisible();
