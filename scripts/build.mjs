@@ -111,7 +111,7 @@ await buildIfStale("web", WEB_SOURCES, async (version) => {
   const files = filesIn("dist/web").filter((name) =>
     /\.(js|ttf|wav)$/.test(name),
   );
-  for (const file of files) {
+  for (const file of [...files, "dist/web/index.html"]) {
     const bytes = readFileSync(file);
     writeFileSync(`${file}.br`, brotliCompressSync(bytes));
     writeFileSync(`${file}.gz`, gzipSync(bytes));

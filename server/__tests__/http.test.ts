@@ -82,6 +82,12 @@ describe("the web app's files", () => {
     assert.ok(!policy.includes("upgrade-insecure-requests"));
     assert.equal(headers.get("strict-transport-security"), null);
   });
+
+  it("cut off a page that opened them, and ask for no process of their own", async () => {
+    const { headers } = await server.get("/");
+    assert.equal(headers.get("cross-origin-opener-policy"), "same-origin");
+    assert.equal(headers.get("origin-agent-cluster"), null);
+  });
 });
 
 describe("behind HTTPS", () => {

@@ -24,6 +24,8 @@ export async function setSafeHeaders(api: Api, config: Config): Promise<void> {
         ...(https && { upgradeInsecureRequests: [] }),
       },
     },
+    // Only a hint about resources, and Chromium would hold the page up to start another process for it.
+    originAgentCluster: false,
     strictTransportSecurity: https && { includeSubDomains: false },
     xFrameOptions: { action: "deny" },
   });
