@@ -1,6 +1,7 @@
 import { messageOf } from "../errors";
 import { sameContent } from "../records/content";
 import type { Reflection } from "../schemas/records";
+import { takingTurns } from "../turns";
 import {
   isBlank,
   needsKeeping,
@@ -24,7 +25,7 @@ export interface EditorState {
 export class Editor {
   state: EditorState;
   private readonly listeners = new Set<() => void>();
-  private queue: Promise<unknown> = Promise.resolve();
+  private readonly queue = takingTurns();
   private edits = 0;
   private abandoned = false;
   private conversionAsked = false;
@@ -116,17 +117,13 @@ export class Editor {
   }
 
   private inTurn(work: () => Promise<void>): Promise<boolean> {
-    const turn = this.queue
-      .then(() => (this.abandoned ? undefined : work()))
-      .then(
-        () => true,
-        (error) => {
-          this.set({ error: messageOf(error) });
-          return false;
-        },
-      );
-    this.queue = turn;
-    return turn;
+    return this.queue(async () => (this.abandoned ? undefined : work())).then(
+      () => true,
+      (error) => {
+        this.set({ error: messageOf(error) });
+        return false;
+      },
+    );
   }
 
   private async attemptConversion(): Promise<void> {

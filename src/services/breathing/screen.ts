@@ -1,24 +1,24 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
 
+import { takingTurns } from "@/src/lib/turns";
+
 import { lowerBrightness } from "./brightness";
 
 /** Turns an effect on and off in the order asked, however slowly the device answers. One that it refuses is passed over. */
 function switchFor(
   turnOn: () => Promise<() => Promise<void>>,
 ): (on: boolean) => void {
-  let queue = Promise.resolve();
+  const inTurn = takingTurns();
   let turnOff: (() => Promise<void>) | null = null;
   return (on) => {
-    queue = queue
-      .then(async () => {
-        if (on) turnOff ??= await turnOn();
-        else {
-          const undo = turnOff;
-          turnOff = null;
-          await undo?.();
-        }
-      })
-      .catch(() => undefined);
+    inTurn(async () => {
+      if (on) turnOff ??= await turnOn();
+      else {
+        const undo = turnOff;
+        turnOff = null;
+        await undo?.();
+      }
+    }).catch(() => undefined);
   };
 }
 

@@ -1,4 +1,5 @@
 import type { Sound } from "@/src/lib/schemas/catalogue";
+import { takingTurns } from "@/src/lib/turns";
 
 import type { Api } from "../api/client";
 import { serverUrl } from "../api/serverUrl";
@@ -9,7 +10,7 @@ export class TrackSource {
   private file: SoundLink | null = null;
   private link: SoundLink | null = null;
   private openedFile = false;
-  private saving: Promise<unknown> = Promise.resolve();
+  private readonly inTurn = takingTurns();
   private readonly wanted = new AbortController();
 
   constructor(
@@ -36,9 +37,7 @@ export class TrackSource {
    * It waits its turn behind a download under way, which may be bound to fail.
    */
   save(): Promise<string | null> {
-    const turn = this.saving.then(() => this.attemptSave());
-    this.saving = turn.catch(() => undefined);
-    return turn;
+    return this.inTurn(() => this.attemptSave());
   }
 
   abandon(): void {
