@@ -23,7 +23,7 @@ const cacheName = PREFIX + VERSION;
 /** A server that takes longer than this to send the page is as good as unreachable. */
 const PAGE_WAIT_MS = 1500;
 
-async function kept(request: Request | string): Promise<Response> {
+async function fromCache(request: Request | string): Promise<Response> {
   return (
     (await caches.match(request, { cacheName, ignoreVary: true })) ??
     fetch(request)
@@ -35,7 +35,7 @@ async function page(): Promise<Response> {
   const fresh = await fetch("/", {
     signal: AbortSignal.timeout(PAGE_WAIT_MS),
   }).catch(() => null);
-  return fresh?.ok ? fresh : kept("/");
+  return fresh?.ok ? fresh : fromCache("/");
 }
 
 async function dropOlderReleases(): Promise<void> {
@@ -61,7 +61,8 @@ self.addEventListener("fetch", (event) => {
   const { pathname } = new URL(event.request.url);
   if (event.request.mode === "navigate" && pathname === "/")
     event.respondWith(page());
-  else if (FILES.includes(pathname)) event.respondWith(kept(event.request));
+  else if (FILES.includes(pathname))
+    event.respondWith(fromCache(event.request));
 });
 
 export {};

@@ -81,7 +81,7 @@ export async function killApp() {
   await act(() => jest.advanceTimersByTimeAsync(0));
   store.dispatch((_dispatch, _getState, context) => {
     context.current?.close("expired");
-    context.current = null;
+    context.slot.open = null;
   });
   store = null;
   await cleanupAsync();

@@ -18,7 +18,7 @@ import { migrate } from "./migrate";
 import type { Tables } from "./tables";
 
 /** Longer statements are batches, whose text differs with their size. */
-const KEPT_STATEMENT_LENGTH = 600;
+const MAX_CACHED_STATEMENT = 600;
 
 class Driver extends SqliteDriver {
   /** A writer takes the lock at once. Asking midway fails without waiting if a console holds it. */
@@ -43,7 +43,7 @@ function dialectOf(file: Sqlite.Database): Dialect {
   const statements = new Map<string, Sqlite.Statement>();
   const prepare = (text: string): Sqlite.Statement => {
     const statement = statements.get(text) ?? file.prepare(text);
-    if (text.length <= KEPT_STATEMENT_LENGTH) statements.set(text, statement);
+    if (text.length <= MAX_CACHED_STATEMENT) statements.set(text, statement);
     return statement;
   };
   const database = {

@@ -4,7 +4,7 @@ import type { Streak } from "../../src/lib/schemas/progress";
 import type { Scope } from "../db/member";
 import { countedDates } from "../records/store";
 
-const KEPT_RUNS = 100;
+const MAX_STORED_RUNS = 100;
 
 /**
  * The latest runs of days that devices have reported and the records don't show. A newer streak
@@ -26,7 +26,7 @@ function unrecordedRuns(reported: Streak[], dates: Set<string>): Streak[] {
   }
   return [...longest]
     .sort(([a], [b]) => b.localeCompare(a))
-    .slice(0, KEPT_RUNS)
+    .slice(0, MAX_STORED_RUNS)
     .map(([lastActiveDate, current]) => ({
       current,
       best: current,

@@ -6,9 +6,9 @@ import { Text } from "react-native-paper";
 
 import DurationPicker from "@/src/components/breathing/DurationPicker";
 import RitualRow from "@/src/components/breathing/RitualRow";
-import Action from "@/src/components/common/Action";
+import Button from "@/src/components/common/Button";
 import Page from "@/src/components/common/Page";
-import Quiet from "@/src/components/common/Quiet";
+import MutedText from "@/src/components/common/MutedText";
 import Section from "@/src/components/common/Section";
 import { usePremium } from "@/src/hooks/usePremium";
 import { useAppDispatch, useAppSelector } from "@/src/hooks/useStore";
@@ -20,7 +20,7 @@ import {
   selectDefaultRitual,
   selectRituals,
 } from "@/src/store/selectors/breathing";
-import { preferencesChanged } from "@/src/store/slices/preferencesSlice";
+import { deviceSettingsChanged } from "@/src/store/slices/deviceSettingsSlice";
 import { startRitual } from "@/src/store/thunks/breathing";
 import { layout } from "@/src/ui/styles/layout";
 
@@ -30,8 +30,8 @@ export default function BreatheScreen(): ReactElement {
   const premium = usePremium();
   const rituals = useAppSelector(selectRituals);
   const fallback = useAppSelector(selectDefaultRitual);
-  const ritualId = useAppSelector((state) => state.preferences.ritualId);
-  const minutes = useAppSelector((state) => state.preferences.minutes);
+  const ritualId = useAppSelector((state) => state.deviceSettings.ritualId);
+  const minutes = useAppSelector((state) => state.deviceSettings.minutes);
   const [validMinutes, setValidMinutes] = useState(true);
 
   const isLocked = (ritual: Ritual): boolean => ritual.premium && !premium;
@@ -46,13 +46,13 @@ export default function BreatheScreen(): ReactElement {
 
   function chooseMinutes(typed: number | null): void {
     setValidMinutes(typed !== null);
-    if (typed !== null) dispatch(preferencesChanged({ minutes: typed }));
+    if (typed !== null) dispatch(deviceSettingsChanged({ minutes: typed }));
   }
 
   function chooseRitual(ritual: Ritual): void {
     if (isLocked(ritual))
       navigation.navigate("Paywall", { ritualId: ritual.id });
-    else dispatch(preferencesChanged({ ritualId: ritual.id }));
+    else dispatch(deviceSettingsChanged({ ritualId: ritual.id }));
   }
 
   function start(): void {
@@ -64,13 +64,13 @@ export default function BreatheScreen(): ReactElement {
     <View style={layout.row}>
       <View style={styles.summary}>
         <Text variant="titleMedium">{chosen.name}</Text>
-        <Quiet aria-live="polite">
+        <MutedText aria-live="polite">
           {validMinutes
             ? `${countOf(cycles, "breath")}, ${clockTime(totalMs / 1000)}`
             : "Choose a duration"}
-        </Quiet>
+        </MutedText>
       </View>
-      <Action
+      <Button
         mode="contained"
         icon={mdiPlay}
         disabled={!validMinutes}
@@ -78,7 +78,7 @@ export default function BreatheScreen(): ReactElement {
         style={styles.button}
       >
         Start
-      </Action>
+      </Button>
     </View>
   );
   return (
@@ -97,15 +97,15 @@ export default function BreatheScreen(): ReactElement {
           ))}
         </View>
       </Section>
-      <Action
+      <Button
         icon={mdiGestureTap}
         onPress={() => navigation.navigate("FeelPattern")}
       >
         Feel the pattern
-      </Action>
-      <Quiet variant="bodySmall">
+      </Button>
+      <MutedText variant="bodySmall">
         {"Stop if you feel dizzy, and don't practise while driving."}
-      </Quiet>
+      </MutedText>
     </Page>
   );
 }

@@ -5,7 +5,7 @@ import { Text, useTheme } from "react-native-paper";
 
 import BreathCircle from "@/src/components/breathing/BreathCircle";
 import HapticsNotice from "@/src/components/breathing/HapticsNotice";
-import Action from "@/src/components/common/Action";
+import Button from "@/src/components/common/Button";
 import Page from "@/src/components/common/Page";
 import { PHASE_LABELS } from "@/src/constants/breathing";
 import { useEmblemSize } from "@/src/hooks/useEmblemSize";
@@ -33,9 +33,9 @@ export default function FeelPatternScreen(): ReactElement {
         label={phase ? PHASE_LABELS[phase.kind] : "Ready"}
         size={size}
       />
-      <Action mode="contained" icon={mdiPlay} onPress={play}>
+      <Button mode="contained" icon={mdiPlay} onPress={play}>
         Play one breath
-      </Action>
+      </Button>
       <View>
         {FEELS.map(([kind, feel]) => (
           <Text

@@ -1,10 +1,10 @@
 import { useEffect, type ReactElement } from "react";
 
-import Doorway from "@/src/components/account/Doorway";
-import Action from "@/src/components/common/Action";
+import EntryLayout from "@/src/components/account/EntryLayout";
+import Button from "@/src/components/common/Button";
 import ErrorText from "@/src/components/common/ErrorText";
 import Panel from "@/src/components/common/Panel";
-import Quiet from "@/src/components/common/Quiet";
+import MutedText from "@/src/components/common/MutedText";
 import UnlockForm from "@/src/components/lock/UnlockForm";
 import { useAppDispatch, useAppSelector } from "@/src/hooks/useStore";
 import { leaveOnBack } from "@/src/services/lock/backButton";
@@ -19,19 +19,19 @@ export default function LockScreen(): ReactElement {
   useEffect(() => leaveOnBack(), []);
 
   return (
-    <Doorway title="Locked" reservedHeight={460}>
+    <EntryLayout title="Locked" reservedHeight={460}>
       <Panel>
         {unreadable ? (
           <>
             <ErrorText>
               {"The lock's settings couldn't be read, so the app stays locked."}
             </ErrorText>
-            <Action
+            <Button
               mode="contained"
               onPress={() => void dispatch(reloadLock())}
             >
               Try again
-            </Action>
+            </Button>
           </>
         ) : (
           <UnlockForm
@@ -40,15 +40,15 @@ export default function LockScreen(): ReactElement {
           />
         )}
       </Panel>
-      <Action
+      <Button
         mode="text"
         onPress={() => void dispatch(closeAccount("forgotPin"))}
       >
         Forgot PIN
-      </Action>
-      <Quiet variant="bodySmall" style={layout.centredText}>
+      </Button>
+      <MutedText variant="bodySmall" style={layout.centredText}>
         That signs you out and erases nothing.
-      </Quiet>
-    </Doorway>
+      </MutedText>
+    </EntryLayout>
   );
 }

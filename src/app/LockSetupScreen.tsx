@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 
-import Doorway from "@/src/components/account/Doorway";
-import Action from "@/src/components/common/Action";
+import EntryLayout from "@/src/components/account/EntryLayout";
+import Button from "@/src/components/common/Button";
 import Panel from "@/src/components/common/Panel";
 import LockSetupForm from "@/src/components/lock/LockSetupForm";
 import { useAppDispatch } from "@/src/hooks/useStore";
@@ -10,7 +10,7 @@ import { setupOfferChanged } from "@/src/store/slices/lockSlice";
 export default function LockSetupScreen(): ReactElement {
   const dispatch = useAppDispatch();
   return (
-    <Doorway
+    <EntryLayout
       title="Keep your journal private"
       words="Lock the app on this device. You can change this later in Settings."
       reservedHeight={600}
@@ -18,9 +18,9 @@ export default function LockSetupScreen(): ReactElement {
       <Panel>
         <LockSetupForm />
       </Panel>
-      <Action mode="text" onPress={() => dispatch(setupOfferChanged(false))}>
+      <Button mode="text" onPress={() => dispatch(setupOfferChanged(false))}>
         Skip
-      </Action>
-    </Doorway>
+      </Button>
+    </EntryLayout>
   );
 }

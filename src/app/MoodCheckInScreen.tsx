@@ -3,7 +3,7 @@ import { useState, type ReactElement } from "react";
 import { useController, useForm } from "react-hook-form";
 import { StyleSheet } from "react-native";
 
-import Action from "@/src/components/common/Action";
+import Button from "@/src/components/common/Button";
 import Choice from "@/src/components/common/Choice";
 import Confirm from "@/src/components/common/Confirm";
 import CountedField from "@/src/components/common/CountedField";
@@ -20,7 +20,7 @@ import { LIMITS } from "@/src/lib/limits";
 import { moodFormSchema } from "@/src/lib/schemas/records";
 import { MOOD_TAGS, type MoodTag } from "@/src/lib/vocabulary";
 import { notify } from "@/src/store/slices/statusSlice";
-import { keep } from "@/src/store/thunks/kept";
+import { changeAccountValue } from "@/src/store/thunks/accountValues";
 import { saveMood } from "@/src/store/thunks/records";
 
 import type { ScreenProps } from "./navigation/routes";
@@ -31,11 +31,11 @@ export default function MoodCheckInScreen({
   route,
 }: ScreenProps<"MoodCheckIn">): ReactElement {
   const dispatch = useAppDispatch();
-  const keptNote = useAppSelector((state) => state.kept.checkInNote);
+  const draftNote = useAppSelector((state) => state.accountValues.checkInNote);
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(moodFormSchema),
     mode: "onChange",
-    defaultValues: { mood: route.params?.mood, tags: [], note: keptNote },
+    defaultValues: { mood: route.params?.mood, tags: [], note: draftNote },
   });
   const mood = useController({ control, name: "mood" });
   const tags = useController({ control, name: "tags" });
@@ -55,7 +55,9 @@ export default function MoodCheckInScreen({
 
   // Kept as it is typed, since the sign-in or the app may end first. If storage is full, Save says so.
   function keepNote(text: string): void {
-    dispatch(keep("checkInNote", () => text)).catch(() => undefined);
+    dispatch(changeAccountValue("checkInNote", () => text)).catch(
+      () => undefined,
+    );
   }
 
   function close(): void {
@@ -79,13 +81,13 @@ export default function MoodCheckInScreen({
   const footer = (
     <>
       <ErrorText>{saving.error}</ErrorText>
-      <Action
+      <Button
         mode="contained"
         disabled={saved}
         onPress={() => void saving.run(save)}
       >
         Save
-      </Action>
+      </Button>
     </>
   );
   return (

@@ -4,11 +4,11 @@ import { Text, useTheme } from "react-native-paper";
 
 import Emblem from "@/src/components/common/Emblem";
 import Page from "@/src/components/common/Page";
-import Quiet from "@/src/components/common/Quiet";
+import MutedText from "@/src/components/common/MutedText";
 import PlanOffer from "@/src/components/premium/PlanOffer";
 import { useAppDispatch, useAppSelector } from "@/src/hooks/useStore";
 import { selectRituals } from "@/src/store/selectors/breathing";
-import { preferencesChanged } from "@/src/store/slices/preferencesSlice";
+import { deviceSettingsChanged } from "@/src/store/slices/deviceSettingsSlice";
 import { notify } from "@/src/store/slices/statusSlice";
 import { startRitual } from "@/src/store/thunks/breathing";
 import { playSound } from "@/src/store/thunks/sounds";
@@ -35,7 +35,7 @@ export default function PaywallScreen({
     const here = navigation.isFocused();
     const watching = here && AppState.currentState !== "background";
     if (watching && ritual) {
-      dispatch(preferencesChanged({ ritualId: ritual.id }));
+      dispatch(deviceSettingsChanged({ ritualId: ritual.id }));
       dispatch(startRitual(ritual));
       navigation.replace("Session");
     } else if (watching && sound) {
@@ -54,10 +54,10 @@ export default function PaywallScreen({
         <Text variant="headlineSmall" style={layout.centredText}>
           {wanted ? `Unlock ${wanted}` : "More ways to unwind"}
         </Text>
-        <Quiet variant="bodyLarge" style={layout.centredText}>
+        <MutedText variant="bodyLarge" style={layout.centredText}>
           Premium opens every ritual and sound. Your records stay yours when it
           ends.
-        </Quiet>
+        </MutedText>
       </View>
       <PlanOffer onUnlocked={() => void goOn()} />
     </Page>

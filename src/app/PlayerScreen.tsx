@@ -1,7 +1,7 @@
 import { useEffect, type ReactElement } from "react";
 
 import Page from "@/src/components/common/Page";
-import Quiet from "@/src/components/common/Quiet";
+import MutedText from "@/src/components/common/MutedText";
 import NowPlaying from "@/src/components/sounds/NowPlaying";
 import PlayerControls from "@/src/components/sounds/PlayerControls";
 import { useAppDispatch, useAppSelector } from "@/src/hooks/useStore";
@@ -21,9 +21,9 @@ export default function PlayerScreen(): ReactElement {
           <PlayerControls />
         </>
       ) : (
-        <Quiet variant="bodyLarge">
+        <MutedText variant="bodyLarge">
           Nothing is playing. Choose a track in Sounds.
-        </Quiet>
+        </MutedText>
       )}
     </Page>
   );

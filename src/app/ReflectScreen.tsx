@@ -4,7 +4,7 @@ import { useCallback, useState, type ReactElement } from "react";
 import { FlatList, StyleSheet, View } from "react-native";
 import { ActivityIndicator } from "react-native-paper";
 
-import Action from "@/src/components/common/Action";
+import Button from "@/src/components/common/Button";
 import Page from "@/src/components/common/Page";
 import EmptyState from "@/src/components/reflect/EmptyState";
 import EntryRow from "@/src/components/reflect/EntryRow";
@@ -46,16 +46,16 @@ export default function ReflectScreen(): ReactElement {
           title="Your first reflection starts here"
           hint="Write a few lines, or say them aloud."
         >
-          <Action mode="contained" icon={mdiPlus} onPress={open}>
+          <Button mode="contained" icon={mdiPlus} onPress={open}>
             New
-          </Action>
+          </Button>
         </EmptyState>
       </Page>
     );
 
   const nothingFound = loaded ? (
     <EmptyState icon={mdiMagnify} title="No reflections match">
-      <Action onPress={() => setQuery("")}>Clear search</Action>
+      <Button onPress={() => setQuery("")}>Clear search</Button>
     </EmptyState>
   ) : (
     <ActivityIndicator aria-label="Loading reflections" style={layout.fill} />

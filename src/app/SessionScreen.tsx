@@ -3,9 +3,9 @@ import { useEffect, useState, type ReactElement } from "react";
 
 import RunningSession from "@/src/components/breathing/RunningSession";
 import SessionClosing from "@/src/components/breathing/SessionClosing";
-import Action from "@/src/components/common/Action";
-import Prompt from "@/src/components/common/Prompt";
-import Quiet from "@/src/components/common/Quiet";
+import Button from "@/src/components/common/Button";
+import Dialog from "@/src/components/common/Dialog";
+import MutedText from "@/src/components/common/MutedText";
 import { useAppDispatch, useAppSelector } from "@/src/hooks/useStore";
 import {
   endBreathing,
@@ -57,22 +57,22 @@ export default function SessionScreen({
     <>
       <RunningSession title={setup.title} />
       {asking && (
-        <Prompt
+        <Dialog
           title="End this session?"
           onDismiss={() => setAsking(false)}
           actions={
             <>
-              <Action mode="text" onPress={() => answer(resumeBreathing())}>
+              <Button mode="text" onPress={() => answer(resumeBreathing())}>
                 Keep going
-              </Action>
-              <Action mode="text" onPress={() => answer(endBreathing())}>
+              </Button>
+              <Button mode="text" onPress={() => answer(endBreathing())}>
                 End and save
-              </Action>
+              </Button>
             </>
           }
         >
-          <Quiet>It is paused. The time so far will be saved.</Quiet>
-        </Prompt>
+          <MutedText>It is paused. The time so far will be saved.</MutedText>
+        </Dialog>
       )}
     </>
   );

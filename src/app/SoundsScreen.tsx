@@ -3,10 +3,10 @@ import { useCallback, useMemo, useState, type ReactElement } from "react";
 import { SectionList, StyleSheet, View } from "react-native";
 import { Icon, Text, useTheme } from "react-native-paper";
 
-import Action from "@/src/components/common/Action";
+import Button from "@/src/components/common/Button";
 import Callout from "@/src/components/common/Callout";
 import Footer from "@/src/components/common/Footer";
-import Quiet from "@/src/components/common/Quiet";
+import MutedText from "@/src/components/common/MutedText";
 import SoundBar from "@/src/components/sounds/SoundBar";
 import TrackRow from "@/src/components/sounds/TrackRow";
 import { CATEGORIES } from "@/src/constants/sounds";
@@ -51,12 +51,12 @@ export default function SoundsScreen(): ReactElement {
   );
 
   const empty = fetching ? (
-    <Quiet variant="bodyLarge">Loading the sounds…</Quiet>
+    <MutedText variant="bodyLarge">Loading the sounds…</MutedText>
   ) : (
     <Callout message="The sounds couldn't be loaded. Check your connection.">
-      <Action mode="text" onPress={refresh}>
+      <Button mode="text" onPress={refresh}>
         Retry
-      </Action>
+      </Button>
     </Callout>
   );
 

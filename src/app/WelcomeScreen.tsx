@@ -1,13 +1,13 @@
 import type { ReactElement } from "react";
 
 import ClosedNotice from "@/src/components/account/ClosedNotice";
-import Doorway from "@/src/components/account/Doorway";
+import EntryLayout from "@/src/components/account/EntryLayout";
 import EmailSignIn from "@/src/components/account/EmailSignIn";
 import PasskeySignIn from "@/src/components/account/PasskeySignIn";
 
 export default function WelcomeScreen(): ReactElement {
   return (
-    <Doorway
+    <EntryLayout
       title="Calmer in about a minute, with your eyes closed."
       words="Gentle pulses pace your breath. A private journal and quiet sounds are here when you want them."
       reservedHeight={520}
@@ -15,6 +15,6 @@ export default function WelcomeScreen(): ReactElement {
       <ClosedNotice />
       <EmailSignIn />
       <PasskeySignIn />
-    </Doorway>
+    </EntryLayout>
   );
 }

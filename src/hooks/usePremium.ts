@@ -4,7 +4,9 @@ import { useNow } from "./useNow";
 import { useAppSelector } from "./useStore";
 
 export function usePremium(): boolean {
-  const entitlement = useAppSelector((state) => state.kept.entitlement);
+  const entitlement = useAppSelector(
+    (state) => state.accountValues.entitlement,
+  );
   const now = useNow(entitlement ? graceEnd(entitlement.expiresAt) : undefined);
   return unlocksPremium(entitlement, now);
 }

@@ -5,7 +5,7 @@ import { useStore } from "react-redux";
 import type { LivePhase, Pacer } from "@/src/lib/breathing/pacer";
 import type { Pattern } from "@/src/lib/breathing/pattern";
 import { planSample } from "@/src/lib/breathing/plan";
-import { createCuedPacer } from "@/src/services/breathing/cuedPacer";
+import { createCuedPacer } from "@/src/services/breathing/liveSession";
 import type { RootState } from "@/src/store/types";
 
 /** Plays one breath that isn't a session. It stops when its screen or the app is left. */
@@ -30,7 +30,7 @@ export function useSample(pattern: Pattern): {
     pacer.current?.end();
     pacer.current = createCuedPacer(
       planSample(pattern),
-      () => store.getState().preferences,
+      () => store.getState().deviceSettings,
       (pace) => setPhase(pace.status === "running" ? pace.phase : null),
     );
     pacer.current.play(0);

@@ -16,7 +16,7 @@ export function holdBackgroundWork(): () => void {
 }
 
 /** Background work awaits this before each of its steps. */
-export function whenCalm(): Promise<void> {
+export function whenNotPacing(): Promise<void> {
   return holds === 0
     ? Promise.resolve()
     : new Promise((go) => waiting.push(go));

@@ -12,7 +12,7 @@ export interface FileToShare {
 }
 
 /** Android's sheet closes before the app that was chosen has read the file. */
-const KEPT_MS = 5 * 60_000;
+const REMOVE_AFTER_MS = 5 * 60_000;
 
 const sharedFolder = (): Directory => new Directory(Paths.cache, "shared");
 
@@ -37,7 +37,7 @@ export async function shareFile({
     }
     await duringOwnPrompt(() => shareAsync(file.uri, { mimeType }));
   } finally {
-    setTimeout(() => remove(folder), KEPT_MS);
+    setTimeout(() => remove(folder), REMOVE_AFTER_MS);
   }
 }
 

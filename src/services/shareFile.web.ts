@@ -1,7 +1,7 @@
 import type { FileToShare } from "./shareFile";
 
 /** Long enough for the browser to begin the download. */
-const KEPT_MS = 60_000;
+const REMOVE_AFTER_MS = 60_000;
 
 /** A browser downloads the file. */
 export async function shareFile({
@@ -15,7 +15,7 @@ export async function shareFile({
   );
   link.download = name;
   link.click();
-  setTimeout(() => URL.revokeObjectURL(link.href), KEPT_MS);
+  setTimeout(() => URL.revokeObjectURL(link.href), REMOVE_AFTER_MS);
 }
 
 /** A download leaves no copy with the app. */

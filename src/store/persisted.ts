@@ -13,7 +13,7 @@ import {
 import type * as z from "zod/mini";
 
 import { deviceStorage } from "@/src/services/storage/deviceStorage";
-import { SLOW_READ_MS } from "@/src/services/storage/patience";
+import { READ_TIMEOUT_MS } from "@/src/services/storage/readTimeout";
 
 /** The member chose to go on with new settings, in place of stored ones that can't be read. */
 export const unreadableStateReplaced = createAction("persisted/replaced");
@@ -43,7 +43,7 @@ export function persisted<S>(
       key,
       version,
       whitelist: Object.keys(schema.shape),
-      timeout: SLOW_READ_MS,
+      timeout: READ_TIMEOUT_MS,
       writeFailHandler: onWriteFailed,
       storage: {
         getItem: (name: string) => deviceStorage.getItem(name),

@@ -2,10 +2,13 @@ import { combineReducers } from "@reduxjs/toolkit";
 
 import { accountSlice } from "./slices/accountSlice";
 import { breathingSlice } from "./slices/breathingSlice";
-import { keptSlice } from "./slices/keptSlice";
+import { accountValuesSlice } from "./slices/accountValuesSlice";
 import { lockSlice } from "./slices/lockSlice";
 import { catalogueSchema, catalogueSlice } from "./slices/catalogueSlice";
-import { preferencesSchema, preferencesSlice } from "./slices/preferencesSlice";
+import {
+  deviceSettingsSchema,
+  deviceSettingsSlice,
+} from "./slices/deviceSettingsSlice";
 import { progressSlice } from "./slices/progressSlice";
 import { recordsReducer } from "./slices/recordsSlice";
 import { soundSettingsSchema, soundsSlice } from "./slices/soundsSlice";
@@ -22,15 +25,15 @@ export function createRootReducer(onWriteFailed: () => void) {
     progress: progressSlice.reducer,
     breathing: breathingSlice.reducer,
     lock: lockSlice.reducer,
-    kept: keptSlice.reducer,
+    accountValues: accountValuesSlice.reducer,
     sounds: persisted(
       soundsSlice.reducer,
       { key: "sounds", schema: soundSettingsSchema },
       onWriteFailed,
     ),
-    preferences: persisted(
-      preferencesSlice.reducer,
-      { key: "preferences", schema: preferencesSchema },
+    deviceSettings: persisted(
+      deviceSettingsSlice.reducer,
+      { key: "preferences", schema: deviceSettingsSchema },
       onWriteFailed,
     ),
     catalogue: persisted(

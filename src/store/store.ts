@@ -7,22 +7,25 @@ import { persistStore } from "redux-persist";
 
 import { messageOf } from "@/src/lib/errors";
 
+import { bindThunksToAccount, contextFor } from "./accountGuard";
 import { LISTENERS } from "./listeners";
 import { createRootReducer } from "./rootReducer";
 import { notify } from "./slices/statusSlice";
 import { openStoredAccount } from "./thunks/account";
-import {
-  Context,
-  type AppDispatch,
-  type Listen,
-  type RootState,
-} from "./types";
+import type { AccountSlot, AppDispatch, Listen, RootState } from "./types";
 
 export type AppStore = Store<RootState> & { dispatch: AppDispatch };
 
 /** Makes the store, reads the device's settings into it, and opens the account that was signed in. */
 export function launchStore(): AppStore {
-  const context = new Context();
+  const slot: AccountSlot = {
+    open: null,
+    closing: Promise.resolve(),
+    get dispatch() {
+      return store.dispatch;
+    },
+  };
+  const context = contextFor(slot, () => slot.open);
   const listeners = createListenerMiddleware({
     extra: context,
     onError: (error) => store.dispatch(notify(messageOf(error))),
@@ -41,7 +44,7 @@ export function launchStore(): AppStore {
         thunk: { extraArgument: context },
         immutableCheck: false,
         serializableCheck: false,
-      }).prepend(listeners.middleware),
+      }).prepend(bindThunksToAccount(slot), listeners.middleware),
     devTools: false,
   });
   for (const register of LISTENERS)

@@ -5,8 +5,9 @@ import type {
   UnknownAction,
 } from "@reduxjs/toolkit";
 
-import type { Pacer } from "@/src/lib/breathing/pacer";
+import type { Editor } from "@/src/lib/journal/editor";
 import type { Api } from "@/src/services/api/client";
+import type { LiveSession } from "@/src/services/breathing/liveSession";
 import type { Playback } from "@/src/services/sounds/playback";
 import type { AccountStorage } from "@/src/services/storage/accountStorage";
 import type { Outbox } from "@/src/services/sync/outbox";
@@ -14,30 +15,47 @@ import type { Outbox } from "@/src/services/sync/outbox";
 import type { createRootReducer } from "./rootReducer";
 import type { CloseReason } from "./slices/accountSlice";
 
-/** The signed-in account's services. Each is bound to that account, so nothing is stored or sent as another. */
-export interface OpenAccount {
+export interface StoreAccess {
+  dispatch: AppDispatch;
+  getState(): RootState;
+}
+
+/**
+ * All that lives as long as one account is open, beside its part of the state. Each service is bound
+ * to that account, so nothing is stored or sent as another. Its way to the store is guarded: see `guardStore`.
+ */
+export interface OpenAccount extends StoreAccess {
   userId: string;
   token: string;
   api: Api;
   storage: AccountStorage;
   outbox: Outbox;
-  /** Aborts when the account closes. */
+  breathing: LiveSession | null;
+  playback: Playback | null;
+  /** The sessions that this run of the app has checkpointed, and so isn't to recover. */
+  liveSessionIds: Set<string>;
+  /** Editors that are still converting a recording after their screens have gone. A reflection never has two. */
+  finishingEditors: Set<Editor>;
+  /** Aborts when the account closes. For effects beyond the store, such as a sound or a share sheet. */
   closed: AbortSignal;
   close(reason: CloseReason): void;
 }
 
-/** What thunks and listeners share beside the state. */
-export class Context {
-  current: OpenAccount | null = null;
-  pacer: Pacer | null = null;
-  playback: Playback | null = null;
+/** Holds whichever account is open. Only opening and closing one need it, and its `dispatch` is unguarded. */
+export interface AccountSlot {
+  open: OpenAccount | null;
   /** Settles when the last account has finished closing. */
-  closing: Promise<unknown> = Promise.resolve();
+  closing: Promise<unknown>;
+  dispatch: AppDispatch;
+}
 
-  get account(): OpenAccount {
-    if (!this.current) throw new Error("Sign in first.");
-    return this.current;
-  }
+/** What thunks and listeners get beside the state. */
+export interface Context {
+  /** For a thunk, the account that was open when its work began. For a listener, the one that is open now. */
+  readonly current: OpenAccount | null;
+  /** The same, for work that needs one. */
+  readonly account: OpenAccount;
+  readonly slot: AccountSlot;
 }
 
 export type RootState = ReturnType<ReturnType<typeof createRootReducer>>;

@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import { deviceStorage } from "@/src/services/storage/deviceStorage";
 import { selectSessions } from "@/src/store/selectors/records";
-import { preferencesChanged } from "@/src/store/slices/preferencesSlice";
+import { deviceSettingsChanged } from "@/src/store/slices/deviceSettingsSlice";
 import { closeAccount } from "@/src/store/thunks/account";
 import { setConnected } from "@/test/__mocks__/@react-native-community/netinfo";
 import { downloads, files } from "@/test/__mocks__/expo-file-system";
@@ -319,7 +319,7 @@ test("a paused sound gives up the audio before tones play, so that they don't st
   const { store } = await playRain();
   await tap("Pause");
   await tap("Close");
-  await act(async () => store.dispatch(preferencesChanged({ tones: true })));
+  await act(async () => store.dispatch(deviceSettingsChanged({ tones: true })));
   await tap("Home", "tab");
   await tap("Reset");
   await until(() =>

@@ -33,7 +33,7 @@ test("Appearance saves itself, even just before a kill", async () => {
   await tap("Dark", "radio");
   await see("Always dark");
   const store = await launchApp();
-  expect(store.getState().preferences).toMatchObject({
+  expect(store.getState().deviceSettings).toMatchObject({
     palette: "Dusk",
     themeMode: "dark",
   });
@@ -106,7 +106,7 @@ test("what the first release stored still opens", async () => {
   expect(store.getState()).toMatchObject({
     account: { user: { email: "member@example.com" } },
     status: { unreadableRows: false, unreadableSettings: false },
-    preferences: { palette: "Moss" },
+    deviceSettings: { palette: "Moss" },
     lock: { settings: { timeoutMin: 5 } },
     progress: { streak: { best: 1 }, badges: [{ code: "first_breath" }] },
     records: {

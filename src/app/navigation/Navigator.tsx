@@ -8,7 +8,7 @@ import { useMemo, type ReactElement } from "react";
 import { useTheme } from "react-native-paper";
 
 import Header from "@/src/components/common/Header";
-import IconAction from "@/src/components/common/IconAction";
+import IconButton from "@/src/components/common/IconButton";
 import { APP_NAME } from "@/src/lib/product";
 
 import SessionScreen from "../SessionScreen";
@@ -45,7 +45,7 @@ function StackHeader({
     <Header
       title={options.title ?? ""}
       left={
-        <IconAction icon={icon} label={label} onPress={navigation.goBack} />
+        <IconButton icon={icon} label={label} onPress={navigation.goBack} />
       }
       right={options.headerRight?.({ canGoBack: true })}
     />

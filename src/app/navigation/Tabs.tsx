@@ -11,7 +11,7 @@ import { useEffect, type ComponentType, type ReactElement } from "react";
 import { enableScreens, screensEnabled } from "react-native-screens";
 
 import Header from "@/src/components/common/Header";
-import IconAction from "@/src/components/common/IconAction";
+import IconButton from "@/src/components/common/IconButton";
 import TabBar from "@/src/components/shell/TabBar";
 import Icon from "@/src/ui/Icon";
 
@@ -43,7 +43,7 @@ export default function Tabs({
   }, []);
 
   const settings = (
-    <IconAction
+    <IconButton
       icon={mdiCogOutline}
       label="Settings"
       onPress={() => navigation.navigate("Settings")}

@@ -5,10 +5,10 @@ import {
   type ReactElement,
 } from "react";
 
-import Action from "@/src/components/common/Action";
+import Button from "@/src/components/common/Button";
 import Callout from "@/src/components/common/Callout";
 import Page from "@/src/components/common/Page";
-import { whenCalm } from "@/src/services/backgroundWork";
+import { whenNotPacing } from "@/src/services/backgroundWork";
 import { keepAppForOffline } from "@/src/services/offlineApp";
 
 const loaders: (() => Promise<unknown>)[] = [];
@@ -35,9 +35,9 @@ export function lazyScreen<P extends object>(
     return (
       <Page>
         <Callout message="This screen couldn't be loaded. Check your connection.">
-          <Action mode="text" onPress={() => setFailed(false)}>
+          <Button mode="text" onPress={() => setFailed(false)}>
             Retry
-          </Action>
+          </Button>
         </Callout>
       </Page>
     );
@@ -47,9 +47,9 @@ export function lazyScreen<P extends object>(
 /** Fetches every screen, so that each opens at once and offline. It waits while a session runs. */
 export async function prefetchScreens(): Promise<void> {
   for (const load of loaders) {
-    await whenCalm();
+    await whenNotPacing();
     await load().catch(() => undefined);
   }
-  await whenCalm();
+  await whenNotPacing();
   await keepAppForOffline();
 }

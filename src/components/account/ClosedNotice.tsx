@@ -18,7 +18,7 @@ const MESSAGES: Record<CloseReason, string> = {
 /** Says why the member is back on Welcome, and what became of their entries. */
 export default function ClosedNotice(): ReactElement | null {
   const reason = useAppSelector((state) => state.account.closedBecause);
-  const kept = useAppSelector((state) => state.account.keptUnsent);
+  const kept = useAppSelector((state) => state.account.hiddenUnsent);
   if (!reason) return null;
   const unsent =
     kept > 0

@@ -8,11 +8,11 @@ import { codeSchema, emailSchema } from "@/src/lib/schemas/account";
 import { sendCode, signIn } from "@/src/store/thunks/signIn";
 import { layout } from "@/src/ui/styles/layout";
 
-import Action from "../common/Action";
+import Button from "../common/Button";
 import Callout from "../common/Callout";
 import Field from "../common/Field";
 import Panel from "../common/Panel";
-import Quiet from "../common/Quiet";
+import MutedText from "../common/MutedText";
 
 export default function EmailSignIn(): ReactElement {
   const dispatch = useAppDispatch();
@@ -71,13 +71,13 @@ export default function EmailSignIn(): ReactElement {
             autoCorrect={false}
             onSubmitEditing={steps.send}
           />
-          <Action mode="contained" busy={task.busy} onPress={steps.send}>
+          <Button mode="contained" busy={task.busy} onPress={steps.send}>
             Send code
-          </Action>
+          </Button>
         </>
       ) : (
         <>
-          <Quiet>We sent 6 digits to {sentTo}.</Quiet>
+          <MutedText>We sent 6 digits to {sentTo}.</MutedText>
           <Field
             label="Code"
             value={code}
@@ -88,24 +88,24 @@ export default function EmailSignIn(): ReactElement {
             autoFocus
             onSubmitEditing={steps.verify}
           />
-          <Action mode="contained" busy={task.busy} onPress={steps.verify}>
+          <Button mode="contained" busy={task.busy} onPress={steps.verify}>
             Sign in
-          </Action>
+          </Button>
           <View style={[layout.row, layout.centred]}>
-            <Action mode="text" onPress={steps.send}>
+            <Button mode="text" onPress={steps.send}>
               Send again
-            </Action>
-            <Action mode="text" onPress={changeAddress}>
+            </Button>
+            <Button mode="text" onPress={changeAddress}>
               Change address
-            </Action>
+            </Button>
           </View>
         </>
       )}
       {task.error && (
         <Callout message={task.error}>
-          <Action mode="text" onPress={steps[lastStep]}>
+          <Button mode="text" onPress={steps[lastStep]}>
             Retry
-          </Action>
+          </Button>
         </Callout>
       )}
     </Panel>

@@ -6,7 +6,7 @@ import { useTask } from "@/src/hooks/useTask";
 import { passkeysSupported } from "@/src/services/passkeys";
 import { signInWithPasskey } from "@/src/store/thunks/passkeys";
 
-import Action from "../common/Action";
+import Button from "../common/Button";
 import Callout from "../common/Callout";
 
 export default function PasskeySignIn(): ReactElement | null {
@@ -17,14 +17,14 @@ export default function PasskeySignIn(): ReactElement | null {
   const start = (): void => void task.run(() => dispatch(signInWithPasskey()));
   return (
     <>
-      <Action mode="text" icon={mdiKeyOutline} busy={task.busy} onPress={start}>
+      <Button mode="text" icon={mdiKeyOutline} busy={task.busy} onPress={start}>
         Use a passkey
-      </Action>
+      </Button>
       {task.error && (
         <Callout message={task.error}>
-          <Action mode="text" onPress={start}>
+          <Button mode="text" onPress={start}>
             Try again
-          </Action>
+          </Button>
         </Callout>
       )}
     </>

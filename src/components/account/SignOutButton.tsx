@@ -7,7 +7,7 @@ import { countOf } from "@/src/lib/words";
 import { closeAccount } from "@/src/store/thunks/account";
 import { signOutIfSynced } from "@/src/store/thunks/dataControls";
 
-import Action from "../common/Action";
+import Button from "../common/Button";
 import Confirm from "../common/Confirm";
 import ErrorText from "../common/ErrorText";
 
@@ -23,9 +23,9 @@ export default function SignOutButton(): ReactElement {
 
   return (
     <>
-      <Action icon={mdiLogout} busy={task.busy} onPress={start}>
+      <Button icon={mdiLogout} busy={task.busy} onPress={start}>
         Sign out
-      </Action>
+      </Button>
       <ErrorText>{task.error}</ErrorText>
       {unsent > 0 && (
         <Confirm

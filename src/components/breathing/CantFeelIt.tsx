@@ -2,9 +2,9 @@ import { useState, type ReactElement } from "react";
 
 import { HAPTIC_SETTINGS } from "@/src/constants/breathing";
 
-import Action from "../common/Action";
-import Prompt from "../common/Prompt";
-import Quiet from "../common/Quiet";
+import Button from "../common/Button";
+import Dialog from "../common/Dialog";
+import MutedText from "../common/MutedText";
 import TonesSetting from "./TonesSetting";
 
 export default function CantFeelIt(): ReactElement {
@@ -12,24 +12,24 @@ export default function CantFeelIt(): ReactElement {
   const close = (): void => setOpen(false);
   return (
     <>
-      <Action mode="text" onPress={() => setOpen(true)}>
+      <Button mode="text" onPress={() => setOpen(true)}>
         {"Can't feel it?"}
-      </Action>
+      </Button>
       {open && (
-        <Prompt
+        <Dialog
           title="If you feel no pulses"
           onDismiss={close}
           actions={
-            <Action mode="text" onPress={close}>
+            <Button mode="text" onPress={close}>
               Done
-            </Action>
+            </Button>
           }
         >
           <TonesSetting />
           {HAPTIC_SETTINGS.map((advice) => (
-            <Quiet key={advice}>{advice}</Quiet>
+            <MutedText key={advice}>{advice}</MutedText>
           ))}
-        </Prompt>
+        </Dialog>
       )}
     </>
   );

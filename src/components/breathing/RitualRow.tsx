@@ -11,11 +11,11 @@ import {
 } from "@/src/lib/breathing/pattern";
 import type { Ritual } from "@/src/lib/schemas/catalogue";
 import { selectBreathLength } from "@/src/store/selectors/breathing";
-import { breathLengthChosen } from "@/src/store/slices/preferencesSlice";
+import { breathLengthChosen } from "@/src/store/slices/deviceSettingsSlice";
 import { layout } from "@/src/ui/styles/layout";
 
 import Choice from "../common/Choice";
-import Quiet from "../common/Quiet";
+import MutedText from "../common/MutedText";
 
 interface Props {
   ritual: Ritual;
@@ -75,13 +75,13 @@ export default function RitualRow({
                 {pattern}
               </Text>
             </View>
-            <Quiet>{ritual.description}</Quiet>
+            <MutedText>{ritual.description}</MutedText>
           </View>
         </View>
       </TouchableRipple>
       {chosen && steps.length > 1 && (
         <View style={styles.length}>
-          <Quiet variant="labelLarge">Breath length</Quiet>
+          <MutedText variant="labelLarge">Breath length</MutedText>
           <Choice
             label="Breath length"
             options={steps}

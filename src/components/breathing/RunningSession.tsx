@@ -12,7 +12,7 @@ import { liftDim, togglePause } from "@/src/store/thunks/breathing";
 import { onSpaceKey } from "@/src/ui/keyboard";
 import { layout } from "@/src/ui/styles/layout";
 
-import Quiet from "../common/Quiet";
+import MutedText from "../common/MutedText";
 import BreathCircle from "./BreathCircle";
 import CantFeelIt from "./CantFeelIt";
 import DimCover from "./DimCover";
@@ -61,9 +61,9 @@ export default function RunningSession({
   const top = (
     <>
       <View style={[layout.row, styles.heading]}>
-        <Quiet role="heading" variant="titleMedium">
+        <MutedText role="heading" variant="titleMedium">
           {title}
-        </Quiet>
+        </MutedText>
         <CantFeelIt />
       </View>
       <HapticsNotice />
@@ -74,7 +74,7 @@ export default function RunningSession({
       <Stage top={!dimmed && top} controls={!dimmed && <SessionControls />}>
         <BreathCircle phase={phase} label={label} size={size} unseen={dimmed} />
         {!dimmed && <TimeLeft />}
-        {!dimmed && <Quiet style={layout.centredText}>{caption}</Quiet>}
+        {!dimmed && <MutedText style={layout.centredText}>{caption}</MutedText>}
       </Stage>
       {dimmed && <DimCover onLift={() => dispatch(liftDim())} />}
     </>

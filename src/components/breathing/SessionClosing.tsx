@@ -9,11 +9,11 @@ import type { SessionSetup } from "@/src/store/slices/breathingSlice";
 import { saveBreathing, sessionOf } from "@/src/store/thunks/breathing";
 import { layout } from "@/src/ui/styles/layout";
 
-import Action from "../common/Action";
+import Button from "../common/Button";
 import Callout from "../common/Callout";
 import Emblem from "../common/Emblem";
 import Panel from "../common/Panel";
-import Quiet from "../common/Quiet";
+import MutedText from "../common/MutedText";
 import Stage from "./Stage";
 
 interface Props {
@@ -39,18 +39,18 @@ export default function SessionClosing({
     <Panel>
       {saving.status === "failed" && (
         <Callout message={saving.message}>
-          <Action mode="text" onPress={() => void dispatch(saveBreathing())}>
+          <Button mode="text" onPress={() => void dispatch(saveBreathing())}>
             Retry
-          </Action>
+          </Button>
         </Callout>
       )}
       <Text variant="titleMedium" style={layout.centredText}>
         How do you feel now?
       </Text>
-      <Action mode="contained" onPress={onCheckIn}>
+      <Button mode="contained" onPress={onCheckIn}>
         Check in
-      </Action>
-      <Action onPress={onDone}>Done</Action>
+      </Button>
+      <Button onPress={onDone}>Done</Button>
     </Panel>
   );
   return (
@@ -59,17 +59,17 @@ export default function SessionClosing({
       <Text role="heading" variant="headlineSmall" style={layout.centredText}>
         {session.completed ? "Session complete" : "Session ended"}
       </Text>
-      <Quiet
+      <MutedText
         variant="titleLarge"
         style={layout.centredText}
-      >{`${countOf(breaths, "breath")}, ${clockTime(session.durationS)}`}</Quiet>
-      <Quiet aria-live="polite" style={layout.centredText}>
+      >{`${countOf(breaths, "breath")}, ${clockTime(session.durationS)}`}</MutedText>
+      <MutedText aria-live="polite" style={layout.centredText}>
         {saving.status !== "saved"
           ? " "
           : isCounted(session)
             ? "Saved."
             : "Saved. A minute or more counts toward your streak."}
-      </Quiet>
+      </MutedText>
     </Stage>
   );
 }

@@ -8,7 +8,7 @@ import { dimChanged } from "@/src/store/slices/breathingSlice";
 import { endBreathing, togglePause } from "@/src/store/thunks/breathing";
 import { layout } from "@/src/ui/styles/layout";
 
-import Action from "../common/Action";
+import Button from "../common/Button";
 import Panel from "../common/Panel";
 
 export default function SessionControls(): ReactElement {
@@ -16,25 +16,25 @@ export default function SessionControls(): ReactElement {
   const breathing = useAppSelector(selectIsBreathing);
   return (
     <Panel>
-      <Action
+      <Button
         mode="contained"
         icon={breathing ? mdiPause : mdiPlay}
         onPress={() => dispatch(togglePause())}
       >
         {breathing ? "Pause" : "Resume"}
-      </Action>
+      </Button>
       <View style={layout.row}>
-        <Action
+        <Button
           icon={mdiWeatherNight}
           disabled={!breathing}
           onPress={() => dispatch(dimChanged(true))}
           style={styles.half}
         >
           Screen dim
-        </Action>
-        <Action onPress={() => dispatch(endBreathing())} style={styles.half}>
+        </Button>
+        <Button onPress={() => dispatch(endBreathing())} style={styles.half}>
           End
-        </Action>
+        </Button>
       </View>
     </Panel>
   );

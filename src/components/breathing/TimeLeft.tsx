@@ -4,7 +4,7 @@ import { StyleSheet } from "react-native";
 import { useAppSelector } from "@/src/hooks/useStore";
 import { clockTime } from "@/src/lib/words";
 
-import Quiet from "../common/Quiet";
+import MutedText from "../common/MutedText";
 
 /** The only part of a session that is drawn every second. */
 export default function TimeLeft(): ReactElement {
@@ -12,11 +12,11 @@ export default function TimeLeft(): ReactElement {
     Math.ceil(((setup?.plan.totalMs ?? 0) - (pace?.positionMs ?? 0)) / 1000),
   );
   return (
-    <Quiet
+    <MutedText
       role="timer"
       variant="headlineMedium"
       style={styles.time}
-    >{`${clockTime(seconds)} left`}</Quiet>
+    >{`${clockTime(seconds)} left`}</MutedText>
   );
 }
 

@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from "react";
 
-import Action from "./Action";
-import Prompt from "./Prompt";
-import Quiet from "./Quiet";
+import Button from "./Button";
+import Dialog from "./Dialog";
+import MutedText from "./MutedText";
 
 interface Props {
   title: string;
@@ -30,27 +30,27 @@ export default function Confirm({
   children,
 }: Props): ReactElement {
   return (
-    <Prompt
+    <Dialog
       title={title}
       onDismiss={() => busy || onCancel()}
       actions={
         <>
-          <Action mode="text" disabled={busy} onPress={onCancel}>
+          <Button mode="text" disabled={busy} onPress={onCancel}>
             Cancel
-          </Action>
-          <Action
+          </Button>
+          <Button
             mode="text"
             destructive={destructive}
             busy={busy}
             onPress={onConfirm}
           >
             {action}
-          </Action>
+          </Button>
         </>
       }
     >
-      <Quiet>{message}</Quiet>
+      <MutedText>{message}</MutedText>
       {children}
-    </Prompt>
+    </Dialog>
   );
 }

@@ -8,7 +8,7 @@ import { layout } from "@/src/ui/styles/layout";
 
 import Footer from "./Footer";
 import { HEADER_HEIGHT } from "./Header";
-import Quiet from "./Quiet";
+import MutedText from "./MutedText";
 
 interface Props {
   intro?: string;
@@ -35,7 +35,7 @@ export default function Page({ intro, children, footer }: Props): ReactElement {
           !footer && { paddingBottom: 20 + bottom },
         ]}
       >
-        {intro && <Quiet variant="bodyLarge">{intro}</Quiet>}
+        {intro && <MutedText variant="bodyLarge">{intro}</MutedText>}
         {children}
       </ScrollView>
       {footer && <Footer>{footer}</Footer>}

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
 
-import Quiet from "./Quiet";
+import MutedText from "./MutedText";
 
 interface Props {
   title: string;
@@ -21,7 +21,7 @@ export default function Section({
         {title}
       </Text>
       {children}
-      {hint && <Quiet variant="bodySmall">{hint}</Quiet>}
+      {hint && <MutedText variant="bodySmall">{hint}</MutedText>}
     </View>
   );
 }

@@ -4,7 +4,7 @@ import { Icon, Text, useTheme } from "react-native-paper";
 
 import { layout, TARGET } from "@/src/ui/styles/layout";
 
-import Quiet from "./Quiet";
+import MutedText from "./MutedText";
 
 interface Props {
   icon: string;
@@ -27,7 +27,7 @@ export default function SettingRow({
       <Icon source={icon} size={24} color={colors.onSurfaceVariant} />
       <View style={styles.words}>
         <Text variant="bodyLarge">{title}</Text>
-        <Quiet>{state}</Quiet>
+        <MutedText>{state}</MutedText>
       </View>
       {children}
     </View>

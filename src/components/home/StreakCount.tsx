@@ -8,7 +8,7 @@ import { streakShown } from "@/src/lib/progress/streak";
 import { countOf } from "@/src/lib/words";
 import { layout } from "@/src/ui/styles/layout";
 
-import Quiet from "../common/Quiet";
+import MutedText from "../common/MutedText";
 
 export default function StreakCount({
   today,
@@ -22,7 +22,7 @@ export default function StreakCount({
   return (
     <View style={[layout.row, layout.centred]}>
       <Icon source={mdiSproutOutline} size={20} color={colors.primary} />
-      <Quiet variant="bodyLarge">{`Streak: ${countOf(days, "day")}`}</Quiet>
+      <MutedText variant="bodyLarge">{`Streak: ${countOf(days, "day")}`}</MutedText>
     </View>
   );
 }

@@ -5,7 +5,7 @@ import { Text } from "react-native-paper";
 import { layout } from "@/src/ui/styles/layout";
 
 import Panel from "../common/Panel";
-import Quiet from "../common/Quiet";
+import MutedText from "../common/MutedText";
 
 /** A card of figures by name. A screen reader hears each name with its figure. */
 export default function Facts({
@@ -23,7 +23,7 @@ export default function Facts({
           aria-label={`${name}: ${value}`}
           style={[layout.row, styles.fact]}
         >
-          <Quiet>{name}</Quiet>
+          <MutedText>{name}</MutedText>
           <Text variant="titleMedium">{value}</Text>
         </View>
       ))}

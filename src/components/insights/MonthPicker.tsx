@@ -6,7 +6,7 @@ import { Text } from "react-native-paper";
 import { addMonths, monthName } from "@/src/lib/progress/months";
 import { layout } from "@/src/ui/styles/layout";
 
-import IconAction from "../common/IconAction";
+import IconButton from "../common/IconButton";
 
 interface Props {
   month: string;
@@ -25,7 +25,7 @@ export default function MonthPicker({
     <View style={styles.picker}>
       <View style={layout.target}>
         {month > first && (
-          <IconAction
+          <IconButton
             icon={mdiChevronLeft}
             label="Previous month"
             onPress={() => onChange(addMonths(month, -1))}
@@ -43,7 +43,7 @@ export default function MonthPicker({
       </Text>
       <View style={layout.target}>
         {month < last && (
-          <IconAction
+          <IconButton
             icon={mdiChevronRight}
             label="Next month"
             onPress={() => onChange(addMonths(month, 1))}

@@ -10,9 +10,9 @@ import type { MonthlyInsight } from "@/src/lib/schemas/progress";
 import { selectMoods, selectSessions } from "@/src/store/selectors/records";
 import { layout } from "@/src/ui/styles/layout";
 
-import Action from "../common/Action";
+import Button from "../common/Button";
 import Panel from "../common/Panel";
-import Quiet from "../common/Quiet";
+import MutedText from "../common/MutedText";
 import Facts from "./Facts";
 import MoodChart from "./MoodChart";
 
@@ -53,16 +53,16 @@ export default function MonthView({ month, current }: Props): ReactElement {
       )}
       {!hasSummary(insight) && (
         <Panel style={[layout.centred, styles.invitation]}>
-          <Quiet variant="bodyLarge" style={layout.centredText}>
+          <MutedText variant="bodyLarge" style={layout.centredText}>
             Check in a few times to see patterns.
-          </Quiet>
+          </MutedText>
           {current && (
-            <Action
+            <Button
               mode="contained"
               onPress={() => navigation.navigate("MoodCheckIn")}
             >
               Check in
-            </Action>
+            </Button>
           )}
         </Panel>
       )}

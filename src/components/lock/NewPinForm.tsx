@@ -3,7 +3,7 @@ import { useState, type ReactElement } from "react";
 import { useTask } from "@/src/hooks/useTask";
 import { newPinSchema } from "@/src/lib/lock/pin";
 
-import Action from "../common/Action";
+import Button from "../common/Button";
 import ErrorText from "../common/ErrorText";
 import PinField from "./PinField";
 
@@ -50,9 +50,9 @@ export default function NewPinForm({
         onSubmitEditing={submit}
       />
       <ErrorText>{task.error}</ErrorText>
-      <Action mode="contained" busy={task.busy} onPress={submit}>
+      <Button mode="contained" busy={task.busy} onPress={submit}>
         {submitLabel}
-      </Action>
+      </Button>
     </>
   );
 }

@@ -10,9 +10,9 @@ import { countOf } from "@/src/lib/words";
 import { isOwnPromptOpen } from "@/src/services/ownPrompt";
 import { checkBiometrics, checkPin } from "@/src/store/thunks/lock";
 
-import Action from "../common/Action";
+import Button from "../common/Button";
 import ErrorText from "../common/ErrorText";
-import Quiet from "../common/Quiet";
+import MutedText from "../common/MutedText";
 import PinField from "./PinField";
 
 interface Props {
@@ -78,20 +78,22 @@ export default function UnlockForm({
       {waiting && (
         <>
           <ErrorText>Too many wrong PINs.</ErrorText>
-          <Quiet role="timer">Try again in {countOf(waitS, "second")}.</Quiet>
+          <MutedText role="timer">
+            Try again in {countOf(waitS, "second")}.
+          </MutedText>
         </>
       )}
-      <Action mode="contained" disabled={waiting} onPress={tryPin}>
+      <Button mode="contained" disabled={waiting} onPress={tryPin}>
         {submitLabel}
-      </Action>
+      </Button>
       {biometric && (
-        <Action
+        <Button
           icon={mdiFingerprint}
           disabled={waiting}
           onPress={tryBiometrics}
         >
           Use biometrics
-        </Action>
+        </Button>
       )}
     </>
   );

@@ -7,7 +7,7 @@ import type { Plan } from "@/src/services/billing/billingService";
 import { layout } from "@/src/ui/styles/layout";
 import Checkable from "../common/Checkable";
 
-import Quiet from "../common/Quiet";
+import MutedText from "../common/MutedText";
 
 interface Props {
   plans: Plan[];
@@ -48,7 +48,7 @@ export default function PlanChoice({
                 <Text variant="bodyLarge" style={{ color: colors.primary }}>
                   {plan.price}
                 </Text>
-                <Quiet>{plan.description}</Quiet>
+                <MutedText>{plan.description}</MutedText>
               </View>
             </View>
           </Checkable>

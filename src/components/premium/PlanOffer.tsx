@@ -13,10 +13,10 @@ import {
 import type { AppThunk } from "@/src/store/types";
 import { layout } from "@/src/ui/styles/layout";
 
-import Action from "../common/Action";
+import Button from "../common/Button";
 import Callout from "../common/Callout";
 import ErrorText from "../common/ErrorText";
-import Quiet from "../common/Quiet";
+import MutedText from "../common/MutedText";
 import PlanChoice from "./PlanChoice";
 
 /** The plans, with Buy and Restore. */
@@ -57,9 +57,9 @@ export default function PlanOffer({
     <>
       {plansError && (
         <Callout message={plansError}>
-          <Action mode="text" onPress={() => setPlansError(null)}>
+          <Button mode="text" onPress={() => setPlansError(null)}>
             Retry
-          </Action>
+          </Button>
         </Callout>
       )}
       {chosen && (
@@ -68,20 +68,20 @@ export default function PlanOffer({
       <View style={styles.actions}>
         <ErrorText>{task.error}</ErrorText>
         {outcome && <Callout message={outcome} />}
-        <Quiet style={layout.centredText}>
+        <MutedText style={layout.centredText}>
           This version takes no payment. Buy unlocks Premium free of charge.
-        </Quiet>
-        <Action
+        </MutedText>
+        <Button
           mode="contained"
           disabled={!chosen}
           busy={task.busy && !restoring}
           onPress={() => chosen && attempt(chosen)}
         >
           Buy
-        </Action>
-        <Action busy={task.busy && restoring} onPress={() => attempt(null)}>
+        </Button>
+        <Button busy={task.busy && restoring} onPress={() => attempt(null)}>
           Restore
-        </Action>
+        </Button>
       </View>
     </>
   );

@@ -4,7 +4,7 @@ import { Icon, Text, useTheme } from "react-native-paper";
 
 import { layout } from "@/src/ui/styles/layout";
 
-import Quiet from "../common/Quiet";
+import MutedText from "../common/MutedText";
 
 interface Props {
   icon: string;
@@ -27,7 +27,7 @@ export default function EmptyState({
       <Text variant="titleLarge" style={layout.centredText}>
         {title}
       </Text>
-      {hint && <Quiet style={layout.centredText}>{hint}</Quiet>}
+      {hint && <MutedText style={layout.centredText}>{hint}</MutedText>}
       {children}
     </View>
   );

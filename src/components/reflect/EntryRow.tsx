@@ -9,7 +9,7 @@ import type { Entry } from "@/src/store/selectors/journal";
 import Icon from "@/src/ui/Icon";
 import { layout } from "@/src/ui/styles/layout";
 
-import Quiet from "../common/Quiet";
+import MutedText from "../common/MutedText";
 import MoodFace from "../mood/MoodFace";
 import SyncStatus, { STATUS_WORDS } from "./SyncStatus";
 import { writtenOn } from "./writtenOn";
@@ -57,9 +57,9 @@ function EntryRow({ entry, onOpen }: Props): ReactElement {
             <MoodFace mood={mood} size={24} color={colors.primary} />
           )}
         </View>
-        {preview !== "" && <Quiet numberOfLines={1}>{preview}</Quiet>}
+        {preview !== "" && <MutedText numberOfLines={1}>{preview}</MutedText>}
         <View style={[layout.row, styles.bottom]}>
-          <Quiet variant="bodySmall">{date}</Quiet>
+          <MutedText variant="bodySmall">{date}</MutedText>
           <SyncStatus status={status} />
         </View>
       </View>

@@ -9,10 +9,10 @@ import { clockTime } from "@/src/lib/words";
 import { openSystemSettings } from "@/src/services/systemSettings";
 import { layout } from "@/src/ui/styles/layout";
 
-import Action from "../common/Action";
+import Button from "../common/Button";
 import Callout from "../common/Callout";
 import ErrorText from "../common/ErrorText";
-import Quiet from "../common/Quiet";
+import MutedText from "../common/MutedText";
 
 const TICK_MS = 250;
 
@@ -23,9 +23,9 @@ function Elapsed({ seconds }: { seconds(): number }): ReactElement {
     return () => clearInterval(timer);
   }, [seconds]);
   return (
-    <Quiet role="timer" style={styles.time}>
+    <MutedText role="timer" style={styles.time}>
       {`Recording ${clockTime(shown)} of ${clockTime(LIMITS.voiceSeconds)}`}
-    </Quiet>
+    </MutedText>
   );
 }
 
@@ -41,9 +41,9 @@ function Refusal(): ReactElement {
       }
     >
       {open && (
-        <Action mode="text" onPress={() => void opening.run(open)}>
+        <Button mode="text" onPress={() => void opening.run(open)}>
           Open settings
-        </Action>
+        </Button>
       )}
     </Callout>
   );
@@ -58,7 +58,7 @@ export default function RecordControls({
   return (
     <>
       <View style={[layout.row, styles.row]}>
-        <Action
+        <Button
           icon={recording ? mdiStop : mdiMicrophoneOutline}
           label={recording ? "Stop recording" : "Record"}
           destructive={recording !== null}
@@ -66,11 +66,11 @@ export default function RecordControls({
           onPress={recording ? recording.stop : start}
         >
           {recording ? "Stop" : "Record"}
-        </Action>
+        </Button>
         {recording ? (
           <Elapsed seconds={recording.seconds} />
         ) : (
-          <Quiet>{`Up to ${LIMITS.voiceSeconds / 60} minutes`}</Quiet>
+          <MutedText>{`Up to ${LIMITS.voiceSeconds / 60} minutes`}</MutedText>
         )}
       </View>
       {refused && <Refusal />}

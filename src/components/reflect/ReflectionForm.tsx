@@ -12,11 +12,11 @@ import { selectSyncState } from "@/src/store/selectors/journal";
 import { notify } from "@/src/store/slices/statusSlice";
 import { layout } from "@/src/ui/styles/layout";
 
-import Action from "../common/Action";
+import Button from "../common/Button";
 import Confirm from "../common/Confirm";
 import ErrorText from "../common/ErrorText";
 import Page from "../common/Page";
-import Quiet from "../common/Quiet";
+import MutedText from "../common/MutedText";
 import Section from "../common/Section";
 import DataBanners from "../shell/DataBanners";
 import RecordControls from "./RecordControls";
@@ -75,16 +75,16 @@ export default function ReflectionForm({
       <ErrorText>{error}</ErrorText>
       <View style={layout.row}>
         <View style={styles.status}>
-          <Quiet>{writtenOn(new Date(draft.createdAt))}</Quiet>
+          <MutedText>{writtenOn(new Date(draft.createdAt))}</MutedText>
           {status && <SyncStatus status={status} />}
         </View>
-        <Action
+        <Button
           mode="contained"
           style={styles.done}
           onPress={() => void saveAll().then((saved) => saved && leave())}
         >
           Done
-        </Action>
+        </Button>
       </View>
     </>
   );
@@ -107,9 +107,9 @@ export default function ReflectionForm({
         )}
       </Section>
       {(draft.base || voiceFile || !isBlank(draft)) && (
-        <Action mode="text" destructive onPress={() => setAsking("delete")}>
+        <Button mode="text" destructive onPress={() => setAsking("delete")}>
           Delete reflection
-        </Action>
+        </Button>
       )}
       {asking === "delete" && (
         <Confirm

@@ -3,7 +3,7 @@ import { useTheme } from "react-native-paper";
 
 import type { Entry } from "@/src/store/selectors/journal";
 
-import Quiet from "../common/Quiet";
+import MutedText from "../common/MutedText";
 
 export const STATUS_WORDS = {
   local: "Local, not synced yet",
@@ -20,11 +20,11 @@ export default function SyncStatus({
 }): ReactElement {
   const { colors } = useTheme();
   return (
-    <Quiet
+    <MutedText
       variant="bodySmall"
       style={status === "failed" && { color: colors.error }}
     >
       {STATUS_WORDS[status]}
-    </Quiet>
+    </MutedText>
   );
 }

@@ -10,12 +10,12 @@ import { clockTime } from "@/src/lib/words";
 import { shareVoiceNote } from "@/src/store/thunks/voice";
 import { layout } from "@/src/ui/styles/layout";
 
-import Action from "../common/Action";
+import Button from "../common/Button";
 import Callout from "../common/Callout";
 import Confirm from "../common/Confirm";
 import ErrorText from "../common/ErrorText";
-import IconAction from "../common/IconAction";
-import Quiet from "../common/Quiet";
+import IconButton from "../common/IconButton";
+import MutedText from "../common/MutedText";
 
 interface Props {
   draft: Draft;
@@ -44,25 +44,25 @@ export default function VoiceNote({
   if (draft.take && converting)
     return (
       <View style={[layout.row, layout.target]}>
-        <Quiet aria-live="polite">{`Preparing your ${length} recording…`}</Quiet>
+        <MutedText aria-live="polite">{`Preparing your ${length} recording…`}</MutedText>
       </View>
     );
   return (
     <>
       <View style={[layout.row, styles.row]}>
-        <Action
+        <Button
           icon={playing ? mdiStop : mdiPlay}
           label={playing ? "Stop voice note" : "Play voice note"}
           busy={loading}
           onPress={playing ? stop : play}
         >
           {playing ? "Stop" : "Play"}
-        </Action>
-        <Quiet style={styles.time}>
+        </Button>
+        <MutedText style={styles.time}>
           {playing ? `${clockTime(position)} / ${length}` : length}
-        </Quiet>
+        </MutedText>
         {!draft.take && (
-          <IconAction
+          <IconButton
             icon={mdiTrayArrowDown}
             label="Save voice note"
             onPress={() =>
@@ -70,7 +70,7 @@ export default function VoiceNote({
             }
           />
         )}
-        <IconAction
+        <IconButton
           icon={mdiDeleteOutline}
           label="Delete voice note"
           onPress={() => setAsking(true)}

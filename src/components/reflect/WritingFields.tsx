@@ -11,7 +11,7 @@ import CountedField from "../common/CountedField";
 import Section from "../common/Section";
 import MoodPicker from "../mood/MoodPicker";
 
-const KEPT = "Kept as a draft on this device. It syncs once shortened.";
+const TOO_LONG = "Kept as a draft on this device. It syncs once shortened.";
 
 function WritingFields({ editor }: { editor: Editor }): ReactElement {
   const { draft } = editor.state;
@@ -41,7 +41,7 @@ function WritingFields({ editor }: { editor: Editor }): ReactElement {
           value={title.field.value ?? ""}
           onChangeText={title.field.onChange}
           limit={LIMITS.titleCharacters}
-          tooLong={title.fieldState.invalid && KEPT}
+          tooLong={title.fieldState.invalid && TOO_LONG}
         />
         <CountedField
           label="Your thoughts"
@@ -50,7 +50,7 @@ function WritingFields({ editor }: { editor: Editor }): ReactElement {
           value={body.field.value}
           onChangeText={body.field.onChange}
           limit={LIMITS.bodyCharacters}
-          tooLong={body.fieldState.invalid && KEPT}
+          tooLong={body.fieldState.invalid && TOO_LONG}
         />
       </View>
       <Section

@@ -7,9 +7,9 @@ import { countOf } from "@/src/lib/words";
 import { selectOutboxCounts } from "@/src/store/selectors/records";
 import { exportData } from "@/src/store/thunks/dataControls";
 
-import DeleteAccountPrompt from "../account/DeleteAccountPrompt";
+import DeleteAccountDialog from "../account/DeleteAccountDialog";
 import SignOutButton from "../account/SignOutButton";
-import Action from "../common/Action";
+import Button from "../common/Button";
 import ErrorText from "../common/ErrorText";
 import Section from "../common/Section";
 import SettingRow from "../common/SettingRow";
@@ -35,24 +35,24 @@ export default function AccountSettings(): ReactElement {
             : "Nothing waiting to sync"
         }
       />
-      <Action
+      <Button
         icon={mdiTrayArrowDown}
         busy={exporting.busy}
         onPress={() => void exporting.run(() => dispatch(exportData()))}
       >
         Export my data
-      </Action>
+      </Button>
       <ErrorText>{exporting.error}</ErrorText>
       <SignOutButton />
-      <Action
+      <Button
         icon={mdiDeleteOutline}
         destructive
         onPress={() => setDeleting(true)}
       >
         Delete account
-      </Action>
+      </Button>
       {deleting && (
-        <DeleteAccountPrompt
+        <DeleteAccountDialog
           email={email}
           onDismiss={() => setDeleting(false)}
         />

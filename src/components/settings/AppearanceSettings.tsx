@@ -5,9 +5,9 @@ import { Icon, Text, useTheme } from "react-native-paper";
 
 import { useAppDispatch, useAppSelector } from "@/src/hooks/useStore";
 import {
-  preferencesChanged,
-  type Preferences,
-} from "@/src/store/slices/preferencesSlice";
+  deviceSettingsChanged,
+  type DeviceSettings,
+} from "@/src/store/slices/deviceSettingsSlice";
 import { layout } from "@/src/ui/styles/layout";
 import { PALETTE_NAMES, type PaletteName } from "@/src/ui/styles/seeds";
 import { buildTheme } from "@/src/ui/styles/themes";
@@ -17,7 +17,7 @@ import Choice from "../common/Choice";
 import Section from "../common/Section";
 import SettingRow from "../common/SettingRow";
 
-const MODES: { value: Preferences["themeMode"]; label: string }[] = [
+const MODES: { value: DeviceSettings["themeMode"]; label: string }[] = [
   { value: "light", label: "Light" },
   { value: "dark", label: "Dark" },
   { value: "auto", label: "Auto" },
@@ -58,8 +58,8 @@ function Swatch({ name, chosen, onChoose }: SwatchProps): ReactElement {
 
 export default function AppearanceSettings(): ReactElement {
   const dispatch = useAppDispatch();
-  const mode = useAppSelector((state) => state.preferences.themeMode);
-  const palette = useAppSelector((state) => state.preferences.palette);
+  const mode = useAppSelector((state) => state.deviceSettings.themeMode);
+  const palette = useAppSelector((state) => state.deviceSettings.palette);
   return (
     <Section title="Appearance">
       <SettingRow
@@ -71,7 +71,7 @@ export default function AppearanceSettings(): ReactElement {
         label="Theme"
         options={MODES}
         value={mode}
-        onChoose={(themeMode) => dispatch(preferencesChanged({ themeMode }))}
+        onChoose={(themeMode) => dispatch(deviceSettingsChanged({ themeMode }))}
       />
       <SettingRow icon={mdiPaletteOutline} title="Colour" state={palette} />
       <View role="radiogroup" aria-label="Colour" style={layout.row}>
@@ -80,7 +80,7 @@ export default function AppearanceSettings(): ReactElement {
             key={name}
             name={name}
             chosen={name === palette}
-            onChoose={() => dispatch(preferencesChanged({ palette: name }))}
+            onChoose={() => dispatch(deviceSettingsChanged({ palette: name }))}
           />
         ))}
       </View>

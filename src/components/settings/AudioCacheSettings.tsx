@@ -7,7 +7,7 @@ import { CACHE_BYTES } from "@/src/lib/sounds/eviction";
 import { countOf } from "@/src/lib/words";
 import { clearSoundCache, readSoundCache } from "@/src/store/thunks/sounds";
 
-import Action from "../common/Action";
+import Button from "../common/Button";
 import ErrorText from "../common/ErrorText";
 import Section from "../common/Section";
 import SettingRow from "../common/SettingRow";
@@ -38,13 +38,13 @@ export default function AudioCacheSettings(): ReactElement {
         title="Audio cache"
         state={saved ? state : "Checking…"}
       >
-        <Action
+        <Button
           label="Clear audio cache"
           busy={task.busy}
           onPress={() => void task.run(() => dispatch(clearSoundCache()))}
         >
           Clear
-        </Action>
+        </Button>
       </SettingRow>
       <ErrorText>{task.error}</ErrorText>
     </Section>

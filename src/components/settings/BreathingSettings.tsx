@@ -4,7 +4,7 @@ import type { ReactElement } from "react";
 import { useSample } from "@/src/hooks/useSample";
 import { useAppDispatch, useAppSelector } from "@/src/hooks/useStore";
 import type { HapticStrength } from "@/src/lib/breathing/strength";
-import { preferencesChanged } from "@/src/store/slices/preferencesSlice";
+import { deviceSettingsChanged } from "@/src/store/slices/deviceSettingsSlice";
 
 import TonesSetting from "../breathing/TonesSetting";
 import Choice from "../common/Choice";
@@ -21,11 +21,13 @@ const STRENGTHS: { value: HapticStrength; label: string }[] = [
 
 export default function BreathingSettings(): ReactElement {
   const dispatch = useAppDispatch();
-  const strength = useAppSelector((state) => state.preferences.hapticStrength);
+  const strength = useAppSelector(
+    (state) => state.deviceSettings.hapticStrength,
+  );
   const sample = useSample(SAMPLE);
 
   function choose(hapticStrength: HapticStrength): void {
-    dispatch(preferencesChanged({ hapticStrength }));
+    dispatch(deviceSettingsChanged({ hapticStrength }));
     sample.play();
   }
 

@@ -5,13 +5,15 @@ import { useTask } from "@/src/hooks/useTask";
 import { healthStore } from "@/src/services/health/healthStore";
 import { turnHealthOff } from "@/src/store/thunks/health";
 
-import Action from "../common/Action";
+import Button from "../common/Button";
 import Callout from "../common/Callout";
 
 /** Says why health sync turned itself off. */
 export default function HealthBanner(): ReactElement | null {
   const dispatch = useAppDispatch();
-  const stopped = useAppSelector(({ kept }) => kept.health.stopped);
+  const stopped = useAppSelector(
+    ({ accountValues }) => accountValues.health.stopped,
+  );
   const task = useTask();
   if (!stopped || !healthStore) return null;
 
@@ -21,12 +23,12 @@ export default function HealthBanner(): ReactElement | null {
       : `${healthStore.name} can't store mindful minutes on this device`;
   return (
     <Callout message={task.error ?? `Health sync is off, because ${reason}.`}>
-      <Action
+      <Button
         mode="text"
         onPress={() => void task.run(() => dispatch(turnHealthOff()))}
       >
         Dismiss
-      </Action>
+      </Button>
     </Callout>
   );
 }

@@ -14,10 +14,10 @@ import {
 } from "@/src/store/thunks/lock";
 import type { AppThunk } from "@/src/store/types";
 
-import Action from "../common/Action";
+import Button from "../common/Button";
 import Choice from "../common/Choice";
 import ErrorText from "../common/ErrorText";
-import Prompt from "../common/Prompt";
+import Dialog from "../common/Dialog";
 import Section from "../common/Section";
 import SettingRow from "../common/SettingRow";
 import ToggleRow from "../common/ToggleRow";
@@ -90,9 +90,9 @@ export default function LockSettings(): ReactElement {
             onChange={(method) => change(changeMethod(method))}
           />
           <SettingRow icon={mdiDialpad} title="PIN" state="Set for this device">
-            <Action label="Change PIN" onPress={() => askFirst(chooseNewPin)}>
+            <Button label="Change PIN" onPress={() => askFirst(chooseNewPin)}>
               Change
-            </Action>
+            </Button>
           </SettingRow>
           <SettingRow
             icon={mdiTimerOutline}
@@ -115,17 +115,17 @@ export default function LockSettings(): ReactElement {
       )}
       <ErrorText>{task.error}</ErrorText>
       {dialog && (
-        <Prompt
+        <Dialog
           title={dialog.title}
           onDismiss={close}
           actions={
-            <Action mode="text" onPress={close}>
+            <Button mode="text" onPress={close}>
               Cancel
-            </Action>
+            </Button>
           }
         >
           {dialog.form}
-        </Prompt>
+        </Dialog>
       )}
     </Section>
   );

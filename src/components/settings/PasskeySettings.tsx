@@ -12,11 +12,11 @@ import {
 } from "@/src/store/thunks/passkeys";
 import type { AppThunk } from "@/src/store/types";
 
-import Action from "../common/Action";
+import Button from "../common/Button";
 import Callout from "../common/Callout";
 import Confirm from "../common/Confirm";
 import ErrorText from "../common/ErrorText";
-import Quiet from "../common/Quiet";
+import MutedText from "../common/MutedText";
 import Section from "../common/Section";
 import SettingRow from "../common/SettingRow";
 
@@ -52,38 +52,42 @@ export default function PasskeySettings(): ReactElement {
           title="Passkey"
           state={`Added ${addedOn(passkey)}`}
         >
-          <Action
+          <Button
             mode="text"
             label={`Remove the passkey added ${addedOn(passkey)}`}
             onPress={() => setRemoving(passkey)}
           >
             Remove
-          </Action>
+          </Button>
         </SettingRow>
       ))}
       {passkeys?.length === 0 && (
-        <Quiet>None yet. A passkey lets you in without an email code.</Quiet>
+        <MutedText>
+          None yet. A passkey lets you in without an email code.
+        </MutedText>
       )}
-      {!passkeys && !listing.error && <Quiet>Looking for passkeys…</Quiet>}
+      {!passkeys && !listing.error && (
+        <MutedText>Looking for passkeys…</MutedText>
+      )}
       {listing.error && (
         <Callout message={listing.error}>
-          <Action
+          <Button
             mode="text"
             label="Retry listing passkeys"
             onPress={() => void list()}
           >
             Retry
-          </Action>
+          </Button>
         </Callout>
       )}
       {passkeys && passkeysSupported() && (
-        <Action
+        <Button
           icon={mdiPlus}
           busy={changing.busy}
           onPress={() => change(addPasskey())}
         >
           Add a passkey
-        </Action>
+        </Button>
       )}
       <ErrorText>{changing.error}</ErrorText>
       {removing && (

@@ -14,7 +14,7 @@ import {
   setReminder,
 } from "@/src/store/thunks/reminder";
 
-import Action from "../common/Action";
+import Button from "../common/Button";
 import Callout from "../common/Callout";
 import ErrorText from "../common/ErrorText";
 import Section from "../common/Section";
@@ -27,7 +27,9 @@ const CLOCK_WIDTH = 344;
 export default function ReminderSettings(): ReactElement {
   const dispatch = useAppDispatch();
   const time = useAppSelector(selectReminderTime);
-  const blocked = useAppSelector(({ kept }) => kept.reminderBlocked);
+  const blocked = useAppSelector(
+    ({ accountValues }) => accountValues.reminderBlocked,
+  );
   const [picking, setPicking] = useState(false);
   const covered = useCovered();
   const { width } = useWindowDimensions();
@@ -57,15 +59,15 @@ export default function ReminderSettings(): ReactElement {
         onChange={(on) => (on ? setPicking(true) : set(null))}
       />
       {time && (
-        <Action icon={mdiClockOutline} onPress={() => setPicking(true)}>
+        <Button icon={mdiClockOutline} onPress={() => setPicking(true)}>
           Change time
-        </Action>
+        </Button>
       )}
       {time && blocked && !task.busy && (
         <Callout message="The reminder can't appear, because notifications aren't allowed for this app.">
-          <Action mode="text" onPress={() => void task.run(allow)}>
+          <Button mode="text" onPress={() => void task.run(allow)}>
             Allow
-          </Action>
+          </Button>
         </Callout>
       )}
       <ErrorText>{task.error}</ErrorText>

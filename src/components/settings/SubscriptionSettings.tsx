@@ -7,13 +7,15 @@ import { usePremium } from "@/src/hooks/usePremium";
 import { useAppSelector } from "@/src/hooks/useStore";
 import { entitlementStatus, GRACE_DAYS } from "@/src/lib/entitlement";
 
-import Action from "../common/Action";
+import Button from "../common/Button";
 import Section from "../common/Section";
 import SettingRow from "../common/SettingRow";
 
 export default function SubscriptionSettings(): ReactElement {
   const navigation = useNavigation();
-  const end = useAppSelector(({ kept }) => kept.entitlement?.expiresAt);
+  const end = useAppSelector(
+    ({ accountValues }) => accountValues.entitlement?.expiresAt,
+  );
   const now = useNow(end ? Date.parse(end) : undefined);
   const premium = usePremium();
   const active = premium && end && entitlementStatus(end, now) === "active";
@@ -37,9 +39,9 @@ export default function SubscriptionSettings(): ReactElement {
         state={describe()}
       >
         {!active && (
-          <Action onPress={() => navigation.navigate("Paywall")}>
+          <Button onPress={() => navigation.navigate("Paywall")}>
             See plans
-          </Action>
+          </Button>
         )}
       </SettingRow>
     </Section>

@@ -8,7 +8,7 @@ import { selectOutboxCounts } from "@/src/store/selectors/records";
 import { unreadableRowsChanged } from "@/src/store/slices/statusSlice";
 import { retryFailedRecords } from "@/src/store/thunks/records";
 
-import Action from "../common/Action";
+import Button from "../common/Button";
 import Callout from "../common/Callout";
 
 /** Tells of records that didn't sync, and of anything stored that couldn't be read. */
@@ -30,33 +30,33 @@ export default function DataBanners(): ReactElement {
             `${countOf(failed, "entry", "entries")} failed to sync. Nothing is lost from this device.`
           }
         >
-          <Action
+          <Button
             mode="text"
             label="Retry sync"
             onPress={() => void retry.run(() => dispatch(retryFailedRecords()))}
           >
             Retry
-          </Action>
+          </Button>
         </Callout>
       )}
       {unreadableRows && (
         <Callout message="Some entries on this device couldn't be read just now. They have been left as they are.">
-          <Action
+          <Button
             mode="text"
             onPress={() => dispatch(unreadableRowsChanged(false))}
           >
             Dismiss
-          </Action>
+          </Button>
         </Callout>
       )}
       {unreadableSettings && (
         <Callout message="Your settings couldn't be read, and have been left as they are. Restart the app to try again.">
-          <Action
+          <Button
             mode="text"
             onPress={() => dispatch(unreadableStateReplaced())}
           >
             Use new settings
-          </Action>
+          </Button>
         </Callout>
       )}
     </>

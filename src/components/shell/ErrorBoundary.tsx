@@ -4,8 +4,8 @@ import { Text } from "react-native-paper";
 
 import { layout } from "@/src/ui/styles/layout";
 
-import Action from "../common/Action";
-import Quiet from "../common/Quiet";
+import Button from "../common/Button";
+import MutedText from "../common/MutedText";
 
 /** Sits inside the store's provider, so going on after a crash keeps everything that was saved. */
 export default class ErrorBoundary extends Component<
@@ -25,15 +25,15 @@ export default class ErrorBoundary extends Component<
         <Text variant="headlineSmall" style={layout.centredText}>
           Something went wrong
         </Text>
-        <Quiet variant="bodyLarge" style={layout.centredText}>
+        <MutedText variant="bodyLarge" style={layout.centredText}>
           Everything that you saved is still here.
-        </Quiet>
-        <Action
+        </MutedText>
+        <Button
           mode="contained"
           onPress={() => this.setState({ failed: false })}
         >
           Back to Home
-        </Action>
+        </Button>
       </View>
     );
   }

@@ -13,7 +13,7 @@ import { layout } from "@/src/ui/styles/layout";
 
 import Emblem from "../common/Emblem";
 import ErrorText from "../common/ErrorText";
-import Quiet from "../common/Quiet";
+import MutedText from "../common/MutedText";
 
 const RESERVED_HEIGHT = 560;
 
@@ -48,18 +48,20 @@ export default function NowPlaying({ sound }: { sound: Sound }): ReactElement {
       <Text variant="headlineSmall" style={layout.centredText}>
         {sound.title}
       </Text>
-      <Quiet variant="bodyLarge">
+      <MutedText variant="bodyLarge">
         {loading
           ? "Loading…"
           : `${CATEGORIES[sound.category].name} · ${clockTime(sound.durationS)}`}
-      </Quiet>
+      </MutedText>
       <View style={[layout.row, layout.centred]}>
         <Icon
           source={saved ? mdiCheckCircleOutline : mdiCloudOutline}
           size={18}
           color={saved ? colors.primary : colors.onSurfaceVariant}
         />
-        <Quiet aria-live="polite">{note ?? "Not on this device yet"}</Quiet>
+        <MutedText aria-live="polite">
+          {note ?? "Not on this device yet"}
+        </MutedText>
       </View>
       <ErrorText>{error}</ErrorText>
     </View>

@@ -9,7 +9,7 @@ import type { Sound } from "@/src/lib/schemas/catalogue";
 import { layout } from "@/src/ui/styles/layout";
 
 import ErrorText from "../common/ErrorText";
-import IconAction from "../common/IconAction";
+import IconButton from "../common/IconButton";
 import SoundLine from "./SoundLine";
 
 const STATES = {
@@ -41,7 +41,7 @@ export default function SoundBar({ sound }: { sound: Sound }): ReactElement {
             onPress={() => navigation.navigate("Player")}
           />
         </View>
-        <IconAction {...toggle} label={`${toggle.label} ${sound.title}`} />
+        <IconButton {...toggle} label={`${toggle.label} ${sound.title}`} />
       </View>
       <ErrorText>{error}</ErrorText>
     </View>

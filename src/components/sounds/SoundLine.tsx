@@ -4,7 +4,7 @@ import { Icon, Text, TouchableRipple, useTheme } from "react-native-paper";
 
 import { layout } from "@/src/ui/styles/layout";
 
-import Quiet from "../common/Quiet";
+import MutedText from "../common/MutedText";
 
 interface Props {
   icon: string;
@@ -53,7 +53,7 @@ export default function SoundLine({
         </View>
         <View style={layout.fill}>
           <Text variant="bodyLarge">{title}</Text>
-          <Quiet>{detail}</Quiet>
+          <MutedText>{detail}</MutedText>
         </View>
       </View>
     </TouchableRipple>

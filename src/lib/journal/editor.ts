@@ -1,7 +1,7 @@
 import { messageOf } from "../errors";
 import { sameContent } from "../records/content";
 import type { Reflection } from "../schemas/records";
-import { takingTurns } from "../turns";
+import { createSerialQueue } from "../serialQueue";
 import {
   isBlank,
   needsKeeping,
@@ -25,21 +25,21 @@ export interface EditorState {
 export class Editor {
   state: EditorState;
   private readonly listeners = new Set<() => void>();
-  private readonly queue = takingTurns();
+  private readonly queue = createSerialQueue();
   private edits = 0;
   private abandoned = false;
   private conversionAsked = false;
   private unwrittenTake: Take["bytes"] | null = null;
   /** The draft that storage holds, if any. */
-  private kept: Draft | null;
+  private storedDraft: Draft | null;
 
   constructor(
     private readonly storage: EditorStorage,
     draft: Draft,
-    isKept: boolean,
+    isStored: boolean,
   ) {
     this.state = { draft, dirty: false, error: null, converting: false };
-    this.kept = isKept ? draft : null;
+    this.storedDraft = isStored ? draft : null;
   }
 
   subscribe = (listener: () => void): (() => void) => {
@@ -56,7 +56,7 @@ export class Editor {
 
   /** Resolves to whether everything so far is stored. */
   save(): Promise<boolean> {
-    return this.inTurn(() => this.store());
+    return this.enqueue(() => this.store());
   }
 
   /** Resolves once the recording is stored as it came. Converting it goes on afterwards. */
@@ -90,7 +90,7 @@ export class Editor {
 
   /** Deletes the reflection, its draft and its recording. Resolves to whether it did. */
   remove(): Promise<boolean> {
-    return this.inTurn(async () => {
+    return this.enqueue(async () => {
       const { base } = this.state.draft;
       if (base)
         await this.storage.deleteReflection(this.storage.follow(base).id);
@@ -116,7 +116,7 @@ export class Editor {
     this.set({ draft: { ...this.state.draft, ...change }, dirty: true });
   }
 
-  private inTurn(work: () => Promise<void>): Promise<boolean> {
+  private enqueue(work: () => Promise<void>): Promise<boolean> {
     return this.queue(async () => (this.abandoned ? undefined : work())).then(
       () => true,
       (error) => {
@@ -138,7 +138,7 @@ export class Editor {
       .then(toAac)
       .catch(() => null);
     if (aac && wanted())
-      await this.inTurn(async () => {
+      await this.enqueue(async () => {
         const voicePath = `${newId()}.m4a`;
         await voices.write(voicePath, aac);
         if (!wanted()) return voices.remove(voicePath);
@@ -184,11 +184,12 @@ export class Editor {
   }
 
   private async keep(draft: Draft | null): Promise<void> {
-    const { kept, storage } = this;
+    const { storedDraft, storage } = this;
     if (draft) await storage.writeDraft(draft);
-    if (kept && kept.id !== draft?.id) await storage.removeDraft(kept.id);
-    this.kept = draft;
-    if (kept?.take && kept.take.name !== draft?.take?.name)
-      await storage.voices.remove(kept.take.name);
+    if (storedDraft && storedDraft.id !== draft?.id)
+      await storage.removeDraft(storedDraft.id);
+    this.storedDraft = draft;
+    if (storedDraft?.take && storedDraft.take.name !== draft?.take?.name)
+      await storage.voices.remove(storedDraft.take.name);
   }
 }

@@ -43,10 +43,10 @@ function merged<K extends RecordKind>(
   const records = new Map(exported.map((record) => [record.id, record]));
   for (const local of unsent) {
     const remote = records.get(local.id);
-    const kept = remote
+    const merged = remote
       ? MERGE[kind](local, remote, author)
       : [{ record: local }];
-    for (const { record } of kept) records.set(record.id, record);
+    for (const { record } of merged) records.set(record.id, record);
   }
   return [...records.values()];
 }

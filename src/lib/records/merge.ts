@@ -11,7 +11,7 @@ export interface Author {
 }
 
 /** A record to keep on the device, and whether the server already has it as it is. */
-export interface Kept<T> {
+export interface Merged<T> {
   record: T;
   onServer: boolean;
 }
@@ -34,7 +34,7 @@ function mergeReflections(
   local: Reflection | Deletion,
   remote: Reflection | Deletion,
   author: Author,
-): Kept<Reflection | Deletion>[] {
+): Merged<Reflection | Deletion>[] {
   const order = compareRevisions(local.revision, remote.revision);
   if (order === "newer") return [{ record: local, onServer: false }];
 
@@ -62,7 +62,7 @@ export const MERGE: {
     local: RecordOf[K],
     remote: RecordOf[K],
     author: Author,
-  ) => Kept<RecordOf[K]>[];
+  ) => Merged<RecordOf[K]>[];
 } = {
   sessions(local, remote) {
     const record = combineSessions(remote, local);

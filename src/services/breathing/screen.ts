@@ -1,6 +1,6 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
 
-import { takingTurns } from "@/src/lib/turns";
+import { createSerialQueue } from "@/src/lib/serialQueue";
 
 import { lowerBrightness } from "./brightness";
 
@@ -8,10 +8,10 @@ import { lowerBrightness } from "./brightness";
 function switchFor(
   turnOn: () => Promise<() => Promise<void>>,
 ): (on: boolean) => void {
-  const inTurn = takingTurns();
+  const enqueue = createSerialQueue();
   let turnOff: (() => Promise<void>) | null = null;
   return (on) => {
-    inTurn(async () => {
+    enqueue(async () => {
       if (on) turnOff ??= await turnOn();
       else {
         const undo = turnOff;

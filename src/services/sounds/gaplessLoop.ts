@@ -1,4 +1,4 @@
-import { whenCalm } from "../backgroundWork";
+import { whenNotPacing } from "../backgroundWork";
 
 /** Decoded stereo takes 23 MB a minute. A longer track keeps the element's own loop. */
 const LONGEST_S = 300;
@@ -54,7 +54,7 @@ export class GaplessLoop {
   }
 
   private async decode(uri: string): Promise<void> {
-    await whenCalm();
+    await whenNotPacing();
     const bytes = await (await fetch(uri)).arrayBuffer();
     const buffer = await this.output.context.decodeAudioData(bytes);
     if (this.file?.uri !== uri) return;

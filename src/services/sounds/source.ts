@@ -1,5 +1,5 @@
 import type { Sound } from "@/src/lib/schemas/catalogue";
-import { takingTurns } from "@/src/lib/turns";
+import { createSerialQueue } from "@/src/lib/serialQueue";
 
 import type { Api } from "../api/client";
 import { serverUrl } from "../api/serverUrl";
@@ -10,7 +10,7 @@ export class TrackSource {
   private file: SoundLink | null = null;
   private link: SoundLink | null = null;
   private openedFile = false;
-  private readonly inTurn = takingTurns();
+  private readonly enqueue = createSerialQueue();
   private readonly wanted = new AbortController();
 
   constructor(
@@ -37,7 +37,7 @@ export class TrackSource {
    * It waits its turn behind a download under way, which may be bound to fail.
    */
   save(): Promise<string | null> {
-    return this.inTurn(() => this.attemptSave());
+    return this.enqueue(() => this.attemptSave());
   }
 
   abandon(): void {

@@ -2,7 +2,7 @@ import * as z from "zod/mini";
 
 import type { Credentials } from "@/src/lib/schemas/account";
 
-import { unlessSlow } from "./patience";
+import { withReadTimeout } from "./readTimeout";
 import { secrets } from "./secureStore";
 import { failedToWrite } from "./storageError";
 
@@ -14,7 +14,7 @@ const essentials = z.object({
 /** The token and its user are one item, so a token is never paired with another account's records. */
 export async function readCredentials(): Promise<Credentials | null> {
   const stored: unknown = JSON.parse(
-    (await unlessSlow(secrets.read("credentials"))) ?? "null",
+    (await withReadTimeout(secrets.read("credentials"))) ?? "null",
   );
   return essentials.safeParse(stored).success ? (stored as Credentials) : null;
 }

@@ -1,7 +1,7 @@
 import type { AsyncStorage } from "@react-native-async-storage/async-storage";
 import type * as z from "zod/mini";
 
-import { unlessSlow } from "./patience";
+import { withReadTimeout } from "./readTimeout";
 import { failedToWrite, unreadable } from "./storageError";
 
 export type KeyValues = Pick<
@@ -35,7 +35,8 @@ export class Documents {
 
   /** Null when there is none. Rejects when there is one that can't be read, so that it isn't overwritten. */
   async read<T>(key: string, schema: z.ZodMiniType<T>): Promise<T | null> {
-    const text = (await unlessSlow(this.storage.getMany([key])))[key] ?? null;
+    const text =
+      (await withReadTimeout(this.storage.getMany([key])))[key] ?? null;
     return text === null ? null : decode(text, schema);
   }
 

@@ -1,7 +1,7 @@
 import type * as z from "zod/mini";
 
 import { decode, type KeyValues } from "./documents";
-import { unlessSlow } from "./patience";
+import { withReadTimeout } from "./readTimeout";
 
 /** What a read found, by key. */
 export interface Found<T> {
@@ -30,7 +30,7 @@ export async function readRows<T>(
   }
 
   const read = storage.getMany(keys);
-  const texts = await unlessSlow(read).catch(() => null);
+  const texts = await withReadTimeout(read).catch(() => null);
   if (texts) return decodeAll(texts);
   if (keys.length === 1) {
     read.then(

@@ -1,7 +1,7 @@
 import * as z from "zod/mini";
 
 import { decode, encode } from "./documents";
-import { unlessSlow } from "./patience";
+import { withReadTimeout } from "./readTimeout";
 import { secrets, type SecretName } from "./secureStore";
 import { failedToWrite } from "./storageError";
 
@@ -18,7 +18,7 @@ export function secretMap<T>(
 ): SecretMap<T> {
   return {
     async read() {
-      const text = await unlessSlow(secrets.read(name));
+      const text = await withReadTimeout(secrets.read(name));
       return text === null ? {} : decode(text, z.record(z.string(), value));
     },
     write: (values) =>

@@ -1,7 +1,7 @@
 import * as SecureStore from "expo-secure-store";
 
 import { deviceStorage } from "./deviceStorage";
-import { unlessSlow } from "./patience";
+import { withReadTimeout } from "./readTimeout";
 
 const SECRET_NAMES = ["credentials", "lock", "retiredTokens"] as const;
 export type SecretName = (typeof SECRET_NAMES)[number];
@@ -23,7 +23,7 @@ const MARK_WAIT_MS = 2000;
 /** The iOS keychain outlives an uninstall, so a new install starts by emptying it. */
 async function forgetEarlierInstall(): Promise<void> {
   // A new install's storage is empty and quick, so one that can't be read isn't new.
-  const mark = await unlessSlow(
+  const mark = await withReadTimeout(
     deviceStorage.getItem(INSTALLED),
     MARK_WAIT_MS,
   ).catch(() => "");

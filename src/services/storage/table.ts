@@ -3,7 +3,7 @@ import { sameJson } from "@/src/lib/sameJson";
 import type { RecordOf } from "@/src/lib/schemas/records";
 import type { RecordKind } from "@/src/lib/vocabulary";
 
-import { whenCalm } from "../backgroundWork";
+import { whenNotPacing } from "../backgroundWork";
 import { encode, type KeyValues } from "./documents";
 import { exclusively } from "./exclusive";
 import { ROW_SCHEMAS, type RowOf } from "./row";
@@ -60,7 +60,7 @@ export class Table<K extends RecordKind> {
         if (row && !this.rows.has(key)) this.rows.set(key, row);
     };
     for (const chunk of this.shareOf(keys)) {
-      await whenCalm();
+      await whenNotPacing();
       add(
         await this.read(chunk, (late) => {
           add(late);

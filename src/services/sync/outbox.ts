@@ -1,7 +1,7 @@
 import { RECORD_KINDS, type RecordKind } from "@/src/lib/vocabulary";
 
 import type { Api } from "../api/client";
-import { whenCalm } from "../backgroundWork";
+import { whenNotPacing } from "../backgroundWork";
 import type { AccountStorage } from "../storage/accountStorage";
 import type { RowOf } from "../storage/row";
 import type { Table } from "../storage/table";
@@ -36,7 +36,7 @@ export class Outbox {
       api,
       storage,
       mayContinue: async () => {
-        await whenCalm();
+        await whenNotPacing();
         if (this.stopped) throw new Error("The account is closed.");
       },
     };

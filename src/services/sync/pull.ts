@@ -77,10 +77,10 @@ async function applyPage<K extends RecordKind>(
   const merge = (stored: RowOf<K> | undefined, id: string): RowOf<K>[] => {
     const remote = remotes.get(id)!;
     earlierVoices.push(stored ? voiceOf(stored.record) : null);
-    const kept = stored
+    const merged = stored
       ? MERGE[table.kind](stored.record, remote, author)
       : [{ record: remote, onServer: true }];
-    return kept.flatMap(({ record, onServer }): RowOf<K>[] => {
+    return merged.flatMap(({ record, onServer }): RowOf<K>[] => {
       if (onServer && !awaitsUpload(record, files))
         return [{ record, syncState: "synced", tries: 0 }];
       const stillWaiting =

@@ -1,5 +1,5 @@
 import { watchConnection } from "@/src/services/connection";
-import { revokeRetiredTokens } from "@/src/services/leaving";
+import { revokeRetiredTokens } from "@/src/services/signOutCleanup";
 import { removeSharedFiles } from "@/src/services/shareFile";
 import { removeUnfinishedRecordings } from "@/src/services/voice/leftovers";
 
@@ -14,7 +14,7 @@ export function listenForAccount(listen: Listen): void {
     actionCreator: accountClosed,
     async effect(_action, { extra, take }) {
       const stopWatching = watchConnection((online) => {
-        if (online) void extra.closing.then(revokeRetiredTokens);
+        if (online) void extra.slot.closing.then(revokeRetiredTokens);
       });
       await take(accountOpened.match);
       stopWatching();

@@ -11,7 +11,7 @@ import { announce } from "@/src/ui/announce";
 import { selectIsBreathing, selectPhase } from "../selectors/breathing";
 import { accountClosing, accountOpened } from "../slices/accountSlice";
 import { sessionBegun, sessionLeft } from "../slices/breathingSlice";
-import { preferencesChanged } from "../slices/preferencesSlice";
+import { deviceSettingsChanged } from "../slices/deviceSettingsSlice";
 import { leaveBreathing, pauseBreathing } from "../thunks/breathing";
 import type { Listen } from "../types";
 
@@ -54,9 +54,9 @@ export function listenForBreathing(listen: Listen): void {
   });
 
   listen({
-    matcher: isAnyOf(accountOpened, preferencesChanged, sessionBegun),
+    matcher: isAnyOf(accountOpened, deviceSettingsChanged, sessionBegun),
     async effect(_action, { getState }) {
-      if (!getState().preferences.tones) return;
+      if (!getState().deviceSettings.tones) return;
       await tones
         .preload()
         .catch(() =>

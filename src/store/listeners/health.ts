@@ -3,12 +3,12 @@ import { isAnyOf } from "@reduxjs/toolkit";
 import { healthStore } from "@/src/services/health/healthStore";
 
 import { sessionBegun } from "../slices/breathingSlice";
-import { keptLoaded } from "../slices/keptSlice";
+import { accountValuesLoaded } from "../slices/accountValuesSlice";
 import { appReturned, notify } from "../slices/statusSlice";
 import { queueForHealth, syncHealth } from "../thunks/health";
 import type { Listen } from "../types";
 
-const permissionMayHaveChanged = isAnyOf(keptLoaded, appReturned);
+const permissionMayHaveChanged = isAnyOf(accountValuesLoaded, appReturned);
 
 export function listenForHealth(listen: Listen): void {
   if (!healthStore) return;
@@ -21,14 +21,14 @@ export function listenForHealth(listen: Listen): void {
   });
 
   listen({
-    predicate: (action, { kept: { health }, records }, before) =>
+    predicate: (action, { accountValues: { health }, records }, before) =>
       health.on &&
       (permissionMayHaveChanged(action) ||
         (health.due.length > 0 &&
           records.sessions !== before.records.sessions)),
     async effect(_action, { dispatch, getState }) {
       await dispatch(syncHealth()).catch(() => {
-        if (getState().kept.health.due.length > 0)
+        if (getState().accountValues.health.due.length > 0)
           dispatch(
             notify(
               `Your minutes didn't reach ${name}. The app will try again.`,

@@ -2,7 +2,7 @@ import type { Listen } from "../types";
 import { listenForAccount } from "./account";
 import { listenForBreathing } from "./breathing";
 import { listenForHealth } from "./health";
-import { listenForKept } from "./kept";
+import { listenForAccountValues } from "./accountValues";
 import { listenForLock } from "./lock";
 import { listenForProgress } from "./progress";
 import { listenForReminder } from "./reminder";
@@ -15,7 +15,7 @@ export const LISTENERS: ((listen: Listen) => void)[] = [
   listenForBreathing,
   listenForLock,
   listenForAccount,
-  listenForKept,
+  listenForAccountValues,
   listenForSounds,
   listenForHealth,
   listenForReminder,

@@ -3,7 +3,7 @@ import { isAnyOf } from "@reduxjs/toolkit";
 import { reminders } from "@/src/services/reminder/reminders";
 
 import { accountClosing } from "../slices/accountSlice";
-import { keptLoaded } from "../slices/keptSlice";
+import { accountValuesLoaded } from "../slices/accountValuesSlice";
 import { appReturned } from "../slices/statusSlice";
 import {
   exchangeReminder,
@@ -11,10 +11,10 @@ import {
   selectReminderTime,
 } from "../thunks/reminder";
 import type { Listen } from "../types";
-import { onChanceToRefresh } from "./kept";
+import { onChanceToRefresh } from "./accountValues";
 
 /** The time zone and the permission can change while the app is away. */
-const appArrived = isAnyOf(keptLoaded, appReturned);
+const appArrived = isAnyOf(accountValuesLoaded, appReturned);
 
 export function listenForReminder(listen: Listen): void {
   if (!reminders) return;
@@ -22,7 +22,7 @@ export function listenForReminder(listen: Listen): void {
 
   listen({
     predicate: (action, state, before) =>
-      state.kept.loaded &&
+      state.accountValues.loaded &&
       (appArrived(action) ||
         selectReminderTime(state) !== selectReminderTime(before)),
     effect: (_action, { dispatch }) => dispatch(scheduleReminder()),

@@ -11,7 +11,7 @@ export function listenForSounds(listen: Listen): void {
       sounds.loop !== before.loop ||
       sounds.volume !== before.volume ||
       sounds.timer !== before.timer,
-    effect: (_action, { extra }) => extra.playback?.applySettings(),
+    effect: (_action, { extra }) => extra.current?.playback?.applySettings(),
   });
 
   // A silent player sends no reports, so its sleep timer is ended from here.
@@ -26,7 +26,7 @@ export function listenForSounds(listen: Listen): void {
       const { timer } = getState().sounds;
       if (!timer) return;
       while (Date.now() < timer.endsAt) await delay(timer.endsAt - Date.now());
-      extra.playback?.applySettings();
+      extra.current?.playback?.applySettings();
       dispatch(soundsChanged({ timer: null }));
     },
   });
@@ -35,15 +35,15 @@ export function listenForSounds(listen: Listen): void {
   listen({
     predicate: (_action, state) =>
       state.sounds.state === "paused" &&
-      state.preferences.tones &&
+      state.deviceSettings.tones &&
       selectIsBreathing(state),
-    effect: (_action, { extra }) => extra.playback?.close(),
+    effect: (_action, { extra }) => extra.current?.playback?.close(),
   });
 
   listen({
     actionCreator: connectionChanged,
     async effect({ payload: online }, { dispatch, extra }) {
-      if (online) extra.playback?.saveOffline();
+      if (online) extra.current?.playback?.saveOffline();
       else await dispatch(readSoundCache());
     },
   });
@@ -51,8 +51,7 @@ export function listenForSounds(listen: Listen): void {
   listen({
     actionCreator: accountClosing,
     async effect({ payload: { reason } }, { dispatch, extra }) {
-      extra.playback?.close();
-      extra.playback = null;
+      extra.current?.playback?.close();
       if (reason === "deleted") await dispatch(clearSoundCache());
     },
   });

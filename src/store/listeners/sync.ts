@@ -16,8 +16,8 @@ const SETTLE_MS = 150;
 export function listenForSync(listen: Listen): void {
   listen({
     actionCreator: accountOpened,
-    async effect(_action, { dispatch, delay, extra }) {
-      const { outbox, storage, closed } = extra.account;
+    async effect(_action, { delay, extra }) {
+      const { dispatch, outbox, storage, closed } = extra.account;
       const appState = AppState.addEventListener(
         "change",
         (state) => state === "active" && dispatch(appReturned()),

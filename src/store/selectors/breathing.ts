@@ -32,7 +32,7 @@ export function selectBreathLength(
   state: RootState,
   ritual: Ritual,
 ): BreathLength {
-  const percent = state.preferences.breathLengths[ritual.id] ?? 100;
+  const percent = state.deviceSettings.breathLengths[ritual.id] ?? 100;
   return isValidPattern(ritual, percent) ? percent : 100;
 }
 

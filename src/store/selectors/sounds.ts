@@ -6,10 +6,11 @@ import type { RootState } from "../types";
 export function selectCurrentSound({
   sounds,
   catalogue,
-  kept,
+  accountValues,
 }: RootState): Sound | undefined {
   return (
-    sounds.track ?? catalogue.sounds.find(({ id }) => id === kept.lastSoundId)
+    sounds.track ??
+    catalogue.sounds.find(({ id }) => id === accountValues.lastSoundId)
   );
 }
 

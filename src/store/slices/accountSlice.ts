@@ -5,7 +5,7 @@ import {
 } from "@reduxjs/toolkit";
 
 import type { User } from "@/src/lib/schemas/account";
-import type { CloseReason } from "@/src/services/leaving";
+import type { CloseReason } from "@/src/services/signOutCleanup";
 
 export type { CloseReason };
 
@@ -14,14 +14,14 @@ interface AccountState {
   user: User | null;
   closedBecause: CloseReason | null;
   /** How many unsent records the last sign-out left hidden on the device. */
-  keptUnsent: number;
+  hiddenUnsent: number;
 }
 
 const initialState: AccountState = {
   status: "opening",
   user: null,
   closedBecause: null,
-  keptUnsent: 0,
+  hiddenUnsent: 0,
 };
 
 /** The last moment at which the open account can be written to. */
@@ -47,8 +47,8 @@ export const accountSlice = createSlice({
       status: "signedOut" as const,
       closedBecause: payload,
     }),
-    unsentKept(state, { payload }: PayloadAction<number>) {
-      state.keptUnsent = payload;
+    unsentHidden(state, { payload }: PayloadAction<number>) {
+      state.hiddenUnsent = payload;
     },
     userChanged(state, { payload }: PayloadAction<User>) {
       if (state.user?.id === payload.id) state.user = payload;
@@ -56,5 +56,5 @@ export const accountSlice = createSlice({
   },
 });
 
-export const { accountOpened, accountClosed, unsentKept, userChanged } =
+export const { accountOpened, accountClosed, unsentHidden, userChanged } =
   accountSlice.actions;

@@ -2,7 +2,7 @@ import { messageOf } from "@/src/lib/errors";
 import type { Credentials } from "@/src/lib/schemas/account";
 import type { RecordKind } from "@/src/lib/vocabulary";
 import { createApi } from "@/src/services/api/client";
-import { leaveDevice } from "@/src/services/leaving";
+import { cleanUpAfterSignOut } from "@/src/services/signOutCleanup";
 import { openAccountStorage } from "@/src/services/storage/accountStorage";
 import {
   readCredentials,
@@ -12,17 +12,18 @@ import { openTabChannel } from "@/src/services/storage/otherTabs";
 import { Outbox } from "@/src/services/sync/outbox";
 import { wait } from "@/src/services/wait";
 
+import { contextFor, guardStore } from "../accountGuard";
 import {
   accountClosed,
   accountClosing,
   accountOpened,
-  unsentKept,
+  unsentHidden,
   type CloseReason,
 } from "../slices/accountSlice";
 import { progressLearned } from "../slices/progressSlice";
 import { rowsChanged } from "../slices/recordsSlice";
 import { notify, unreadableRowsChanged } from "../slices/statusSlice";
-import type { AppDispatch, AppThunk, OpenAccount } from "../types";
+import type { AccountSlot, AppThunk, OpenAccount, StoreAccess } from "../types";
 import { loadLock } from "./loadLock";
 import { exchangeProgress, readProgress } from "./progress";
 
@@ -32,31 +33,29 @@ type TabMessage =
 /** Ties one account's storage, API and outbox to the store, until it closes. */
 function connect(
   { token, user }: Credentials,
-  dispatch: AppDispatch,
+  store: StoreAccess,
+  slot: AccountSlot,
 ): OpenAccount {
   const open = new AbortController();
-  const whileOpen = (
-    action: Parameters<AppDispatch>[0] | AppThunk<unknown>,
-  ): void => {
-    if (!open.signal.aborted) dispatch(action);
-  };
+  const context = contextFor(slot, () => account);
+  const { dispatch, getState } = guardStore(store, context, open.signal);
 
   const tabs = openTabChannel<TabMessage>(`account-${user.id}`, (message) => {
     if ("kind" in message)
       void storage.tables[message.kind].refresh(message.ids);
     // One token's end says nothing of a later sign-in.
     else if (message.closed !== "expired" || message.token === token)
-      whileOpen(closeAccount(message.closed, { following: true }));
+      dispatch(closeAccount(message.closed, { following: true }));
   });
   const storage = openAccountStorage(user.id, {
     changed(kind, ids) {
-      whileOpen(rowsChanged({ [kind]: storage.tables[kind].all() }));
+      dispatch(rowsChanged({ [kind]: storage.tables[kind].all() }));
       if (ids) tabs.tell({ kind, ids });
     },
-    unreadable: () => whileOpen(unreadableRowsChanged(true)),
+    unreadable: () => dispatch(unreadableRowsChanged(true)),
   });
   const api = createApi(token, ({ code }) =>
-    whileOpen(closeAccount(code === "account_deleted" ? "deleted" : "expired")),
+    dispatch(closeAccount(code === "account_deleted" ? "deleted" : "expired")),
   );
   const outbox = new Outbox(api, storage, (link) =>
     dispatch(exchangeProgress(link)),
@@ -68,15 +67,22 @@ function connect(
     tabs.tell({ closed, token });
     tabs.close();
   }
-  return {
+  const account: OpenAccount = {
+    dispatch,
+    getState,
     userId: user.id,
     token,
     api,
     storage,
     outbox,
+    breathing: null,
+    playback: null,
+    liveSessionIds: new Set(),
+    finishingEditors: new Set(),
     closed: open.signal,
     close,
   };
+  return account;
 }
 
 /** Home waits this long for the stored streak, and no longer. */
@@ -87,21 +93,18 @@ function openAccount(
   justSignedIn: boolean,
   ready: Promise<unknown>,
 ): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, context) => {
-    const account = connect(credentials, dispatch);
+  return async (dispatch, getState, { slot }) => {
+    const account = connect(credentials, { dispatch, getState }, slot);
     const progressShown = readProgress(account.storage.documents).then(
-      (progress) =>
-        progress &&
-        !account.closed.aborted &&
-        dispatch(progressLearned(progress)),
-      () => dispatch(unreadableRowsChanged(true)),
+      (progress) => progress && account.dispatch(progressLearned(progress)),
+      () => account.dispatch(unreadableRowsChanged(true)),
     );
     await Promise.all([
       ready,
       dispatch(loadLock(account, justSignedIn)),
       Promise.race([progressShown, wait(PROGRESS_WAIT_MS)]),
     ]);
-    context.current = account;
+    slot.open = account;
     dispatch(accountOpened(credentials.user));
   };
 }
@@ -122,7 +125,7 @@ export function openStoredAccount(
 export function enterAccount(
   credentials: Credentials,
 ): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { closing }) => {
+  return async (dispatch, _getState, { slot: { closing } }) => {
     await closing;
     await writeCredentials(credentials);
     await dispatch(openAccount(credentials, true, closing));
@@ -137,18 +140,18 @@ export function closeAccount(
   reason: CloseReason,
   { following = false } = {},
 ): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, context) => {
-    const account = context.current;
-    if (!account) return;
+  return async (_dispatch, _getState, { current: account, slot }) => {
+    if (!account || account !== slot.open) return;
+    const { dispatch } = slot;
     dispatch(accountClosing({ userId: account.userId, reason }));
-    context.current = null;
+    slot.open = null;
     account.close(reason);
 
-    context.closing = leaveDevice(account, reason, following).then(
-      (kept) => dispatch(unsentKept(kept)),
+    slot.closing = cleanUpAfterSignOut(account, reason, following).then(
+      (kept) => dispatch(unsentHidden(kept)),
       (error) => dispatch(notify(messageOf(error))),
     );
     dispatch(accountClosed(reason));
-    await context.closing;
+    await slot.closing;
   };
 }

@@ -11,7 +11,7 @@ import { localDateOf } from "@/src/lib/calendar";
 import { messageOf } from "@/src/lib/errors";
 import type { Ritual } from "@/src/lib/schemas/catalogue";
 import type { Session } from "@/src/lib/schemas/records";
-import { createCuedPacer } from "@/src/services/breathing/cuedPacer";
+import { createCuedPacer } from "@/src/services/breathing/liveSession";
 
 import { selectBreathLength, selectIsBreathing } from "../selectors/breathing";
 import {
@@ -63,7 +63,7 @@ export function startBreathing(
   countInMs: number,
 ): AppThunk {
   return (dispatch, getState, context) => {
-    if (context.pacer) return;
+    if (context.account.breathing) return;
     const percent = selectBreathLength(getState(), ritual);
     const start = new Date(Date.now() + countInMs);
     const setup = {
@@ -91,12 +91,12 @@ export function startBreathing(
     }
 
     dispatch(sessionBegun(setup));
-    context.pacer = createCuedPacer(
+    context.account.breathing = createCuedPacer(
       setup.plan,
-      () => getState().preferences,
+      () => getState().deviceSettings,
       onPace,
     );
-    context.pacer.play(countInMs);
+    context.account.breathing.play(countInMs);
   };
 }
 
@@ -104,16 +104,18 @@ export function startBreathing(
 export function startRitual(ritual: Ritual): AppThunk {
   return (dispatch, getState) =>
     dispatch(
-      startBreathing(ritual, getState().preferences.minutes, COUNT_IN_MS),
+      startBreathing(ritual, getState().deviceSettings.minutes, COUNT_IN_MS),
     );
 }
 
 export function pauseBreathing(cause: PauseCause): AppThunk {
-  return (_dispatch, _getState, { pacer }) => pacer?.pause(cause);
+  return (_dispatch, _getState, { current }) =>
+    current?.breathing?.pause(cause);
 }
 
 export function resumeBreathing(): AppThunk {
-  return (_dispatch, _getState, { pacer }) => pacer?.play(COUNT_IN_MS);
+  return (_dispatch, _getState, { current }) =>
+    current?.breathing?.play(COUNT_IN_MS);
 }
 
 export function togglePause(): AppThunk {
@@ -126,14 +128,14 @@ export function togglePause(): AppThunk {
 }
 
 export function liftDim(): AppThunk {
-  return (dispatch, _getState, { pacer }) => {
+  return (dispatch, _getState, { account: { breathing: pacer } }) => {
     if (pacer) dispatch(paced(pacer.latest));
     dispatch(dimChanged(false));
   };
 }
 
 export function endBreathing(): AppThunk {
-  return (_dispatch, _getState, { pacer }) => pacer?.end();
+  return (_dispatch, _getState, { current }) => current?.breathing?.end();
 }
 
 /** Closes the session. One that hasn't finished is ended and saved first, and a failed save gets one more try. */
@@ -142,10 +144,10 @@ export function leaveBreathing(): AppThunk {
     if (context.current) {
       if (getState().breathing.saving.status === "failed")
         void dispatch(saveBreathing());
-      context.pacer?.end();
+      context.account.breathing?.end();
+      context.account.breathing?.dispose();
+      context.account.breathing = null;
     }
-    context.pacer?.dispose();
-    context.pacer = null;
     dispatch(sessionLeft());
   };
 }

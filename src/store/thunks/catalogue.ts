@@ -1,7 +1,7 @@
 import type * as z from "zod/mini";
 
 import { ritualSchema, soundSchema } from "@/src/lib/schemas/catalogue";
-import { whenCalm } from "@/src/services/backgroundWork";
+import { whenNotPacing } from "@/src/services/backgroundWork";
 
 import { catalogueFetched } from "../slices/catalogueSlice";
 import type { AppThunk } from "../types";
@@ -13,12 +13,12 @@ export function refreshCatalogue(): AppThunk<Promise<boolean>> {
       path: string,
       schema: z.ZodMiniType<T>,
     ): Promise<T[]> {
-      await whenCalm();
+      await whenNotPacing();
       const { records } = await context.account.api<{ records: unknown[] }>(
         "GET",
         path,
       );
-      await whenCalm();
+      await whenNotPacing();
       return records.flatMap((record) => schema.safeParse(record).data ?? []);
     }
 

@@ -1,20 +1,14 @@
 import { sessionSchema, type Session } from "@/src/lib/schemas/records";
 
-import type { AppThunk, OpenAccount } from "../types";
+import type { AppThunk } from "../types";
 import { saveSession } from "./records";
 
 const PREFIX = "checkpoint:";
 
-/** Checkpoints that this run of the app wrote, and so isn't to recover. */
-const running = new WeakMap<OpenAccount, Set<string>>();
-
 /** Notes how far a running session has come, in case the app is killed. A miss is made up by the next one. */
 export function checkpointSession(session: Omit<Session, "userId">): AppThunk {
   return (_dispatch, _getState, { account }) => {
-    running.set(
-      account,
-      (running.get(account) ?? new Set<string>()).add(PREFIX + session.id),
-    );
+    account.liveSessionIds.add(session.id);
     account.storage.documents
       .write(PREFIX + session.id, { ...session, userId: account.userId })
       .catch(() => undefined);
@@ -34,10 +28,9 @@ export function finishSession(
 export function recoverSessions(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { account }) => {
     for (const key of await account.storage.documents.keys(PREFIX)) {
-      if (running.get(account)?.has(key)) continue;
+      if (account.liveSessionIds.has(key.slice(PREFIX.length))) continue;
       const session = await account.storage.readOrReport(key, sessionSchema);
-      if (session && !account.closed.aborted)
-        await dispatch(finishSession(session));
+      if (session) await dispatch(finishSession(session));
     }
   };
 }

@@ -58,15 +58,10 @@ const LAST_SYNC_MS = 3000;
  * a server restored from a backup, before this device gives up what may be the only copies.
  */
 export function signOutIfSynced(): AppThunk<Promise<number>> {
-  return async (
-    dispatch,
-    _getState,
-    { account: { outbox, storage, closed } },
-  ) => {
+  return async (dispatch, _getState, { account: { outbox, storage } }) => {
     await Promise.race([outbox.syncNow(), wait(LAST_SYNC_MS)]);
     await storage.load();
     const unsent = await storage.countUnsent();
-    if (closed.aborted) return 0;
     if (unsent === 0) await dispatch(closeAccount("signedOut"));
     return unsent;
   };
@@ -74,7 +69,7 @@ export function signOutIfSynced(): AppThunk<Promise<number>> {
 
 /** The server goes first. Nothing leaves the device until it has agreed. */
 export function deleteAccount(): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { account: { api, outbox, closed } }) => {
+  return async (dispatch, _getState, { account: { api, outbox } }) => {
     try {
       await api("DELETE", "/account");
     } catch (cause) {
@@ -86,6 +81,6 @@ export function deleteAccount(): AppThunk<Promise<void>> {
         { cause },
       );
     }
-    if (!closed.aborted) await dispatch(closeAccount("deleted"));
+    await dispatch(closeAccount("deleted"));
   };
 }

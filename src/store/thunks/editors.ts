@@ -8,7 +8,7 @@ import { toAac } from "@/src/services/voice/toAac";
 
 import { selectReflectionRows } from "../selectors/records";
 import { notify } from "../slices/statusSlice";
-import { Context, type AppThunk, type OpenAccount } from "../types";
+import type { AppThunk } from "../types";
 import { readDraft, removeDraft, writeDraft } from "./drafts";
 import { whenAccountCloses } from "./onAction";
 import { deleteReflection, saveReflection } from "./records";
@@ -16,8 +16,6 @@ import { deleteReflection, saveReflection } from "./records";
 /** Bound to the account that is open now, so that a last save still reaches it while it closes. */
 function editorStorage(): AppThunk<EditorStorage> {
   return (dispatch, getState, { account }) => {
-    const bound = Object.assign(new Context(), { current: account });
-    const run = <T>(thunk: AppThunk<T>): T => thunk(dispatch, getState, bound);
     return {
       userId: account.userId,
       now: () => new Date(),
@@ -32,7 +30,7 @@ function editorStorage(): AppThunk<EditorStorage> {
         return copy?.record ?? version;
       },
       async saveReflection(base, edit) {
-        const saved = await run(saveReflection(base, edit));
+        const saved = await dispatch(saveReflection(base, edit));
         if (saved.id !== edit.id && !isBlank(saved))
           dispatch(
             notify(
@@ -41,21 +39,13 @@ function editorStorage(): AppThunk<EditorStorage> {
           );
         return saved;
       },
-      deleteReflection: (id) => run(deleteReflection(id)),
-      writeDraft: (draft) => run(writeDraft(draft)),
-      removeDraft: (id) => run(removeDraft(id)),
+      deleteReflection: (id) => dispatch(deleteReflection(id)),
+      writeDraft: (draft) => dispatch(writeDraft(draft)),
+      removeDraft: (id) => dispatch(removeDraft(id)),
       voices: account.storage.voices,
       toAac,
     };
   };
-}
-
-/** Editors that are still converting a recording after their screens have gone. A reflection never has two. */
-const finishing = new WeakMap<OpenAccount, Set<Editor>>();
-
-function finishingIn(account: OpenAccount): Set<Editor> {
-  if (!finishing.has(account)) finishing.set(account, new Set());
-  return finishing.get(account)!;
 }
 
 /** An editor for a reflection or its draft, or for a new one. Hand it to `closeEditor` afterwards. */
@@ -66,7 +56,7 @@ export function openEditor(id?: string): AppThunk<Promise<Editor>> {
       return new Editor(storage, newDraft(randomUUID(), new Date()), false);
 
     const resumed = (): Editor | undefined => {
-      const editors = finishingIn(account);
+      const editors = account.finishingEditors;
       const found = [...editors].find(({ state }) => state.draft.id === id);
       if (found) editors.delete(found);
       return found;
@@ -91,13 +81,13 @@ export function closeEditor(editor: Editor): AppThunk {
     void editor.convertTake();
     if (!editor.state.converting) return;
 
-    finishingIn(current).add(editor);
+    current.finishingEditors.add(editor);
     const stopListening = dispatch(
       whenAccountCloses((erased) => erased && editor.abandon()),
     );
     const unsubscribe = editor.subscribe(() => {
       if (editor.state.converting) return;
-      finishingIn(current).delete(editor);
+      current.finishingEditors.delete(editor);
       stopListening();
       unsubscribe();
     });

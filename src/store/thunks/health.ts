@@ -1,13 +1,13 @@
 import { isCounted } from "@/src/lib/progress/activity";
-import { whenCalm } from "@/src/services/backgroundWork";
+import { whenNotPacing } from "@/src/services/backgroundWork";
 import { healthStore } from "@/src/services/health/healthStore";
 import type { HealthStore } from "@/src/services/health/types";
 import { duringOwnPrompt } from "@/src/services/ownPrompt";
 import { exclusively } from "@/src/services/storage/exclusive";
 
-import { HEALTH_OFF, type Kept } from "../slices/keptSlice";
+import { HEALTH_OFF, type AccountValues } from "../slices/accountValuesSlice";
 import type { AppThunk } from "../types";
-import { keep } from "./kept";
+import { changeAccountValue } from "./accountValues";
 import { saveSession } from "./records";
 
 export function turnHealthOn(store: HealthStore): AppThunk<Promise<void>> {
@@ -17,22 +17,25 @@ export function turnHealthOn(store: HealthStore): AppThunk<Promise<void>> {
       throw new Error(
         `${store.name} didn't give permission. ${store.howToAllow}`,
       );
-    if (!account.closed.aborted)
-      await dispatch(
-        keep("health", ({ due }) => ({ on: true, due, stopped: null })),
-      );
+    await dispatch(
+      changeAccountValue("health", ({ due }) => ({
+        on: true,
+        due,
+        stopped: null,
+      })),
+    );
   };
 }
 
 export function turnHealthOff(
-  stopped: Kept["health"]["stopped"] = null,
+  stopped: AccountValues["health"]["stopped"] = null,
 ): AppThunk<Promise<void>> {
-  return keep("health", () => ({ ...HEALTH_OFF, stopped }));
+  return changeAccountValue("health", () => ({ ...HEALTH_OFF, stopped }));
 }
 
 /** Only the device on which a session begins writes it, so a second device never does. */
 export function queueForHealth(id: string): AppThunk<Promise<void>> {
-  return keep("health", (health) =>
+  return changeAccountValue("health", (health) =>
     health.on ? { ...health, due: [...health.due, id] } : health,
   );
 }
@@ -41,17 +44,19 @@ export function queueForHealth(id: string): AppThunk<Promise<void>> {
 export function syncHealth(): AppThunk<Promise<void>> {
   return (dispatch, getState, { account }) =>
     exclusively("health", async () => {
-      await whenCalm();
+      await whenNotPacing();
       const isOn = (): boolean =>
-        !account.closed.aborted && getState().kept.health.on;
-      const stop = async (why: Kept["health"]["stopped"]): Promise<void> => {
+        !account.closed.aborted && getState().accountValues.health.on;
+      const stop = async (
+        why: AccountValues["health"]["stopped"],
+      ): Promise<void> => {
         if (isOn()) await dispatch(turnHealthOff(why));
       };
       if (!healthStore || !isOn()) return;
       if (!(await healthStore.isAvailable())) return stop("unsupported");
       if (!(await healthStore.isAllowed())) return stop("revoked");
 
-      for (const id of getState().kept.health.due) {
+      for (const id of getState().accountValues.health.due) {
         const session = account.storage.tables.sessions.get(id)?.record;
         if (!session || !isOn()) continue;
         if (isCounted(session) && !session.healthSynced) {
@@ -64,7 +69,7 @@ export function syncHealth(): AppThunk<Promise<void>> {
         }
         if (!isOn()) return;
         await dispatch(
-          keep("health", (health) => ({
+          changeAccountValue("health", (health) => ({
             ...health,
             due: health.due.filter((other) => other !== id),
           })),

@@ -4,7 +4,7 @@ import { messageOf } from "@/src/lib/errors";
 import type { CachedSound } from "@/src/lib/sounds/eviction";
 import type { Sound } from "@/src/lib/schemas/catalogue";
 import { hasCode } from "@/src/services/api/client";
-import { whenCalm } from "@/src/services/backgroundWork";
+import { whenNotPacing } from "@/src/services/backgroundWork";
 import { soundCache } from "@/src/services/sounds/cache";
 import { Playback } from "@/src/services/sounds/playback";
 
@@ -14,7 +14,7 @@ import { soundsChanged } from "../slices/soundsSlice";
 import { notify } from "../slices/statusSlice";
 import type { AppThunk } from "../types";
 import { checkpointSession, finishSession } from "./checkpoints";
-import { keep } from "./kept";
+import { changeAccountValue } from "./accountValues";
 
 // Reach these through ./sounds, which keeps the player and the cache out of the first web bundle.
 
@@ -25,16 +25,16 @@ function showCache(sounds: CachedSound[]): ReturnType<typeof soundsChanged> {
 
 export function readCache(): AppThunk<Promise<void>> {
   return async (dispatch) => {
-    await whenCalm();
+    await whenNotPacing();
     dispatch(showCache(await soundCache.list().catch(() => [])));
   };
 }
 
 export function clearCache(): AppThunk<Promise<void>> {
-  return async (dispatch, getState, { playback }) => {
+  return async (dispatch, getState, { current }) => {
     const id = getState().sounds.track?.id;
     const playingId = id && selectIsPlaying(getState(), id) ? id : null;
-    if (playingId === null) playback?.close();
+    if (playingId === null) current?.playback?.close();
     dispatch(showCache(await soundCache.clear(playingId)));
   };
 }
@@ -55,7 +55,7 @@ function createPlayback(): AppThunk<Playback> {
         );
         const id = getState().sounds.track?.id;
         if (state === "playing" && id)
-          dispatch(keep("lastSoundId", () => id)).catch(show);
+          dispatch(changeAccountValue("lastSoundId", () => id)).catch(show);
       },
       failed: (error) =>
         dispatch(
@@ -72,10 +72,10 @@ function createPlayback(): AppThunk<Playback> {
 
 /** Waits for a cached track to open, which is quick unless it must queue behind the drawing of the next screen. */
 export function play(track: Sound): AppThunk<Promise<void>> {
-  return async (dispatch, getState, context) => {
-    context.playback ??= dispatch(createPlayback());
+  return async (dispatch, getState, { account }) => {
+    account.playback ??= dispatch(createPlayback());
     dispatch(soundsChanged({ track, error: null }));
-    const opening = context.playback.play(track);
+    const opening = account.playback.play(track);
     if (selectAvailability(getState(), track.id) === "saved") await opening;
   };
 }

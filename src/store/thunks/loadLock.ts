@@ -34,14 +34,13 @@ export function loadLock(
 
 /** Reads the lock again, since another tab may have changed it. */
 export function reloadLock(): AppThunk<Promise<void>> {
-  return async (dispatch, getState, { account: { userId, closed } }) => {
+  return async (dispatch, getState, { account: { userId } }) => {
     await withLock(userId, async (stored) => {
       const { settings, unreadable } = getState().lock;
       // A lock that went with a sign-out in another tab wasn't turned off.
       const lost =
         !stored && (settings || unreadable) && !(await isSignedInHere(userId));
-      if (!closed.aborted)
-        dispatch(lost ? lockUnreadable() : lockLearned(stored));
-    }).catch(() => closed.aborted || dispatch(lockUnreadable()));
+      dispatch(lost ? lockUnreadable() : lockLearned(stored));
+    }).catch(() => dispatch(lockUnreadable()));
   };
 }

@@ -31,7 +31,7 @@ function editLock<T>(
           : stored;
       return task(current, async (settings) => {
         await write(settings);
-        if (!closed.aborted) dispatch(lockLearned(settings));
+        dispatch(lockLearned(settings));
       });
     });
 }

@@ -6,7 +6,7 @@ import type {
 } from "@/src/services/billing/billingService";
 
 import type { AppThunk, OpenAccount } from "../types";
-import { keep } from "./kept";
+import { changeAccountValue } from "./accountValues";
 
 /** Store billing takes the local version's place here. */
 async function billingFor({ api }: OpenAccount): Promise<BillingService> {
@@ -27,13 +27,15 @@ function obtain(
   ask: (billing: BillingService) => Promise<Entitlement | "cancelled" | null>,
 ): AppThunk<Promise<boolean>> {
   return async (dispatch, getState, { account }) => {
-    const before = getState().kept.entitlement;
+    const before = getState().accountValues.entitlement;
     const answer = await ask(await billingFor(account));
-    if (answer === "cancelled" || account.closed.aborted) return false;
+    if (answer === "cancelled") return false;
     const unlocks = unlocksPremium(answer, new Date());
     // A slow "none" mustn't undo a purchase made meanwhile.
     await dispatch(
-      keep("entitlement", (now) => (unlocks || now === before ? answer : now)),
+      changeAccountValue("entitlement", (now) =>
+        unlocks || now === before ? answer : now,
+      ),
     );
     return unlocks;
   };

@@ -4,17 +4,17 @@ import { reminders } from "@/src/services/reminder/reminders";
 import { exclusively } from "@/src/services/storage/exclusive";
 
 import { userChanged } from "../slices/accountSlice";
-import { reminderBlocked } from "../slices/keptSlice";
+import { reminderBlocked } from "../slices/accountValuesSlice";
 import type { AppThunk, RootState } from "../types";
-import { keep } from "./kept";
+import { changeAccountValue } from "./accountValues";
 
 /** The user stored with the sign-in is as old as the sign-in, so what the device has kept since comes first. */
 export function selectReminderTime({
-  kept,
+  accountValues,
   account,
 }: RootState): string | null {
-  return kept.reminder
-    ? kept.reminder.time
+  return accountValues.reminder
+    ? accountValues.reminder.time
     : (account.user?.reminderTime ?? null);
 }
 
@@ -30,8 +30,7 @@ export function scheduleReminder(): AppThunk<Promise<void>> {
 export function exchangeReminder(): AppThunk<Promise<void>> {
   return (dispatch, getState, { account }) =>
     exclusively(`reminder-${account.userId}`, async () => {
-      if (account.closed.aborted) return;
-      const before = getState().kept.reminder;
+      const before = getState().accountValues.reminder;
       const user = userSchema.parse(
         await (before?.unsent
           ? account.api("PUT", "/account", {
@@ -39,10 +38,11 @@ export function exchangeReminder(): AppThunk<Promise<void>> {
             })
           : account.api("GET", "/account")),
       );
-      if (account.closed.aborted) return;
       const agreed = { time: user.reminderTime, unsent: false };
       await dispatch(
-        keep("reminder", (now) => (now === before ? agreed : now)),
+        changeAccountValue("reminder", (now) =>
+          now === before ? agreed : now,
+        ),
       );
       dispatch(userChanged(user));
     }).catch(() => undefined);
@@ -64,7 +64,9 @@ export function setReminder(time: string | null): AppThunk<Promise<void>> {
     const invalid =
       time === null ? null : reminderTimeSchema.safeParse(time).error;
     if (invalid) throw new Error(invalid.issues[0]?.message);
-    await dispatch(keep("reminder", () => ({ time, unsent: true })));
+    await dispatch(
+      changeAccountValue("reminder", () => ({ time, unsent: true })),
+    );
     void dispatch(exchangeReminder());
     if (time !== null) await dispatch(allowReminder());
   };

@@ -24,7 +24,7 @@ export function playSound(sound: Sound): AppThunk<Promise<void>> {
 }
 
 export function pauseSound(): AppThunk {
-  return (_dispatch, _getState, { playback }) => playback?.pause();
+  return (_dispatch, _getState, { current }) => current?.playback?.pause();
 }
 
 export function setSleepTimer(minutes: number | null): AppThunk {

@@ -25,7 +25,7 @@ interface Props {
 }
 
 /** A Material button that is 48 high and wraps its text. Paper's is 40 high, and cuts large text off. */
-export default function Action({
+export default function Button({
   children,
   onPress,
   mode = "outlined",

@@ -1,11 +1,11 @@
 import { isAnyOf } from "@reduxjs/toolkit";
 
-import { whenCalm } from "@/src/services/backgroundWork";
+import { whenNotPacing } from "@/src/services/backgroundWork";
 
 import { accountOpened } from "../slices/accountSlice";
-import { keptLoaded } from "../slices/keptSlice";
+import { accountValuesLoaded } from "../slices/accountValuesSlice";
 import { appReturned, connectionChanged } from "../slices/statusSlice";
-import { loadKept } from "../thunks/kept";
+import { loadAccountValues } from "../thunks/accountValues";
 import { refreshEntitlement } from "../thunks/premium";
 import type { AppThunk, Listen } from "../types";
 
@@ -17,8 +17,9 @@ export function onChanceToRefresh(
   listen({
     matcher: isAnyOf(connectionChanged, appReturned),
     async effect(_action, { dispatch, getState, condition }) {
-      if (!getState().kept.loaded) await condition(keptLoaded.match);
-      await whenCalm();
+      if (!getState().accountValues.loaded)
+        await condition(accountValuesLoaded.match);
+      await whenNotPacing();
       const { status, account } = getState();
       // What the device has kept serves until the next chance.
       if (status.online && account.user)
@@ -27,10 +28,10 @@ export function onChanceToRefresh(
   });
 }
 
-export function listenForKept(listen: Listen): void {
+export function listenForAccountValues(listen: Listen): void {
   listen({
     actionCreator: accountOpened,
-    effect: (_action, { dispatch }) => dispatch(loadKept()),
+    effect: (_action, { dispatch }) => dispatch(loadAccountValues()),
   });
 
   onChanceToRefresh(listen, refreshEntitlement);

@@ -40,3 +40,5 @@ export function createCuedPacer(
     },
   });
 }
+
+export type LiveSession = Pacer;

@@ -49,7 +49,7 @@ export async function revokeRetiredTokens(): Promise<void> {
 }
 
 /** Takes a closed account off the device, as far as `reason` asks. Resolves to how many unsent records a sign-out kept. */
-export async function leaveDevice(
+export async function cleanUpAfterSignOut(
   { token, storage }: { token: string; storage: AccountStorage },
   reason: CloseReason,
   following: boolean,

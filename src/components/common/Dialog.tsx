@@ -20,7 +20,7 @@ interface Props {
 }
 
 /** A dialog, shown for as long as it is rendered. The platform's modal keeps focus and screen readers inside it. */
-export default function Prompt({
+export default function Dialog({
   title,
   children,
   actions,

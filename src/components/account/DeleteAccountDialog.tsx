@@ -15,7 +15,7 @@ interface Props {
   onDismiss(): void;
 }
 
-export default function DeleteAccountPrompt({
+export default function DeleteAccountDialog({
   email,
   onDismiss,
 }: Props): ReactElement {

@@ -10,7 +10,7 @@ interface Props {
   onPress(): void;
 }
 
-export default function IconAction({
+export default function IconButton({
   icon,
   label,
   onPress,

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { Text, useTheme, type TextProps } from "react-native-paper";
 
 /** Text in the quieter colour: an intro, a hint or a detail. */
-export default function Quiet({
+export default function MutedText({
   variant = "bodyMedium",
   style,
   ...props

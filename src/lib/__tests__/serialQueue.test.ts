@@ -2,18 +2,18 @@ import { setImmediate as settle } from "node:timers/promises";
 
 import fc from "fast-check";
 
-import { takingTurns } from "../turns";
+import { createSerialQueue } from "../serialQueue";
 
 test("tasks run one at a time in order, and each gets its own outcome", () =>
   fc.assert(
     fc.asyncProperty(
       fc.array(fc.record({ slow: fc.boolean(), fails: fc.boolean() })),
       async (tasks) => {
-        const inTurn = takingTurns();
+        const enqueue = createSerialQueue();
         const events = [];
         const outcomes = await Promise.allSettled(
           tasks.map(({ slow, fails }, index) =>
-            inTurn(async () => {
+            enqueue(async () => {
               events.push(index);
               if (slow) await settle();
               events.push(index);

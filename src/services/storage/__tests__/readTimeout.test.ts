@@ -1,10 +1,10 @@
-import { unlessSlow } from "../patience";
+import { withReadTimeout } from "../readTimeout";
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
 test("a read is given up after 3 s", async () => {
-  const outcome = unlessSlow(new Promise(() => {})).catch(
+  const outcome = withReadTimeout(new Promise(() => {})).catch(
     ({ message }) => message,
   );
   await jest.advanceTimersByTimeAsync(3000);
@@ -13,7 +13,7 @@ test("a read is given up after 3 s", async () => {
 
 test("a read survives a freeze, after which every overdue timer fires first", async () => {
   let finish;
-  const outcome = unlessSlow(new Promise((done) => (finish = done)));
+  const outcome = withReadTimeout(new Promise((done) => (finish = done)));
   jest.runOnlyPendingTimers();
   finish("row");
   expect(await outcome).toBe("row");

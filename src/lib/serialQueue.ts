@@ -1,7 +1,7 @@
-export type InTurn = <T>(task: () => Promise<T>) => Promise<T>;
+export type SerialQueue = <T>(task: () => Promise<T>) => Promise<T>;
 
 /** Runs the tasks that it is given one at a time, in the order asked. One that fails holds up no other. */
-export function takingTurns(): InTurn {
+export function createSerialQueue(): SerialQueue {
   let last: Promise<unknown> = Promise.resolve();
   return (task) => {
     const result = last.then(task);

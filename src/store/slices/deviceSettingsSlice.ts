@@ -6,7 +6,7 @@ import { isValidMinutes } from "@/src/lib/breathing/plan";
 import { HAPTIC_STRENGTHS } from "@/src/lib/breathing/strength";
 import { PALETTE_NAMES } from "@/src/ui/styles/seeds";
 
-export const preferencesSchema = z.object({
+export const deviceSettingsSchema = z.object({
   themeMode: z.enum(["light", "dark", "auto"]),
   palette: z.enum(PALETTE_NAMES),
   hapticStrength: z.enum(HAPTIC_STRENGTHS),
@@ -17,9 +17,9 @@ export const preferencesSchema = z.object({
   breathLengths: z.record(z.string(), z.literal(BREATH_LENGTHS)),
 });
 
-export type Preferences = z.infer<typeof preferencesSchema>;
+export type DeviceSettings = z.infer<typeof deviceSettingsSchema>;
 
-const initialState: Preferences = {
+const initialState: DeviceSettings = {
   themeMode: "auto",
   palette: "Tide",
   hapticStrength: "medium",
@@ -29,8 +29,8 @@ const initialState: Preferences = {
   breathLengths: {},
 };
 
-export const preferencesSlice = createSlice({
-  name: "preferences",
+export const deviceSettingsSlice = createSlice({
+  name: "deviceSettings",
   initialState,
   reducers: {
     breathLengthChosen(
@@ -39,12 +39,12 @@ export const preferencesSlice = createSlice({
     ) {
       state.breathLengths[payload.ritualId] = payload.percent;
     },
-    preferencesChanged: (
+    deviceSettingsChanged: (
       state,
-      { payload }: PayloadAction<Partial<Preferences>>,
+      { payload }: PayloadAction<Partial<DeviceSettings>>,
     ) => ({ ...state, ...payload }),
   },
 });
 
-export const { breathLengthChosen, preferencesChanged } =
-  preferencesSlice.actions;
+export const { breathLengthChosen, deviceSettingsChanged } =
+  deviceSettingsSlice.actions;

@@ -9,7 +9,7 @@ import {
 import { accountClosed } from "./accountSlice";
 
 /** The small values that one account keeps on this device, a document each. */
-export const KEPT = {
+export const ACCOUNT_VALUES = {
   entitlement: z.nullable(entitlementSchema),
   lastSoundId: z.nullable(z.string()),
   /** The note of a check-in that was neither saved nor discarded. */
@@ -26,11 +26,20 @@ export const KEPT = {
   ),
 };
 
-export type Kept = { [K in keyof typeof KEPT]: z.infer<(typeof KEPT)[K]> };
+export type AccountValues = {
+  [K in keyof typeof ACCOUNT_VALUES]: z.infer<(typeof ACCOUNT_VALUES)[K]>;
+};
 
-export const HEALTH_OFF: Kept["health"] = { on: false, due: [], stopped: null };
+export const HEALTH_OFF: AccountValues["health"] = {
+  on: false,
+  due: [],
+  stopped: null,
+};
 
-const initialState: Kept & { loaded: boolean; reminderBlocked: boolean } = {
+const initialState: AccountValues & {
+  loaded: boolean;
+  reminderBlocked: boolean;
+} = {
   entitlement: null,
   lastSoundId: null,
   checkInNote: "",
@@ -40,16 +49,22 @@ const initialState: Kept & { loaded: boolean; reminderBlocked: boolean } = {
   reminderBlocked: false,
 };
 
-export const keptSlice = createSlice({
-  name: "kept",
+export const accountValuesSlice = createSlice({
+  name: "accountValues",
   initialState,
   reducers: {
-    keptLoaded: (state, { payload }: PayloadAction<Partial<Kept>>) => ({
+    accountValuesLoaded: (
+      state,
+      { payload }: PayloadAction<Partial<AccountValues>>,
+    ) => ({
       ...state,
       ...payload,
       loaded: true,
     }),
-    keptChanged: (state, { payload }: PayloadAction<Partial<Kept>>) => ({
+    accountValuesChanged: (
+      state,
+      { payload }: PayloadAction<Partial<AccountValues>>,
+    ) => ({
       ...state,
       ...payload,
     }),
@@ -61,4 +76,5 @@ export const keptSlice = createSlice({
     builder.addCase(accountClosed, () => initialState),
 });
 
-export const { keptLoaded, keptChanged, reminderBlocked } = keptSlice.actions;
+export const { accountValuesLoaded, accountValuesChanged, reminderBlocked } =
+  accountValuesSlice.actions;

@@ -8,7 +8,7 @@ import { layout } from "@/src/ui/styles/layout";
 
 import Emblem from "../common/Emblem";
 import Page from "../common/Page";
-import Quiet from "../common/Quiet";
+import MutedText from "../common/MutedText";
 
 const SMALLEST_EMBLEM = 48;
 const LARGEST_EMBLEM = 144;
@@ -22,7 +22,7 @@ interface Props {
 }
 
 /** The shape of the screens before the app: one calm thing in the centre, and the controls under the thumb. */
-export default function Doorway({
+export default function EntryLayout({
   title,
   words,
   reservedHeight,
@@ -40,7 +40,7 @@ export default function Doorway({
               color={colors.primary}
             />
           )}
-          <Quiet variant="labelLarge">{APP_NAME}</Quiet>
+          <MutedText variant="labelLarge">{APP_NAME}</MutedText>
           <Text
             role="heading"
             variant="headlineSmall"
@@ -49,9 +49,9 @@ export default function Doorway({
             {title}
           </Text>
           {words && (
-            <Quiet variant="bodyLarge" style={layout.centredText}>
+            <MutedText variant="bodyLarge" style={layout.centredText}>
               {words}
-            </Quiet>
+            </MutedText>
           )}
         </View>
         <View style={styles.controls}>{children}</View>

@@ -1,15 +1,15 @@
 import { unreadable } from "./storageError";
 
-export const SLOW_READ_MS = 3000;
+export const READ_TIMEOUT_MS = 3000;
 const STEP_MS = 50;
 
 /**
  * Gives up on a read that fails or takes too long, so that nothing waits for ever behind it.
  * The wait is counted in steps, so that time in which the app was frozen uses up only one.
  */
-export function unlessSlow<T>(
+export function withReadTimeout<T>(
   read: Promise<T>,
-  waitMs = SLOW_READ_MS,
+  waitMs = READ_TIMEOUT_MS,
 ): Promise<T> {
   return new Promise((resolve, reject) => {
     let timer: ReturnType<typeof setTimeout> | undefined;
