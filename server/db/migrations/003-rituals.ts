@@ -1,13 +1,19 @@
 import { sql } from "kysely";
 
-import { DEFAULT_RITUAL } from "../../../src/lib/breathing/defaultRitual";
-import { PATTERN_LIMITS_MS } from "../../../src/lib/breathing/pattern";
-import type { Ritual } from "../../../src/lib/schemas/catalogue";
 import type { Queries } from "../database";
 import { type Engine, run } from "./ddl";
 
-const RITUALS: Omit<Ritual, "order">[] = [
-  DEFAULT_RITUAL,
+const RITUALS = [
+  {
+    id: "4-7-8",
+    name: "Unwind",
+    description: "A long hold and a slow release, for letting go.",
+    inhaleS: 4,
+    hold1S: 7,
+    exhaleS: 8,
+    hold2S: 0,
+    premium: false,
+  },
   {
     id: "box",
     name: "Box",
@@ -60,7 +66,11 @@ const RITUALS: Omit<Ritual, "order">[] = [
   },
 ];
 
-const { minBreath, minHold, maxPhase, minCycle } = PATTERN_LIMITS_MS;
+// The pattern limits in milliseconds. Changing the app's takes a new migration.
+const minBreath = 1500;
+const minHold = 1000;
+const maxPhase = 30_000;
+const minCycle = 6000;
 
 /** The app rounds each phase to whole milliseconds before it judges a pattern, and so do these. */
 const roundsInto = (column: string, minMs: number, maxMs: number): string =>

@@ -1,13 +1,23 @@
 import { sql } from "kysely";
 
-import {
-  SOUND_CATEGORIES,
-  type SoundCategory,
-} from "../../../src/lib/vocabulary";
 import type { Queries } from "../database";
 import { run } from "./ddl";
 
-const SOUNDS: [id: string, title: string, SoundCategory, premium: boolean][] = [
+const CATEGORIES = [
+  "rain",
+  "nature",
+  "white_noise",
+  "focus",
+  "soundscapes",
+  "sleep",
+];
+
+const SOUNDS: [
+  id: string,
+  title: string,
+  category: string,
+  premium: boolean,
+][] = [
   ["gentle-rain", "Gentle rain", "rain", false],
   ["rain-on-the-roof", "Rain on the roof", "rain", true],
   ["ocean-waves", "Ocean waves", "nature", false],
@@ -28,7 +38,7 @@ export async function createSounds(db: Queries): Promise<void> {
     `create table sounds (
       id text not null primary key check (length(id) between 1 and 64),
       title text not null check (title <> ''),
-      category text not null check (category in ('${SOUND_CATEGORIES.join("', '")}')),
+      category text not null check (category in ('${CATEGORIES.join("', '")}')),
       duration_s integer not null check (duration_s > 0),
       storage_key text not null
         constraint "storage_key must be a path inside the sounds folder" check (
