@@ -7,8 +7,9 @@ import {
 } from "fastify-type-provider-zod";
 
 import { accountRoutes } from "./account/routes";
+import { accountStatusRoute } from "./account/status";
 import { limitClients } from "./auth/rateLimits";
-import { emailSignInRoutes, signOutRoute } from "./auth/routes";
+import { emailSignInRoutes, signOutRoutes } from "./auth/routes";
 import { ritualRoutes } from "./catalogue/rituals";
 import { soundFileRoute, soundRoutes } from "./catalogue/sounds";
 import type { Context } from "./context";
@@ -67,6 +68,7 @@ export async function buildApp(context: Context): Promise<Api> {
   await serviceRoutes(api, context);
   associationRoutes(api, context);
   soundFileRoute(api, context);
+  accountStatusRoute(api, context);
 
   void api.register(async (signIn: Api) => {
     await limitClients(signIn, context);
@@ -76,7 +78,7 @@ export async function buildApp(context: Context): Promise<Api> {
 
   void api.register(async (members: Api) => {
     admitMembersOnly(members, context);
-    signOutRoute(members);
+    signOutRoutes(members);
     passkeyRoutes(members, context);
     accountRoutes(members, context);
     recordRoutes(members, context);

@@ -17,6 +17,7 @@ const OPEN = [
   "GET /health",
   "GET /openapi.json",
   "GET /sounds/{id}/audio",
+  "POST /auth/account-status",
   "POST /auth/email-code",
   "POST /auth/passkey/assert",
   "POST /auth/passkey/assert/options",

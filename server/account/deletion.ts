@@ -1,4 +1,5 @@
 import { forgetAddress } from "../auth/emailCodes";
+import { hashOf } from "../auth/hash";
 import type { Context } from "../context";
 import type { Member } from "../db/member";
 import { removeVoiceFolder } from "../voice/files";
@@ -33,8 +34,12 @@ export async function deleteAccount(
       .execute();
     await queries
       .updateTable("tokens")
-      .set({ user_id: null })
+      .set({ user_id: null, expires_at: null })
       .where("user_id", "=", userId)
+      .execute();
+    await queries
+      .insertInto("deleted_accounts")
+      .values({ id_hash: hashOf(userId) })
       .execute();
   });
   await finishDeletion(context, member.id);

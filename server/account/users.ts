@@ -1,32 +1,47 @@
 import { randomUUID } from "node:crypto";
 
 import type { User } from "../../src/lib/schemas/account";
+import { mailboxOf, readableAddress } from "../auth/addresses";
 import type { Context } from "../context";
 import type { Scope } from "../db/member";
 import { finishDeletion } from "./deletion";
 
+/** Where each spelling of an address already has an account, each goes on opening its own. */
 export async function findOrCreateUser(
   context: Context,
-  email: string,
+  typed: string,
 ): Promise<string> {
-  const user = await context.db.write((queries) =>
-    queries
-      .insertInto("users")
-      .values({
-        id: randomUUID(),
-        email,
-        created_at: context.now().toISOString(),
-        timezone: "UTC",
-      })
-      // An update that changes nothing, so that an existing row is returned too.
-      .onConflict((conflict) => conflict.column("email").doUpdateSet({ email }))
-      .returning(["id", "deleted_requested_at"])
-      .executeTakeFirstOrThrow(),
-  );
+  const email = readableAddress(typed);
+  const user = await context.db.write(async (queries) => {
+    const known = await queries
+      .selectFrom("users")
+      .select(["id", "email", "deleted_requested_at"])
+      .where("email", "in", [typed, email, mailboxOf(typed)])
+      .orderBy("created_at")
+      .execute();
+    return (
+      known.find((each) => each.email === typed) ??
+      known[0] ??
+      queries
+        .insertInto("users")
+        .values({
+          id: randomUUID(),
+          email,
+          created_at: context.now().toISOString(),
+          timezone: "UTC",
+        })
+        // An update that changes nothing, so that a row made meanwhile is returned too.
+        .onConflict((conflict) =>
+          conflict.column("email").doUpdateSet({ email }),
+        )
+        .returning(["id", "deleted_requested_at"])
+        .executeTakeFirstOrThrow()
+    );
+  });
   if (user.deleted_requested_at === null) return user.id;
 
   await finishDeletion(context, user.id);
-  return findOrCreateUser(context, email);
+  return findOrCreateUser(context, typed);
 }
 
 export function readUser({ queries, userId }: Scope): Promise<User> {

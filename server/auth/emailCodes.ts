@@ -1,11 +1,15 @@
 import { randomInt } from "node:crypto";
 import { sql } from "kysely";
 
+import { LIMITS } from "../../src/lib/limits";
 import type { Context } from "../context";
 import type { Queries } from "../db/database";
+import type { Tables } from "../db/tables";
+import { orLate } from "../deadline";
 import { ApiError, describeForLog } from "../errors";
+import { mailboxOf } from "./addresses";
 import { hashOf } from "./hash";
-import { CODE_MINUTES } from "./mail";
+import { SMTP_TIMEOUT_MS } from "./mail";
 import {
   countCodeRequest,
   forgetCodeRequests,
@@ -14,42 +18,86 @@ import {
 
 const MAX_TRIES = 5;
 
-/** A code replaces the address's last one once it has been sent, so a failed mail changes nothing. */
+/** Long enough to hear of a silent mail server, and below the app's 15 s. */
+const MAIL_WAIT_MS = SMTP_TIMEOUT_MS + 2000;
+
+type StoredCode = Tables["sign_in_codes"];
+
+const addressHashOf = (email: string): string => hashOf(mailboxOf(email));
+const codeHashOf = (email: string, code: string): string =>
+  hashOf(mailboxOf(email), code);
+
+/** Returns the code that this one takes the place of. */
+async function storeCode(
+  queries: Queries,
+  code: StoredCode,
+): Promise<StoredCode | undefined> {
+  const earlier = await queries
+    .selectFrom("sign_in_codes")
+    .selectAll()
+    .where("address_hash", "=", code.address_hash)
+    .executeTakeFirst();
+  await queries
+    .insertInto("sign_in_codes")
+    .values(code)
+    .onConflict((conflict) => conflict.column("address_hash").doUpdateSet(code))
+    .execute();
+  return earlier;
+}
+
+/** A code that was guessed at still counts, or a broken mail server would allow endless guesses. */
+async function withdrawCode(
+  queries: Queries,
+  email: string,
+  code: StoredCode,
+  earlier: StoredCode | undefined,
+): Promise<void> {
+  const withdrawn = await queries
+    .deleteFrom("sign_in_codes")
+    .where("address_hash", "=", code.address_hash)
+    .where("code_hash", "=", code.code_hash)
+    .returning("tries")
+    .executeTakeFirst();
+  if (withdrawn && earlier) await storeCode(queries, earlier);
+  if (withdrawn?.tries === 0) await uncountCodeRequest(queries, email);
+}
+
+/**
+ * The code works from before it is sent, since a slow mail server delivers before it says so, and
+ * may still be at it when this resolves. A mail that fails puts the address's earlier code back.
+ */
 export async function sendNewCode(
   context: Context,
   email: string,
 ): Promise<void> {
   const { db, now, sendCode, report } = context;
-  await db.write((queries) => countCodeRequest(queries, email, context));
+  const digits = String(randomInt(1_000_000)).padStart(6, "0");
+  const code = {
+    address_hash: addressHashOf(email),
+    code_hash: codeHashOf(email, digits),
+    tries: 0,
+    expires_at: new Date(
+      now().getTime() + LIMITS.codeMinutes * 60_000,
+    ).toISOString(),
+  };
+  const earlier = await db.write(async (queries) => {
+    await countCodeRequest(queries, email, context);
+    return storeCode(queries, code);
+  }, code.address_hash);
 
-  const code = String(randomInt(1_000_000)).padStart(6, "0");
-  try {
-    await sendCode(email, code);
-  } catch (error) {
+  const sending = sendCode(email, digits).catch(async (error: unknown) => {
     report(`A sign-in code could not be sent: ${describeForLog(error)}`);
-    await db.write((queries) => uncountCodeRequest(queries, email));
+    await db.write(
+      (queries) => withdrawCode(queries, email, code, earlier),
+      code.address_hash,
+    );
     throw new ApiError(
       502,
       "email_failed",
       "The email could not be sent. Check the address, or try again in a moment.",
     );
-  }
-
-  const row = {
-    address_hash: hashOf(email),
-    code_hash: hashOf(email, code),
-    tries: 0,
-    expires_at: new Date(now().getTime() + CODE_MINUTES * 60_000).toISOString(),
-  };
-  await db.write((queries) =>
-    queries
-      .insertInto("sign_in_codes")
-      .values(row)
-      .onConflict((conflict) =>
-        conflict.column("address_hash").doUpdateSet(row),
-      )
-      .execute(),
-  );
+  });
+  await orLate(sending, MAIL_WAIT_MS);
 }
 
 /** Removes the address's code, and its count of requests. */
@@ -59,7 +107,7 @@ export async function forgetAddress(
 ): Promise<void> {
   await queries
     .deleteFrom("sign_in_codes")
-    .where("address_hash", "=", hashOf(email))
+    .where("address_hash", "=", addressHashOf(email))
     .execute();
   await forgetCodeRequests(queries, email);
 }
@@ -74,16 +122,16 @@ export async function redeemCode(
     const live = await queries
       .updateTable("sign_in_codes")
       .set({ tries: sql`tries + 1` })
-      .where("address_hash", "=", hashOf(email))
+      .where("address_hash", "=", addressHashOf(email))
       .where("tries", "<", MAX_TRIES)
       .where("expires_at", ">", now().toISOString())
       .returning(["code_hash", "tries"])
       .executeTakeFirst();
-    if (live?.code_hash !== hashOf(email, code))
+    if (live?.code_hash !== codeHashOf(email, code))
       return live && live.tries < MAX_TRIES ? "wrong" : "dead";
     await forgetAddress(queries, email);
     return "right";
-  });
+  }, addressHashOf(email));
 
   if (outcome === "wrong") {
     throw new ApiError(

@@ -1,12 +1,12 @@
+import { LIMITS } from "../../src/lib/limits";
 import { APP_NAME } from "../../src/lib/product";
 import type { Config } from "../config";
+import { mailboxOf } from "./addresses";
 
 export type SendCode = (email: string, code: string) => Promise<void>;
 
-export const CODE_MINUTES = 10;
-
-/** Below the app's 15 s, so that a silent mail server gives the member a message. */
-const SMTP_TIMEOUT_MS = 10_000;
+/** For each of the mail server's replies. */
+export const SMTP_TIMEOUT_MS = 10_000;
 
 /** Sends by SMTP when that is set up, and prints to the terminal otherwise. */
 export async function createCodeSender(
@@ -26,11 +26,11 @@ export async function createCodeSender(
   return async (email, code) => {
     await transport.sendMail({
       from: mailFrom,
-      to: { name: "", address: email },
+      to: { name: "", address: mailboxOf(email) },
       subject: `Your ${APP_NAME} sign-in code`,
       text: [
         `Your sign-in code is ${code}.`,
-        `It works once, for ${CODE_MINUTES} minutes.`,
+        `It works once, for ${LIMITS.codeMinutes} minutes.`,
         "If you didn't ask for it, you can ignore this email.",
       ].join("\n\n"),
     });

@@ -7,6 +7,7 @@ import { countOf } from "../../src/lib/words";
 import type { Context } from "../context";
 import type { Queries } from "../db/database";
 import { ApiError } from "../errors";
+import { mailboxOf } from "./addresses";
 import { hashOf } from "./hash";
 
 const WINDOW_MS = 15 * 60_000;
@@ -76,7 +77,7 @@ export async function limitClients(
 }
 
 const addressKey = (email: string, windowMs: number): string =>
-  hashOf("address", email, String(windowMs));
+  hashOf("address", mailboxOf(email), String(windowMs));
 
 const addressKeys = (email: string): string[] =>
   ADDRESS_WINDOWS.map(({ windowMs }) => addressKey(email, windowMs));

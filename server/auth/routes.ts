@@ -8,7 +8,7 @@ import type { Api } from "../http/api";
 import { credentialsSchema, NO_CONTENT, timezoneHint } from "../http/schemas";
 import { redeemCode, sendNewCode } from "./emailCodes";
 import { signIn } from "./signIn";
-import { revokeToken } from "./tokens";
+import { revokeOtherTokens, revokeToken } from "./tokens";
 
 export function emailSignInRoutes(api: Api, context: Context): void {
   api.post(
@@ -42,18 +42,31 @@ export function emailSignInRoutes(api: Api, context: Context): void {
     async ({ body: { email, code, timezone } }) => {
       await redeemCode(context, email, code);
       const userId = await findOrCreateUser(context, email);
-      return signIn(memberOf(context.db, userId), timezone);
+      return signIn(memberOf(context.db, userId), timezone, context.now());
     },
   );
 }
 
-export function signOutRoute(api: Api): void {
-  api.post(
-    "/auth/sign-out",
-    { schema: { summary: "Revoke this token", response: NO_CONTENT } },
-    async ({ member, headers }, reply) => {
-      await member.write((scope) => revokeToken(scope, headers.authorization));
-      return reply.code(204).send();
-    },
-  );
+export function signOutRoutes(api: Api): void {
+  for (const [path, summary, revoke] of [
+    ["/auth/sign-out", "Revoke this token", revokeToken],
+    [
+      "/auth/sign-out-others",
+      "Revoke the account's other tokens",
+      revokeOtherTokens,
+    ],
+  ] as const) {
+    api.post(
+      path,
+      // A lost phone may be what has used up the account's calls.
+      {
+        config: { rateLimit: false },
+        schema: { summary, response: NO_CONTENT },
+      },
+      async ({ member, headers }, reply) => {
+        await member.write((scope) => revoke(scope, headers.authorization));
+        return reply.code(204).send();
+      },
+    );
+  }
 }

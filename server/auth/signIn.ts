@@ -8,9 +8,10 @@ import { issueToken } from "./tokens";
 export function signIn(
   member: Member,
   timezone: string | undefined,
+  now: Date,
 ): Promise<Credentials> {
   return member.write(async (scope) => {
     if (timezone && isTimezone(timezone)) await updateUser(scope, { timezone });
-    return { token: await issueToken(scope), user: await readUser(scope) };
+    return { token: await issueToken(scope, now), user: await readUser(scope) };
   });
 }

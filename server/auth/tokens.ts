@@ -1,9 +1,18 @@
 import { randomBytes } from "node:crypto";
 
-import type { Database } from "../db/database";
+import { DAY_MS, HOUR_MS } from "../../src/lib/calendar";
+import type { Context } from "../context";
 import { type Member, memberOf, type Scope } from "../db/member";
-import { accountDeleted, unauthorized } from "../errors";
+import { accountDeleted, describeForLog, unauthorized } from "../errors";
 import { hashOf } from "./hash";
+
+const IDLE_MS = 90 * DAY_MS;
+
+/** A token's use is written down this seldom, so that reads stay reads. */
+const RENEW_AFTER_MS = HOUR_MS;
+
+const expiryFrom = (usedAtMs: number): string =>
+  new Date(usedAtMs + IDLE_MS).toISOString();
 
 function tokenHashOf(authorization: string | undefined): string {
   const token = /^Bearer +(\S+)$/i.exec(authorization ?? "")?.[1];
@@ -11,27 +20,59 @@ function tokenHashOf(authorization: string | undefined): string {
   return hashOf(token);
 }
 
-export async function issueToken({ queries, userId }: Scope): Promise<string> {
+export async function issueToken(
+  { queries, userId }: Scope,
+  now: Date,
+): Promise<string> {
   const token = randomBytes(32).toString("base64url");
   await queries
     .insertInto("tokens")
-    .values({ hash: hashOf(token), user_id: userId })
+    .values({
+      hash: hashOf(token),
+      user_id: userId,
+      expires_at: expiryFrom(now.getTime()),
+    })
     .execute();
   return token;
 }
 
+/** A database that can't be written to is no reason to keep a member from reading. */
+async function renew(
+  { db, now, report }: Context,
+  hash: string,
+): Promise<void> {
+  await db
+    .write((queries) =>
+      queries
+        .updateTable("tokens")
+        .set({ expires_at: expiryFrom(now().getTime()) })
+        .where("hash", "=", hash)
+        .execute(),
+    )
+    .catch((error: unknown) =>
+      report(`A token could not be renewed: ${describeForLog(error)}`),
+    );
+}
+
 export async function authenticate(
-  db: Database,
+  context: Context,
   authorization: string | undefined,
 ): Promise<Member> {
-  const token = await db.queries
+  const hash = tokenHashOf(authorization);
+  const token = await context.db.queries
     .selectFrom("tokens")
-    .select("user_id")
-    .where("hash", "=", tokenHashOf(authorization))
+    .select(["user_id as userId", "expires_at as expiresAt"])
+    .where("hash", "=", hash)
     .executeTakeFirst();
   if (!token) throw unauthorized();
-  if (token.user_id === null) throw accountDeleted();
-  return memberOf(db, token.user_id);
+  const { userId, expiresAt } = token;
+  if (userId === null) throw accountDeleted();
+
+  const now = context.now();
+  if (expiresAt && expiresAt <= now.toISOString()) throw unauthorized();
+  if (!expiresAt || expiresAt < expiryFrom(now.getTime() - RENEW_AFTER_MS))
+    await renew(context, hash);
+  return memberOf(context.db, userId);
 }
 
 export async function revokeToken(
@@ -43,4 +84,32 @@ export async function revokeToken(
     .where("user_id", "=", userId)
     .where("hash", "=", tokenHashOf(authorization))
     .execute();
+}
+
+export async function revokeOtherTokens(
+  { queries, userId }: Scope,
+  authorization: string | undefined,
+): Promise<void> {
+  await queries
+    .deleteFrom("tokens")
+    .where("user_id", "=", userId)
+    .where("hash", "<>", tokenHashOf(authorization))
+    .execute();
+}
+
+/** Starts the clock of tokens that have none, and drops the expired. A deleted account's stay. */
+export async function expireTokens({ db, now }: Context): Promise<void> {
+  await db.write(async (queries) => {
+    await queries
+      .updateTable("tokens")
+      .set({ expires_at: expiryFrom(now().getTime()) })
+      .where("user_id", "is not", null)
+      .where("expires_at", "is", null)
+      .execute();
+    await queries
+      .deleteFrom("tokens")
+      .where("user_id", "is not", null)
+      .where("expires_at", "<=", now().toISOString())
+      .execute();
+  });
 }

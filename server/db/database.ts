@@ -13,8 +13,8 @@ export interface Database {
   queries: Queries;
   /** Sees one snapshot. `userId` opens that member's rows to it on PostgreSQL. */
   read<T>(work: Work<T>, userId?: string): Promise<T>;
-  /** Resolves once it is on disk. Writes with the same `userId` run one after another. */
-  write<T>(work: Work<T>, userId?: string): Promise<T>;
+  /** Resolves once it is on disk. Writes with the same `owner` (a user's id or an address's hash) run in turn. */
+  write<T>(work: Work<T>, owner?: string): Promise<T>;
   /** Drops the copies of deleted rows that the database's own log still holds, where it can. */
   forgetDeleted(): Promise<void>;
   close(): Promise<void>;

@@ -6,14 +6,16 @@ import { createAccountTables } from "./migrations/001-accounts";
 import { createMemberTables } from "./migrations/002-member-data";
 import { createRituals } from "./migrations/003-rituals";
 import { createSounds } from "./migrations/004-sounds";
+import { addTokenExpiryAndDeletedAccounts } from "./migrations/005-closing-accounts";
 import type { Engine } from "./migrations/ddl";
 
-/** Append only: a released migration is never edited. */
+/** Append only: a released migration is never edited, and imports no value that the app may change. */
 const MIGRATIONS = {
   "001-accounts": createAccountTables,
   "002-member-data": createMemberTables,
   "003-rituals": createRituals,
   "004-sounds": createSounds,
+  "005-closing-accounts": addTokenExpiryAndDeletedAccounts,
 };
 
 export async function migrate(db: Queries, engine: Engine): Promise<void> {

@@ -49,7 +49,13 @@ export interface Tables extends MemberTables {
     deleted_requested_at: string | null;
   };
   /** A token of a deleted account keeps its hash and loses its `user_id`. */
-  tokens: { hash: string; user_id: string | null };
+  tokens: {
+    hash: string;
+    user_id: string | null;
+    /** Null from the migration until the server first starts. */
+    expires_at: string | null;
+  };
+  deleted_accounts: { id_hash: string };
   sign_in_codes: {
     address_hash: string;
     code_hash: string;

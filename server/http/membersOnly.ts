@@ -13,7 +13,7 @@ declare module "fastify" {
 }
 
 /** Every route of `api` then needs a token, which is checked before a body is read. */
-export function admitMembersOnly(api: Api, { db }: Context): void {
+export function admitMembersOnly(api: Api, context: Context): void {
   api.decorateRequest("member");
 
   api.addHook("onRoute", (route) => {
@@ -21,7 +21,7 @@ export function admitMembersOnly(api: Api, { db }: Context): void {
   });
 
   api.addHook("onRequest", async (request) => {
-    request.member = await authenticate(db, request.headers.authorization);
+    request.member = await authenticate(context, request.headers.authorization);
   });
 
   api.addHook("preValidation", async ({ member, query, body }) => {

@@ -46,7 +46,8 @@ export function passkeySignInRoutes(api: Api, context: Context): void {
     async (request) => {
       const { response, timezone } = request.body;
       const party = partyOf(context, request);
-      return signIn(await finishAssertion(context, party, response), timezone);
+      const member = await finishAssertion(context, party, response);
+      return signIn(member, timezone, context.now());
     },
   );
 }

@@ -14,6 +14,8 @@ export const LIMITS = {
   streakDays: 36_525,
   /** Sign-ins that have edited one reflection. */
   revisionWriters: 200,
+  /** How long an emailed sign-in code works. */
+  codeMinutes: 10,
 } as const;
 
 /** Counts Unicode code points, on which every JavaScript engine agrees. */

@@ -20,13 +20,18 @@ export async function takeSnapshot({ config, db }) {
     return rows;
   });
 
-  return async () => {
+  return async ({ signOut = false } = {}) => {
     await db.write(async (queries) => {
       for (const [name, rows] of tables) {
         await queries.deleteFrom(name).execute();
         for (const row of rows)
           await queries.insertInto(name).values(row).execute();
       }
+      if (signOut)
+        await queries
+          .deleteFrom("tokens")
+          .where("user_id", "is not", null)
+          .execute();
     });
     await rm(voice, { recursive: true, force: true });
     await cp(copy, voice, { recursive: true });

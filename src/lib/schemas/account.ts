@@ -42,6 +42,9 @@ export const entitlementSchema = z.object({
 export type User = z.infer<typeof userSchema>;
 export type Entitlement = z.infer<typeof entitlementSchema>;
 
+/** "unknown" is an account that this server never had, or lost to a restore. */
+export type AccountStatus = "active" | "deleted" | "unknown";
+
 /** The reply to a sign-in. */
 export interface Credentials {
   token: string;

@@ -1,0 +1,18 @@
+import { domainToASCII, domainToUnicode } from "node:url";
+
+/** A domain that can't be converted stays as it is. */
+const withDomain = (
+  email: string,
+  convert: (domain: string) => string,
+): string => email.replace(/[^@]+$/, (domain) => convert(domain) || domain);
+
+/** The address as mail is routed, with its domain in punycode. Every spelling gives the same one. */
+export const mailboxOf = (email: string): string =>
+  withDomain(email, domainToASCII);
+
+/** The address as people write it, unless that spelling would lead to another mailbox. */
+export function readableAddress(email: string): string {
+  const mailbox = mailboxOf(email);
+  const readable = withDomain(mailbox, domainToUnicode);
+  return mailboxOf(readable) === mailbox ? readable : mailbox;
+}
