@@ -1,11 +1,11 @@
 import { watchConnection } from "@/src/services/connection";
 import { revokeRetiredTokens } from "@/src/services/signOutCleanup";
 import { removeSharedFiles } from "@/src/services/shareFile";
-import { removeUnfinishedRecordings } from "@/src/services/voice/leftovers";
 
 import { accountClosed, accountOpened } from "../slices/accountSlice";
 import { rowsLoaded } from "../slices/recordsSlice";
 import { connectionChanged } from "../slices/statusSlice";
+import { recoverRecordings } from "../thunks/unfinishedRecordings";
 import type { Listen } from "../types";
 
 /** Finishes what a sign-out without a connection, or an app stopped while sharing or recording, left undone. */
@@ -28,5 +28,8 @@ export function listenForAccount(listen: Listen): void {
   });
 
   listen({ actionCreator: rowsLoaded, effect: removeSharedFiles });
-  listen({ actionCreator: accountOpened, effect: removeUnfinishedRecordings });
+  listen({
+    actionCreator: accountOpened,
+    effect: (_action, { extra }) => extra.account.dispatch(recoverRecordings()),
+  });
 }
