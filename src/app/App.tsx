@@ -10,6 +10,7 @@ import { useChosenTheme } from "@/src/hooks/useChosenTheme";
 import { useAppSelector } from "@/src/hooks/useStore";
 import { revealApp, useFontsReady } from "@/src/ui/launch";
 import type { AppStore } from "@/src/store/store";
+import { doubleTapHandlers } from "@/src/ui/doubleTap";
 import Icon from "@/src/ui/Icon";
 import { layout } from "@/src/ui/styles/layout";
 
@@ -38,6 +39,7 @@ function Shell(): ReactElement | null {
       <StatusBar style={theme.dark ? "light" : "dark"} />
       <View
         role="main"
+        {...doubleTapHandlers}
         style={[layout.fill, { backgroundColor: theme.colors.background }]}
       >
         <ErrorBoundary>

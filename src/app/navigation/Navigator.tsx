@@ -10,6 +10,7 @@ import { useTheme } from "react-native-paper";
 import Header from "@/src/components/common/Header";
 import IconButton from "@/src/components/common/IconButton";
 import { APP_NAME } from "@/src/lib/product";
+import { absorbSecondTap } from "@/src/ui/doubleTap";
 
 import SessionScreen from "../SessionScreen";
 import { lazyScreen } from "./lazyScreen";
@@ -67,6 +68,7 @@ export default function Navigator(): ReactElement {
     <NavigationContainer
       theme={theme}
       linking={linking}
+      onStateChange={absorbSecondTap}
       documentTitle={{ formatter: () => APP_NAME }}
     >
       <Stack.Navigator

@@ -8,6 +8,7 @@ import {
 } from "react-native-paper";
 import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 
+import { usePress } from "@/src/hooks/usePress";
 import { layout, TARGET } from "@/src/ui/styles/layout";
 
 interface Props {
@@ -37,6 +38,7 @@ export default function Button({
   style,
 }: Props): ReactElement {
   const { colors } = useTheme();
+  const press = usePress(onPress);
   const [accent, onAccent] = disabled
     ? [
         mode === "contained"
@@ -56,7 +58,7 @@ export default function Button({
       aria-busy={busy}
       borderless
       disabled={disabled}
-      onPress={() => onPress()}
+      onPress={press}
       style={[
         styles.shape,
         mode === "contained" && { backgroundColor: accent },

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from "react";
+import { useLayoutEffect, type ReactElement, type ReactNode } from "react";
 import {
   KeyboardAvoidingView,
   Modal,
@@ -9,6 +9,7 @@ import {
 import { Text, useTheme } from "react-native-paper";
 
 import { useCovered } from "@/src/hooks/useCovered";
+import { absorbSecondTap } from "@/src/ui/doubleTap";
 import { layout } from "@/src/ui/styles/layout";
 
 interface Props {
@@ -28,6 +29,10 @@ export default function Dialog({
 }: Props): ReactElement {
   const { colors } = useTheme();
   const covered = useCovered();
+  useLayoutEffect(() => {
+    absorbSecondTap();
+    return absorbSecondTap;
+  }, []);
   return (
     <Modal
       visible={!covered}

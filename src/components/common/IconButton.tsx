@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { Icon, TouchableRipple, useTheme } from "react-native-paper";
 
+import { usePress } from "@/src/hooks/usePress";
 import { layout, TARGET } from "@/src/ui/styles/layout";
 
 interface Props {
@@ -16,12 +17,13 @@ export default function IconButton({
   onPress,
 }: Props): ReactElement {
   const { colors } = useTheme();
+  const press = usePress(onPress);
   return (
     <TouchableRipple
       role="button"
       aria-label={label}
       borderless
-      onPress={() => onPress()}
+      onPress={press}
       style={[layout.target, layout.centred, styles.shape]}
     >
       <Icon source={icon} size={24} color={colors.onSurfaceVariant} />
