@@ -22,6 +22,8 @@ export default function Field({
         label={label}
         aria-label={label}
         error={Boolean(error)}
+        // Only then does iOS put a button above a number pad, which has no return key.
+        returnKeyType={input.multiline ? undefined : "done"}
         {...input}
       />
       {error ? (

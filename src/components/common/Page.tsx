@@ -1,13 +1,11 @@
 import type { ReactElement, ReactNode } from "react";
-import { KeyboardAvoidingView, ScrollView, StyleSheet } from "react-native";
-import { useTheme } from "react-native-paper";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { ScrollView, StyleSheet } from "react-native";
 
 import { useBottomInset } from "@/src/hooks/useBottomInset";
 import { layout } from "@/src/ui/styles/layout";
 
+import AboveKeyboard from "./AboveKeyboard";
 import Footer from "./Footer";
-import { HEADER_HEIGHT } from "./Header";
 import MutedText from "./MutedText";
 
 interface Props {
@@ -18,15 +16,9 @@ interface Props {
 
 /** The scrolling, centred column of an ordinary screen, clear of the keyboard and the home bar. */
 export default function Page({ intro, children, footer }: Props): ReactElement {
-  const { colors } = useTheme();
-  const { top } = useSafeAreaInsets();
   const bottom = useBottomInset();
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      keyboardVerticalOffset={top + HEADER_HEIGHT}
-      style={[layout.fill, { backgroundColor: colors.background }]}
-    >
+    <AboveKeyboard>
       <ScrollView
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[
@@ -39,7 +31,7 @@ export default function Page({ intro, children, footer }: Props): ReactElement {
         {children}
       </ScrollView>
       {footer && <Footer>{footer}</Footer>}
-    </KeyboardAvoidingView>
+    </AboveKeyboard>
   );
 }
 
