@@ -13,7 +13,8 @@ export type StackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   Session: undefined;
   FeelPattern: undefined;
-  MoodCheckIn: { mood?: number } | undefined;
+  /** With an id, it edits that check-in. */
+  MoodCheckIn: { mood?: number; id?: string } | undefined;
   ReflectionEditor: { id?: string } | undefined;
   Player: undefined;
   /** What was tapped, to go on to after a purchase. */

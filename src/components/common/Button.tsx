@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import type { ReactElement, Ref } from "react";
 import {
   ActivityIndicator,
   Icon,
@@ -23,6 +23,7 @@ interface Props {
   /** Its accessible name, where the text alone is unclear. */
   label?: string;
   style?: StyleProp<ViewStyle>;
+  ref?: Ref<View>;
 }
 
 /** A Material button that is 48 high and wraps its text. Paper's is 40 high, and cuts large text off. */
@@ -36,6 +37,7 @@ export default function Button({
   destructive,
   label,
   style,
+  ref,
 }: Props): ReactElement {
   const { colors } = useTheme();
   const press = usePress(onPress);
@@ -53,6 +55,7 @@ export default function Button({
 
   return (
     <TouchableRipple
+      ref={ref}
       role="button"
       aria-label={label ?? children}
       aria-busy={busy}

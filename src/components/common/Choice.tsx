@@ -11,8 +11,8 @@ interface Props<T> {
   /** One value makes radio buttons, and a list makes checkboxes. */
   value: T | readonly T[] | null;
   onChoose(value: T): void;
-  /** Segments suit two or three options. Chips wrap. */
-  look?: "segments" | "chips";
+  /** Segments suit two or three options. Chips wrap. A grid lines short ones up, four to a row. */
+  look?: "segments" | "chips" | "grid";
 }
 
 /** Segmented buttons or chips. Paper's own don't tell a browser's screen reader which one is chosen. */
@@ -34,7 +34,7 @@ export default function Choice<T extends string | number>({
       style={
         segments
           ? [styles.segments, { borderColor: colors.outline }]
-          : layout.row
+          : [layout.row, look === "grid" && styles.grid]
       }
     >
       {options.map((option, index) => {
@@ -54,6 +54,7 @@ export default function Choice<T extends string | number>({
               segments
                 ? [styles.segment, index > 0 && styles.divided]
                 : styles.chip,
+              look === "grid" && styles.cell,
               {
                 borderColor:
                   chosen && !segments ? colors.primary : colors.outline,
@@ -88,4 +89,7 @@ const styles = StyleSheet.create({
   segment: { flexGrow: 1, paddingHorizontal: 6 },
   divided: { borderStartWidth: 1 },
   chip: { borderWidth: 1, borderRadius: 8, paddingHorizontal: 14 },
+  grid: { columnGap: "2.5%" },
+  // A little under a quarter, so that rounding never pushes the fourth down. Large text widens it.
+  cell: { minWidth: "23%", paddingHorizontal: 2 },
 });

@@ -15,7 +15,7 @@ export default function Notices(): ReactElement {
   const dispatch = useAppDispatch();
   const covered = useCovered();
   const notice = useAppSelector((state) =>
-    covered ? undefined : state.status.notices[0],
+    covered || state.breathing.dimmed ? undefined : state.status.notices[0],
   );
   const { colors } = useTheme();
   const { top } = useSafeAreaInsets();
