@@ -49,6 +49,7 @@ const config: ExpoConfig = {
     // The first plugin's changes are made last.
     "./plugins/withNoPush",
     "./plugins/withNoIosBackup",
+    "./plugins/withServerOnlyDependencies",
     ["expo-build-properties", { android: { minSdkVersion: 26 } }],
     [
       "expo-splash-screen",
