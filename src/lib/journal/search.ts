@@ -52,9 +52,16 @@ export function searchTextOf(entry: Searchable): string {
   return text;
 }
 
+const BETWEEN_WORDS = /[ ,;、،]/;
+
+/** The entries that hold every word of the query, in any order. */
 export function search<T extends Searchable>(entries: T[], query: string): T[] {
-  const wanted = foldForSearch(query).trim();
-  return wanted
-    ? entries.filter((entry) => searchTextOf(entry).includes(wanted))
-    : entries;
+  const words = [...new Set(foldForSearch(query).split(BETWEEN_WORDS))].filter(
+    Boolean,
+  );
+  if (words.length === 0) return entries;
+  return entries.filter((entry) => {
+    const text = searchTextOf(entry);
+    return words.every((word) => text.includes(word));
+  });
 }

@@ -7,6 +7,9 @@ const finds = (query, body, title = "") =>
   search([{ title, body }], query).length === 1;
 
 test.each([
+  ["dog river", "Walked the dog by the river"],
+  ["River, dog", "Walked the dog by the river"],
+  ["川\u3000犬", "犬と川を歩いた"],
   ["cafe", "Café"],
   ["CAFÉ", "cafe"],
   ["café", "cafe\u0301"],
@@ -38,12 +41,21 @@ test.each([
   expect(finds(query, text)).toBe(false),
 );
 
-test("title and body are both searched, but not as one run of text", () => {
+test("every word must be there, in the title or the body", () => {
   expect(
-    ["river", "walk", "river walk"].map((query) =>
+    ["river", "walk", "walk river", "river cat", "riverwalk"].map((query) =>
       finds(query, "walk", "River"),
     ),
-  ).toEqual([true, true, false]);
+  ).toEqual([true, true, true, false, false]);
+});
+
+test("any of an entry's words find it, in any order", () => {
+  const cases = fc
+    .array(fc.string({ unit: "grapheme" }))
+    .chain((words) => fc.tuple(fc.constant(words), fc.shuffledSubarray(words)));
+  fc.assert(
+    fc.property(cases, ([all, some]) => finds(some.join(" "), all.join(" "))),
+  );
 });
 
 test("any word finds the entry that holds it", () => {
