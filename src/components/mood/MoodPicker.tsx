@@ -3,9 +3,9 @@ import { StyleSheet, View } from "react-native";
 import { Text, TouchableRipple, useTheme } from "react-native-paper";
 
 import { moodName, MOODS } from "@/src/lib/journal/moods";
-import { spaceActivates } from "@/src/ui/keyboard";
 import { layout } from "@/src/ui/styles/layout";
 
+import Checkable from "../common/Checkable";
 import MoodFace from "./MoodFace";
 
 interface Props {
@@ -24,25 +24,16 @@ export default function MoodPicker({ value, onChoose }: Props): ReactElement {
       style={styles.faces}
     >
       {MOODS.map((mood) => {
+        const name = moodName(mood);
         const chosen = mood === value;
-        const choose = (): void => onChoose(mood);
-        return (
-          <TouchableRipple
-            key={mood}
-            role={radio ? "radio" : "button"}
-            aria-label={moodName(mood)}
-            {...(radio && {
-              "aria-checked": chosen,
-              ...spaceActivates(choose),
-            })}
-            borderless
-            onPress={choose}
-            style={[
-              layout.target,
-              styles.face,
-              chosen && { backgroundColor: colors.primary },
-            ]}
-          >
+        const face = {
+          onPress: () => onChoose(mood),
+          style: [
+            layout.target,
+            styles.face,
+            chosen && { backgroundColor: colors.primary },
+          ],
+          children: (
             <View style={[layout.centred, styles.content]}>
               <MoodFace
                 mood={mood}
@@ -53,10 +44,21 @@ export default function MoodPicker({ value, onChoose }: Props): ReactElement {
                 variant="labelMedium"
                 style={{ color: chosen ? colors.onPrimary : colors.onSurface }}
               >
-                {moodName(mood)}
+                {name}
               </Text>
             </View>
-          </TouchableRipple>
+          ),
+        };
+        return radio ? (
+          <Checkable key={mood} label={name} checked={chosen} {...face} />
+        ) : (
+          <TouchableRipple
+            key={mood}
+            role="button"
+            aria-label={name}
+            borderless
+            {...face}
+          />
         );
       })}
     </View>
