@@ -28,6 +28,9 @@ const project = (platform, testPathIgnorePatterns) => ({
     // As in metro.config.js.
     "^@react-native-vector-icons/material-design-icons$":
       "<rootDir>/src/ui/Icon.tsx",
+    // Jest can load only its CommonJS build.
+    "^mediabunny$":
+      "<rootDir>/node_modules/mediabunny/dist/bundles/mediabunny.cjs",
     // Calls go over real HTTP to the stand-in server, and Jest has no XMLHttpRequest.
     "^axios$": "<rootDir>/node_modules/axios/dist/node/axios.cjs",
   },
