@@ -1,7 +1,7 @@
 import fc from "fast-check";
 import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
-import { it } from "node:test";
+import { beforeEach, it } from "node:test";
 
 import { activeDates } from "../../src/lib/progress/activity";
 import { monthlyInsight } from "../../src/lib/progress/insight";
@@ -19,7 +19,9 @@ import {
 import { serverFor } from "./support/testServer";
 
 onEachEngine("streak, badges and insights", (engine) => {
-  const server = serverFor(engine);
+  const server = serverFor(engine, {}, { now: () => now });
+  let now = new Date();
+  beforeEach(() => void (now = new Date("2027-04-01T12:00:00Z")));
   const march = (day) => `2027-03-${String(day).padStart(2, "0")}`;
   const figures = ({ body: { userId, ...rest } }) => rest;
   const codesOf = async (member) =>
@@ -206,7 +208,7 @@ onEachEngine("streak, badges and insights", (engine) => {
         await member.save("sessions", ...sessions);
         assert.deepEqual(
           figures(await member.get("/streak")),
-          mergeStreak([], activeDates(sessions, moods)),
+          mergeStreak([], activeDates(sessions, moods), "2027-04-01"),
         );
         assert.deepEqual(
           figures(await member.get("/insights/2027-03")),

@@ -5,7 +5,7 @@ import { it } from "node:test";
 
 import { LIMITS } from "../../src/lib/limits";
 import { compareRevisions } from "../../src/lib/records/revision";
-import { RECONCILE } from "../records/reconcile";
+import { RECONCILE } from "../../src/lib/records/merge";
 import { refusal } from "./support/client";
 import { onEachEngine } from "./support/engines";
 import { aDeletion, aReflection, several } from "./support/records";

@@ -85,9 +85,9 @@ async function main() {
     restore = await takeSnapshot(context);
     return reply.code(204).send();
   });
-  app.post(`${CONTROL}/restore`, async (_request, reply) => {
+  app.post(`${CONTROL}/restore`, async ({ body }, reply) => {
     if (!restore) throw notFound("backup");
-    await restore();
+    await restore(body ?? undefined);
     return reply.code(204).send();
   });
 

@@ -3,39 +3,21 @@ import { isDeepStrictEqual } from "node:util";
 import { mergeBadges, newBadges } from "../../src/lib/progress/badges";
 import type { Badge } from "../../src/lib/schemas/progress";
 import { BADGE_CODES } from "../../src/lib/vocabulary";
-import type { Scope } from "../db/member";
-import { countedRecords, countRecords } from "../records/store";
-import { updateStreak } from "./streak";
+import type { Member, Scope } from "../db/member";
+import { readPractice } from "./practice";
+import { currentStreak, within } from "./streak";
 
-async function earnedBeyond(
-  scope: Scope,
-  held: Badge[],
-  now: Date,
-): Promise<Badge[]> {
-  if (held.length === BADGE_CODES.length) return [];
-  const practice = {
-    sessions: await countedRecords(scope, "sessions"),
-    bestStreak: (await updateStreak(scope)).best,
-    reflections: await countRecords(scope, "reflections"),
-    checkIns: await countRecords(scope, "moods"),
-  };
-  return newBadges(held, practice, now);
-}
-
-/** Merges the stored badges, a device's and those that the records earn, and keeps the result. */
-export async function updateBadges(
-  scope: Scope,
-  sent: Badge[],
-  now: Date,
-): Promise<Badge[]> {
-  const { queries, userId } = scope;
-  const stored = await queries
+const readBadges = ({ queries, userId }: Scope): Promise<Badge[]> =>
+  queries
     .selectFrom("badges")
     .select(["code", "earned_at as earnedAt"])
     .where("user_id", "=", userId)
     .execute();
-  const held = mergeBadges(stored, sent);
-  const badges = mergeBadges(held, await earnedBeyond(scope, held, now));
+
+async function storeBadges(scope: Scope, earned: Badge[]): Promise<Badge[]> {
+  const { queries, userId } = scope;
+  const stored = await readBadges(scope);
+  const badges = mergeBadges(stored, earned);
 
   for (const badge of badges) {
     if (stored.some((each) => isDeepStrictEqual(each, badge))) continue;
@@ -54,3 +36,23 @@ export async function updateBadges(
   }
   return badges.map((badge) => ({ userId, ...badge }));
 }
+
+/** Merges the stored badges, a device's and those that the records earn, and stores the result. */
+export async function currentBadges(
+  member: Member,
+  now: Date,
+  sent: Badge[] = [],
+): Promise<Badge[]> {
+  const held = mergeBadges(await member.read(readBadges), sent);
+  if (held.length < BADGE_CODES.length) {
+    const { best } = await currentStreak(member, now);
+    held.push(...newBadges(held, await readPractice(member, held, best), now));
+  }
+  return member.write((scope) => storeBadges(scope, held));
+}
+
+export const updateBadges = (
+  scope: Scope,
+  sent: Badge[],
+  now: Date,
+): Promise<Badge[]> => currentBadges(within(scope), now, sent);

@@ -9,21 +9,21 @@ import {
 import type { Context } from "../context";
 import type { Api } from "../http/api";
 import { listOf } from "../http/schemas";
-import { updateBadges } from "./badges";
+import { currentBadges } from "./badges";
 import { cachedInsight, refreshInsight } from "./insights";
-import { updateStreak } from "./streak";
+import { currentStreak } from "./streak";
 
 export function progressRoutes(api: Api, { now }: Context): void {
   const streak = { response: { 200: streakSchema } };
   api.get(
     "/streak",
     { schema: { summary: "The streak", ...streak } },
-    ({ member }) => member.write(updateStreak),
+    ({ member }) => currentStreak(member, now()),
   );
   api.put(
     "/streak",
     { schema: { summary: "Merge a streak", body: streakSchema, ...streak } },
-    ({ member, body }) => member.write((scope) => updateStreak(scope, body)),
+    ({ member, body }) => currentStreak(member, now(), body),
   );
 
   const badges = { response: { 200: listOf(badgeSchema) } };
@@ -31,7 +31,7 @@ export function progressRoutes(api: Api, { now }: Context): void {
     "/badges",
     { schema: { summary: "The badges earned", ...badges } },
     async ({ member }) => ({
-      records: await member.write((scope) => updateBadges(scope, [], now())),
+      records: await currentBadges(member, now()),
     }),
   );
   api.put(
@@ -40,9 +40,7 @@ export function progressRoutes(api: Api, { now }: Context): void {
       schema: { summary: "Merge badges", body: listOf(badgeSchema), ...badges },
     },
     async ({ member, body }) => ({
-      records: await member.write((scope) =>
-        updateBadges(scope, body.records, now()),
-      ),
+      records: await currentBadges(member, now(), body.records),
     }),
   );
 

@@ -1,8 +1,14 @@
 import { dateOfDay, dayNumber } from "../../src/lib/calendar";
-import { mergeStreak, NO_STREAK } from "../../src/lib/progress/streak";
+import {
+  mergeStreak,
+  NO_STREAK,
+  streakSoFar,
+} from "../../src/lib/progress/streak";
 import type { Streak } from "../../src/lib/schemas/progress";
-import type { Scope } from "../db/member";
-import { countedDates } from "../records/store";
+import { localDateIn } from "../account/timezone";
+import { readUser } from "../account/users";
+import type { Member, Scope } from "../db/member";
+import { readActiveDates } from "./practice";
 
 const MAX_STORED_RUNS = 100;
 
@@ -34,28 +40,26 @@ function unrecordedRuns(reported: Streak[], dates: Set<string>): Streak[] {
     }));
 }
 
-/** Merges what is stored, a device's streak and the records' dates. */
-export async function updateStreak(
+async function storeStreak(
   scope: Scope,
-  sent: Streak = NO_STREAK,
+  sent: Streak,
+  dates: Set<string>,
+  now: Date,
 ): Promise<Streak> {
+  const today = localDateIn((await readUser(scope)).timezone, now);
   const { queries, userId } = scope;
   const stored = (await queries
     .selectFrom("streaks")
     .select(["best", "runs"])
     .where("user_id", "=", userId)
     .executeTakeFirst()) ?? { best: 0, runs: "[]" };
-  const dates = new Set([
-    ...(await countedDates(scope, "sessions")),
-    ...(await countedDates(scope, "moods")),
-  ]);
 
   const reported = [
     ...(JSON.parse(stored.runs) as Streak[]),
     { ...NO_STREAK, best: stored.best },
-    sent,
+    streakSoFar(sent, today),
   ];
-  const streak = mergeStreak(reported, [...dates]);
+  const streak = mergeStreak(reported, [...dates], today);
   const row = {
     best: streak.best,
     runs: JSON.stringify(unrecordedRuns(reported, dates)),
@@ -69,3 +73,21 @@ export async function updateStreak(
   }
   return { userId, ...streak };
 }
+
+/** Merges what is stored, a device's streak and the records' dates. */
+export async function currentStreak(
+  member: Member,
+  now: Date,
+  sent: Streak = NO_STREAK,
+): Promise<Streak> {
+  const dates = await readActiveDates(member);
+  return member.write((scope) => storeStreak(scope, sent, dates, now));
+}
+
+export const within = (scope: Scope): Member => ({
+  id: scope.userId,
+  read: (work) => work(scope),
+  write: (work) => work(scope),
+});
+export const updateStreak = (scope: Scope): Promise<Streak> =>
+  currentStreak(within(scope), new Date("9999"));

@@ -1,9 +1,11 @@
+import { sql } from "kysely";
+
 import { LIMITS } from "../../src/lib/limits";
 import type { ChangesPage, RecordOf } from "../../src/lib/schemas/records";
 import type { RecordKind } from "../../src/lib/vocabulary";
 import type { Scope } from "../db/member";
 import { ApiError } from "../errors";
-import { rowsOf } from "./store";
+import { parseRecord, rowsOf } from "./store";
 import { isKnownWrite, lastWrite } from "./writeLog";
 
 /**
@@ -32,6 +34,26 @@ async function placeOf(
   );
 }
 
+/** A full page of long reflections would be megabytes: too much for the server's memory, and for a weak connection. */
+const PAGE_BYTES = 512 * 1024;
+
+/** The last change of the page that follows `after`, found without reading any record. */
+async function endOfPage(
+  scope: Scope,
+  kind: RecordKind,
+  after: number,
+): Promise<number> {
+  const sizes = await rowsOf(scope, kind)
+    .select(["seq", sql<number>`octet_length(data)`.as("bytes")])
+    .where("seq", ">", after)
+    .orderBy("seq")
+    .limit(sql.lit(LIMITS.batchRecords))
+    .execute();
+  let total = 0;
+  const filling = sizes.find(({ bytes }) => (total += bytes) >= PAGE_BYTES);
+  return (filling ?? sizes.at(-1))?.seq ?? after;
+}
+
 export async function pageOfChanges<K extends RecordKind>(
   scope: Scope,
   kind: K,
@@ -39,16 +61,19 @@ export async function pageOfChanges<K extends RecordKind>(
 ): Promise<ChangesPage<RecordOf[K]>> {
   const after = cursor ? await placeOf(scope, kind, cursor) : 0;
   const last = await lastWrite(scope, kind);
-  const rows = await rowsOf(scope, kind)
-    .select(["seq", "data"])
-    .where("seq", ">", after)
-    .orderBy("seq")
-    .limit(LIMITS.batchRecords)
-    .execute();
+  const rows =
+    after >= last.seq
+      ? []
+      : await rowsOf(scope, kind)
+          .select(["seq", "data"])
+          .where("seq", ">", after)
+          .where("seq", "<=", await endOfPage(scope, kind, after))
+          .orderBy("seq")
+          .execute();
 
   const place = rows.at(-1)?.seq ?? last.seq;
   return {
-    records: rows.map(({ data }) => JSON.parse(data) as RecordOf[K]),
+    records: rows.map(({ data }) => parseRecord(kind, data)),
     cursor: `${place}.${last.seq}.${last.stamp}`,
     more: place < last.seq,
   };

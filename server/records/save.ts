@@ -1,6 +1,7 @@
 import { isDeepStrictEqual } from "node:util";
 import type * as z from "zod/mini";
 
+import { RECONCILE } from "../../src/lib/records/merge";
 import { id, timestamp } from "../../src/lib/schemas/fields";
 import {
   type PutResult,
@@ -13,7 +14,6 @@ import { readUser } from "../account/users";
 import type { Scope } from "../db/member";
 import { describeIssues, isObject } from "../http/schemas";
 import { discardVoiceFiles, voiceFileOf } from "../voice/discard";
-import { RECONCILE } from "./reconcile";
 import { findRecords, storeChanges } from "./store";
 
 const SCHEMAS: { [K in RecordKind]: z.ZodMiniType<RecordOf[K]> } =
@@ -32,10 +32,19 @@ async function withDefaults(
   sent: Record<string, unknown>,
   stored: RecordOf[RecordKind] | undefined,
 ): Promise<Record<string, unknown>> {
-  const record = { ...sent, userId: scope.userId, voiceStored: undefined };
+  const record: Record<string, unknown> = {
+    ...sent,
+    userId: scope.userId,
+    voiceStored: undefined,
+  };
+  // A mood with no revision is an edit of whatever is stored.
+  if (kind === "moods" && stored && "revision" in stored)
+    record.revision ??= stored.revision;
+
   const field = DATED_BY[kind];
-  if (!field || sent.localDate != null) return record;
-  if (stored && "localDate" in stored)
+  const givesUpDate = sent.deleted === true && sent.localDate === null;
+  if (!field || sent.localDate != null || givesUpDate) return record;
+  if (stored && "localDate" in stored && stored.localDate)
     return { ...record, localDate: stored.localDate };
 
   const time = timestamp.safeParse(sent[field]).data;

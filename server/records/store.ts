@@ -1,6 +1,7 @@
 import type { SelectQueryBuilder } from "kysely";
 
 import { isCounted } from "../../src/lib/progress/activity";
+import { isLive, type Live } from "../../src/lib/records/content";
 import type { RecordOf } from "../../src/lib/schemas/records";
 import type { RecordKind } from "../../src/lib/vocabulary";
 import type { Scope } from "../db/member";
@@ -17,21 +18,35 @@ export function rowsOf(
     .where("kind", "=", kind);
 }
 
-const countedRowsOf = (scope: Scope, kind: RecordKind) =>
+export const countedRowsOf: typeof rowsOf = (scope, kind) =>
   rowsOf(scope, kind).where("counted", "=", 1);
 
+/** A mood that 0.1.0 stored has no revision and no other notes. */
+export function parseRecord<K extends RecordKind>(
+  kind: K,
+  data: string,
+): RecordOf[K] {
+  const record = JSON.parse(data);
+  return kind === "moods" && !record.revision
+    ? { ...record, otherNotes: [], revision: {} }
+    : record;
+}
+
 async function recordsIn<K extends RecordKind>(
+  kind: K,
   rows: SelectQueryBuilder<Tables, "records", object>,
 ): Promise<RecordOf[K][]> {
   const found = await rows.select("data").execute();
-  return found.map(({ data }) => JSON.parse(data) as RecordOf[K]);
+  return found.map(({ data }) => parseRecord(kind, data));
 }
 
 export function allRecords<K extends RecordKind>(
   scope: Scope,
   kind: K,
-): Promise<RecordOf[K][]> {
-  return recordsIn<K>(rowsOf(scope, kind).orderBy("seq"));
+): Promise<(K extends "moods" ? Live<RecordOf[K]> : RecordOf[K])[]> {
+  return recordsIn(kind, rowsOf(scope, kind).orderBy("seq")).then(
+    (all) => all.filter(isLive) as never,
+  );
 }
 
 export async function findRecords<K extends RecordKind>(
@@ -40,49 +55,23 @@ export async function findRecords<K extends RecordKind>(
   ids: string[],
 ): Promise<RecordOf[K][]> {
   if (ids.length === 0) return [];
-  return recordsIn<K>(rowsOf(scope, kind).where("id", "in", ids));
+  return recordsIn(kind, rowsOf(scope, kind).where("id", "in", ids));
 }
 
-/** The records that count towards progress: of one "YYYY-MM", or of all time. */
+/** The records of one "YYYY-MM" that count towards its figures. */
 export function countedRecords<K extends RecordKind>(
   scope: Scope,
   kind: K,
-  month?: string,
-): Promise<RecordOf[K][]> {
-  const rows = countedRowsOf(scope, kind);
-  return recordsIn<K>(
-    month
-      ? rows
-          .where("local_date", ">=", `${month}-01`)
-          .where("local_date", "<=", `${month}-31`)
-      : rows,
-  );
-}
-
-export async function countedDates(
-  scope: Scope,
-  kind: "sessions" | "moods",
-): Promise<string[]> {
-  const rows = await countedRowsOf(scope, kind)
-    .select("local_date")
-    .distinct()
-    .execute();
-  return rows.flatMap(({ local_date }) => local_date ?? []);
-}
-
-export async function countRecords(
-  scope: Scope,
-  kind: RecordKind,
-): Promise<number> {
-  const { count } = await countedRowsOf(scope, kind)
-    .select(({ fn }) => fn.countAll().as("count"))
-    .executeTakeFirstOrThrow();
-  return Number(count);
+  month: string,
+): Promise<Live<RecordOf[K]>[]> {
+  const rows = countedRowsOf(scope, kind)
+    .where("local_date", ">=", `${month}-01`)
+    .where("local_date", "<=", `${month}-31`);
+  return recordsIn(kind, rows).then((records) => records.filter(isLive));
 }
 
 function counts(record: RecordOf[RecordKind]): boolean {
-  if ("durationS" in record) return isCounted(record);
-  return !("deleted" in record && record.deleted);
+  return "durationS" in record ? isCounted(record) : isLive(record);
 }
 
 /** Stores each record as a change, which the member's devices will pull. */

@@ -13,7 +13,15 @@ export const downloads = {
   cutShort: false,
 };
 
+/** While it is `full`, every write of a file throws. */
+export const fileSystem = { full: false };
+
+function checkRoom() {
+  if (fileSystem.full) throw new Error("ENOSPC (No space left on device)");
+}
+
 onNewDevice(() => {
+  fileSystem.full = false;
   files.clear();
   Object.assign(downloads, {
     count: 0,
@@ -60,10 +68,39 @@ export class File extends Entry {
     if (!this.exists) throw new Error(`No such file: ${this.uri}`);
     return files.get(this.uri)!.slice();
   }
-  create() {
+  create({ overwrite = false } = {}) {
+    if (this.exists && !overwrite) throw new Error("File already exists");
     files.set(this.uri, new Uint8Array());
   }
+  /** Writes begin at the start of the file. */
+  open() {
+    const { uri } = this;
+    if (!this.exists) throw new Error(`No such file: ${uri}`);
+    let room = files.get(uri)!.slice();
+    let closed = false;
+    const handle = {
+      offset: 0,
+      size: room.length,
+      writeBytes(bytes) {
+        if (closed) throw new Error("File handle is closed");
+        checkRoom();
+        const end = handle.offset + bytes.length;
+        if (end > room.length) {
+          const larger = new Uint8Array(2 * end);
+          larger.set(room);
+          room = larger;
+        }
+        room.set(bytes, handle.offset);
+        handle.offset = end;
+        handle.size = Math.max(handle.size, end);
+        if (files.has(uri)) files.set(uri, room.subarray(0, handle.size));
+      },
+      close: () => void (closed = true),
+    };
+    return handle;
+  }
   write(content) {
+    checkRoom();
     files.set(this.uri, Uint8Array.from(Buffer.from(content)));
   }
   delete() {

@@ -20,6 +20,8 @@ export const aMood = (changes: object = {}) => ({
   mood: 4,
   tags: ["work"],
   note: "",
+  otherNotes: [],
+  revision: {},
   createdAt: AT,
   localDate: "2027-03-01",
   ...changes,

@@ -5,7 +5,10 @@ import { useTask } from "@/src/hooks/useTask";
 import { countOf } from "@/src/lib/words";
 import { unreadableStateReplaced } from "@/src/store/persisted";
 import { selectOutboxCounts } from "@/src/store/selectors/records";
-import { unreadableRowsChanged } from "@/src/store/slices/statusSlice";
+import {
+  recordsPassedOverChanged,
+  unreadableRowsChanged,
+} from "@/src/store/slices/statusSlice";
 import { retryFailedRecords } from "@/src/store/thunks/records";
 
 import Button from "../common/Button";
@@ -15,6 +18,10 @@ import Callout from "../common/Callout";
 export default function DataBanners(): ReactElement {
   const dispatch = useAppDispatch();
   const failed = useAppSelector((state) => selectOutboxCounts(state).failed);
+  const refusal = useAppSelector((state) =>
+    selectOutboxCounts(state).unsent > 0 ? state.status.syncRefusal : null,
+  );
+  const passedOver = useAppSelector((state) => state.status.recordsPassedOver);
   const unreadableRows = useAppSelector((state) => state.status.unreadableRows);
   const unreadableSettings = useAppSelector(
     (state) => state.status.unreadableSettings,
@@ -23,11 +30,18 @@ export default function DataBanners(): ReactElement {
 
   return (
     <>
-      {failed > 0 && (
+      {(failed > 0 || refusal !== null) && (
         <Callout
           message={
             retry.error ??
-            `${countOf(failed, "entry", "entries")} failed to sync. Nothing is lost from this device.`
+            [
+              failed > 0 &&
+                `${countOf(failed, "entry", "entries")} failed to sync.`,
+              refusal,
+              "Nothing is lost from this device.",
+            ]
+              .filter(Boolean)
+              .join(" ")
           }
         >
           <Button
@@ -36,6 +50,16 @@ export default function DataBanners(): ReactElement {
             onPress={() => void retry.run(() => dispatch(retryFailedRecords()))}
           >
             Retry
+          </Button>
+        </Callout>
+      )}
+      {passedOver && (
+        <Callout message="Some entries can't be read by this version of the app. They are safe on the server, and are fetched again after an update.">
+          <Button
+            mode="text"
+            onPress={() => dispatch(recordsPassedOverChanged(false))}
+          >
+            Dismiss
           </Button>
         </Callout>
       )}

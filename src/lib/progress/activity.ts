@@ -1,4 +1,4 @@
-import type { MoodEntry, Session } from "../schemas/records";
+import type { Session } from "../schemas/records";
 
 type Length = Pick<Session, "completed" | "durationS">;
 
@@ -17,15 +17,14 @@ export function countedMinutes(sessions: readonly Length[]): number {
   );
 }
 
+/** A deleted check-in's day stays active. */
 export function activeDates(
   sessions: readonly (Length & Pick<Session, "localDate">)[],
-  moods: readonly Pick<MoodEntry, "localDate">[],
+  moods: readonly { localDate: string | null }[],
 ): string[] {
-  return [
-    ...new Set(
-      [...sessions.filter(isCounted), ...moods].map(
-        ({ localDate }) => localDate,
-      ),
-    ),
-  ];
+  const dates = new Set<string>();
+  for (const session of sessions)
+    if (isCounted(session)) dates.add(session.localDate);
+  for (const { localDate } of moods) if (localDate) dates.add(localDate);
+  return [...dates];
 }

@@ -10,7 +10,7 @@ export interface Practice {
   checkIns: number;
 }
 
-const IS_EARNED: Record<BadgeCode, (practice: Practice) => boolean> = {
+export const IS_EARNED: Record<BadgeCode, (practice: Practice) => boolean> = {
   first_breath: ({ sessions }) =>
     sessions.some(
       (session) => session.kind === "breathe" && isCounted(session),

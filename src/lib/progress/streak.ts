@@ -4,17 +4,43 @@ import type { Streak } from "../schemas/progress";
 
 export const NO_STREAK: Streak = { current: 0, best: 0, lastActiveDate: null };
 
+/** Tomorrow counts, since it is already today further east. */
+const lastCountedDay = (today: string): number => dayNumber(today) + 1;
+
+export function hasCome(date: string, today: string): boolean {
+  return dayNumber(date) <= lastCountedDay(today);
+}
+
+/** A streak without the days after tomorrow, which only a wrong clock gives it. A `best` that rests on them goes too. */
+export function streakSoFar(streak: Streak, today: string): Streak {
+  if (streak.lastActiveDate === null) return streak;
+  const last = lastCountedDay(today);
+  const daysAhead = dayNumber(streak.lastActiveDate) - last;
+  if (daysAhead <= 0) return streak;
+  const current = Math.max(0, streak.current - daysAhead);
+  return {
+    current,
+    best: streak.best > streak.current ? streak.best : current,
+    lastActiveDate: current > 0 ? dateOfDay(last) : null,
+  };
+}
+
 /**
  * The streak of a set of active dates, in which each stored streak stands for its own run of days.
  * Order and repeats make no difference, so devices that sync late agree, and `best` never falls.
+ * A date after tomorrow counts for nothing until it comes.
  */
 export function mergeStreak(
-  stored: readonly Streak[],
+  streaks: readonly Streak[],
   dates: readonly string[],
+  today: string,
 ): Streak {
+  const stored = streaks.map((streak) => streakSoFar(streak, today));
   const runs = [
     ...stored,
-    ...dates.map((lastActiveDate) => ({ current: 1, lastActiveDate })),
+    ...dates
+      .filter((date) => hasCome(date, today))
+      .map((lastActiveDate) => ({ current: 1, lastActiveDate })),
   ]
     .flatMap(({ current, lastActiveDate }) => {
       if (lastActiveDate === null || current === 0) return [];
@@ -41,10 +67,8 @@ export function mergeStreak(
 }
 
 /** A streak lasts until the day after its last active one ends. */
-export function streakShown(
-  { current, lastActiveDate }: Streak,
-  today: string,
-): number {
+export function streakShown(streak: Streak, today: string): number {
+  const { current, lastActiveDate } = streakSoFar(streak, today);
   return lastActiveDate !== null &&
     dayNumber(today) - dayNumber(lastActiveDate) <= 1
     ? current

@@ -6,7 +6,9 @@ import type {
   Session,
 } from "../schemas/records";
 import type { RecordKind } from "../vocabulary";
-import { MERGE, type Author } from "./merge";
+import { isLive } from "./content";
+import { MERGE } from "./merge";
+import type { Author } from "./versions";
 
 /** The part of the server's export that a device can add to. */
 export interface ExportedRecords {
@@ -62,11 +64,11 @@ export function withUnsent(
     file.reflections,
     unsent.reflections,
     author,
-  ).filter((record): record is Reflection => !record.deleted);
+  ).filter(isLive);
   return {
     ...file,
     sessions: merged("sessions", file.sessions, unsent.sessions, author),
-    moods: merged("moods", file.moods, unsent.moods, author),
+    moods: merged("moods", file.moods, unsent.moods, author).filter(isLive),
     reflections,
     voiceNotes: listVoiceNotes(reflections),
   };

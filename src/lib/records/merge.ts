@@ -1,20 +1,14 @@
 import { sameJson } from "../sameJson";
-import type { Deletion, RecordOf, Reflection } from "../schemas/records";
+import type { RecordOf, Reflection } from "../schemas/records";
 import type { RecordKind } from "../vocabulary";
-import { combineSessions, sameContent } from "./content";
-import { compareRevisions, nextRevision } from "./revision";
-
-/** Who is writing on this device, and where new ids come from. */
-export interface Author {
-  writer: string;
-  newId(): string;
-}
-
-/** A record to keep on the device, and whether the server already has it as it is. */
-export interface Merged<T> {
-  record: T;
-  onServer: boolean;
-}
+import { combineMoods, combineSessions } from "./content";
+import { nextRevision } from "./revision";
+import {
+  acceptVersion,
+  mergeVersions,
+  type Author,
+  type Merged,
+} from "./versions";
 
 /** A reflection under a new id, for an edit that can't take the original's place. */
 export function splitOff(
@@ -30,33 +24,39 @@ export function splitOff(
   };
 }
 
-function mergeReflections(
-  local: Reflection | Deletion,
-  remote: Reflection | Deletion,
-  author: Author,
-): Merged<Reflection | Deletion>[] {
-  const order = compareRevisions(local.revision, remote.revision);
-  if (order === "newer") return [{ record: local, onServer: false }];
-
-  const theirs = { record: remote, onServer: true };
-  if (order === "older" || local.deleted || sameContent(local, remote))
-    return [theirs];
-
-  // Both sides changed it. An edit outlives a deletion, and two edits both survive.
-  if (remote.deleted) {
-    const revision = nextRevision(
-      author.writer,
-      local.revision,
-      remote.revision,
-    );
-    return [
-      { record: { ...local, revision, voiceStored: false }, onServer: false },
-    ];
-  }
-  return [theirs, { record: splitOff(local, author), onServer: false }];
+/** The server's file still serves only while the reflection names it. */
+export function withVoiceOf(
+  stored: RecordOf["reflections"] | undefined,
+  next: Reflection,
+): Reflection {
+  const voiceStored =
+    stored !== undefined &&
+    !stored.deleted &&
+    stored.voiceStored &&
+    stored.voicePath === next.voicePath;
+  return { ...next, voiceStored };
 }
 
-/** What the device keeps when the server's version of a record meets its own. */
+/** What the server holds once `incoming` has met what it holds now. */
+export const RECONCILE: {
+  [K in RecordKind]: (
+    stored: RecordOf[K] | undefined,
+    incoming: RecordOf[K],
+  ) => RecordOf[K] | "conflict";
+} = {
+  sessions: (stored, incoming) =>
+    stored ? combineSessions(stored, incoming) : incoming,
+  moods: (stored, incoming) =>
+    stored ? acceptVersion(stored, incoming) : incoming,
+  reflections(stored, incoming) {
+    const next = acceptVersion(stored, incoming);
+    return next === "conflict" || next.deleted
+      ? next
+      : withVoiceOf(stored, next);
+  },
+};
+
+/** What the device holds once the server's version of a record has met its own. */
 export const MERGE: {
   [K in RecordKind]: (
     local: RecordOf[K],
@@ -68,6 +68,14 @@ export const MERGE: {
     const record = combineSessions(remote, local);
     return [{ record, onServer: sameJson(record, remote) }];
   },
-  moods: (_local, remote) => [{ record: remote, onServer: true }],
-  reflections: mergeReflections,
+  // A copy would count twice in the month's figures, so two edits become one check-in.
+  moods: (local, remote, author) =>
+    mergeVersions(local, remote, author, (mine, theirs, revision) => [
+      { record: { ...combineMoods(mine, theirs), revision }, onServer: false },
+    ]),
+  reflections: (local, remote, author) =>
+    mergeVersions(local, remote, author, (mine, theirs) => [
+      { record: theirs, onServer: true },
+      { record: splitOff(mine, author), onServer: false },
+    ]),
 };

@@ -14,6 +14,21 @@ import {
 
 const mood = wholeNumber(1, 5);
 
+const revision = z._default(
+  z
+    .record(
+      z.string().check(z.regex(/^[a-z0-9-]{1,36}$/)),
+      wholeNumber(1, 2 ** 31),
+    )
+    .check(
+      z.refine(
+        (writers) => Object.keys(writers).length <= LIMITS.revisionWriters,
+        `A revision names at most ${LIMITS.revisionWriters} writers.`,
+      ),
+    ),
+  {},
+);
+
 export const sessionSchema = z.object({
   id,
   userId,
@@ -44,11 +59,20 @@ export const moodFormSchema = z.object({
   note: z._default(text(LIMITS.noteCharacters), ""),
 });
 
+export const MAX_OTHER_NOTES = LIMITS.revisionWriters;
+
 export const moodSchema = z.extend(moodFormSchema, {
   id,
   userId,
   createdAt: timestamp,
   localDate,
+  /** The notes of other edits that met this one. */
+  otherNotes: z._default(
+    z.array(text(LIMITS.noteCharacters)).check(z.maxLength(MAX_OTHER_NOTES)),
+    [],
+  ),
+  revision,
+  deleted: z.optional(z.literal(false)),
 });
 
 export const reflectionFormSchema = z.object({
@@ -63,21 +87,6 @@ export const voicePathSchema = z
   .check(
     z.regex(/^[\w-]{1,64}\.m4a$/, "A voicePath is a file name like a1.m4a."),
   );
-
-const revision = z._default(
-  z
-    .record(
-      z.string().check(z.regex(/^[a-z0-9-]{1,36}$/)),
-      wholeNumber(1, 2 ** 31),
-    )
-    .check(
-      z.refine(
-        (writers) => Object.keys(writers).length <= LIMITS.revisionWriters,
-        `A revision names at most ${LIMITS.revisionWriters} writers.`,
-      ),
-    ),
-  {},
-);
 
 export const reflectionSchema = z.extend(reflectionFormSchema, {
   id,
@@ -105,9 +114,14 @@ export const deletionSchema = z.object({
   deleted: z.literal(true),
 });
 
+/** A deleted check-in leaves its date, so that its day stays in the streak. */
+const moodDeletionSchema = z.extend(deletionSchema, {
+  localDate: z._default(z.nullable(localDate), null),
+});
+
 export const RECORD_SCHEMAS = {
   sessions: sessionSchema,
-  moods: moodSchema,
+  moods: z.discriminatedUnion("deleted", [moodSchema, moodDeletionSchema]),
   reflections: z.discriminatedUnion("deleted", [
     reflectionSchema,
     deletionSchema,
@@ -118,12 +132,15 @@ export type Session = z.infer<typeof sessionSchema>;
 export type MoodEntry = z.infer<typeof moodSchema>;
 export type Reflection = z.infer<typeof reflectionSchema>;
 export type Deletion = z.infer<typeof deletionSchema>;
+export type MoodDeletion = z.infer<typeof moodDeletionSchema>;
 
 export interface RecordOf {
   sessions: Session;
-  moods: MoodEntry;
+  moods: MoodEntry | MoodDeletion;
   reflections: Reflection | Deletion;
 }
+
+export type AnyRecord = RecordOf[keyof RecordOf];
 
 /** The reply to `PUT /sessions`, `/moods` or `/reflections` has one of these for each record. */
 export interface PutResult {

@@ -1,8 +1,12 @@
 import type { AxiosError, AxiosRequestConfig, AxiosResponse } from "axios";
 
+import { wait } from "../wait";
 import { serverUrl } from "./serverUrl";
 
 const TIMEOUT_MS = 15_000;
+/** A busy server that asks for a wait up to this long is called again, this many times. */
+const SHORT_WAIT_MS = 10_000;
+const BUSY_RETRIES = 5;
 
 export class ApiError extends Error {
   /** `status` is null when no reply came. */
@@ -10,6 +14,8 @@ export class ApiError extends Error {
     readonly code: string,
     message: string,
     readonly status: number | null,
+    /** How long a busy server, or one past its rate limit, asks the app to wait. */
+    readonly retryAfterMs: number | null = null,
   ) {
     super(message);
   }
@@ -44,12 +50,14 @@ function toApiError({ response }: Pick<AxiosError, "response">): ApiError {
       "The server can't be reached. Check your connection and try again.",
       null,
     );
-  const { status } = response;
+  const { status, headers } = response;
+  const seconds = Number(headers["retry-after"] ?? NaN);
   const { code, message } = refusalIn(response);
   return new ApiError(
     code ?? "unexpected_reply",
     message ?? `The server answered with error ${status}. Try again soon.`,
     status,
+    (status === 429 || status === 503) && seconds >= 0 ? seconds * 1000 : null,
   );
 }
 
@@ -66,23 +74,27 @@ export function createApi(
       // Without a body there must be no content type, or the server refuses the call.
       ...(options?.data === undefined && { "Content-Type": false }),
     };
-    try {
-      // No screen waits on the network, so start-up does without axios.
-      const { default: axios } = await import("axios");
-      return (
-        await axios.request({
-          baseURL,
-          timeout: TIMEOUT_MS,
-          ...options,
-          method,
-          url,
-          headers,
-        })
-      ).data;
-    } catch (thrown) {
-      const error = toApiError(thrown as AxiosError);
-      if (error.status === 401) onUnauthorized?.(error);
-      throw error;
+    for (let retries = token ? BUSY_RETRIES : 0; ; retries--) {
+      try {
+        // No screen waits on the network, so start-up does without axios.
+        const { default: axios } = await import("axios");
+        return (
+          await axios.request({
+            baseURL,
+            timeout: TIMEOUT_MS,
+            ...options,
+            method,
+            url,
+            headers,
+          })
+        ).data;
+      } catch (thrown) {
+        const error = toApiError(thrown as AxiosError);
+        if (error.status === 401) onUnauthorized?.(error);
+        const waitMs = error.retryAfterMs ?? Infinity;
+        if (retries === 0 || waitMs > SHORT_WAIT_MS) throw error;
+        await wait(waitMs);
+      }
     }
   };
 }

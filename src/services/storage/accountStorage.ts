@@ -1,25 +1,20 @@
-import {
-  createAsyncStorage,
-  type AsyncStorage,
-} from "@react-native-async-storage/async-storage";
 import { randomUUID } from "expo-crypto";
 import * as z from "zod/mini";
 
 import { voiceOf } from "@/src/lib/records/content";
-import type { Author } from "@/src/lib/records/merge";
+import type { Author } from "@/src/lib/records/versions";
 import { RECORD_KINDS, type RecordKind } from "@/src/lib/vocabulary";
 
-import { Documents, type KeyValues } from "./documents";
+import { openDatabase, type Database } from "./database";
+import { Documents } from "./documents";
 import { exclusively } from "./exclusive";
 import { openFolder, type Folder } from "./folder";
+import { BOOKKEEPING_KEYS, WRITER_KEY } from "./keys";
 import type { RowOf } from "./row";
 import { Table, type TableEvents } from "./table";
 import { WriteGate } from "./writeGate";
 
-export const PROGRESS_KEY = "progress";
 export const DRAFT_PREFIX = "draft:";
-export const cursorKey = (kind: RecordKind): string => `cursor:${kind}`;
-const WRITER_KEY = "writer";
 
 const voicesOf = (rows: RowOf<"reflections">[]): (string | null)[] =>
   rows.map(({ record }) => voiceOf(record));
@@ -35,14 +30,12 @@ export class AccountStorage {
 
   constructor(
     readonly userId: string,
-    private readonly storage: AsyncStorage,
+    private readonly storage: Database,
     voices: Folder,
     private readonly events: TableEvents,
   ) {
-    const gated: KeyValues = {
-      getMany: (keys) => storage.getMany(keys),
-      getAllKeys: () => storage.getAllKeys(),
-      removeMany: (keys) => storage.removeMany(keys),
+    const gated: Database = {
+      ...storage,
       setMany: (entries) => this.gate.pass(() => storage.setMany(entries)),
     };
     this.voices = {
@@ -57,16 +50,15 @@ export class AccountStorage {
     };
   }
 
+  /** Reads the few rows that the first screens show. Resolves to false when it isn't known yet which they are. */
+  async loadRecent(): Promise<boolean> {
+    const reads = RECORD_KINDS.map((kind) => this.tables[kind].loadRecent());
+    return (await Promise.all(reads)).every(Boolean);
+  }
+
   /** Reads every row into memory, once. Saving doesn't have to wait for it. */
   load(): Promise<void> {
-    this.loading ??= this.storage.getAllKeys().then(
-      async (keys) => {
-        // Reflections first: a member waits for that list, while the others only feed figures.
-        for (const kind of [...RECORD_KINDS].reverse())
-          await this.tables[kind].load(keys);
-      },
-      () => this.events.unreadable(),
-    );
+    this.loading ??= this.loadTables().catch(() => this.events.unreadable());
     return this.loading;
   }
 
@@ -98,32 +90,39 @@ export class AccountStorage {
     await this.removeUnnamed(names);
   }
 
-  /** How many entries the server lacks. A draft and its reflection are one. */
-  async countUnsent(): Promise<number> {
+  /** How many drafts there are, and rows that `counts`. A draft and its reflection are one. */
+  async countEntries(
+    counts: (row: RowOf<RecordKind>) => boolean,
+  ): Promise<number> {
     const drafts = await this.documents.keys(DRAFT_PREFIX);
     return new Set([
       ...drafts.map((key) => key.slice(DRAFT_PREFIX.length)),
-      ...RECORD_KINDS.flatMap((kind) =>
-        this.tables[kind].unsent().map(({ id }) => id),
-      ),
+      ...RECORD_KINDS.flatMap<RowOf<RecordKind>>((kind) =>
+        this.tables[kind].all(),
+      )
+        .filter(counts)
+        .map(({ record }) => record.id),
     ]).size;
   }
 
-  /** Keeps only the entries that the server lacks, and resolves to how many they are. */
+  /** How many entries the server lacks. */
+  countUnsent(): Promise<number> {
+    return this.countEntries(({ syncState }) => syncState !== "synced");
+  }
+
   keepOnlyUnsent(): Promise<number> {
+    return this.removeSynced();
+  }
+
+  /** Leaves only the entries that the server lacks, and resolves to how many they are. `Outbox.confirmSynced` comes first. */
+  removeSynced(): Promise<number> {
     return exclusively(this.userId, async () => {
-      // Cursors go first, so that a stop halfway can't skip records later. The writer's name goes
-      // because its counts are in the rows: after a restored backup it could use one twice.
-      await this.documents.remove(
-        PROGRESS_KEY,
-        WRITER_KEY,
-        ...RECORD_KINDS.map(cursorKey),
-      );
-      const keys = await this.storage.getAllKeys();
+      // Cursors go first, so that a stop halfway can't skip records later.
+      await this.documents.remove(...BOOKKEEPING_KEYS);
       const { sessions, moods, reflections } = this.tables;
-      await sessions.removeSynced(keys);
-      await moods.removeSynced(keys);
-      await this.removeUnnamed(voicesOf(await reflections.removeSynced(keys)));
+      await sessions.removeSynced();
+      await moods.removeSynced();
+      await this.removeUnnamed(voicesOf(await reflections.removeSynced()));
       return this.countUnsent();
     });
   }
@@ -131,8 +130,17 @@ export class AccountStorage {
   /** Removes everything, for good: nothing can be written through this object again. */
   async erase(): Promise<void> {
     await this.gate.shut();
-    await exclusively(this.userId, () => this.storage.clear());
+    await exclusively(this.userId, () => this.storage.erase());
     await this.voices.clear();
+  }
+
+  private async loadTables(): Promise<void> {
+    // Reflections first: a member waits for that list, while the others only feed figures.
+    const tables = RECORD_KINDS.map((kind) => this.tables[kind]).reverse();
+    for (const table of tables) await table.load();
+    if (tables.every((table) => table.all().length === 0)) return;
+    for (const { index } of tables)
+      await exclusively(this.userId, () => index.rebuild());
   }
 
   private async removeUnnamed(names: (string | null)[]): Promise<void> {
@@ -150,7 +158,7 @@ export function openAccountStorage(
 ): AccountStorage {
   return new AccountStorage(
     userId,
-    createAsyncStorage(`account-${userId}`),
+    openDatabase(`account-${userId}`),
     openFolder("document", "voice", userId),
     events,
   );

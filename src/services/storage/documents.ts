@@ -1,13 +1,8 @@
-import type { AsyncStorage } from "@react-native-async-storage/async-storage";
 import type * as z from "zod/mini";
 
+import type { Database } from "./database";
 import { withReadTimeout } from "./readTimeout";
 import { failedToWrite, unreadable } from "./storageError";
-
-export type KeyValues = Pick<
-  AsyncStorage,
-  "getMany" | "setMany" | "removeMany" | "getAllKeys"
->;
 
 /** Raise this, and migrate in `decode`, when the shape of anything in an account's storage changes. */
 const FORMAT = 1;
@@ -29,9 +24,11 @@ export function decode<T>(text: string, schema: z.ZodMiniType<T>): T {
   throw unreadable();
 }
 
-/** An account's values that aren't synced records, such as a draft or its streak. */
-export class Documents {
-  constructor(private readonly storage: KeyValues) {}
+type KeyValues = Omit<Database, "keys" | "erase">;
+
+/** Values that aren't synced records, such as a draft or the streak. */
+export class Documents<S extends KeyValues = Database> {
+  constructor(private readonly storage: S) {}
 
   /** Null when there is none. Rejects when there is one that can't be read, so that it isn't overwritten. */
   async read<T>(key: string, schema: z.ZodMiniType<T>): Promise<T | null> {
@@ -48,9 +45,7 @@ export class Documents {
     return this.storage.removeMany(keys);
   }
 
-  async keys(prefix: string): Promise<string[]> {
-    return (await this.storage.getAllKeys()).filter((key) =>
-      key.startsWith(prefix),
-    );
+  keys(this: Documents, prefix: string): Promise<string[]> {
+    return this.storage.keys(prefix);
   }
 }

@@ -4,8 +4,11 @@ import type { Folder } from "./folder";
 export function openFolder(_root: string, ...path: string[]): Folder {
   const cacheName = path.join("-");
   const cache = (): Promise<Cache> => caches.open(cacheName);
+  // Opening a cache creates it, which a late read must not do for a deleted account.
+  const ifExists = async (): Promise<Cache | undefined> =>
+    (await caches.has(cacheName)) ? cache() : undefined;
   const find = async (name: string): Promise<Blob | undefined> =>
-    (await (await cache()).match(`/${name}`))?.blob();
+    (await caches.match(`/${name}`, { cacheName }))?.blob();
   const put = async (name: string, content: Response): Promise<void> =>
     (await cache()).put(`/${name}`, content);
 
@@ -17,7 +20,7 @@ export function openFolder(_root: string, ...path: string[]): Folder {
 
   return {
     names: async () =>
-      (await (await cache()).keys()).map(({ url }) =>
+      ((await (await ifExists())?.keys()) ?? []).map(({ url }) =>
         new URL(url).pathname.slice(1),
       ),
     sizeOf: async (name) => (await find(name))?.size ?? null,
@@ -38,7 +41,7 @@ export function openFolder(_root: string, ...path: string[]): Folder {
       await put(name, response);
     },
     async remove(name) {
-      await (await cache()).delete(`/${name}`);
+      await (await ifExists())?.delete(`/${name}`);
     },
     async clear() {
       await caches.delete(cacheName);

@@ -1,12 +1,22 @@
-import { combineSessions, sameContent } from "@/src/lib/records/content";
-import { splitOff } from "@/src/lib/records/merge";
+import type * as z from "zod/mini";
+
+import { localDateOf } from "@/src/lib/calendar";
+import { hasCome } from "@/src/lib/progress/streak";
+import {
+  combineMoods,
+  combineSessions,
+  sameContent,
+} from "@/src/lib/records/content";
+import { splitOff, withVoiceOf } from "@/src/lib/records/merge";
 import { nextRevision } from "@/src/lib/records/revision";
 import { sameJson } from "@/src/lib/sameJson";
 import {
   moodSchema,
   reflectionSchema,
   sessionSchema,
+  type Deletion,
   type MoodEntry,
+  type RecordOf,
   type Reflection,
   type Session,
 } from "@/src/lib/schemas/records";
@@ -39,12 +49,22 @@ export async function writeSession(
   });
 }
 
+/** Saves an edit of `base`, or a new check-in. If it changed elsewhere meanwhile, the two edits combine. */
 export async function writeMood(
-  { tables }: AccountStorage,
-  mood: MoodEntry,
+  account: AccountStorage,
+  edit: z.input<typeof moodSchema>,
+  base?: MoodEntry,
 ): Promise<void> {
-  const checked = moodSchema.parse(mood);
-  await updateOne(tables.moods, checked.id, () => [unsent(checked)]);
+  const checked = moodSchema.parse(edit);
+  const { writer } = await account.author();
+  await updateOne(account.tables.moods, checked.id, (stored) => {
+    const live = stored && !stored.record.deleted ? stored.record : null;
+    const unseen = live && !(base && sameContent(live, base));
+    const record = unseen ? combineMoods(checked, live) : checked;
+    if (live && sameContent(live, record)) return [];
+    const parents = [checked.revision, stored?.record.revision ?? {}];
+    return [unsent({ ...record, revision: nextRevision(writer, ...parents) })];
+  });
 }
 
 /**
@@ -71,16 +91,12 @@ export async function writeReflection(
     } else {
       replacedVoice = live?.voicePath ?? null;
       saved = {
-        ...saved,
+        ...withVoiceOf(stored?.record, saved),
         revision: nextRevision(
           author.writer,
           saved.revision,
           stored?.record.revision ?? {},
         ),
-        voiceStored:
-          live !== null &&
-          live.voiceStored &&
-          live.voicePath === saved.voicePath,
       };
     }
     return [unsent(saved)];
@@ -90,24 +106,48 @@ export async function writeReflection(
   return saved;
 }
 
-export async function writeDeletion(
+/** Resolves to false, and deletes nothing, when the record is no longer the version that the member has `seen`. */
+async function writeDeletion<K extends "moods" | "reflections">(
   account: AccountStorage,
-  id: string,
-): Promise<void> {
-  let voice: string | null = null;
+  kind: K,
+  seen: RecordOf[K],
+  markerOf: (deletion: Deletion) => RecordOf[K],
+): Promise<boolean> {
+  let gone = true;
   const { writer } = await account.author();
-  await updateOne(account.tables.reflections, id, (stored) => {
+  await updateOne(account.tables[kind], seen.id, (stored) => {
     if (!stored || stored.record.deleted) return [];
-    const { userId, revision, voicePath } = stored.record;
-    voice = voicePath;
-    return [
-      unsent({
-        id,
-        userId,
-        revision: nextRevision(writer, revision),
-        deleted: true,
-      }),
-    ];
+    gone = sameContent(stored.record, seen);
+    if (!gone) return [];
+    const { id, userId } = stored.record;
+    const revision = nextRevision(writer, stored.record.revision);
+    return [unsent(markerOf({ id, userId, revision, deleted: true }))];
   });
-  await account.releaseVoices([voice]);
+  return gone;
+}
+
+export function writeMoodDeletion(
+  account: AccountStorage,
+  seen: MoodEntry,
+): Promise<boolean> {
+  // A day that hasn't come gave no streak, and must give none when it does.
+  const counted = hasCome(seen.localDate, localDateOf(new Date()));
+  return writeDeletion(account, "moods", seen, (deletion) => ({
+    ...deletion,
+    localDate: counted ? seen.localDate : null,
+  }));
+}
+
+export async function writeReflectionDeletion(
+  account: AccountStorage,
+  seen: Reflection,
+): Promise<boolean> {
+  const gone = await writeDeletion(
+    account,
+    "reflections",
+    seen,
+    (deletion) => deletion,
+  );
+  await account.releaseVoices([seen.voicePath]);
+  return gone;
 }

@@ -1,6 +1,7 @@
 import type * as z from "zod/mini";
 
-import { decode, type KeyValues } from "./documents";
+import type { Database } from "./database";
+import { decode } from "./documents";
 import { withReadTimeout } from "./readTimeout";
 
 /** What a read found, by key. */
@@ -13,7 +14,7 @@ export interface Found<T> {
 
 /** One bad row spoils a whole read, so that is tried again row by row. `onLate` gets a slow row when it comes. */
 export async function readRows<T>(
-  storage: KeyValues,
+  storage: Database,
   keys: string[],
   schema: z.ZodMiniType<T>,
   onLate?: (found: Found<T>) => void,

@@ -4,14 +4,18 @@ import type { RecordOf } from "@/src/lib/schemas/records";
 import type { RecordKind } from "@/src/lib/vocabulary";
 
 import { whenNotPacing } from "../backgroundWork";
-import { encode, type KeyValues } from "./documents";
+import type { Database } from "./database";
+import { Documents, encode } from "./documents";
 import { exclusively } from "./exclusive";
+import { indexKey, rowKey } from "./keys";
 import { ROW_SCHEMAS, type RowOf } from "./row";
 import { readRows, type Found } from "./rowReads";
 import { failedToWrite } from "./storageError";
+import { StoredIndex } from "./storedIndex";
 
 /** Small enough that decoding one read doesn't hold up a frame for long. */
 const ROWS_PER_READ = 250;
+const BULK_SHARE = 0.25;
 
 export interface TableEvents {
   /** The table's rows are different now. `written` has the ids that this tab wrote, if it did. */
@@ -21,7 +25,7 @@ export interface TableEvents {
 }
 
 /** Gives the documents to write together with an update's rows, or null to write nothing at all. */
-type Alongside = (read: {
+export type Alongside = (read: {
   missed: boolean;
 }) => Promise<Record<string, unknown> | null>;
 
@@ -29,13 +33,21 @@ type Alongside = (read: {
 export class Table<K extends RecordKind> {
   /** By storage key. */
   private readonly rows = new Map<string, RowOf<K>>();
+  readonly index: StoredIndex;
+  private loaded = false;
+  /** The ids written and not yet announced, during `inBulk`. */
+  private unannounced: string[] | null = null;
 
   constructor(
     readonly kind: K,
-    private readonly storage: KeyValues,
+    private readonly storage: Database,
     private readonly lockName: string,
     private readonly events: TableEvents,
-  ) {}
+  ) {
+    this.index = new StoredIndex(indexKey(kind), new Documents(storage), () =>
+      this.loaded ? this.all().map(({ record }) => record) : null,
+    );
+  }
 
   all(): RowOf<K>[] {
     return [...this.rows.values()];
@@ -52,28 +64,38 @@ export class Table<K extends RecordKind> {
     return this.rows.get(this.key(id));
   }
 
-  /** Reads this kind's share of `keys`. A slow row is reported and passed, and shown when it comes. */
-  async load(keys: string[]): Promise<void> {
-    // A row already in memory was written since its read began.
-    const add = ({ rows }: Found<RowOf<K>>): void => {
-      for (const [key, row] of rows)
-        if (row && !this.rows.has(key)) this.rows.set(key, row);
-    };
-    for (const chunk of this.shareOf(keys)) {
-      await whenNotPacing();
-      add(
-        await this.read(chunk, (late) => {
-          add(late);
-          this.events.changed(this.kind);
-        }),
-      );
-    }
-    this.events.changed(this.kind);
+  /** Reads the rows that the launch index names, and resolves to whether there is one. */
+  async loadRecent(): Promise<boolean> {
+    const index = await this.index.read();
+    if (!index) return false;
+    this.index.value ??= index;
+    await this.loadKeys(Object.keys(index.recent).map((id) => this.key(id)));
+    return true;
+  }
+
+  async load(): Promise<void> {
+    await this.loadKeys(await this.storage.keys(this.key("")));
+    this.loaded = true;
+  }
+
+  /** Each announcement makes the screens walk every row, so during `work` they come only as the table grows by a share. */
+  async inBulk(work: () => Promise<void>): Promise<void> {
+    const ids: string[] = (this.unannounced = []);
+    await work().finally(() => {
+      this.unannounced = null;
+      if (ids.length > 0) this.events.changed(this.kind, ids);
+    });
   }
 
   /** Reads again what another tab wrote. */
   async refresh(ids: string[]): Promise<void> {
-    await this.update(ids, () => []);
+    await exclusively(this.lockName, async () => {
+      let changed = false;
+      for (const chunk of chunks(ids, ROWS_PER_READ))
+        if (this.catchUp(await this.read(chunk.map((id) => this.key(id)))))
+          changed = true;
+      if (changed) this.events.changed(this.kind);
+    });
   }
 
   /**
@@ -104,11 +126,12 @@ export class Table<K extends RecordKind> {
     });
   }
 
-  /** Removes those of `keys` that the server has, and resolves to them. The caller holds the account's lock. */
-  async removeSynced(keys: string[]): Promise<RowOf<K>[]> {
+  /** Removes the rows that the server has, and resolves to them. The caller holds the account's lock. */
+  async removeSynced(): Promise<RowOf<K>[]> {
     const removed: RowOf<K>[] = [];
     this.rows.clear();
-    for (const chunk of this.shareOf(keys)) {
+    const keys = await this.storage.keys(this.key(""));
+    for (const chunk of chunks(keys, ROWS_PER_READ)) {
       const synced: string[] = [];
       for (const [key, row] of (await this.read(chunk)).rows) {
         if (row?.syncState === "synced") {
@@ -122,15 +145,24 @@ export class Table<K extends RecordKind> {
   }
 
   private key(id: string): string {
-    return `${this.kind}:${id}`;
+    return rowKey(this.kind, id);
   }
 
-  private shareOf(keys: string[]): string[][] {
-    const prefix = this.key("");
-    return chunks(
-      keys.filter((key) => key.startsWith(prefix)),
-      ROWS_PER_READ,
-    );
+  /** The rows appear together. A slow one is reported and passed, and shown when it comes. */
+  private async loadKeys(keys: string[]): Promise<void> {
+    const show = (...reads: Found<RowOf<K>>[]): void => {
+      // A row already in memory was written since its read began.
+      for (const { rows } of reads)
+        for (const [key, row] of rows)
+          if (row && !this.rows.has(key)) this.rows.set(key, row);
+      this.events.changed(this.kind);
+    };
+    const reads = [];
+    for (const chunk of chunks(keys, ROWS_PER_READ)) {
+      await whenNotPacing();
+      reads.push(await this.read(chunk, show));
+    }
+    if (reads.length > 0) show(...reads);
   }
 
   private async read(
@@ -162,16 +194,26 @@ export class Table<K extends RecordKind> {
     const keyed = rows.map((row) => [this.key(row.record.id), row] as const);
     const entries = [...keyed, ...Object.entries(documents)];
     if (entries.length === 0) return;
+    const index = await this.index.after(
+      keyed.flatMap(([key]) => this.rows.get(key)?.record ?? []),
+      rows.map(({ record }) => record),
+    );
+    if (index) entries.push([this.index.key, index]);
     await this.storage
       .setMany(
         Object.fromEntries(entries.map(([key, value]) => [key, encode(value)])),
       )
       .catch(failedToWrite);
     for (const [key, row] of keyed) this.rows.set(key, row);
-    if (rows.length > 0)
-      this.events.changed(
-        this.kind,
-        rows.map(({ record }) => record.id),
-      );
+    this.index.value = index;
+    if (rows.length > 0) this.announce(rows.map(({ record }) => record.id));
+  }
+
+  /** A single row is the member's own save, and never waits. */
+  private announce(written: string[]): void {
+    const ids = this.unannounced ?? [];
+    ids.push(...written);
+    if (written.length === 1 || ids.length >= this.rows.size * BULK_SHARE)
+      this.events.changed(this.kind, ids.splice(0));
   }
 }

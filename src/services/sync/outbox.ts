@@ -1,63 +1,90 @@
-import { RECORD_KINDS, type RecordKind } from "@/src/lib/vocabulary";
+import { RECORD_KINDS } from "@/src/lib/vocabulary";
 
 import type { Api } from "../api/client";
 import { whenNotPacing } from "../backgroundWork";
 import type { AccountStorage } from "../storage/accountStorage";
-import type { RowOf } from "../storage/row";
-import type { Table } from "../storage/table";
-import type { SyncLink } from "./link";
-import { pull, requeue } from "./pull";
-import { countTries, MAX_TRIES, push } from "./push";
-import { awaitsUpload, downloadVoices, uploadVoices } from "./voices";
+import type { SyncEvents, SyncLink } from "./link";
+import { hasFetchedAll } from "./pullState";
+import { requeue } from "./requeue";
+import { backoffMs, MAX_TRIES } from "./retries";
+import type { Outcome, Rounds } from "./rounds";
 
-const FIRST_BACKOFF_MS = 2000;
-const BACKOFF_FACTOR = 4;
+const NO_ROUND: Outcome = { pulled: false, failed: true, waitMs: 0 };
 
-const waiting = <K extends RecordKind>(table: Table<K>): RowOf<K>[] =>
-  table.all().filter(({ syncState }) => syncState === "local");
-
-/** Decides when to sync, and runs one round at a time: send, upload voice notes, pull. */
+/** Decides when to sync, and runs one round at a time. Every round sends all that the server lacks, failed rows too. */
 export class Outbox {
   readonly link: SyncLink;
-  private online = false;
-  private stopped = false;
+  private readonly stopper = new AbortController();
+  private rounds?: Rounds;
+  /** Undefined until the connection is known. */
+  private online?: boolean;
   private wanted = false;
   private running: Promise<void> | null = null;
   private backoff: ReturnType<typeof setTimeout> | undefined;
   private failedRounds = 0;
+  private last = NO_ROUND;
+  /** How often a check of the server's voice files was asked for, and how many of those a round has answered. */
+  private readonly checks = { asked: 0, done: 0 };
 
-  /** `alongside` syncs whatever else the account has, at the start of each round. */
+  /** `alongside` syncs whatever else the account has, in each round. */
   constructor(
     api: Api,
     storage: AccountStorage,
     private readonly alongside: (link: SyncLink) => Promise<void>,
   ) {
+    const stopped = this.stopper.signal;
     this.link = {
       api,
       storage,
-      mayContinue: async () => {
+      stopped,
+      async mayContinue() {
         await whenNotPacing();
-        if (this.stopped) throw new Error("The account is closed.");
+        if (stopped.aborted) throw new Error("The account is closed.");
       },
+      usesTries: () => this.canSync && this.backoff === undefined,
     };
+  }
+
+  reportTo(events: SyncEvents): void {
+    this.link.events = events;
   }
 
   setOnline(online: boolean): void {
     this.online = online;
     if (online) void this.syncNow();
+    else void this.start();
   }
 
-  /** After a save. A backoff under way is respected, so quick saves don't use up the tries. */
+  /** After a save. A short backoff is respected, so quick saves don't use up the tries, and so is a wait that the server asked for. */
   syncSoon(): void {
+    if (this.failedRounds >= MAX_TRIES && this.last.waitMs === 0)
+      this.endBackoff();
     if (this.backoff === undefined) void this.start();
   }
 
   /** Resolves, and never rejects, when there is nothing more to do for now. */
-  syncNow(): Promise<void> {
-    clearTimeout(this.backoff);
-    this.backoff = undefined;
-    this.failedRounds = 0;
-    return this.start();
+  async syncNow(): Promise<void> {
+    await this.confirmSynced();
+    while (this.rounds?.downloading) {
+      await this.rounds.downloading;
+      await this.allSent();
+    }
+  }
+
+  /** Resolves to whether the server's changes came, without waiting for voice notes. */
+  async refresh(): Promise<boolean> {
+    await this.start();
+    return this.canSync && this.last.pulled;
+  }
+
+  /** Resolves to whether the server has just been seen to hold every "synced" row and its voice note. */
+  async confirmSynced(): Promise<boolean> {
+    const check = ++this.checks.asked;
+    this.endBackoff();
+    this.rounds?.uploads.wake();
+    void this.start();
+    await this.allSent();
+    return this.checks.done >= check && !this.wanted && !this.last.failed;
   }
 
   async retryFailed(): Promise<void> {
@@ -67,8 +94,23 @@ export class Outbox {
   }
 
   stop(): void {
-    this.stopped = true;
+    this.stopper.abort();
+    this.endBackoff();
+  }
+
+  private get canSync(): boolean {
+    return this.online === true && !this.link.stopped.aborted;
+  }
+
+  private async allSent(): Promise<void> {
+    while (this.running ?? this.rounds?.uploads.running)
+      await (this.running ?? this.rounds?.uploads.running);
+  }
+
+  private endBackoff(): void {
     clearTimeout(this.backoff);
+    this.backoff = undefined;
+    this.failedRounds = 0;
   }
 
   private start(): Promise<void> {
@@ -78,74 +120,62 @@ export class Outbox {
   }
 
   private async runRounds(): Promise<void> {
-    await this.link.storage.load();
-    while (this.wanted && this.online && !this.stopped) {
+    const { storage } = this.link;
+    await storage.load();
+    while (this.wanted && this.canSync) {
       this.wanted = false;
-      const succeeded = await this.round().catch(() => false);
-      this.failedRounds = succeeded ? 0 : this.failedRounds + 1;
-      const more = RECORD_KINDS.some(
-        (kind) => waiting(this.link.storage.tables[kind]).length > 0,
-      );
-      if (succeeded) this.wanted ||= more;
-      else if (!this.stopped && (more || this.failedRounds < MAX_TRIES)) {
-        this.scheduleRetry();
+      const { asked } = this.checks;
+      this.last = await this.round().catch(() => NO_ROUND);
+      this.link.events?.fetching(this.last.pulled ? "ready" : "failed");
+      if (this.last.failed) {
+        const fetched = await hasFetchedAll(storage);
+        this.scheduleRetry(!fetched || this.hasTextToSend());
         break;
       }
+      this.checks.done = asked;
+      this.endBackoff();
+      this.wanted ||= this.hasTextToSend();
     }
+    if (this.online === false) this.link.events?.fetching("failed");
     this.running = null;
   }
 
-  private scheduleRetry(): void {
-    clearTimeout(this.backoff);
+  private hasTextToSend(): boolean {
+    return RECORD_KINDS.some((kind) =>
+      this.link.storage.tables[kind]
+        .all()
+        .some(
+          ({ syncState, record }) =>
+            syncState === "local" && !this.rounds?.uploads.holds(record),
+        ),
+    );
+  }
+
+  /** The wait stays short while the member is `waiting` for something. A refresh that fails leaves it as it is. */
+  private scheduleRetry(waiting: boolean): void {
+    if (this.backoff !== undefined || !this.canSync) return;
+    this.failedRounds += 1;
+    const failures = Math.min(
+      this.failedRounds,
+      waiting ? MAX_TRIES - 1 : Infinity,
+    );
     this.backoff = setTimeout(
       () => {
         this.backoff = undefined;
         void this.start();
       },
-      FIRST_BACKOFF_MS *
-        BACKOFF_FACTOR ** (Math.min(this.failedRounds, MAX_TRIES) - 1),
+      Math.max(backoffMs(failures), this.last.waitMs),
     );
   }
 
-  private async round(): Promise<boolean> {
-    const { storage, mayContinue } = this.link;
-    await mayContinue();
-    const outcomes = await Promise.allSettled([
-      this.alongside(this.link),
-      ...RECORD_KINDS.map((kind) => this.exchange(storage.tables[kind])),
-    ]);
-    if (outcomes.some(({ status }) => status === "rejected")) return false;
-
-    await downloadVoices(this.link, () => this.wanted);
-    // A copy can share a note that only now reached this device.
-    const files = new Set(await storage.voices.names());
-    const { reflections } = storage.tables;
-    await requeue(
-      reflections,
-      "synced",
-      reflections.all().filter(({ record }) => awaitsUpload(record, files)),
+  private async round(): Promise<Outcome> {
+    const checkVoices = this.checks.done < this.checks.asked;
+    await this.link.mayContinue();
+    // No screen waits for a round, so start-up does without its code.
+    const { Rounds } = await import("./rounds");
+    this.rounds ??= new Rounds(this.link, this.alongside, () =>
+      this.syncSoon(),
     );
-    return true;
-  }
-
-  /** Rejects unless every row that it sent was confirmed, or has changed since. */
-  private async exchange<K extends RecordKind>(table: Table<K>): Promise<void> {
-    const sent = waiting(table);
-    try {
-      const saved = await push(this.link, table, sent);
-      try {
-        await uploadVoices(
-          this.link,
-          sent.map(({ record }) => record).filter(({ id }) => saved.has(id)),
-        );
-      } finally {
-        await pull(this.link, table);
-      }
-      if (sent.some((row) => table.get(row.record.id) === row))
-        throw new Error("The server didn't confirm every record.");
-    } catch (error) {
-      if (this.online && !this.stopped) await countTries(table, sent);
-      throw error;
-    }
+    return this.rounds.run({ checkVoices });
   }
 }

@@ -1,5 +1,6 @@
 import { chunks } from "@/src/lib/chunks";
 import { LIMITS } from "@/src/lib/limits";
+import { isLive } from "@/src/lib/records/content";
 import { sameJson } from "@/src/lib/sameJson";
 import type { PutResult } from "@/src/lib/schemas/records";
 import type { RecordKind } from "@/src/lib/vocabulary";
@@ -7,8 +8,7 @@ import type { RecordKind } from "@/src/lib/vocabulary";
 import type { RowOf } from "../storage/row";
 import type { Table } from "../storage/table";
 import type { SyncLink } from "./link";
-
-export const MAX_TRIES = 3;
+import { isRefusal, MAX_TRIES, waitAskedBy } from "./retries";
 
 /** A full batch of long reflections is megabytes, which a weak connection can't send before the timeout. */
 const BATCH_CHARACTERS = 250_000;
@@ -22,7 +22,7 @@ function* batchesOf<K extends RecordKind>(
     const size = JSON.stringify(row.record).length;
     if (
       batch.length === LIMITS.batchRecords ||
-      characters + size > BATCH_CHARACTERS
+      (batch.length > 0 && characters + size > BATCH_CHARACTERS)
     ) {
       yield batch;
       batch = [];
@@ -63,24 +63,53 @@ export async function countTries<K extends RecordKind>(
   }
 }
 
+/** Counts what `error` says of the rows that were being sent. A server that only asks for a wait uses no try. */
+export async function countFailure<K extends RecordKind>(
+  link: SyncLink,
+  table: Table<K>,
+  sent: RowOf<K>[],
+  error: unknown,
+): Promise<void> {
+  if (link.usesTries() && waitAskedBy(error) === null)
+    await countTries(table, sent);
+}
+
+export interface Pushed {
+  saved: Set<string>;
+  /** Why the server would take no more, such as a full quota. */
+  refusal: string | null;
+}
+
 /**
- * Sends rows, and resolves to the ids that the server saved. They stay "local" until a pull brings
- * them back: only then does the cursor cover them, so only then would a restored backup be noticed.
+ * Sends rows. They stay unsent until a pull brings them back: only then does the cursor cover
+ * them, so only then would a restored backup be noticed.
  */
 export async function push<K extends RecordKind>(
   link: SyncLink,
   table: Table<K>,
   rows: RowOf<K>[],
-): Promise<Set<string>> {
+): Promise<Pushed> {
   const saved = new Set<string>();
-  for (const batch of batchesOf(rows)) {
+  // Deletions go first and apart, since an account that is full still takes them.
+  const batches = [
+    ...batchesOf(rows.filter(({ record }) => !isLive(record))),
+    ...batchesOf(rows.filter(({ record }) => isLive(record))),
+  ];
+  for (const [index, batch] of batches.entries()) {
     await link.mayContinue();
     const data = { records: batch.map(({ record }) => record) };
-    const { results } = await link.api<{ results: PutResult[] }>(
-      "PUT",
-      `/${table.kind}`,
-      { data },
-    );
+    let results: PutResult[];
+    try {
+      ({ results } = await link.api<{ results: PutResult[] }>(
+        "PUT",
+        `/${table.kind}`,
+        { data },
+      ));
+    } catch (error) {
+      if (!isRefusal(error)) throw error;
+      await countTries(table, batches.slice(index).flat(), MAX_TRIES);
+      return { saved, refusal: error.message };
+    }
     const statuses = new Map(results.map(({ id, status }) => [id, status]));
     for (const [id, status] of statuses) if (status === "saved") saved.add(id);
     await countTries(
@@ -89,5 +118,5 @@ export async function push<K extends RecordKind>(
       MAX_TRIES,
     );
   }
-  return saved;
+  return { saved, refusal: null };
 }

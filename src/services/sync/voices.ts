@@ -1,51 +1,74 @@
-import { voiceOf } from "@/src/lib/records/content";
-import type { RecordOf } from "@/src/lib/schemas/records";
-import type { RecordKind } from "@/src/lib/vocabulary";
+import type { AxiosRequestConfig } from "axios";
 
-import { ApiError } from "../api/client";
+import type { AnyRecord, Reflection } from "@/src/lib/schemas/records";
+
+import type { Api } from "../api/client";
+import type { AccountStorage } from "../storage/accountStorage";
 import type { SyncLink } from "./link";
 
-type AnyRecord = RecordOf[RecordKind];
+/** Generous, since the system reports an upload's last bytes as sent while they are still in its buffers. */
+export const STALL_MS = 120_000;
 
-/** A five-minute note is a few megabytes, which a weak connection can't move in the usual 15 s. */
-const TRANSFER_TIMEOUT_MS = 120_000;
+export type Spoken = Reflection & { voicePath: string };
+
+const isSpoken = (record: AnyRecord): record is Spoken =>
+  "voicePath" in record && record.voicePath !== null;
+
+export function spokenReflections({ tables }: AccountStorage): Spoken[] {
+  return tables.reflections
+    .all()
+    .map(({ record }) => record)
+    .filter(isSpoken);
+}
 
 /** Whether this device has the record's voice note and the server doesn't. */
 export function awaitsUpload(record: AnyRecord, files: Set<string>): boolean {
-  return (
-    "voicePath" in record &&
-    record.voicePath !== null &&
-    !record.voiceStored &&
-    files.has(record.voicePath)
-  );
+  return isSpoken(record) && !record.voiceStored && files.has(record.voicePath);
 }
 
-/** A refusal of one note doesn't hold up the others. */
-function unlessRefused(error: unknown): void {
-  if (
-    !(error instanceof ApiError) ||
-    error.status === null ||
-    error.status === 401
-  )
-    throw error;
-}
-
-export async function uploadVoices(
-  { api, storage, mayContinue }: SyncLink,
-  records: AnyRecord[],
-): Promise<void> {
-  if (!records.some(voiceOf)) return;
-  const files = new Set(await storage.voices.names());
-  for (const record of records.filter((each) => awaitsUpload(each, files))) {
-    await mayContinue();
-    const name = voiceOf(record)!;
-    await api("PUT", `/reflections/${record.id}/voice`, {
-      params: { name },
-      data: (await storage.voices.read(name)).buffer,
-      headers: { "Content-Type": "audio/mp4" },
-      timeout: TRANSFER_TIMEOUT_MS,
-    }).catch(unlessRefused);
+/** A note takes minutes on a weak connection, so it is given up only when its bytes stop moving. */
+export async function transferVoice<T>(
+  api: Api,
+  method: "GET" | "PUT",
+  id: string,
+  options: AxiosRequestConfig,
+  cancelled?: AbortSignal,
+): Promise<T> {
+  const call = new AbortController();
+  const abort = (): void => call.abort();
+  let stall = setTimeout(abort, STALL_MS);
+  let ended = false;
+  function moved(): void {
+    clearTimeout(stall);
+    if (!ended) stall = setTimeout(abort, STALL_MS);
   }
+  if (cancelled?.aborted) abort();
+  cancelled?.addEventListener("abort", abort);
+  try {
+    return await api<T>(method, `/reflections/${id}/voice`, {
+      ...options,
+      timeout: 0,
+      signal: call.signal,
+      [method === "PUT" ? "onUploadProgress" : "onDownloadProgress"]: moved,
+    });
+  } finally {
+    ended = true;
+    clearTimeout(stall);
+    cancelled?.removeEventListener("abort", abort);
+  }
+}
+
+/** The bytes of a voice note, from the server. */
+export async function fetchVoice(
+  api: Api,
+  id: string,
+  name: string,
+  cancelled?: AbortSignal,
+): Promise<Uint8Array<ArrayBuffer>> {
+  const options = { params: { name }, responseType: "arraybuffer" } as const;
+  return new Uint8Array(
+    await transferVoice<ArrayBuffer>(api, "GET", id, options, cancelled),
+  );
 }
 
 /** Fetches one reflection's voice note onto the device. */
@@ -53,34 +76,14 @@ export async function downloadVoice(
   { api, storage }: Pick<SyncLink, "api" | "storage">,
   id: string,
   name: string,
+  cancelled?: AbortSignal,
 ): Promise<void> {
-  const bytes = await api<ArrayBuffer>("GET", `/reflections/${id}/voice`, {
-    params: { name },
-    responseType: "arraybuffer",
-    timeout: TRANSFER_TIMEOUT_MS,
-  });
-  await storage.voices.write(name, new Uint8Array(bytes));
+  // A copy shares its note with the original, which may be the only one that has it on the server.
+  const holder = spokenReflections(storage).find(
+    ({ voicePath, voiceStored }) => voiceStored && voicePath === name,
+  );
+  const bytes = await fetchVoice(api, holder?.id ?? id, name, cancelled);
+  await storage.voices.write(name, bytes);
   // It may have been deleted while it was on its way.
   await storage.releaseVoices([name]);
-}
-
-/** Every device keeps every note, so an edit made offline keeps its note whatever happens to the original. */
-export async function downloadVoices(
-  link: SyncLink,
-  giveWay: () => boolean,
-): Promise<void> {
-  const files = new Set(await link.storage.voices.names());
-  for (const { record } of link.storage.tables.reflections.all()) {
-    if (
-      record.deleted ||
-      !record.voicePath ||
-      !record.voiceStored ||
-      files.has(record.voicePath)
-    )
-      continue;
-    await link.mayContinue();
-    if (giveWay()) return;
-    await downloadVoice(link, record.id, record.voicePath).catch(unlessRefused);
-    files.add(record.voicePath);
-  }
 }

@@ -1,6 +1,7 @@
 import { createSelector, isAnyOf } from "@reduxjs/toolkit";
 
 import { BADGES } from "@/src/constants/badges";
+import { localDateOf } from "@/src/lib/calendar";
 import { activeDates } from "@/src/lib/progress/activity";
 import { newBadges } from "@/src/lib/progress/badges";
 import { mergeStreak } from "@/src/lib/progress/streak";
@@ -10,28 +11,35 @@ import {
   selectReflectionRows,
   selectSessions,
 } from "../selectors/records";
-import { progressLearned } from "../slices/progressSlice";
+import { dateChanged, progressLearned } from "../slices/progressSlice";
 import { rowsChanged, rowsLoaded } from "../slices/recordsSlice";
-import { notify } from "../slices/statusSlice";
+import { appReturned, notify } from "../slices/statusSlice";
 import { storeProgress } from "../thunks/progress";
 import type { Listen, RootState } from "../types";
 
 /** Remembered, so that saving a reflection doesn't walk years of dates. */
 const selectStreakWithRecords = createSelector(
-  [(state: RootState) => state.progress.streak, selectSessions, selectMoods],
-  (stored, sessions, moods) =>
-    mergeStreak([stored], activeDates(sessions, moods)),
+  [
+    (state: RootState) => state.progress.streak,
+    selectSessions,
+    (state: RootState) => state.records.moods,
+    (_state: RootState, today: string) => today,
+  ],
+  (stored, sessions, moodRows, today) => {
+    const moods = moodRows.map(({ record }) => record);
+    return mergeStreak([stored], activeDates(sessions, moods), today);
+  },
 );
 
 /** The streak and badges follow the records, wherever those came from. */
 export function listenForProgress(listen: Listen): void {
   listen({
-    matcher: isAnyOf(rowsChanged, rowsLoaded),
+    matcher: isAnyOf(rowsChanged, rowsLoaded, appReturned, dateChanged),
     effect(_action, { dispatch, getState }) {
       const state = getState();
       const sessions = selectSessions(state);
       const moods = selectMoods(state);
-      const streak = selectStreakWithRecords(state);
+      const streak = selectStreakWithRecords(state, localDateOf(new Date()));
       const practice = {
         sessions,
         bestStreak: streak.best,

@@ -1,16 +1,50 @@
 import { AppState } from "react-native";
 
 import { watchConnection } from "@/src/services/connection";
+import type { Conflict, SyncEvents } from "@/src/services/sync/link";
 
 import { accountOpened } from "../slices/accountSlice";
-import { rowsLoaded } from "../slices/recordsSlice";
-import { appReturned, connectionChanged } from "../slices/statusSlice";
+import {
+  firstFetchChanged,
+  rowsChanged,
+  rowsLoaded,
+} from "../slices/recordsSlice";
+import {
+  appReturned,
+  connectionChanged,
+  notify,
+  recordsPassedOverChanged,
+  syncRefusalChanged,
+} from "../slices/statusSlice";
 import { refreshCatalogue } from "../thunks/catalogue";
 import { recoverSessions } from "../thunks/checkpoints";
-import type { Listen } from "../types";
+import { showOverview, showRecentRecords } from "../thunks/recentRecords";
+import type { AppDispatch, Listen } from "../types";
 
 /** Lets Home appear and take a tap before years of rows are read. */
 const SETTLE_MS = 150;
+
+const CONFLICT_NOTICES: Record<Conflict, string> = {
+  copied:
+    "A reflection was changed on two devices. Both versions are in Reflect, one marked as a copy.",
+  combined:
+    "A check-in was changed on two devices. It has the notes and tags of both.",
+  notDeleted:
+    "An entry that you deleted had been changed on another device, so it is back.",
+};
+
+function eventsFor(dispatch: AppDispatch): SyncEvents {
+  let toldOfPassedOver = false;
+  return {
+    fetching: (state) => dispatch(firstFetchChanged(state)),
+    conflict: (outcome) => dispatch(notify(CONFLICT_NOTICES[outcome])),
+    refused: (message) => dispatch(syncRefusalChanged(message)),
+    passedOver() {
+      if (!toldOfPassedOver) dispatch(recordsPassedOverChanged(true));
+      toldOfPassedOver = true;
+    },
+  };
+}
 
 /** Loads an opened account's rows, then syncs whenever the connection or the app comes back. */
 export function listenForSync(listen: Listen): void {
@@ -23,7 +57,8 @@ export function listenForSync(listen: Listen): void {
         (state) => state === "active" && dispatch(appReturned()),
       );
       closed.addEventListener("abort", () => appState.remove());
-      await delay(SETTLE_MS);
+      outbox.reportTo(eventsFor(dispatch));
+      await Promise.all([dispatch(showRecentRecords()), delay(SETTLE_MS)]);
       if (closed.aborted) return;
 
       const stopWatching = watchConnection((online) => {
@@ -38,6 +73,12 @@ export function listenForSync(listen: Listen): void {
       dispatch(rowsLoaded());
       await dispatch(recoverSessions());
     },
+  });
+
+  listen({
+    predicate: (action, { records }) =>
+      rowsChanged.match(action) && !records.loaded && records.overview !== null,
+    effect: (_action, { dispatch }) => dispatch(showOverview()),
   });
 
   listen({

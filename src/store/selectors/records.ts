@@ -1,9 +1,11 @@
 import { createSelector } from "@reduxjs/toolkit";
 
-import type { Reflection } from "@/src/lib/schemas/records";
+import { addTotals, totalsOf, type Totals } from "@/src/lib/records/totals";
+import type { MoodEntry, Reflection } from "@/src/lib/schemas/records";
 import { RECORD_KINDS } from "@/src/lib/vocabulary";
 import type { Row } from "@/src/services/storage/row";
 
+import type { LoadState } from "../slices/recordsSlice";
 import type { RootState } from "../types";
 
 export const selectSessions = createSelector(
@@ -11,9 +13,14 @@ export const selectSessions = createSelector(
   (rows) => rows.map(({ record }) => record),
 );
 
-export const selectMoods = createSelector(
+/** Without the deleted ones, in no particular order. */
+export const selectMoodRows = createSelector(
   [(state: RootState) => state.records.moods],
-  (rows) => rows.map(({ record }) => record),
+  (rows) => rows.filter((row): row is Row<MoodEntry> => !row.record.deleted),
+);
+
+export const selectMoods = createSelector([selectMoodRows], (rows) =>
+  rows.map(({ record }) => record),
 );
 
 /** Without the deleted ones, in no particular order. */
@@ -22,7 +29,7 @@ export const selectReflectionRows = createSelector(
   (rows) => rows.filter((row): row is Row<Reflection> => !row.record.deleted),
 );
 
-/** How many records the server lacks, and how many of those wait for a manual retry. */
+/** How many records the server lacks, and how many of those have used up their tries. */
 export const selectOutboxCounts = createSelector(
   [(state: RootState) => state.records],
   (records) => {
@@ -36,3 +43,30 @@ export const selectOutboxCounts = createSelector(
     return counts;
   },
 );
+
+/** Until this is "ready" there may be more records than the state holds, so none may be said to be missing. */
+export function selectLoadState({ records }: RootState): LoadState {
+  return records.loaded ? records.firstFetch : "loading";
+}
+
+/** The same for one month's check-ins and sessions. The current month is read first. */
+export function selectMonthLoadState(
+  state: RootState,
+  month: string,
+): LoadState {
+  const { overview, firstFetch } = state.records;
+  return overview && month >= overview.sinceMonth
+    ? firstFetch
+    : selectLoadState(state);
+}
+
+const selectTotalsOfRows = createSelector(
+  [selectSessions, selectMoods],
+  (sessions, moods) => addTotals(totalsOf(sessions), totalsOf(moods)),
+);
+
+/** Right as soon as any month is ready. */
+export function selectTotals(state: RootState): Totals {
+  const { loaded, overview } = state.records;
+  return overview && !loaded ? overview.totals : selectTotalsOfRows(state);
+}

@@ -1,5 +1,10 @@
-import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
+import {
+  createAction,
+  createSlice,
+  type PayloadAction,
+} from "@reduxjs/toolkit";
 
+import { localDateOf } from "@/src/lib/calendar";
 import { mergeBadges } from "@/src/lib/progress/badges";
 import { mergeStreak, NO_STREAK } from "@/src/lib/progress/streak";
 import { sameJson } from "@/src/lib/sameJson";
@@ -14,17 +19,29 @@ export interface Progress {
 
 const initialState: Progress = { streak: NO_STREAK, badges: [] };
 
+/** Which days count depends on today's date. */
+export const dateChanged = createAction("progress/dateChanged");
+
 export const progressSlice = createSlice({
   name: "progress",
   initialState,
   reducers: {
     /** Progress only merges, so it can come from storage, records or the server in any order. */
-    progressLearned(state, { payload }: PayloadAction<Progress>) {
-      const merged = {
-        streak: mergeStreak([state.streak, payload.streak], []),
-        badges: mergeBadges(state.badges, payload.badges),
-      };
-      return sameJson(merged, state) ? state : merged;
+    progressLearned: {
+      prepare: (progress: Progress) => ({
+        payload: { ...progress, today: localDateOf(new Date()) },
+      }),
+      reducer(state, { payload }: PayloadAction<Progress & { today: string }>) {
+        const merged = {
+          streak: mergeStreak(
+            [state.streak, payload.streak],
+            [],
+            payload.today,
+          ),
+          badges: mergeBadges(state.badges, payload.badges),
+        };
+        return sameJson(merged, state) ? state : merged;
+      },
     },
   },
   extraReducers: (builder) =>

@@ -14,6 +14,10 @@ interface StatusState {
   notices: string[];
   unreadableRows: boolean;
   unreadableSettings: boolean;
+  /** Whether the server has records that this release can't read. */
+  recordsPassedOver: boolean;
+  /** Why the server isn't taking records, in its own words. */
+  syncRefusal: string | null;
 }
 
 const initialState: StatusState = {
@@ -21,6 +25,8 @@ const initialState: StatusState = {
   notices: [],
   unreadableRows: false,
   unreadableSettings: false,
+  recordsPassedOver: false,
+  syncRefusal: null,
 };
 
 /** The app came back to the front, with an account open. */
@@ -42,6 +48,12 @@ export const statusSlice = createSlice({
     unreadableRowsChanged(state, { payload }: PayloadAction<boolean>) {
       state.unreadableRows = payload;
     },
+    recordsPassedOverChanged(state, { payload }: PayloadAction<boolean>) {
+      state.recordsPassedOver = payload;
+    },
+    syncRefusalChanged(state, { payload }: PayloadAction<string | null>) {
+      state.syncRefusal = payload;
+    },
   },
   extraReducers: (builder) =>
     builder
@@ -49,6 +61,8 @@ export const statusSlice = createSlice({
         ...state,
         notices: [],
         unreadableRows: false,
+        recordsPassedOver: false,
+        syncRefusal: null,
       }))
       .addCase(unreadableStateReplaced, (state) => ({
         ...state,
@@ -64,5 +78,7 @@ export const {
   connectionChanged,
   notify,
   noticeDismissed,
+  recordsPassedOverChanged,
+  syncRefusalChanged,
   unreadableRowsChanged,
 } = statusSlice.actions;

@@ -6,8 +6,8 @@ import {
   type Badge,
   type Streak,
 } from "@/src/lib/schemas/progress";
-import { PROGRESS_KEY } from "@/src/services/storage/accountStorage";
 import type { Documents } from "@/src/services/storage/documents";
+import { PROGRESS_KEY } from "@/src/services/storage/keys";
 import type { SyncLink } from "@/src/services/sync/link";
 
 import { progressLearned, type Progress } from "../slices/progressSlice";

@@ -2,7 +2,10 @@ import fc from "fast-check";
 
 import { dateOfDay } from "../../calendar";
 import { activeDates } from "../activity";
-import { mergeStreak, streakShown } from "../streak";
+import { mergeStreak as mergeOn, streakShown } from "../streak";
+
+const mergeStreak = (stored, dates, today = "2030-01-01") =>
+  mergeOn(stored, dates, today);
 
 const streak = (current, best, lastActiveDate) => ({
   current,
@@ -92,7 +95,7 @@ test.each([
     shown: 1,
   },
 ])("$why", ({ stored, dates, today, merged, shown }) => {
-  expect(mergeStreak(stored, dates)).toEqual(merged);
+  expect(mergeStreak(stored, dates, today)).toEqual(merged);
   expect(streakShown(merged, today)).toBe(shown);
 });
 

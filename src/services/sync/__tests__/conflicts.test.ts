@@ -124,7 +124,7 @@ describe("a server restored from an older backup", () => {
     await backUp();
     await a.edit(id, "Lost by the server");
     await syncAll(a, b);
-    await a.storage.keepOnlyUnsent();
+    await a.storage.removeSynced();
     await restore();
 
     const again = await a.restarted();

@@ -93,7 +93,7 @@ test("two devices with random edits, deletions and faults end equal, with nothin
         if (act === "restart") devices[who] = await device.restarted();
         if (act === "signOut") {
           await syncWith(device, []);
-          await device.storage.keepOnlyUnsent();
+          await device.storage.removeSynced();
           devices[who] = await device.restarted();
           // What only the server holds can be lost with the server, which no device can mend.
           await backUp();

@@ -2,15 +2,15 @@ import { randomUUID } from "node:crypto";
 import { readFileSync } from "node:fs";
 import { setTimeout as realSleep } from "node:timers/promises";
 
-import { createAsyncStorage } from "@react-native-async-storage/async-storage";
-
 import { createApi } from "@/src/services/api/client";
 import { AccountStorage } from "@/src/services/storage/accountStorage";
+import { openDatabase } from "@/src/services/storage/database";
 import { openFolder } from "@/src/services/storage/folder";
 import {
-  writeDeletion,
   writeMood,
+  writeMoodDeletion,
   writeReflection,
+  writeReflectionDeletion,
 } from "@/src/services/storage/recordWrites";
 import { disk } from "@/test/__mocks__/@react-native-async-storage/async-storage";
 import { moveClock } from "@/test/clock";
@@ -47,6 +47,12 @@ export class Device {
   storage: AccountStorage;
   outbox: Outbox;
   unreadable = jest.fn();
+  events = {
+    fetching: jest.fn(),
+    conflict: jest.fn(),
+    passedOver: jest.fn(),
+    refused: jest.fn(),
+  };
   calls: string[] = [];
   /** Stands between the device and the server. */
   network = (_call: string, send, _options?): Promise<any> => send();
@@ -58,7 +64,7 @@ export class Device {
     const api = createApi(member.token);
     this.storage = new AccountStorage(
       member.user.id,
-      createAsyncStorage(name),
+      openDatabase(name),
       openFolder("document", "voice", name),
       {
         changed() {},
@@ -77,6 +83,7 @@ export class Device {
       this.storage,
       async () => {},
     );
+    this.outbox.reportTo(this.events);
   }
 
   get disk() {
@@ -86,6 +93,13 @@ export class Device {
   /** Its reflections, without the deleted ones. */
   get reflections(): any[] {
     return this.storage.tables.reflections
+      .all()
+      .map(({ record }) => record)
+      .filter(({ deleted }) => !deleted);
+  }
+
+  get checkIns(): any[] {
+    return this.storage.tables.moods
       .all()
       .map(({ record }) => record)
       .filter(({ deleted }) => !deleted);
@@ -150,10 +164,17 @@ export class Device {
   }
 
   delete(id) {
-    return writeDeletion(this.storage, id);
+    const seen: any = this.row(id).record;
+    const write = "body" in seen ? writeReflectionDeletion : writeMoodDeletion;
+    return write(this.storage, seen);
   }
 
-  async checkIn() {
+  editCheckIn(id, fields) {
+    const base: any = this.row(id).record;
+    return writeMood(this.storage, { ...base, ...fields }, base);
+  }
+
+  async checkIn(fields = {}) {
     const id = randomUUID();
     const createdAt = new Date().toISOString();
     await writeMood(this.storage, {
@@ -164,6 +185,7 @@ export class Device {
       note: "",
       createdAt,
       localDate: createdAt.slice(0, 10),
+      ...fields,
     });
     return id;
   }

@@ -63,7 +63,7 @@ describe.each([
     await inTime(device.sync());
     expect(device.bodies).toEqual(["From B", "Good, edited"]);
 
-    await inTime(device.storage.keepOnlyUnsent());
+    await inTime(device.storage.removeSynced());
     expect([...device.disk]).toEqual([[key, stored]]);
   });
 });
@@ -132,7 +132,7 @@ test("a sign-out keeps the unsent records and their notes, and nothing else", as
   await a.sync();
   const mood = await a.checkIn();
 
-  expect(await a.storage.keepOnlyUnsent()).toBe(2);
+  expect(await a.storage.removeSynced()).toBe(2);
   expect([...a.disk.keys()].sort()).toEqual([
     `moods:${mood}`,
     `reflections:${spoken.id}`,
@@ -185,7 +185,7 @@ describe("two tabs on one disk", () => {
       const page = await send();
       if (call === "GET /reflections") {
         a.network = (_call, next) => next();
-        await other.storage.keepOnlyUnsent();
+        await other.storage.removeSynced();
       }
       return page;
     };

@@ -1,0 +1,28 @@
+import {
+  createAsyncStorage,
+  type AsyncStorage,
+} from "@react-native-async-storage/async-storage";
+
+/** One account's texts by key. A `setMany` is stored whole or not at all. */
+export interface Database extends Pick<
+  AsyncStorage,
+  "getMany" | "setMany" | "removeMany"
+> {
+  keys(prefix: string): Promise<string[]>;
+  erase(): Promise<void>;
+}
+
+export function openDatabase(name: string): Database {
+  const storage = createAsyncStorage(name);
+  return {
+    getMany: (keys) => storage.getMany(keys),
+    setMany: (entries) => storage.setMany(entries),
+    removeMany: (keys) => storage.removeMany(keys),
+    keys: async (prefix) =>
+      (await storage.getAllKeys()).filter((key) => key.startsWith(prefix)),
+    erase: () => storage.clear(),
+  };
+}
+
+/** A phone never evicts an app's databases. */
+export function askToPersist(): void {}

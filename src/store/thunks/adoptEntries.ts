@@ -1,0 +1,18 @@
+import { moveEntries } from "@/src/services/storage/strandedAccount";
+
+import type { AppThunk } from "../types";
+import { loadAccountValues } from "./accountValues";
+import { draftsChanged } from "./drafts";
+
+/** Brings what this device holds of a stranded account into the open one. If it rejects, nothing is lost. */
+export function adoptEntries(userId: string): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { account }) => {
+    try {
+      await moveEntries(userId, account.storage);
+    } finally {
+      dispatch(draftsChanged());
+      await dispatch(loadAccountValues());
+      void account.outbox.syncNow();
+    }
+  };
+}
