@@ -6,6 +6,7 @@ import {
   type ZodTypeProvider,
 } from "fastify-type-provider-zod";
 
+import { exportRoute } from "./account/export";
 import { accountRoutes } from "./account/routes";
 import { accountStatusRoute } from "./account/status";
 import { limitClients } from "./auth/rateLimits";
@@ -17,8 +18,12 @@ import { notFound } from "./errors";
 import type { Api } from "./http/api";
 import { failureHandler } from "./http/failures";
 import { setSafeHeaders } from "./http/headers";
+import { healthRoute } from "./http/health";
+import { spoolLargeBodies } from "./http/largeBodies";
+import { acceptLargeJson } from "./http/largeJson";
+import { limitMembers } from "./http/memberLimits";
 import { admitMembersOnly } from "./http/membersOnly";
-import { serviceRoutes } from "./http/serviceRoutes";
+import { openApiRoute } from "./http/openApi";
 import { serveWebApp } from "./http/webApp";
 import { associationRoutes } from "./passkeys/associations";
 import { passkeyRoutes, passkeySignInRoutes } from "./passkeys/routes";
@@ -32,7 +37,7 @@ function createFastify({ config, report }: Context): Api {
     // Routes that take records or audio set their own.
     bodyLimit: 64 * 1024,
     // A full voice note on a slow connection.
-    requestTimeout: 10 * 60_000,
+    requestTimeout: 30 * 60_000,
     // A passkey's id can have 1,023 bytes, and is sent in base64url.
     routerOptions: { maxParamLength: 1400 },
     trustProxy: config.trustedProxies.length > 0 && config.trustedProxies,
@@ -65,7 +70,8 @@ export async function buildApp(context: Context): Promise<Api> {
     globalDecompression: false,
   });
   await api.register(fastifyStatic, { serve: false, cacheControl: false });
-  await serviceRoutes(api, context);
+  await openApiRoute(api);
+  healthRoute(api, context);
   associationRoutes(api, context);
   soundFileRoute(api, context);
   accountStatusRoute(api, context);
@@ -78,9 +84,14 @@ export async function buildApp(context: Context): Promise<Api> {
 
   void api.register(async (members: Api) => {
     admitMembersOnly(members, context);
+    await limitMembers(members, context);
+    spoolLargeBodies(members, context);
+    acceptLargeJson(members);
+
     signOutRoutes(members);
     passkeyRoutes(members, context);
     accountRoutes(members, context);
+    exportRoute(members, context);
     recordRoutes(members, context);
     voiceRoutes(members, context);
     progressRoutes(members, context);

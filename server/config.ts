@@ -18,18 +18,21 @@ export interface Config {
   trustedProxies: string[];
   signInsPerClient: number;
   codesPerAddress: number;
+  callsPerMember: number;
+  quotaBytes: number;
+  /** Unset, it depends on the size of the disk. */
+  diskReserveBytes?: number;
   appleAppIds: string[];
   android?: { packageName: string; fingerprints: string[] };
 }
 
-function wholeNumber(min: number, max: number, fallback: number) {
+const MB = 1e6;
+
+function wholeNumber(min: number, max: number) {
   const message = `must be a whole number from ${min} to ${max}`;
-  return z._default(
-    z.pipe(
-      z.pipe(z.string().check(z.regex(/^\d+$/, message)), z.transform(Number)),
-      z.number(message).check(z.gte(min, message), z.lte(max, message)),
-    ),
-    fallback,
+  return z.pipe(
+    z.pipe(z.string().check(z.regex(/^\d+$/, message)), z.transform(Number)),
+    z.number(message).check(z.gte(min, message), z.lte(max, message)),
   );
 }
 
@@ -67,7 +70,7 @@ const matching = (pattern: RegExp, message?: string) =>
   z.string().check(z.regex(pattern, message));
 
 const settingsSchema = z.object({
-  PORT: wholeNumber(0, 65_535, 3000),
+  PORT: z._default(wholeNumber(0, 65_535), 3000),
   HOST: z._default(z.string(), "127.0.0.1"),
   DATA_DIR: z.optional(z.string()),
   MEDIA_DIR: z.optional(z.string()),
@@ -91,8 +94,11 @@ const settingsSchema = z.object({
     z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]),
     "127.0.0.1,10.0.0.0/8",
   ),
-  SIGN_INS_PER_CLIENT: wholeNumber(1, 1_000_000, 600),
-  CODES_PER_ADDRESS: wholeNumber(1, 1_000_000, 5),
+  SIGN_INS_PER_CLIENT: z._default(wholeNumber(1, 1e6), 600),
+  CODES_PER_ADDRESS: z._default(wholeNumber(1, 1e6), 5),
+  CALLS_PER_MEMBER: z._default(wholeNumber(1, 1e9), 20_000),
+  QUOTA_MB: z._default(wholeNumber(1, 1e9), 20_000),
+  DISK_RESERVE_MB: z.optional(wholeNumber(0, 1e9)),
   APPLE_APP_IDS: list(
     matching(/^[A-Z0-9]{10}\.[\w.-]+$/),
     "ABCDE12345.com.example.calm",
@@ -166,6 +172,9 @@ export function readConfig(env: Record<string, string | undefined>): Config {
     trustedProxies: settings.TRUST_PROXY,
     signInsPerClient: settings.SIGN_INS_PER_CLIENT,
     codesPerAddress: settings.CODES_PER_ADDRESS,
+    callsPerMember: settings.CALLS_PER_MEMBER,
+    quotaBytes: settings.QUOTA_MB * MB,
+    diskReserveBytes: settings.DISK_RESERVE_MB && settings.DISK_RESERVE_MB * MB,
     appleAppIds: settings.APPLE_APP_IDS,
     android: packageName ? { packageName, fingerprints } : undefined,
   };

@@ -22,6 +22,19 @@ export const accountDeleted = (): ApiError =>
 export const notFound = (what: string): ApiError =>
   new ApiError(404, "not_found", `There is no such ${what}.`);
 
+export const busy = (): ApiError =>
+  new ApiError(503, "busy", "The server is busy. Try again in a moment.", {
+    "retry-after": "2",
+  });
+
+export const storageFull = (): ApiError =>
+  new ApiError(
+    507,
+    "storage_full",
+    "The server is out of storage space, so it can't take anything new for now.",
+    { "retry-after": "300" },
+  );
+
 /** The code that Node and the database drivers put on their errors. */
 export function codeOf(error: unknown): string | undefined {
   const code = (error as { code?: unknown } | null | undefined)?.code;

@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 import {
+  type FileHandle,
   mkdir,
   open,
   readdir,
@@ -10,8 +11,10 @@ import {
 } from "node:fs/promises";
 import { dirname, join } from "node:path";
 
-import { HOUR_MS } from "../src/lib/calendar";
 import { codeOf } from "./errors";
+
+/** Far longer than a write takes, and short enough that deleted audio is gone within a minute. */
+const ABANDONED_AFTER_MS = 30_000;
 
 /** Beside the finished files, so that a rename never crosses file systems. */
 const partialsIn = (root: string): string => join(root, ".partial");
@@ -50,21 +53,31 @@ export async function writeDurably(
     await flushFolder(folder);
 }
 
+/** A file without a name, so that nothing is left of it once it is closed or the process dies. */
+export async function openScratchFile(root: string): Promise<FileHandle> {
+  const path = join(partialsIn(root), randomUUID());
+  await makePrivateFolder(partialsIn(root));
+  const file = await open(path, "wx+", 0o600);
+  await rm(path, { force: true });
+  return file;
+}
+
 function unlessMissing(error: unknown): undefined {
   if (["ENOENT", "ENOTDIR"].includes(codeOf(error) ?? "")) return undefined;
   throw error;
 }
 
+/** None when there is no such folder. */
+export async function namesIn(folder: string): Promise<string[]> {
+  return (await readdir(folder).catch(unlessMissing)) ?? [];
+}
+
 /** Removes what a killed process was writing. A young file may be another server's. */
-export async function removeAbandonedWrites(
-  root: string,
-  now: Date,
-): Promise<void> {
-  const names = await readdir(partialsIn(root)).catch(unlessMissing);
-  for (const name of names ?? []) {
+export async function removeAbandonedWrites(root: string): Promise<void> {
+  for (const name of await namesIn(partialsIn(root))) {
     const path = join(partialsIn(root), name);
     const file = await stat(path).catch(unlessMissing);
-    if (file && now.getTime() - file.mtimeMs > HOUR_MS)
+    if (file && Date.now() - file.mtimeMs > ABANDONED_AFTER_MS)
       await rm(path, { force: true });
   }
 }

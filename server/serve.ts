@@ -3,9 +3,8 @@ import type { AddressInfo } from "node:net";
 import { buildApp } from "./app";
 import type { Context } from "./context";
 import { codeOf, StartupError } from "./errors";
-import { keepHouse } from "./housekeeping";
+import { keepHouse, repeatHousekeeping } from "./housekeeping";
 
-const HOUSEKEEPING_MS = 15 * 60_000;
 const DRAIN_MS = 10_000;
 const IDLE_CHECK_MS = 50;
 
@@ -32,19 +31,21 @@ export async function serve(context: Context): Promise<RunningServer> {
   await app.listen({ host, port }).catch((error: unknown) => {
     throw listenFailure(error, context);
   });
-  const chores = setInterval(() => void keepHouse(context), HOUSEKEEPING_MS);
+  const stopping = new AbortController();
+  const housekeeping = repeatHousekeeping(context, stopping.signal);
 
   return {
     port: (app.server.address() as AddressInfo).port,
     async drain() {
+      stopping.abort();
       // A kept-alive connection goes idle once it is answered, and a stalled download never does.
       const timers = [
-        chores,
         setInterval(() => app.server.closeIdleConnections(), IDLE_CHECK_MS),
         setTimeout(() => app.server.closeAllConnections(), DRAIN_MS),
       ];
       await app.close();
       timers.forEach(clearTimeout);
+      await housekeeping;
     },
   };
 }

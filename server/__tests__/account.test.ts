@@ -100,6 +100,14 @@ onEachEngine("the account", (engine) => {
     ]);
   });
 
+  it("grants the whole plan by its own clock when no expiry is sent", async () => {
+    const member = await server.signIn();
+    const { body } = await member.put("/entitlement", {
+      productId: "premium_monthly",
+    });
+    assert.equal(body.expiresAt, inDays(30));
+  });
+
   it("goes from active to grace to expired, relocking sounds and keeping records", async () => {
     const { member } = await usedAccount();
     for (const [ms, status, link] of [
@@ -162,6 +170,7 @@ onEachEngine("the account", (engine) => {
       "records",
       "streaks",
       "tokens",
+      "usage",
       "users",
       "writes",
     ]);
@@ -217,7 +226,11 @@ onEachEngine("the account", (engine) => {
 
   for (const [when, finish] of Object.entries({
     "at the next start": () => keepHouse(server.context),
-    "when its address signs in": (email) => server.signIn(email),
+    "when its address signs in": async (email) => {
+      const again = await server.signIn(email);
+      assert.deepEqual((await again.pull("moods")).records, []);
+      await keepHouse(server.context);
+    },
   })) {
     it(`finishes a deletion that was cut short ${when}`, async () => {
       const { member } = await usedAccount();

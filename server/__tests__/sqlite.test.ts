@@ -106,7 +106,14 @@ describe("SQLite", () => {
       readFileSync(join(__dirname, "samples", "database-1.json"), "utf8"),
     );
     const member = clientOf(server.origin, token);
-    assert.deepEqual((await member.post("/account/export")).body, exported);
+    assert.deepEqual((await member.post("/account/export")).body, {
+      ...exported,
+      moods: exported.moods.map((mood) => ({
+        otherNotes: [],
+        revision: {},
+        ...mood,
+      })),
+    });
     const reflection = aReflection();
     await member.save("reflections", reflection);
     assert.deepEqual(

@@ -19,16 +19,17 @@ export async function readEntitlement(
   return { userId, ...stored, status };
 }
 
-/** Grants no longer than the plan, and never shortens what is stored. */
+/** Grants the plan, or as much of it as is asked, and never shortens what is stored. */
 export async function grantEntitlement(
   { queries, userId }: Scope,
-  { productId, expiresAt }: { productId: ProductId; expiresAt: string },
+  { productId, expiresAt }: { productId: ProductId; expiresAt?: string },
   now: Date,
 ): Promise<void> {
   const latest = now.getTime() + PLAN_DAYS[productId] * DAY_MS;
+  const asked = expiresAt ? Date.parse(expiresAt) : latest;
   const grant = {
     product_id: productId,
-    expires_at: new Date(Math.min(Date.parse(expiresAt), latest)).toISOString(),
+    expires_at: new Date(Math.min(asked, latest)).toISOString(),
   };
   await queries
     .insertInto("entitlements")

@@ -1,7 +1,6 @@
 import * as z from "zod/mini";
 
 import { PLAN_DAYS } from "../../src/lib/entitlement";
-import { exportFileName } from "../../src/lib/records/export";
 import {
   entitlementSchema,
   reminderTimeSchema,
@@ -16,14 +15,14 @@ import {
   type ProductId,
   readEntitlement,
 } from "./entitlements";
-import { exportAccount, exportSchema } from "./export";
-import { isTimezone, localDateIn } from "./timezone";
+import { isTimezone } from "./timezone";
 import { readUser, updateUser } from "./users";
 
 const PRODUCTS = Object.keys(PLAN_DAYS) as ProductId[];
 
 const purchaseSchema = z.extend(entitlementSchema, {
   productId: z.enum(PRODUCTS, `A product is one of ${PRODUCTS.join(", ")}.`),
+  expiresAt: z.optional(entitlementSchema.shape.expiresAt),
   status: z.optional(entitlementSchema.shape.status),
 });
 
@@ -66,6 +65,7 @@ export function accountRoutes(api: Api, context: Context): void {
   api.delete(
     "/account",
     {
+      config: { rateLimit: false },
       schema: {
         summary: "Delete the account, its records and its voice notes",
         response: NO_CONTENT,
@@ -74,22 +74,6 @@ export function accountRoutes(api: Api, context: Context): void {
     async ({ member }, reply) => {
       await deleteAccount(context, member);
       return reply.code(204).send();
-    },
-  );
-
-  api.post(
-    "/account/export",
-    {
-      schema: {
-        summary: "Everything that the account holds, as one file",
-        response: { 200: exportSchema },
-      },
-    },
-    async ({ member }, reply) => {
-      const file = await exportAccount(member, now());
-      const name = exportFileName(localDateIn(file.user.timezone, now()));
-      reply.header("content-disposition", `attachment; filename="${name}"`);
-      return file;
     },
   );
 

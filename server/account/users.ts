@@ -4,7 +4,7 @@ import type { User } from "../../src/lib/schemas/account";
 import { mailboxOf, readableAddress } from "../auth/addresses";
 import type { Context } from "../context";
 import type { Scope } from "../db/member";
-import { finishDeletion } from "./deletion";
+import { closeAccount } from "./deletion";
 
 /** Where each spelling of an address already has an account, each goes on opening its own. */
 export async function findOrCreateUser(
@@ -40,7 +40,10 @@ export async function findOrCreateUser(
   });
   if (user.deleted_requested_at === null) return user.id;
 
-  await finishDeletion(context, user.id);
+  await context.db.write(
+    (queries) => closeAccount({ queries, userId: user.id }, context.now()),
+    user.id,
+  );
   return findOrCreateUser(context, typed);
 }
 

@@ -10,7 +10,7 @@ import { ApiError } from "../errors";
 import { mailboxOf } from "./addresses";
 import { hashOf } from "./hash";
 
-const WINDOW_MS = 15 * 60_000;
+export const WINDOW_MS = 15 * 60_000;
 
 /** The day's limit keeps patient guessing of one address's codes hopeless. */
 const ADDRESS_WINDOWS = [
@@ -18,19 +18,19 @@ const ADDRESS_WINDOWS = [
   { windowMs: DAY_MS, allowances: 4 },
 ];
 
-function tooManyTries(waitMs: number): ApiError {
+export function rateLimited(reason: string, waitMs: number): ApiError {
   const minutes = Math.ceil(waitMs / 60_000);
   const wait =
     minutes > 90
       ? countOf(Math.ceil(minutes / 60), "hour")
       : countOf(minutes, "minute");
-  return new ApiError(
-    429,
-    "rate_limited",
-    `Too many sign-in attempts. Try again in ${wait}.`,
-    { "retry-after": String(Math.ceil(waitMs / 1000)) },
-  );
+  return new ApiError(429, "rate_limited", `${reason} Try again in ${wait}.`, {
+    "retry-after": String(Math.ceil(waitMs / 1000)),
+  });
 }
+
+const tooManyTries = (waitMs: number): ApiError =>
+  rateLimited("Too many sign-in attempts.", waitMs);
 
 /** Counts in the database, so that restarts and further servers share the count. */
 async function countHit(

@@ -15,7 +15,9 @@ export interface Database {
   read<T>(work: Work<T>, userId?: string): Promise<T>;
   /** Resolves once it is on disk. Writes with the same `owner` (a user's id or an address's hash) run in turn. */
   write<T>(work: Work<T>, owner?: string): Promise<T>;
-  /** Drops the copies of deleted rows that the database's own log still holds, where it can. */
+  /** Drops the copies of deleted rows that the database's own log still holds, if it can at once. */
   forgetDeleted(): Promise<void>;
+  /** Whether bulk writes should wait, because a backup keeps a long log from being emptied. */
+  isBacklogged(): Promise<boolean>;
   close(): Promise<void>;
 }

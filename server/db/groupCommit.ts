@@ -1,6 +1,11 @@
+import { setTimeout as sleep } from "node:timers/promises";
 import { sql } from "kysely";
 
+import { busy, codeOf } from "../errors";
 import type { Queries, Work } from "./database";
+
+const LOCK_WAIT_MS = 5000;
+const LOCK_POLL_MS = 20;
 
 interface Job {
   /** Does the work, and returns what tells the caller of it. */
@@ -21,6 +26,19 @@ async function runAlone(job: Job, queries: Queries): Promise<() => void> {
   return settle;
 }
 
+/** Tries again while another process, such as an editor's console, is writing. */
+async function whenUnlocked<T>(transaction: () => Promise<T>): Promise<T> {
+  for (let waited = 0; waited < LOCK_WAIT_MS; waited += LOCK_POLL_MS) {
+    try {
+      return await transaction();
+    } catch (error) {
+      if (!codeOf(error)?.startsWith("SQLITE_BUSY")) throw error;
+    }
+    await sleep(LOCK_POLL_MS);
+  }
+  throw busy();
+}
+
 /**
  * Writes that arrive together share one transaction, and so one flush to disk. Each has a savepoint
  * of its own, so a failure undoes only that one, and none is acknowledged before the commit.
@@ -31,11 +49,13 @@ export function groupCommits(db: Queries): <T>(work: Work<T>) => Promise<T> {
   async function commitWaiting(): Promise<void> {
     const jobs = waiting.splice(0);
     try {
-      const settlers = await db.transaction().execute(async (queries) => {
-        const done = [];
-        for (const job of jobs) done.push(await runAlone(job, queries));
-        return done;
-      });
+      const settlers = await whenUnlocked(() =>
+        db.transaction().execute(async (queries) => {
+          const done = [];
+          for (const job of jobs) done.push(await runAlone(job, queries));
+          return done;
+        }),
+      );
       for (const settle of settlers) settle();
     } catch (error) {
       for (const { reject } of jobs) reject(error);

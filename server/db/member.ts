@@ -1,4 +1,7 @@
+import { setImmediate as letOthersRun } from "node:timers/promises";
+
 import { accountDeleted } from "../errors";
+import { createSerialQueues } from "../sharing";
 import type { Database, Queries } from "./database";
 
 /** A transaction on one member's rows. Every query made with it names `userId`. */
@@ -13,6 +16,9 @@ export interface Member {
   read<T>(work: (scope: Scope) => Promise<T>): Promise<T>;
   write<T>(work: (scope: Scope) => Promise<T>): Promise<T>;
 }
+
+/** One transaction at a time for each member, so that none takes all the connections or the thread. */
+const inTurn = createSerialQueues();
 
 export function memberOf(db: Database, userId: string): Member {
   // Checked inside the transaction, for the request that was under way when its account was deleted.
@@ -30,7 +36,11 @@ export function memberOf(db: Database, userId: string): Member {
 
   return {
     id: userId,
-    read: (work) => db.read(scoped(work), userId),
-    write: (work) => db.write(scoped(work), userId),
+    read: (work) =>
+      inTurn(userId, async () => {
+        await letOthersRun();
+        return db.read(scoped(work), userId);
+      }),
+    write: (work) => inTurn(userId, () => db.write(scoped(work), userId)),
   };
 }

@@ -7,6 +7,8 @@ import { createMemberTables } from "./migrations/002-member-data";
 import { createRituals } from "./migrations/003-rituals";
 import { createSounds } from "./migrations/004-sounds";
 import { addTokenExpiryAndDeletedAccounts } from "./migrations/005-closing-accounts";
+import { makeTextErasable } from "./migrations/006-erasable-text";
+import { createUsage } from "./migrations/007-usage";
 import type { Engine } from "./migrations/ddl";
 
 /** Append only: a released migration is never edited, and imports no value that the app may change. */
@@ -16,6 +18,8 @@ const MIGRATIONS = {
   "003-rituals": createRituals,
   "004-sounds": createSounds,
   "005-closing-accounts": addTokenExpiryAndDeletedAccounts,
+  "006-erasable-text": makeTextErasable,
+  "007-usage": createUsage,
 };
 
 export async function migrate(db: Queries, engine: Engine): Promise<void> {

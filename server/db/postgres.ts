@@ -1,4 +1,5 @@
 import { CompiledQuery, Kysely, PostgresDialect, sql } from "kysely";
+import type { Pool, PoolClient } from "pg";
 
 import type { Database, Queries } from "./database";
 import { migrate } from "./migrate";
@@ -7,20 +8,35 @@ import type { Tables } from "./tables";
 /** Taken on by a login that would bypass row-level security. It can't log in itself. */
 const LIMITED_ROLE = "mindfulness_server";
 
-async function connect(
-  url: string,
-  max: number,
-  role?: string,
-): Promise<Queries> {
+/** How long a request waits for a connection, and how long it may then hold it. */
+const TIMEOUT_MS = 10_000;
+
+/** A frozen database never answers. Ending the connection fails its query and undoes its transaction. */
+function endStuckConnections(pool: Pool): void {
+  const timers = new WeakMap<PoolClient, ReturnType<typeof setTimeout>>();
+  pool.on("acquire", (client) => {
+    timers.set(
+      client,
+      setTimeout(() => void client.end(), TIMEOUT_MS),
+    );
+  });
+  pool.on("release", (_error, client) => clearTimeout(timers.get(client)));
+}
+
+async function createPool(url: string, max: number): Promise<Pool> {
   const { default: pg } = await import("pg");
   const pool = new pg.Pool({
     connectionString: url,
     max,
-    connectionTimeoutMillis: 10_000,
+    connectionTimeoutMillis: TIMEOUT_MS,
   });
   // A dropped connection fails its query and leaves the pool. Unheard, it would end the process.
   pool.on("error", () => {});
   pool.on("connect", (client) => client.on("error", () => {}));
+  return pool;
+}
+
+function queriesOn(pool: Pool, role?: string): Queries {
   return new Kysely<Tables>({
     dialect: new PostgresDialect({
       pool,
@@ -63,7 +79,7 @@ async function limitedRole(owner: Queries): Promise<string | undefined> {
 
 /** Migrates as the login itself, one server at a time. The lock goes with the connection. */
 async function prepare(url: string): Promise<string | undefined> {
-  const owner = await connect(url, 1);
+  const owner = queriesOn(await createPool(url, 1));
   try {
     await sql`select pg_advisory_lock(hashtext('mindfulness set-up'))`.execute(
       owner,
@@ -76,7 +92,10 @@ async function prepare(url: string): Promise<string | undefined> {
 }
 
 export async function openPostgres(url: string): Promise<Database> {
-  const queries = await connect(url, 10, await prepare(url));
+  const role = await prepare(url);
+  const pool = await createPool(url, 10);
+  endStuckConnections(pool);
+  const queries = queriesOn(pool, role);
   const scope = (userId: string) =>
     sql`set_config('app.user_id', ${userId}, true)`;
 
@@ -105,6 +124,7 @@ export async function openPostgres(url: string): Promise<Database> {
           return work(transaction);
         }),
     forgetDeleted: () => Promise.resolve(),
+    isBacklogged: () => Promise.resolve(false),
     close: () => queries.destroy(),
   };
 }

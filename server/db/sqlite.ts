@@ -1,3 +1,4 @@
+import { statSync } from "node:fs";
 import Sqlite from "better-sqlite3";
 import {
   CompiledQuery,
@@ -20,8 +21,11 @@ import type { Tables } from "./tables";
 /** Longer statements are batches, whose text differs with their size. */
 const MAX_CACHED_STATEMENT = 600;
 
+/** Twice the size at which SQLite empties its log. Everyone waits while a longer one is emptied. */
+const MAX_LOG_BYTES = 8 * 1024 * 1024;
+
 class Driver extends SqliteDriver {
-  /** A writer takes the lock at once. Asking midway fails without waiting if a console holds it. */
+  /** A writer takes the lock at once, so that if a console holds it nothing has been done yet. */
   override async beginTransaction(
     connection: DatabaseConnection,
     settings?: TransactionSettings,
@@ -72,18 +76,29 @@ export async function openSqlite(path: string): Promise<Database> {
     // Savepoints would otherwise spill members' text to the system's temporary folder.
     file.pragma("temp_store = MEMORY");
     await migrate(queries, "sqlite");
+    // SQLite would wait for another process on this thread, and so hold up every request.
+    file.pragma("busy_timeout = 0");
   } catch (error) {
     file.close();
     throw error;
   }
+
+  async function emptyLog(): Promise<void> {
+    await sql`pragma wal_checkpoint(truncate)`.execute(queries);
+  }
+  const logIsLong = (): boolean =>
+    (statSync(`${path}-wal`, { throwIfNoEntry: false })?.size ?? 0) >
+    MAX_LOG_BYTES;
 
   return {
     queries,
     read: (work) =>
       queries.transaction().setAccessMode("read only").execute(work),
     write: groupCommits(queries),
-    async forgetDeleted() {
-      await sql`pragma wal_checkpoint(truncate)`.execute(queries);
+    forgetDeleted: emptyLog,
+    async isBacklogged() {
+      if (logIsLong()) await emptyLog();
+      return logIsLong();
     },
     close: () => queries.destroy(),
   };

@@ -3,6 +3,9 @@ import type { BadgeCode, RecordKind } from "../../src/lib/vocabulary";
 /** SQLite gives 0 or 1 where PostgreSQL gives a boolean. */
 type Flag = boolean | 0 | 1;
 
+/** PostgreSQL gives a bigint as a string. */
+type BigNumber = number | string;
+
 /** One member's rows. On PostgreSQL, row-level security guards each of these tables. */
 export interface MemberTables {
   records: {
@@ -19,6 +22,14 @@ export interface MemberTables {
   };
   /** One row for each write: the last `seq` that it used, and a random stamp. */
   writes: { user_id: string; kind: RecordKind; seq: number; stamp: string };
+  /** Triggers on `records` add the row and keep its first two counts. */
+  usage: {
+    user_id: string;
+    records: number;
+    record_bytes: BigNumber;
+    /** Null until the member's folder has been measured. */
+    voice_bytes: BigNumber | null;
+  };
   streaks: {
     user_id: string;
     best: number;
@@ -32,8 +43,7 @@ export interface MemberTables {
     user_id: string;
     id: string;
     public_key: string;
-    /** PostgreSQL gives a bigint as a string. */
-    counter: number | string;
+    counter: BigNumber;
     created_at: string;
   };
 }

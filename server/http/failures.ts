@@ -1,7 +1,20 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from "fastify";
 
-import { ApiError, describeForLog } from "../errors";
+import { ApiError, codeOf, describeForLog, storageFull } from "../errors";
 import { describeIssues } from "./schemas";
+
+/** From the file system, SQLite and PostgreSQL. */
+const DISK_FULL_CODES = ["ENOSPC", "EDQUOT", "SQLITE_FULL", "53100"];
+
+function faultOf(error: FastifyError): ApiError {
+  return DISK_FULL_CODES.includes(codeOf(error) ?? "")
+    ? storageFull()
+    : new ApiError(
+        500,
+        "server_error",
+        "Something went wrong on the server. Try again in a moment.",
+      );
+}
 
 function refusalOf(
   error: FastifyError,
@@ -16,7 +29,8 @@ function refusalOf(
     return new ApiError(400, "invalid", describeIssues(issues));
   }
 
-  const status = error.statusCode ?? 500;
+  const senderHungUp = error === request.raw.errored;
+  const status = senderHungUp ? 400 : (error.statusCode ?? 500);
   switch (status) {
     case 413:
       return new ApiError(
@@ -58,13 +72,7 @@ export function failureHandler(
       const route = `${request.method} ${request.routeOptions.url}`;
       report(`${route} failed: ${describeForLog(error)}`);
     }
-    const { status, headers, code, message } =
-      refusal ??
-      new ApiError(
-        500,
-        "server_error",
-        "Something went wrong on the server. Try again in a moment.",
-      );
+    const { status, headers, code, message } = refusal ?? faultOf(error);
     if (status === 401) reply.header("www-authenticate", "Bearer");
     void reply
       .code(status)

@@ -7,9 +7,9 @@ import type { Context } from "../context";
 import type { Api } from "../http/api";
 import { idParams, NO_CONTENT } from "../http/schemas";
 import { removeDiscardedFiles } from "../voice/discard";
+import { saveBatch } from "./batches";
 import { pageOfChanges } from "./changes";
 import { deleteReflection } from "./reflections";
-import { saveRecords } from "./save";
 
 const MIB = 1024 * 1024;
 
@@ -79,13 +79,9 @@ export function recordRoutes(api: Api, context: Context): void {
           response: { 200: resultsSchema },
         },
       },
-      async ({ member, body }) => {
-        const { results, discarded } = await member.write((scope) =>
-          saveRecords(scope, kind, body.records),
-        );
-        if (discarded) await removeDiscardedFiles(context, member.id);
-        return { results };
-      },
+      async ({ member, body }) => ({
+        results: await saveBatch(context, member, kind, body.records),
+      }),
     );
   }
 

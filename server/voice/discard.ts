@@ -1,6 +1,7 @@
 import { voiceOf } from "../../src/lib/records/content";
 import type { RecordOf } from "../../src/lib/schemas/records";
 import type { RecordKind } from "../../src/lib/vocabulary";
+import { measureVoices } from "../account/quota";
 import type { Context } from "../context";
 import type { Scope } from "../db/member";
 import { removeVoiceFile, voiceFileName } from "./files";
@@ -28,9 +29,10 @@ export async function discardVoiceFiles(
 
 /** Takes one member's discarded files off the disk, or everyone's. */
 export async function removeDiscardedFiles(
-  { config, db }: Context,
+  context: Context,
   userId?: string,
 ): Promise<void> {
+  const { config, db } = context;
   const all = db.queries.selectFrom("discarded_files").selectAll();
   const files = await (
     userId ? all.where("user_id", "=", userId) : all
@@ -48,4 +50,6 @@ export async function removeDiscardedFiles(
         .execute();
     }
   });
+  for (const owner of new Set(files.map(({ user_id }) => user_id)))
+    await measureVoices(context, owner);
 }

@@ -2,7 +2,7 @@ import { rm } from "node:fs/promises";
 import { join } from "node:path";
 
 import type { Config } from "../config";
-import { writeDurably } from "../files";
+import { namesIn, sizeOfFile, writeDurably } from "../files";
 
 export const voiceRoot = ({ mediaDir }: Config): string =>
   join(mediaDir, "voice");
@@ -15,6 +15,28 @@ export const voiceFileName = (
   reflectionId: string,
   voicePath: string,
 ): string => `${reflectionId}.${voicePath}`;
+
+export async function listVoiceFiles(
+  config: Config,
+  userId: string,
+): Promise<{ reflectionId: string; voicePath: string }[]> {
+  const names = await namesIn(voiceFolder(config, userId));
+  return names.flatMap((name) => {
+    const [, reflectionId, voicePath] = /^([^.]+)\.(.+\.m4a)$/.exec(name) ?? [];
+    return reflectionId && voicePath ? [{ reflectionId, voicePath }] : [];
+  });
+}
+
+export async function sizeOfVoiceFolder(
+  config: Config,
+  userId: string,
+): Promise<number> {
+  const folder = voiceFolder(config, userId);
+  let total = 0;
+  for (const name of await namesIn(folder))
+    total += (await sizeOfFile(join(folder, name))) ?? 0;
+  return total;
+}
 
 export function writeVoiceFile(
   config: Config,
@@ -33,11 +55,14 @@ export function removeVoiceFile(
   return rm(join(voiceFolder(config, userId), name), { force: true });
 }
 
-export function removeVoiceFolder(
+export async function removeVoiceFolder(
   config: Config,
   userId: string,
 ): Promise<void> {
-  return rm(voiceFolder(config, userId), {
+  // A recursive removal queues every file at once, ahead of everyone else's file work.
+  for (const name of await namesIn(voiceFolder(config, userId)))
+    await removeVoiceFile(config, userId, name);
+  await rm(voiceFolder(config, userId), {
     recursive: true,
     force: true,
     maxRetries: 3,

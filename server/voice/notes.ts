@@ -2,9 +2,10 @@ import { randomUUID } from "node:crypto";
 import { join } from "node:path";
 
 import type { Reflection } from "../../src/lib/schemas/records";
+import { countVoice, requireRoomForVoice } from "../account/quota";
 import type { Context } from "../context";
 import type { Member, Scope } from "../db/member";
-import { ApiError } from "../errors";
+import { ApiError, codeOf } from "../errors";
 import { sizeOfFile } from "../files";
 import { editReflection, liveReflection } from "../records/reflections";
 import { storeChanges } from "../records/store";
@@ -58,6 +59,7 @@ export async function storeVoiceNote(
 ): Promise<void> {
   const { config, now } = context;
   const before = await namedBy(member, { id, name });
+  await requireRoomForVoice(context, member, bytes.length);
   const { m4a, voiceDurationS } = await acceptRecording(bytes);
 
   const voicePath = before.voicePath ?? `${randomUUID()}.m4a`;
@@ -73,6 +75,7 @@ export async function storeVoiceNote(
     await member.write(async (scope) => {
       const current = await liveReflection(scope, id);
       if (current.voicePath !== before.voicePath) throw superseded();
+      await countVoice(scope, m4a.length);
       if (current.voicePath !== null) return setStored(scope, current, true);
       await editReflection(scope, current, (revision) => ({
         ...current,
@@ -84,12 +87,15 @@ export async function storeVoiceNote(
       }));
     });
   } catch (error) {
-    // The note, its reflection or its account went while the file was being written.
-    if (error instanceof ApiError) {
-      await (error.code === "account_deleted"
-        ? removeVoiceFolder(config, member.id)
-        : removeVoiceFile(config, member.id, file));
-    }
+    const code = codeOf(error);
+    // The account, the reflection or the note went during the write, or nothing names the file yet.
+    if (code === "account_deleted") await removeVoiceFolder(config, member.id);
+    else if (
+      code === "not_found" ||
+      code === "voice_superseded" ||
+      before.voicePath === null
+    )
+      await removeVoiceFile(config, member.id, file);
     throw error;
   }
 }

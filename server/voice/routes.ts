@@ -1,11 +1,12 @@
 import * as z from "zod/mini";
 
 import { LIMITS } from "../../src/lib/limits";
+import { id } from "../../src/lib/schemas/fields";
 import { voicePathSchema } from "../../src/lib/schemas/records";
 import type { Context } from "../context";
 import type { Api } from "../http/api";
-import { idParams, NO_CONTENT } from "../http/schemas";
-import { voiceFolder } from "./files";
+import { idParams, listOf, NO_CONTENT } from "../http/schemas";
+import { listVoiceFiles, voiceFolder } from "./files";
 import { deleteVoiceNote, findVoiceNote, storeVoiceNote } from "./notes";
 
 const PATH = "/reflections/:id/voice";
@@ -41,6 +42,23 @@ export function voiceRoutes(api: Api, context: Context): void {
       },
     );
   });
+
+  api.get(
+    "/voice-notes",
+    {
+      schema: {
+        summary: "The voice notes whose files the server has",
+        response: {
+          200: listOf(
+            z.object({ reflectionId: id, voicePath: voicePathSchema }),
+          ),
+        },
+      },
+    },
+    async ({ member }) => ({
+      records: await listVoiceFiles(context.config, member.id),
+    }),
+  );
 
   api.get(
     PATH,

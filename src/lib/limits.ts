@@ -14,11 +14,16 @@ export const LIMITS = {
   streakDays: 36_525,
   /** Sign-ins that have edited one reflection. */
   revisionWriters: 200,
+  /** In one account. Ten years of daily use make about 20,000. */
+  accountRecords: 500_000,
   /** How long an emailed sign-in code works. */
   codeMinutes: 10,
 } as const;
 
 /** Counts Unicode code points, on which every JavaScript engine agrees. */
 export function countCharacters(text: string): number {
-  return text.replace(/[\uD800-\uDBFF][\uDC00-\uDFFF]/g, "_").length;
+  let count = 0;
+  for (let at = 0; at < text.length; count++)
+    at += text.codePointAt(at)! > 0xffff ? 2 : 1;
+  return count;
 }

@@ -8,12 +8,12 @@ export const needsPostgres = {
 };
 
 /** Declares the same tests for SQLite, and for PostgreSQL when there is one. */
-export function onEachEngine(name, declare) {
+export function onEachEngine(name: string, declare: (engine: string) => void) {
   for (const engine of POSTGRES_URL ? ["sqlite", "postgres"] : ["sqlite"])
     describe(`${name} (${engine})`, () => declare(engine));
 }
 
-export async function queryPostgres(url, text) {
+export async function queryPostgres(url: string | undefined, text: string) {
   const client = new pg.Client({ connectionString: url });
   await client.connect();
   try {
@@ -34,9 +34,10 @@ export async function isSuperuser() {
 /** An empty database. With `ownerRights`, it belongs to a new login that has those. */
 export async function createPostgresDatabase(ownerRights?: string) {
   const name = `mindfulness_test_${randomBytes(6).toString("hex")}`;
-  const url = new URL(POSTGRES_URL);
+  const url = new URL(POSTGRES_URL!);
   url.pathname = name;
-  const run = (text) => queryPostgres(POSTGRES_URL, text);
+  const adminUrl = url.href;
+  const run = (text: string) => queryPostgres(POSTGRES_URL, text);
 
   if (ownerRights) {
     const password = randomBytes(12).toString("hex");
@@ -47,6 +48,7 @@ export async function createPostgresDatabase(ownerRights?: string) {
   await run(`create database ${name} ${ownerRights ? `owner ${name}` : ""}`);
   return {
     url: url.href,
+    adminUrl,
     async drop() {
       await run(`drop database ${name} with (force)`);
       if (ownerRights) await run(`drop role ${name}`);

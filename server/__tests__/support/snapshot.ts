@@ -24,7 +24,8 @@ export async function takeSnapshot({ config, db }) {
     await db.write(async (queries) => {
       for (const [name, rows] of tables) {
         await queries.deleteFrom(name).execute();
-        for (const row of rows)
+        // `padding` is a generated column.
+        for (const { padding, ...row } of rows)
           await queries.insertInto(name).values(row).execute();
       }
       if (signOut)

@@ -20,7 +20,9 @@ export function text(limit: number): z.ZodMiniString<string> {
     .string("Text is needed.")
     .check(
       z.refine(
-        (value) => value.length <= 2 * limit && countCharacters(value) <= limit,
+        (value) =>
+          value.length <= limit ||
+          (value.length <= 2 * limit && countCharacters(value) <= limit),
         `Use at most ${limit} characters.`,
       ),
     );
