@@ -12,6 +12,7 @@ import { Text, useTheme } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useCovered } from "@/src/hooks/useCovered";
+import { useAppSelector } from "@/src/hooks/useStore";
 import { absorbSecondTap } from "@/src/ui/doubleTap";
 import { layout } from "@/src/ui/styles/layout";
 
@@ -41,6 +42,8 @@ export default function Dialog({
   const { colors } = useTheme();
   const { bottom } = useSafeAreaInsets();
   const covered = useCovered();
+  // A modal is above the cover that hides the app in the app switcher. It stays open, since a share sheet may belong to it.
+  const away = useAppSelector((state) => state.lock.away);
   useLayoutEffect(() => {
     absorbSecondTap();
     return absorbSecondTap;
@@ -77,6 +80,7 @@ export default function Dialog({
           style={[
             sheet ? [layout.column, styles.sheet] : styles.card,
             { backgroundColor: colors.elevation.level3 },
+            away && styles.unseen,
           ]}
         >
           {sheet && (
@@ -120,6 +124,7 @@ const styles = StyleSheet.create({
   card: { width: "88%", maxWidth: 420, maxHeight: "86%", borderRadius: RADIUS },
   content: { padding: 24, gap: 16 },
   actions: { justifyContent: "flex-end" },
+  unseen: { opacity: 0 },
   atBottom: { justifyContent: "flex-end" },
   sheet: {
     zIndex: 1,
