@@ -1,7 +1,7 @@
 const { getDefaultConfig } = require("expo/metro-config");
 
-const { markIdleModules } = require("./plugins/idleModules");
 const slimZod = require("./plugins/slimZod");
+const isUnusedOnWeb = require("./plugins/unusedOnWeb");
 
 const config = getDefaultConfig(__dirname);
 
@@ -13,23 +13,28 @@ config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
 });
 
-config.serializer.createModuleIdFactory = markIdleModules(
-  config.serializer.createModuleIdFactory,
-);
+const sourceFile = (filePath) => ({ type: "sourceFile", filePath });
 
 // Paper looks for an icon font by this name. It gets our paths instead.
 const PAPER_ICON_FONT = "@react-native-vector-icons/material-design-icons";
-const icons = {
-  type: "sourceFile",
-  filePath: require.resolve("./src/ui/Icon.tsx"),
-};
-const zod = { type: "sourceFile", filePath: slimZod(__dirname) };
+const icons = sourceFile(require.resolve("./src/ui/Icon.tsx"));
+const zod = sourceFile(slimZod(__dirname));
+const leftOut = sourceFile(require.resolve("./plugins/leftOut"));
 
 config.resolver.resolveRequest = (context, name, platform) => {
   if (name === PAPER_ICON_FONT) return icons;
   // In development, a part that has just come into use must be there without a restart.
   if (name === "zod/mini" && !context.dev) return zod;
-  return context.resolveRequest(context, name, platform);
+  // Inlined requires would otherwise bring its CommonJS build beside its module.
+  const isESMImport = context.isESMImport || name === "immer";
+  const found = context.resolveRequest(
+    { ...context, isESMImport },
+    name,
+    platform,
+  );
+  return platform === "web" && isUnusedOnWeb(found.filePath ?? "")
+    ? leftOut
+    : found;
 };
 
 module.exports = config;

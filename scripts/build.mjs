@@ -16,8 +16,6 @@ import { brotliCompressSync, gzipSync } from "node:zlib";
 
 import { build } from "esbuild";
 
-import { splitFirstBundle } from "./splitFirstBundle.mjs";
-
 const require = createRequire(import.meta.url);
 process.chdir(fileURLToPath(new URL("..", import.meta.url)));
 
@@ -44,7 +42,6 @@ async function buildIfStale(name, sources, make) {
     ...sources,
     "package-lock.json",
     "scripts/build.mjs",
-    "scripts/splitFirstBundle.mjs",
   ]);
   if (
     existsSync(`dist/${name}`) &&
@@ -102,12 +99,11 @@ await buildIfStale("web", WEB_SOURCES, async (version) => {
         NODE_ENV: "production",
         EXPO_OFFLINE: "1",
         EXPO_NO_TELEMETRY: "1",
-        // Lets default imports be run on first use, as named ones are.
+        // Exports become plain values, not getters: 10 KB less in the first bundle.
         EXPO_UNSTABLE_LIVE_BINDINGS: "0",
       },
     },
   );
-  splitFirstBundle("dist/web");
   const files = filesIn("dist/web").filter((name) =>
     /\.(js|ttf|wav)$/.test(name),
   );

@@ -8,6 +8,8 @@ import ErrorBoundary from "@/src/components/shell/ErrorBoundary";
 import Notices from "@/src/components/shell/Notices";
 import { useChosenTheme } from "@/src/hooks/useChosenTheme";
 import { useAppSelector } from "@/src/hooks/useStore";
+import { whenNotPacing } from "@/src/services/backgroundWork";
+import { cacheAppForOffline } from "@/src/services/offlineApp";
 import { revealApp, useFontsReady } from "@/src/ui/launch";
 import type { AppStore } from "@/src/store/store";
 import { doubleTapHandlers } from "@/src/ui/doubleTap";
@@ -15,13 +17,22 @@ import Icon from "@/src/ui/Icon";
 import { layout } from "@/src/ui/styles/layout";
 
 import LockGate from "./LockGate";
-import { lazyScreen } from "./navigation/lazyScreen";
+import { fetchScreens } from "./navigation/lazyScreen";
 import Navigator from "./navigation/Navigator";
+import WelcomeScreen from "./WelcomeScreen";
 
-const WelcomeScreen = lazyScreen(() => import("./WelcomeScreen"));
 const PAPER_SETTINGS = { icon: Icon };
 // Named here, the navigation libraries load while storage is being read, and not after.
 const NAVIGATOR = <Navigator />;
+const PREFETCH_AFTER_MS = 400;
+
+/** Fetches the rest of the app, so that each screen opens at once and offline. It waits while a session runs. */
+async function prefetch(): Promise<void> {
+  await whenNotPacing();
+  await fetchScreens().catch(() => undefined);
+  await whenNotPacing();
+  await cacheAppForOffline();
+}
 
 function Shell(): ReactElement | null {
   const theme = useChosenTheme();
@@ -32,6 +43,11 @@ function Shell(): ReactElement | null {
   useEffect(() => {
     if (ready) revealApp(theme.colors.background, theme.dark);
   }, [ready, theme]);
+  useEffect(() => {
+    if (!ready) return;
+    const timer = setTimeout(() => void prefetch(), PREFETCH_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, [ready]);
 
   if (!ready) return null;
   return (

@@ -1,2 +1,2 @@
 /** A phone's app is installed whole, so there is nothing to fetch. */
-export async function keepAppForOffline(): Promise<void> {}
+export async function cacheAppForOffline(): Promise<void> {}

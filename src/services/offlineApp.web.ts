@@ -1,4 +1,4 @@
 /** A browser that refuses the service worker still runs the app while it has a connection. */
-export async function keepAppForOffline(): Promise<void> {
+export async function cacheAppForOffline(): Promise<void> {
   await navigator.serviceWorker?.register("/sw.js").catch(() => undefined);
 }

@@ -20,16 +20,12 @@ import Tabs from "./Tabs";
 
 const Stack = createNativeStackNavigator<StackParams>();
 
-const MoodCheckInScreen = lazyScreen(async () => ({
-  default: (await import("../formScreens")).MoodCheckInScreen,
-}));
-const ReflectionEditorScreen = lazyScreen(async () => ({
-  default: (await import("../formScreens")).ReflectionEditorScreen,
-}));
-const FeelPatternScreen = lazyScreen(() => import("../FeelPatternScreen"));
-const PlayerScreen = lazyScreen(() => import("../PlayerScreen"));
-const PaywallScreen = lazyScreen(() => import("../PaywallScreen"));
-const SettingsScreen = lazyScreen(() => import("../SettingsScreen"));
+const MoodCheckInScreen = lazyScreen("MoodCheckInScreen");
+const ReflectionEditorScreen = lazyScreen("ReflectionEditorScreen");
+const FeelPatternScreen = lazyScreen("FeelPatternScreen");
+const PlayerScreen = lazyScreen("PlayerScreen");
+const PaywallScreen = lazyScreen("PaywallScreen");
+const SettingsScreen = lazyScreen("SettingsScreen");
 
 /** iOS would show a true modal above the lock screen, so sheets are cards that slide up. */
 const SHEET = { animation: "slide_from_bottom" } as const;

@@ -7,7 +7,7 @@ import {
   mdiWeatherWindy,
 } from "@mdi/js";
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
-import { useEffect, type ComponentType, type ReactElement } from "react";
+import type { ComponentType, ReactElement } from "react";
 import { enableScreens, screensEnabled } from "react-native-screens";
 
 import Header from "@/src/components/common/Header";
@@ -16,7 +16,7 @@ import TabBar from "@/src/components/shell/TabBar";
 import Icon from "@/src/ui/Icon";
 
 import HomeScreen from "../HomeScreen";
-import { lazyScreen, prefetchScreens } from "./lazyScreen";
+import { lazyScreen } from "./lazyScreen";
 import type { ScreenProps, TabParams } from "./routes";
 
 // It is off in a browser, where the keyboard would then walk through the tabs that are out of sight.
@@ -26,22 +26,15 @@ const Tab = createBottomTabNavigator<TabParams>();
 
 const TABS: [keyof TabParams, string, ComponentType<object>][] = [
   ["Home", mdiHomeOutline, HomeScreen],
-  ["Breathe", mdiWeatherWindy, lazyScreen(() => import("../BreatheScreen"))],
-  ["Reflect", mdiNotebookOutline, lazyScreen(() => import("../ReflectScreen"))],
-  ["Sounds", mdiHeadphones, lazyScreen(() => import("../SoundsScreen"))],
-  ["Insights", mdiChartLine, lazyScreen(() => import("../InsightsScreen"))],
+  ["Breathe", mdiWeatherWindy, lazyScreen("BreatheScreen")],
+  ["Reflect", mdiNotebookOutline, lazyScreen("ReflectScreen")],
+  ["Sounds", mdiHeadphones, lazyScreen("SoundsScreen")],
+  ["Insights", mdiChartLine, lazyScreen("InsightsScreen")],
 ];
-
-const PREFETCH_AFTER_MS = 400;
 
 export default function Tabs({
   navigation,
 }: ScreenProps<"Tabs">): ReactElement {
-  useEffect(() => {
-    const timer = setTimeout(() => void prefetchScreens(), PREFETCH_AFTER_MS);
-    return () => clearTimeout(timer);
-  }, []);
-
   const settings = (
     <IconButton
       icon={mdiCogOutline}

@@ -1,4 +1,6 @@
 import {
+  lazy,
+  Suspense,
   useEffect,
   useState,
   type ComponentType,
@@ -8,29 +10,42 @@ import {
 import Button from "@/src/components/common/Button";
 import Callout from "@/src/components/common/Callout";
 import Page from "@/src/components/common/Page";
-import { whenNotPacing } from "@/src/services/backgroundWork";
-import { keepAppForOffline } from "@/src/services/offlineApp";
 
-const loaders: (() => Promise<unknown>)[] = [];
+type Screens = typeof import("../lazyScreens");
+
+let fetched: Screens | null = null;
+
+export async function fetchScreens(): Promise<Screens> {
+  return (fetched ??= await import("../lazyScreens"));
+}
 
 /** A screen whose code is fetched apart. Unlike `React.lazy`, one already fetched shows at once, and a failed fetch can be retried. */
-export function lazyScreen<P extends object>(
-  fetchCode: () => Promise<{ default: ComponentType<P> }>,
-): ComponentType<P> {
-  let fetched: { default: ComponentType<P> } | null = null;
-  const load = async (): Promise<typeof fetched> =>
-    (fetched ??= await fetchCode());
-  loaders.push(load);
-
-  return function LazyScreen(props: P): ReactElement | null {
-    const [code, setCode] = useState(fetched);
+export function lazyScreen(
+  name: keyof Screens | (() => Promise<{ default: ComponentType }>),
+): ComponentType<object> {
+  if (typeof name === "function") {
+    const Screen = lazy(name);
+    return function OwnBundle(): ReactElement {
+      return (
+        <Suspense>
+          <Screen />
+        </Suspense>
+      );
+    };
+  }
+  return function LazyScreen(props: object): ReactElement | null {
+    const [screens, setScreens] = useState(fetched);
     const [failed, setFailed] = useState(false);
 
     useEffect(() => {
-      if (!code && !failed) load().then(setCode, () => setFailed(true));
-    }, [code, failed]);
+      if (!screens && !failed)
+        fetchScreens().then(setScreens, () => setFailed(true));
+    }, [screens, failed]);
 
-    if (code) return <code.default {...props} />;
+    if (screens) {
+      const Screen = screens[name] as ComponentType<object>;
+      return <Screen {...props} />;
+    }
     if (!failed) return null;
     return (
       <Page>
@@ -42,14 +57,4 @@ export function lazyScreen<P extends object>(
       </Page>
     );
   };
-}
-
-/** Fetches every screen, so that each opens at once and offline. It waits while a session runs. */
-export async function prefetchScreens(): Promise<void> {
-  for (const load of loaders) {
-    await whenNotPacing();
-    await load().catch(() => undefined);
-  }
-  await whenNotPacing();
-  await keepAppForOffline();
 }
