@@ -3,6 +3,8 @@ import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
 import { beforeEach, it } from "node:test";
 
+import { dateOfDay } from "../../src/lib/calendar";
+import { chunks } from "../../src/lib/chunks";
 import { activeDates } from "../../src/lib/progress/activity";
 import { monthlyInsight } from "../../src/lib/progress/insight";
 import { mergeStreak } from "../../src/lib/progress/streak";
@@ -110,6 +112,72 @@ onEachEngine("streak, badges and insights", (engine) => {
     assert.deepEqual(await codesOf(member), BADGE_CODES);
     await member.delete(`/reflections/${reflections[0].id}`);
     assert.deepEqual(await codesOf(member), BADGE_CODES);
+  });
+
+  it("counts no day after tomorrow, from a record, a device or an earlier release", async () => {
+    now = new Date("2027-03-10T12:00:00Z");
+    const member = await server.signIn();
+    const ahead = { current: 1, best: 10, lastActiveDate: "2027-05-10" };
+    await member.save(
+      "moods",
+      ...several(10, (i) => aMood({ localDate: march(i + 1) })),
+      aMood({ localDate: "2027-05-10" }),
+    );
+    const { id } = member.user;
+    const runs = JSON.stringify([
+      { current: 1, best: 1, lastActiveDate: "2027-06-01" },
+    ]);
+    await server.context.db.write(
+      (queries) =>
+        queries
+          .insertInto("streaks")
+          .values({ user_id: id, best: 10, runs })
+          .execute(),
+      id,
+    );
+    assert.deepEqual(figures(await member.put("/streak", ahead)), {
+      current: 10,
+      best: 10,
+      lastActiveDate: march(10),
+    });
+
+    now = new Date("2027-03-11T12:00:00Z");
+    await member.save("moods", aMood({ localDate: march(11) }));
+    assert.equal((await member.get("/streak")).body.current, 11);
+    now = new Date("2027-05-10T12:00:00Z");
+    assert.deepEqual(figures(await member.get("/streak")), {
+      ...ahead,
+      best: 11,
+    });
+  });
+
+  it("takes a deleted check-in out of its month, and not out of the streak", async () => {
+    const member = await server.signIn();
+    const moods = several(3, (i) =>
+      aMood({ localDate: march(i + 1), mood: i === 1 ? 1 : 4 }),
+    );
+    await member.save("moods", ...moods);
+    await member.save("moods", aDeletion(moods[1].id, { phone: 1 }));
+    const { avgMood, checkIns } = (await member.get("/insights/2027-03")).body;
+    assert.deepEqual([avgMood, checkIns], [4, 2]);
+    assert.equal((await member.get("/streak")).body.current, 3);
+    assert.deepEqual(await codesOf(member), ["streak_3"]);
+    assert.equal((await member.post("/account/export")).body.moods.length, 2);
+  });
+
+  it("reads a long history in steps, and misses nothing between them", async () => {
+    const member = await server.signIn();
+    const sessions = several(2100, (i) =>
+      aSession({
+        kind: i < 2099 ? "sound" : "breathe",
+        durationS: 3,
+        localDate: dateOfDay(18_000 + i),
+      }),
+    );
+    for (const batch of chunks(sessions, 200))
+      await member.save("sessions", ...batch);
+    assert.equal((await member.get("/streak")).body.best, 2100);
+    assert.deepEqual(await codesOf(member), BADGE_CODES.slice(0, 5));
   });
 
   it("keeps the earliest time of a badge", async () => {

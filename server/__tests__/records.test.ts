@@ -97,13 +97,52 @@ onEachEngine("saving records", (engine) => {
     ]);
   });
 
-  it("overwrites a mood", async () => {
+  it("replaces a mood with one that has no revision, as an edit that devices accept", async () => {
     const member = await server.signIn();
-    const mood = aMood();
+    const mood = aMood({ revision: { phone: 2 } });
     await member.save("moods", mood);
     const { cursor } = await member.pull("moods");
-    await member.save("moods", { ...mood, mood: 1 });
-    assert.equal((await member.pull("moods", cursor)).records[0].mood, 1);
+    await member.save("moods", { ...mood, mood: 1, revision: undefined });
+    const [stored] = (await member.pull("moods", cursor)).records;
+    assert.deepEqual(
+      [stored.mood, stored.revision],
+      [1, { phone: 2, server: 1 }],
+    );
+  });
+
+  it("refuses an edit or a deletion of a mood that doesn't follow the stored one", async () => {
+    const member = await server.signIn();
+    const mood = aMood({ revision: { phone: 2 } });
+    assert.deepEqual(
+      await member.save(
+        "moods",
+        mood,
+        { ...mood, note: "Older", revision: {} },
+        { ...mood, note: "Apart", revision: { phone: 1, tablet: 1 } },
+        aDeletion(mood.id, { phone: 1, tablet: 1 }),
+      ),
+      ["saved", "conflict", "conflict", "conflict"],
+    );
+    await member.save("moods", aDeletion(mood.id, { phone: 3 }));
+    assert.deepEqual((await member.pull("moods")).records, [
+      {
+        ...aDeletion(mood.id, { phone: 3 }),
+        userId: member.user.id,
+        localDate: mood.localDate,
+      },
+    ]);
+  });
+
+  it("ends a page of long records early, and loses none", async () => {
+    const member = await server.signIn();
+    const long = several(120, () => aReflection({ body: "x".repeat(10_000) }));
+    await member.save("reflections", ...long);
+    const { bytes, body } = await member.get("/reflections");
+    assert.ok(body.more && bytes.length < 550_000);
+    assert.deepEqual(
+      idsOf((await member.pull("reflections")).records),
+      idsOf(long),
+    );
   });
 
   it("derives a missing date from the user's time zone, once", async () => {

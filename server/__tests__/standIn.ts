@@ -2,7 +2,7 @@
  * The real server on an in-memory database, with hooks for the app's tests under /__stand-in/.
  * Run it as a child process. It prints its address, and exits when its stdin closes.
  */
-import { readdir } from "node:fs/promises";
+import { readdir, rm } from "node:fs/promises";
 import { setTimeout as sleep } from "node:timers/promises";
 
 import { emailSchema } from "../../src/lib/schemas/account";
@@ -16,6 +16,7 @@ import { takeSnapshot } from "./support/snapshot";
 import { writeTinySounds } from "./support/tinySounds";
 
 const CONTROL = "/__stand-in";
+const UNAVAILABLE = [503, "unavailable", "The server is unavailable."];
 
 function addFaults(app) {
   let faults = [];
@@ -44,7 +45,7 @@ function addFaults(app) {
     if (fault.mode === "lose-reply") losingReply.add(request);
     if (fault.mode === "unauthorized") throw unauthorized();
     if (fault.mode === "fail")
-      throw new ApiError(503, "unavailable", "The server is unavailable.");
+      throw new ApiError(...(fault.refusal ?? UNAVAILABLE));
   });
 
   app.addHook("onSend", async (request) => {
@@ -94,6 +95,10 @@ async function main() {
   app.get(`${CONTROL}/voice-files`, ({ query }) =>
     readdir(voiceFolder(context.config, query.userId)).catch(() => []),
   );
+  app.delete(`${CONTROL}/voice-files`, async ({ query }, reply) => {
+    await rm(voiceFolder(context.config, query.userId), { recursive: true });
+    return reply.code(204).send();
+  });
 
   await app.listen({ host: "127.0.0.1", port: 0 });
   console.log(`Ready at http://localhost:${app.server.address().port}`);

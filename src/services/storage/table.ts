@@ -34,7 +34,8 @@ export class Table<K extends RecordKind> {
   /** By storage key. */
   private readonly rows = new Map<string, RowOf<K>>();
   readonly index: StoredIndex;
-  private loaded = false;
+  /** Whether memory holds every row that can ever be read. */
+  isWhole = false;
   /** The ids written and not yet announced, during `inBulk`. */
   private unannounced: string[] | null = null;
 
@@ -45,7 +46,7 @@ export class Table<K extends RecordKind> {
     private readonly events: TableEvents,
   ) {
     this.index = new StoredIndex(indexKey(kind), new Documents(storage), () =>
-      this.loaded ? this.all().map(({ record }) => record) : null,
+      this.isWhole ? this.all().map(({ record }) => record) : null,
     );
   }
 
@@ -74,8 +75,7 @@ export class Table<K extends RecordKind> {
   }
 
   async load(): Promise<void> {
-    await this.loadKeys(await this.storage.keys(this.key("")));
-    this.loaded = true;
+    this.isWhole = await this.loadKeys(await this.storage.keys(this.key("")));
   }
 
   /** Each announcement makes the screens walk every row, so during `work` they come only as the table grows by a share. */
@@ -148,8 +148,8 @@ export class Table<K extends RecordKind> {
     return rowKey(this.kind, id);
   }
 
-  /** The rows appear together. A slow one is reported and passed, and shown when it comes. */
-  private async loadKeys(keys: string[]): Promise<void> {
+  /** The rows appear together. A slow one is reported and passed, and shown when it comes. Resolves to whether none was. */
+  private async loadKeys(keys: string[]): Promise<boolean> {
     const show = (...reads: Found<RowOf<K>>[]): void => {
       // A row already in memory was written since its read began.
       for (const { rows } of reads)
@@ -163,6 +163,7 @@ export class Table<K extends RecordKind> {
       reads.push(await this.read(chunk, show));
     }
     if (reads.length > 0) show(...reads);
+    return reads.every(({ missed }) => !missed);
   }
 
   private async read(

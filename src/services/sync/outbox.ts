@@ -59,6 +59,7 @@ export class Outbox {
   syncSoon(): void {
     if (this.failedRounds >= MAX_TRIES && this.last.waitMs === 0)
       this.endBackoff();
+    this.wanted = true;
     if (this.backoff === undefined) void this.start();
   }
 
@@ -84,7 +85,13 @@ export class Outbox {
     this.rounds?.uploads.wake();
     void this.start();
     await this.allSent();
-    return this.checks.done >= check && !this.wanted && !this.last.failed;
+    const { tables } = this.link.storage;
+    return (
+      this.checks.done >= check &&
+      !this.wanted &&
+      !this.last.failed &&
+      RECORD_KINDS.every((kind) => tables[kind].isWhole)
+    );
   }
 
   async retryFailed(): Promise<void> {

@@ -78,10 +78,11 @@ async function pullFrom<K extends RecordKind>(
   }
 }
 
-/** Merges in the server's changes since the last pull. */
+/** Merges in the server's changes since the last pull, and then all its records if it is to go `fromStart`. */
 export async function pull<K extends RecordKind>(
   link: SyncLink,
   table: Table<K>,
+  fromStart = false,
 ): Promise<void> {
   const stored = await readCursor(link.storage, table.kind);
   const gaps = await readGaps(link.storage, table.kind);
@@ -90,6 +91,8 @@ export async function pull<K extends RecordKind>(
 
   // The server went back to a backup, or may have. Whatever a full pull doesn't confirm is sent again.
   async function afresh(): Promise<void> {
+    // A row that wasn't read can't be sent again, so the old cursor stays to bring the next launch here too.
+    bookmark.held ||= stored !== null && !table.isWhole;
     await requeue(table, "synced");
     await pullFrom(link, table, null, bookmark);
   }
@@ -100,9 +103,9 @@ export async function pull<K extends RecordKind>(
       hasCode(error, "cursor_unknown") ? afresh() : Promise.reject(error),
     );
     // This release may read what an earlier one passed over.
-    if (gaps.passedOverBy !== null && gaps.passedOverBy !== thisRelease())
+    if (fromStart || ![null, thisRelease()].includes(gaps.passedOverBy))
       await pullFrom(link, table, null, bookmark);
   });
   if (gaps.passedOverBy !== null) link.events?.passedOver();
-  if (bookmark.overtaken) await pull(link, table);
+  if (bookmark.overtaken) await pull(link, table, fromStart);
 }

@@ -22,7 +22,13 @@ export async function readGaps(
   const gaps = await documents
     .read(pullKey(kind), gapsSchema)
     .catch(() => ({ unfinished: false, passedOverBy: "unknown" }));
-  return gaps ?? { unfinished: false, passedOverBy: null };
+  // 0.1.0 noted no gaps, and dropped the revisions of the moods that it pulled.
+  return (
+    gaps ?? {
+      unfinished: false,
+      passedOverBy: kind === "moods" ? "0.1.0" : null,
+    }
+  );
 }
 
 /** Undefined when there is one that can't be read. */

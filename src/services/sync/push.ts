@@ -75,7 +75,7 @@ export async function countFailure<K extends RecordKind>(
 }
 
 export interface Pushed {
-  saved: Set<string>;
+  statuses: Map<string, PutResult["status"]>;
   /** Why the server would take no more, such as a full quota. */
   refusal: string | null;
 }
@@ -89,7 +89,7 @@ export async function push<K extends RecordKind>(
   table: Table<K>,
   rows: RowOf<K>[],
 ): Promise<Pushed> {
-  const saved = new Set<string>();
+  const statuses: Pushed["statuses"] = new Map();
   // Deletions go first and apart, since an account that is full still takes them.
   const batches = [
     ...batchesOf(rows.filter(({ record }) => !isLive(record))),
@@ -108,15 +108,14 @@ export async function push<K extends RecordKind>(
     } catch (error) {
       if (!isRefusal(error)) throw error;
       await countTries(table, batches.slice(index).flat(), MAX_TRIES);
-      return { saved, refusal: error.message };
+      return { statuses, refusal: error.message };
     }
-    const statuses = new Map(results.map(({ id, status }) => [id, status]));
-    for (const [id, status] of statuses) if (status === "saved") saved.add(id);
+    for (const { id, status } of results) statuses.set(id, status);
     await countTries(
       table,
       batch.filter(({ record }) => statuses.get(record.id) === "invalid"),
       MAX_TRIES,
     );
   }
-  return { saved, refusal: null };
+  return { statuses, refusal: null };
 }

@@ -106,7 +106,7 @@ export class Rounds {
     }
 
     try {
-      const { saved, refusal } = await push(link, table, sent).catch(
+      const { statuses, refusal } = await push(link, table, sent).catch(
         async (error) => {
           // A server that can't save may still have news.
           if (!hasCode(error, "unreachable"))
@@ -116,9 +116,18 @@ export class Rounds {
       );
       round.refusal ??= refusal;
       await pullAndCount();
+      // A conflict that the pull didn't settle is with a version from before the cursor.
+      if (
+        unconfirmed().some(
+          (row) =>
+            row.tries === 0 && statuses.get(row.record.id) === "conflict",
+        )
+      )
+        await pull(link, table, true);
       await this.startUploads(
         sent.filter(
-          ({ record: { id } }) => saved.has(id) && !round.uploaded.has(id),
+          ({ record: { id } }) =>
+            statuses.get(id) === "saved" && !round.uploaded.has(id),
         ),
       );
       if (unconfirmed().length > 0)

@@ -160,3 +160,32 @@ test("a day is active with a mood, a completed session, or a minute of one", () 
     "2027-03-04",
   ]);
 });
+
+test("a date after tomorrow counts for nothing until it comes", () => {
+  const ten = Array.from({ length: 10 }, (_, day) => dateOfDay(20_878 + day));
+  expect(ten.at(-1)).toBe("2027-03-10");
+  const all = [...ten, "2027-05-10"];
+  const spoiled = [streak(1, 10, "2027-05-10")];
+  expect(streakShown(spoiled[0], "2027-03-10")).toBe(0);
+  expect(mergeStreak(spoiled, all, "2027-03-10")).toEqual(
+    streak(10, 10, "2027-03-10"),
+  );
+  expect(mergeStreak(spoiled, [...all, "2027-03-11"], "2027-03-11")).toEqual(
+    streak(11, 11, "2027-03-11"),
+  );
+  expect(mergeStreak([], all, "2027-05-10")).toEqual(spoiled[0]);
+});
+
+test("days made on a wrong clock leave the current streak as it would be without them", () => {
+  const today = dateOfDay(21_015);
+  fc.assert(
+    fc.property(dates, (all) => {
+      const real = all.filter((date) => date <= dateOfDay(21_016));
+      const { current, lastActiveDate } = mergeStreak([], real);
+      expect(mergeStreak([mergeStreak([], all)], all, today)).toMatchObject({
+        current,
+        lastActiveDate,
+      });
+    }),
+  );
+});

@@ -21,8 +21,10 @@ const steps = fc.array(
       write: 3,
       edit: 7,
       delete: 2,
-      checkIn: 1,
-      sync: 7,
+      checkIn: 2,
+      editCheckIn: 7,
+      deleteCheckIn: 1,
+      sync: 10,
       restart: 1,
       signOut: 1,
       backUp: 1,
@@ -36,7 +38,7 @@ const steps = fc.array(
       maxLength: 7,
     }),
   }),
-  { minLength: 30, maxLength: 50 },
+  { minLength: 40, maxLength: 60 },
 );
 
 const unreachable = () =>
@@ -57,12 +59,16 @@ const contents = (device) =>
     .flatMap((table) => table.all())
     .sort((one, other) => one.record.id.localeCompare(other.record.id));
 
+const notesOf = ({ note, otherNotes }) => [note, ...otherNotes];
+
 test("two devices with random edits, deletions and faults end equal, with nothing lost", async () => {
   await fc.assert(
     fc.asyncProperty(steps, async (script) => {
       const devices = await twoDevices();
       /** Each text that no device has knowingly replaced or deleted, with its voice note. */
       const owed = new Map();
+      /** The same for check-ins' notes. */
+      const owedNotes = new Set();
       const moods: string[] = [];
       await backUp();
 
@@ -88,7 +94,24 @@ test("two devices with random edits, deletions and faults end equal, with nothin
           await device.delete(target.id);
           owed.delete(target.body);
         }
-        if (act === "checkIn") moods.push(await device.checkIn());
+        const note = `Note ${index}`;
+        const checkIns = device.checkIns.sort(
+          (one, other) => moods.indexOf(one.id) - moods.indexOf(other.id),
+        );
+        const checkIn = checkIns[which] ?? checkIns[0];
+        if (act === "checkIn" || (act === "editCheckIn" && !checkIn)) {
+          moods.push(await device.checkIn({ note }));
+          owedNotes.add(note);
+        }
+        if (act === "editCheckIn" && checkIn) {
+          await device.editCheckIn(checkIn.id, { note, mood: 1 + (index % 5) });
+          owedNotes.delete(checkIn.note);
+          owedNotes.add(note);
+        }
+        if (act === "deleteCheckIn" && checkIn) {
+          await device.delete(checkIn.id);
+          for (const seen of notesOf(checkIn)) owedNotes.delete(seen);
+        }
         if (act === "sync") await syncWith(device, faults);
         if (act === "restart") devices[who] = await device.restarted();
         if (act === "signOut") {
@@ -114,7 +137,15 @@ test("two devices with random edits, deletions and faults end equal, with nothin
       ).toEqual([]);
       expect(await a.bodiesOnServer()).toEqual(a.bodies);
       expect(a.bodies).toEqual(expect.arrayContaining([...owed.keys()]));
-      expect(moods.filter((id) => !a.row(id))).toEqual([]);
+      expect(
+        a.storage.tables.moods
+          .all()
+          .map(({ record }) => record.id)
+          .sort(),
+      ).toEqual(moods.sort());
+      expect(a.checkIns.flatMap(notesOf)).toEqual(
+        expect.arrayContaining([...owedNotes]),
+      );
       for (const device of devices)
         expect(await device.storage.voices.names()).toEqual(
           expect.arrayContaining([...owed.values()].filter(Boolean)),
