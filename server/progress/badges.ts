@@ -5,7 +5,7 @@ import type { Badge } from "../../src/lib/schemas/progress";
 import { BADGE_CODES } from "../../src/lib/vocabulary";
 import type { Member, Scope } from "../db/member";
 import { readPractice } from "./practice";
-import { currentStreak, within } from "./streak";
+import { currentStreak } from "./streak";
 
 const readBadges = ({ queries, userId }: Scope): Promise<Badge[]> =>
   queries
@@ -50,9 +50,3 @@ export async function currentBadges(
   }
   return member.write((scope) => storeBadges(scope, held));
 }
-
-export const updateBadges = (
-  scope: Scope,
-  sent: Badge[],
-  now: Date,
-): Promise<Badge[]> => currentBadges(within(scope), now, sent);

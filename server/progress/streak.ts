@@ -83,11 +83,3 @@ export async function currentStreak(
   const dates = await readActiveDates(member);
   return member.write((scope) => storeStreak(scope, sent, dates, now));
 }
-
-export const within = (scope: Scope): Member => ({
-  id: scope.userId,
-  read: (work) => work(scope),
-  write: (work) => work(scope),
-});
-export const updateStreak = (scope: Scope): Promise<Streak> =>
-  currentStreak(within(scope), new Date("9999"));

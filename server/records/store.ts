@@ -40,15 +40,6 @@ async function recordsIn<K extends RecordKind>(
   return found.map(({ data }) => parseRecord(kind, data));
 }
 
-export function allRecords<K extends RecordKind>(
-  scope: Scope,
-  kind: K,
-): Promise<(K extends "moods" ? Live<RecordOf[K]> : RecordOf[K])[]> {
-  return recordsIn(kind, rowsOf(scope, kind).orderBy("seq")).then(
-    (all) => all.filter(isLive) as never,
-  );
-}
-
 export async function findRecords<K extends RecordKind>(
   scope: Scope,
   kind: K,

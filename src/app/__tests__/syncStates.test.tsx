@@ -81,8 +81,9 @@ test("a check-in on a clock two months ahead doesn't spoil the streak", async ()
   await goOnline(true);
   await synced(store);
 
+  const again = await launchApp();
   jest.setSystemTime(now + DAY_MS);
-  await checkIn(await launchApp(), "Tomorrow");
+  await checkIn(again, "Tomorrow");
   expect(await see("Streak: 11 days")).toBeOnTheScreen();
 });
 
