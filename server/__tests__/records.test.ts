@@ -8,6 +8,7 @@ import { RECORD_KINDS } from "../../src/lib/vocabulary";
 import { refusal } from "./support/client";
 import { onEachEngine } from "./support/engines";
 import {
+  aDeletion,
   aMood,
   aReflection,
   aSession,

@@ -50,7 +50,7 @@ export const RECONCILE: {
     stored ? acceptVersion(stored, incoming) : incoming,
   reflections(stored, incoming) {
     const next = acceptVersion(stored, incoming);
-    return next === "conflict" || next.deleted
+    return next === "conflict" || next === stored || next.deleted
       ? next
       : withVoiceOf(stored, next);
   },
