@@ -1,19 +1,14 @@
-import { setAudioModeAsync } from "expo-audio";
+import { holdAudio, type AudioHold } from "./audio/owner";
 
-const uses = { recording: false, listening: false };
+let recorder: AudioHold | null = null;
 
-/**
- * The one owner of the audio mode, since `setAudioModeAsync` resets every field left out.
- * iOS mutes haptics while the mode allows recording. Lock-screen controls need "doNotMix";
- * at all other times our tones mix with whatever else is playing.
- */
-export function setAudioUse(change: Partial<typeof uses> = {}): Promise<void> {
-  const { recording, listening } = Object.assign(uses, change);
-  return setAudioModeAsync({
-    playsInSilentMode: true,
-    allowsRecording: recording,
-    shouldPlayInBackground: listening,
-    shouldRouteThroughEarpiece: false,
-    interruptionMode: recording || listening ? "doNotMix" : "mixWithOthers",
-  });
+/** For callers that don't yet hold the audio through `audio/owner`. */
+export async function setAudioUse({
+  recording,
+}: { recording?: boolean } = {}): Promise<void> {
+  if (recording) return (recorder ??= holdAudio("recording")).settled();
+  const hold = recording === false ? recorder : holdAudio("mixingGuide");
+  if (hold === recorder) recorder = null;
+  await hold?.settled();
+  await hold?.release();
 }

@@ -1,3 +1,4 @@
-export * from "../audio/mode";
-export * from "../audio/player";
+export { setAudioModeAsync } from "../audio/mode";
+export { createAudioPlayer } from "../audio/player";
 export * from "../audio/recorder";
+export { setIsAudioActiveAsync } from "../audio/system";

@@ -1,156 +1,203 @@
-import axios from "axios";
 import type {
+  AudioLockScreenOptions,
   AudioMetadata,
-  AudioPlayer,
   AudioPlayerOptions,
   AudioSource,
   AudioStatus,
 } from "expo-audio";
 
-import { files } from "../__mocks__/expo-file-system";
 import { onNewDevice } from "../device";
+import { nativeTimeout } from "../jsTimers";
+import { readDuration } from "./media";
+import { audioSession, IOS, mixes } from "./mode";
 
 /** Every call of a player's `play`, on the monotonic clock. */
 export const plays: { at: number; source: unknown }[] = [];
 /** The players that haven't been released. */
 export const players = new Set<Player>();
-
-/** The stand-in's files are tiny, so this is how long a track is taken to last. */
-export const TRACK_S = 60;
+/** iOS adds a set at each claim of the lock screen, and keeps them as long as the app's modules live. */
+export const remoteHandlers = { count: 0 };
+/** While `hang` is set, a stream that is opened neither loads nor fails. */
+export const streams = { hang: false };
 
 onNewDevice(() => {
   plays.length = 0;
   players.clear();
+  streams.hang = false;
 });
 
-type Used =
-  | "playing"
-  | "paused"
-  | "isLoaded"
-  | "currentTime"
-  | "loop"
-  | "volume"
-  | "play"
-  | "pause"
-  | "replace"
-  | "seekTo"
-  | "remove"
-  | "release"
-  | "setActiveForLockScreen"
-  | "clearLockScreenControls";
+const nothingPlays = () => ![...players].some(({ playing }) => playing);
 
-/** A source given by `replace` is really read, from the server or the device's files, and plays on the clock. */
-class Player implements Pick<AudioPlayer, Used> {
+/** expo-audio's player, after AudioPlayer.swift and AudioPlayer.kt. It keeps time while JavaScript's timers are stopped. */
+export class Player {
   loop = false;
   volume = 1;
-  currentTime = 0;
-  paused = true;
-  isLoaded: boolean;
-  lockScreen: AudioMetadata | null = null;
+  duration = 0;
+  source: AudioSource = null;
+  lockScreen: (AudioMetadata & AudioLockScreenOptions) | null = null;
+  /** The system paused it and will resume it, whatever JavaScript does meanwhile. */
+  resumesAfter: "call" | "return" | null = null;
+  private phase: "idle" | "loading" | "ready" | "ended" = "idle";
+  private going = false;
   private stalled = false;
-  private ticker?: ReturnType<typeof setInterval>;
+  private anchor = { positionS: 0, at: 0 };
+  private timer?: ReturnType<typeof setTimeout>;
   private listeners = new Set<(status: Partial<AudioStatus>) => void>();
 
-  constructor(
-    public source: AudioSource,
-    private intervalMs: number,
-  ) {
-    this.isLoaded = source !== null;
-  }
+  constructor(private options: AudioPlayerOptions) {}
 
-  get playing() {
-    return !this.paused && this.isLoaded && !this.stalled;
-  }
   get uri(): string | undefined {
     return (this.source as { uri?: string })?.uri;
+  }
+  get playing() {
+    return this.going && this.phase === "ready" && !this.stalled;
+  }
+  get paused() {
+    return IOS ? !this.going : !this.playing;
+  }
+  get currentTime() {
+    const { positionS, at } = this.anchor;
+    if (!this.playing) return positionS;
+    const reached = positionS + (performance.now() - at) / 1000;
+    return this.loop
+      ? reached % this.duration
+      : Math.min(reached, this.duration);
+  }
+  get currentStatus(): Partial<AudioStatus> {
+    const { phase, currentTime, duration, loop } = this;
+    const isBuffering = phase === "loading" || this.stalled;
+    const hasItem = phase === "ready" || phase === "ended";
+    const androidState = isBuffering ? "buffering" : phase;
+    return {
+      currentTime,
+      duration,
+      loop,
+      isBuffering,
+      isLoaded: hasItem && (IOS || !isBuffering),
+      playing: !IOS && isBuffering ? this.going : this.playing,
+      playbackState: IOS ? "readyToPlay" : androidState,
+      didJustFinish: false,
+      error: null,
+    };
   }
 
   play() {
     this.assertLive();
-    this.paused = false;
+    if (IOS && audioSession.refusesToActivate)
+      throw new Error("Session activation failed");
+    if (!audioSession.enabled) return;
+    if (IOS) audioSession.active = true;
+    else audioSession.focus ||= !mixes();
     plays.push({ at: performance.now(), source: this.source });
-    this.emit();
+    this.setGoing(true);
   }
   pause() {
     this.assertLive();
-    this.paused = true;
-    this.emit();
+    this.setGoing(false);
+    if (IOS && !this.options.keepAudioSessionActive)
+      nativeTimeout(() => (audioSession.active &&= !nothingPlays()), 100);
   }
-  async seekTo(seconds: number) {
-    this.currentTime = seconds;
+  /** iOS lands near the place unless given no tolerance. Android buffers, and so loses its focus. */
+  async seekTo(seconds: number, before?: number, after?: number) {
+    this.assertLive();
+    await Promise.resolve();
+    const exact = !IOS || (before === 0 && after === 0);
+    const { stalled } = this;
+    this.change(() => {
+      const place = exact ? seconds : Math.floor(seconds);
+      this.anchor.positionS = Math.min(place, this.duration);
+      if (this.phase === "ended") this.phase = "ready";
+      this.stalled ||= !IOS;
+    });
+    if (!IOS) queueMicrotask(() => this.stall(stalled));
   }
   replace(source: AudioSource) {
     this.assertLive();
-    Object.assign(this, { source, isLoaded: false, currentTime: 0 });
-    this.emit();
-    const uri = this.uri!;
-    const reading = uri.startsWith("file:")
-      ? Promise.resolve(files.get(uri) ?? [])
-      : axios.get(uri, { responseType: "arraybuffer" }).then(
-          ({ data }) => data,
-          () => [],
-        );
-    void reading.then((bytes) => {
+    this.change(() => {
+      if (IOS) this.going = this.playing;
+      Object.assign(this, { source, phase: "loading", stalled: false });
+      this.anchor.positionS = this.duration = 0;
+    });
+    if (streams.hang && this.uri?.startsWith("http")) return;
+    const reading = this.uri ? readDuration(this.uri) : Promise.resolve(1);
+    void reading.then((duration) => {
       if (this.source !== source || !players.has(this)) return;
-      if (!Buffer.from(bytes).toString().startsWith("fLaC")) return this.fail();
-      this.isLoaded = true;
-      clearInterval(this.ticker);
-      this.ticker = setInterval(() => this.tick(), this.intervalMs);
-      this.emit();
+      if (duration === null) return this.fail();
+      this.change(() => Object.assign(this, { duration, phase: "ready" }));
     });
   }
-  setActiveForLockScreen(active: boolean, metadata?: AudioMetadata) {
-    this.lockScreen = active ? (metadata ?? {}) : null;
+  setActiveForLockScreen(active: boolean, metadata = {}, options = {}) {
+    this.assertLive();
+    for (const player of players) player.lockScreen = null;
+    if (!active) return;
+    this.lockScreen = { ...metadata, ...options };
+    remoteHandlers.count += 1;
+  }
+  updateLockScreenMetadata(metadata: AudioMetadata) {
+    this.lockScreen &&= { ...this.lockScreen, ...metadata };
   }
   clearLockScreenControls() {
+    this.assertLive();
     this.lockScreen = null;
   }
   remove() {}
   release() {
-    clearInterval(this.ticker);
+    clearTimeout(this.timer);
     players.delete(this);
+    this.assertLive = () => {
+      throw new Error("Cannot use shared object that was already released");
+    };
   }
   addListener(_event: "playbackStatusUpdate", listener) {
     this.listeners.add(listener);
     return { remove: () => this.listeners.delete(listener) };
   }
 
-  /** The native timer, which runs when JavaScript's don't. */
-  tick() {
-    if (!this.playing) return;
-    this.currentTime += this.intervalMs / 1000;
-    if (this.currentTime < TRACK_S) return this.emit();
-    if (this.loop) this.currentTime -= TRACK_S;
-    else this.paused = true;
-    this.emit({ didJustFinish: !this.loop });
+  /** A play or pause by native code, which asks for no focus. */
+  setGoing(going: boolean) {
+    if (going !== this.going) this.change(() => (this.going = going));
   }
   /** The stream runs dry, or flows again. */
   stall(stalled: boolean) {
-    this.stalled = stalled;
-    this.emit();
+    this.change(() => (this.stalled = stalled));
   }
   /** The source can't be read any further, as when its link has expired. */
-  fail() {
-    this.isLoaded = false;
-    this.emit({ error: "Source error" });
+  fail(error: string | null = "Source error") {
+    this.change(() => Object.assign(this, { phase: "idle", stalled: false }), {
+      error,
+    });
     this.emit();
   }
 
-  private assertLive() {
-    if (this.uri && !players.has(this))
-      throw new Error("Cannot use shared object that was already released");
+  private assertLive() {}
+  private change(apply: () => unknown, news: Partial<AudioStatus> = {}) {
+    const wasPlaying = this.playing;
+    this.anchor = { positionS: this.currentTime, at: performance.now() };
+    apply();
+    if (wasPlaying && nothingPlays()) audioSession.focus = false;
+    this.emit(news);
+    clearTimeout(this.timer);
+    if (this.playing && players.has(this)) this.schedule();
   }
-  /** Events arrive after the call that caused them. As on Android, a buffering player says that it plays. */
-  private emit(extra: Partial<AudioStatus> = {}) {
-    const status = {
-      currentTime: this.currentTime,
-      playing: !this.paused,
-      isLoaded: this.isLoaded,
-      isBuffering: this.stalled,
-      didJustFinish: false,
-      error: null,
-      ...extra,
-    };
+  private schedule() {
+    const { updateInterval = 500 } = this.options;
+    const leftMs = Math.ceil((this.duration - this.currentTime) * 1000);
+    this.timer = nativeTimeout(
+      () => this.tick(),
+      this.loop ? updateInterval : Math.min(updateInterval, leftMs),
+    );
+  }
+  private tick() {
+    if (this.loop || this.currentTime < this.duration - 1e-6)
+      return this.change(() => {});
+    // iOS's time observer reports the stop too. Android stays ready to play.
+    const end = { phase: "ended", going: !IOS };
+    this.change(() => Object.assign(this, end), { didJustFinish: !IOS });
+    if (IOS) this.emit({ didJustFinish: true });
+  }
+  /** Events arrive after the call that caused them. */
+  private emit(news: Partial<AudioStatus> = {}) {
+    const status = { ...this.currentStatus, ...news };
     queueMicrotask(() =>
       this.listeners.forEach((listener) => listener(status)),
     );
@@ -159,13 +206,13 @@ class Player implements Pick<AudioPlayer, Used> {
 
 export function createAudioPlayer(
   source: AudioSource = null,
-  { updateInterval = 500 }: AudioPlayerOptions = {},
+  options: AudioPlayerOptions = {},
 ) {
-  const player = new Player(source, updateInterval);
+  const player = new Player(options);
   players.add(player);
+  if (source) player.replace(source);
   return player;
 }
 
-/** The player that holds the lock screen's controls. */
-export const soundPlayer = () =>
+export const lockScreenPlayer = () =>
   [...players].find(({ lockScreen }) => lockScreen);

@@ -18,7 +18,7 @@ import {
   until,
   withApp,
 } from "@/test/app";
-import { soundPlayer } from "@/test/audio/player";
+import { lockScreenPlayer } from "@/test/audio/player";
 import { setAppState } from "@/test/device";
 import { standIn } from "@/test/standIn";
 
@@ -166,5 +166,5 @@ test("an entitlement comes from the server at launch, and is never the next acco
   await launchSignedIn();
   await tap("Sounds", "tab");
   await seeButton("Pink noise, 1:00, Premium, locked");
-  expect(soundPlayer()).toBeUndefined();
+  expect(lockScreenPlayer()).toBeUndefined();
 });

@@ -5,19 +5,21 @@ import { useTheme } from "react-native-paper";
 import { TARGET } from "@/src/ui/styles/layout";
 
 export interface VolumeProps {
+  label?: string;
   /** From 0 to 1. */
   value: number;
   onChange(value: number): void;
 }
 
 export default function VolumeSlider({
+  label = "Volume",
   value,
   onChange,
 }: VolumeProps): ReactElement {
   const { colors } = useTheme();
   return (
     <Slider
-      accessibilityLabel="Volume"
+      accessibilityLabel={label}
       step={0.05}
       value={value}
       onValueChange={(level) => onChange(Math.round(level * 100) / 100)}

@@ -7,6 +7,7 @@ import type { VolumeProps } from "./VolumeSlider";
 
 /** The browser's own slider, since the community one takes no keys. */
 export default function VolumeSlider({
+  label = "Volume",
   value,
   onChange,
 }: VolumeProps): ReactElement {
@@ -14,7 +15,7 @@ export default function VolumeSlider({
   return (
     <input
       type="range"
-      aria-label="Volume"
+      aria-label={label}
       step={5}
       value={Math.round(value * 100)}
       onChange={({ target }) => onChange(target.valueAsNumber / 100)}

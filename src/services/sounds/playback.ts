@@ -6,8 +6,9 @@ import type { Sound } from "@/src/lib/schemas/catalogue";
 import { fadeAt, type SleepTimer } from "@/src/lib/sounds/sleepTimer";
 
 import type { Api } from "../api/client";
+import type { PlayerState } from "../audio/types";
 import { TrackSource } from "./source";
-import { createSpeaker, type Speaker, type SpeakerState } from "./speaker";
+import { createSpeaker, type Speaker } from "./speaker";
 
 export type PlayState = "loading" | "playing" | "paused" | "stopped";
 
@@ -40,6 +41,7 @@ export class Playback {
   private state: PlayState = "stopped";
   private speaker: Speaker | null = null;
   private track: Track | null = null;
+  private suspended = false;
   private level: number | null = null;
 
   constructor(
@@ -68,6 +70,17 @@ export class Playback {
     await this.open(this.track);
   }
 
+  /** Pauses a playing sound until `resumeSuspended`. */
+  suspend(): void {
+    if (this.state === "paused" || this.state === "stopped") return;
+    this.pause();
+    this.suspended = true;
+  }
+
+  resumeSuspended(): void {
+    if (this.suspended && this.track) this.resume(this.track);
+  }
+
   pause(): void {
     if (this.state === "stopped") return;
     this.speaker?.pause();
@@ -92,7 +105,10 @@ export class Playback {
     if (!track?.open) return;
     track.source
       .save()
-      .then((uri) => uri && track.open && this.speaker?.switchToFile(uri))
+      .then(
+        (uri) =>
+          uri && track.open && this.speaker?.switchToFile(uri, track.positionS),
+      )
       .catch(() => undefined)
       .finally(() => this.owner.cacheChanged());
   }
@@ -120,10 +136,8 @@ export class Playback {
       ));
       const [place] = await Promise.all([locating, speaker.ready]);
       if (!wanted()) return;
-      speaker.open(
-        { ...place, title: track.source.sound.title },
-        track.positionS,
-      );
+      speaker.setTitle(track.source.sound.title);
+      speaker.open(place, track.positionS);
       Object.assign(track, { open: true, openedAt: Date.now() });
       this.applySettings();
       if (this.state === "loading") speaker.play();
@@ -136,7 +150,7 @@ export class Playback {
     }
   }
 
-  private hear(state: SpeakerState, positionS: number): void {
+  private hear(state: PlayerState, positionS: number): void {
     const { track } = this;
     if (!track?.open) return;
     if (state === "ended") return this.stop(true);
@@ -175,6 +189,7 @@ export class Playback {
     if (state === this.state) return;
     if (state === "paused") this.track?.log.save();
     this.state = state;
+    this.suspended = false;
     this.owner.changed(state);
   }
 

@@ -1,67 +1,51 @@
-import { APP_NAME } from "@/src/lib/product";
+import { createElementPlayer } from "../audio/elementPlayer";
+import type { StatusListener } from "../audio/types";
 import { GaplessLoop } from "./gaplessLoop";
-import type { Speaker, SpeakerListener, SpeakerState } from "./speaker";
+import type { Speaker } from "./speaker";
 
-const EVENTS = ["playing", "timeupdate", "waiting", "pause", "ended", "error"];
 const VOLUME_GLIDE_S = 0.05;
 
-function stateOf(element: HTMLAudioElement): SpeakerState {
-  if (element.error) return "failed";
-  if (element.ended) return "ended";
-  if (element.paused) return "paused";
-  // A loop seeks at its seam, which is no reason to show it as loading.
-  const flowing =
-    element.seeking || element.readyState >= element.HAVE_FUTURE_DATA;
-  return flowing ? "playing" : "waiting";
-}
-
-export function createSpeaker(report: SpeakerListener): Speaker {
+/** It sounds through Web Audio, for a loop with no gap and a volume that iOS Safari obeys. */
+export function createSpeaker(onStatus: StatusListener): Speaker {
   const element = new Audio();
+  const player = createElementPlayer(element, { use: "sound" }, onStatus);
   const context = new AudioContext();
   const volume = new GainNode(context, { gain: 0 });
   volume.connect(context.destination);
   const loop = new GaplessLoop(element, volume, (uri) => {
-    if (element.src === uri) return;
-    load(uri, element.currentTime);
-    play();
+    if (element.src !== uri) load(uri, element.currentTime);
   });
 
-  const listening = new AbortController();
-  const tell = (): void => {
-    if (!listening.signal.aborted)
-      report(stateOf(element), element.currentTime);
-  };
-  for (const event of EVENTS)
-    element.addEventListener(event, tell, { signal: listening.signal });
-
   function load(uri: string, atS: number): void {
-    element.src = uri;
-    if (atS > 0) element.currentTime = atS;
+    player.load(uri);
+    if (atS > 0) void player.seekTo(atS);
   }
 
-  function play(): void {
-    context.resume().catch(() => undefined);
-    // A browser that wants a fresh tap leaves it paused, without an event.
-    element.play().catch(tell);
+  // Safari suspends the context for a call or a lock, and the element would play on unheard.
+  function wake(): void {
+    if (!element.paused && context.state !== "running")
+      context.resume().catch(() => undefined);
   }
-
-  function describe(metadata: MediaMetadataInit | null): void {
-    if ("mediaSession" in navigator)
-      navigator.mediaSession.metadata = metadata && new MediaMetadata(metadata);
-  }
+  context.addEventListener("statechange", wake);
+  element.addEventListener("play", wake);
 
   return {
-    ready: Promise.resolve(),
-    open({ uri, local, title }, atS) {
+    ...player,
+    open({ uri, local }, atS) {
       load(uri, atS);
       loop.setFile(local ? uri : null);
-      describe({ title, artist: APP_NAME });
     },
-    switchToFile: (uri) => loop.setFile(uri),
-    play,
-    pause: () => element.pause(),
+    switchToFile(uri, atS) {
+      // A stream that flows is left for the loop to take over, which can't be heard.
+      if (element.readyState < element.HAVE_FUTURE_DATA) load(uri, atS);
+      loop.setFile(uri);
+    },
+    play() {
+      player.play();
+      wake();
+    },
     setLoop(looping) {
-      element.loop = looping;
+      player.setLoop(looping);
       loop.follow();
     },
     setVolume(level) {
@@ -70,11 +54,8 @@ export function createSpeaker(report: SpeakerListener): Speaker {
         volume.gain.setTargetAtTime(level, context.currentTime, VOLUME_GLIDE_S);
     },
     close() {
-      listening.abort();
-      element.removeAttribute("src");
-      element.load();
+      player.close();
       loop.setFile(null);
-      describe(null);
       void context.close();
     },
   };

@@ -14,6 +14,10 @@ export function selectCurrentSound({
   );
 }
 
+/** True while a sound plays or is paused. */
+export const selectHasOpenSound = ({ sounds }: RootState): boolean =>
+  sounds.state !== "stopped";
+
 /** True while it plays or is about to. */
 export function selectIsPlaying({ sounds }: RootState, id?: string): boolean {
   return (

@@ -27,6 +27,17 @@ export function pauseSound(): AppThunk {
   return (_dispatch, _getState, { current }) => current?.playback?.pause();
 }
 
+/** Pauses the playing sound along with a breathing session. */
+export function suspendSound(): AppThunk {
+  return (_dispatch, _getState, { current }) => current?.playback?.suspend();
+}
+
+/** Resumes only what `suspendSound` paused. */
+export function resumeSuspendedSound(): AppThunk {
+  return (_dispatch, _getState, { current }) =>
+    current?.playback?.resumeSuspended();
+}
+
 export function setSleepTimer(minutes: number | null): AppThunk {
   return (dispatch) => {
     const timer =

@@ -1,0 +1,28 @@
+import { mdiVolumeHigh } from "@mdi/js";
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { Icon, useTheme } from "react-native-paper";
+
+import { useAppDispatch, useAppSelector } from "@/src/hooks/useStore";
+import { soundsChanged } from "@/src/store/slices/soundsSlice";
+
+import VolumeSlider from "./VolumeSlider";
+
+export default function SoundVolume(): ReactElement {
+  const dispatch = useAppDispatch();
+  const { colors } = useTheme();
+  const volume = useAppSelector(({ sounds }) => sounds.volume);
+  return (
+    <View style={styles.row}>
+      <Icon source={mdiVolumeHigh} size={24} color={colors.onSurfaceVariant} />
+      <VolumeSlider
+        value={volume}
+        onChange={(level) => dispatch(soundsChanged({ volume: level }))}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", alignItems: "center", gap: 16 },
+});

@@ -1,0 +1,13 @@
+import type { AudioPlayer } from "expo-audio";
+
+/** The focus goes by itself when nothing plays. Deactivating here would make every later `play` do nothing. */
+export async function yieldToOtherApps(): Promise<void> {}
+
+/** The focus is given up at any pause, seek or stall, and only a `play` from JavaScript asks for it again. */
+export function regainFocus(player: AudioPlayer): void {
+  player.play();
+}
+
+export function claimLockScreen(claim: () => void): void {
+  claim();
+}
