@@ -201,7 +201,8 @@ test("the sleep timer fades and stops on time while no JavaScript timer runs", a
   await act(async () => {
     while (player.playing && volumes.length < 2000) {
       volumes.push(player.volume);
-      await jest.advanceTimersByTimeAsync(500);
+      jest.advanceTimersByTime(500);
+      await new Promise((done) => setImmediate(done));
     }
   });
   expect([0, 500]).toContain(Date.now() - endsAt);

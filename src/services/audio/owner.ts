@@ -1,5 +1,3 @@
-import { createSerialQueue } from "@/src/lib/serialQueue";
-
 import { applyMode, yieldToOtherApps } from "./session";
 import type { AudioMode, AudioUse } from "./types";
 
@@ -34,8 +32,7 @@ export type VoiceEvent = "began" | "ended" | "interrupted";
 
 const holders = new Set<Holder>();
 const voiceListeners = new Set<(event: VoiceEvent) => void>();
-const enqueue = createSerialQueue();
-let changesUnderWay = 0;
+let changing: Promise<void> | null = null;
 let appliedMode: AudioMode = "idle";
 let yielded = true;
 let onLockScreen: Holder | undefined;
@@ -61,25 +58,32 @@ function shouldYield(): boolean {
   );
 }
 
-const isSettled = (): boolean =>
-  changesUnderWay === 0 && appliedMode === neededMode();
+const mustYield = (): boolean => !yielded && shouldYield();
+const mustChange = (): boolean => mustYield() || appliedMode !== neededMode();
+const isSettled = (): boolean => !changing && !mustChange();
 
+async function makeChanges(): Promise<void> {
+  try {
+    while (mustChange()) {
+      if (mustYield()) {
+        yielded = true;
+        await yieldToOtherApps().catch(() => undefined);
+      } else {
+        const mode = neededMode();
+        await applyMode(mode);
+        appliedMode = mode;
+      }
+    }
+  } finally {
+    changing = null;
+  }
+}
+
+/** The mode is set only for a change, since each call turns Android's speakerphone on. */
 async function settle(): Promise<void> {
   yielded &&= shouldYield();
-  if (isSettled() && yielded === shouldYield()) return;
-  changesUnderWay += 1;
-  await enqueue(async () => {
-    if (!yielded && shouldYield()) {
-      yielded = true;
-      await yieldToOtherApps().catch(() => undefined);
-    }
-    // Only for a change, since each call turns Android's speakerphone on.
-    while (appliedMode !== neededMode()) {
-      const mode = neededMode();
-      await applyMode(mode);
-      appliedMode = mode;
-    }
-  }).finally(() => (changesUnderWay -= 1));
+  if (mustChange()) changing ??= makeChanges();
+  await changing;
 }
 
 /** It passes straight from one player to the next, so Android's service stays in the foreground. */

@@ -47,7 +47,10 @@ export class Playback {
   constructor(
     private readonly api: Api,
     private readonly owner: PlaybackOwner,
-  ) {}
+    closed: AbortSignal,
+  ) {
+    closed.addEventListener("abort", () => this.speaker?.close());
+  }
 
   /** Resolves once the speaker holds the track, or has failed to. It never rejects. */
   async play(sound: Sound): Promise<void> {

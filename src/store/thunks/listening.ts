@@ -43,30 +43,37 @@ function createPlayback(): AppThunk<Playback> {
   return (dispatch, getState, { account }) => {
     const show = (error: unknown): unknown =>
       dispatch(notify(messageOf(error)));
-    return new Playback(account.api, {
-      newId: randomUUID,
-      counts: () => !selectIsBreathing(getState()),
-      checkpoint: (session) => dispatch(checkpointSession(session)),
-      save: (session) => void dispatch(finishSession(session)).catch(show),
-      settings: () => getState().sounds,
-      changed(state) {
-        dispatch(
-          soundsChanged({ state, ...(state === "stopped" && { timer: null }) }),
-        );
-        const id = getState().sounds.track?.id;
-        if (state === "playing" && id)
-          dispatch(changeAccountValue("lastSoundId", () => id)).catch(show);
+    return new Playback(
+      account.api,
+      {
+        newId: randomUUID,
+        counts: () => !selectIsBreathing(getState()),
+        checkpoint: (session) => dispatch(checkpointSession(session)),
+        save: (session) => void dispatch(finishSession(session)).catch(show),
+        settings: () => getState().sounds,
+        changed(state) {
+          dispatch(
+            soundsChanged({
+              state,
+              ...(state === "stopped" && { timer: null }),
+            }),
+          );
+          const id = getState().sounds.track?.id;
+          if (state === "playing" && id)
+            dispatch(changeAccountValue("lastSoundId", () => id)).catch(show);
+        },
+        failed: (error) =>
+          dispatch(
+            soundsChanged({
+              error: messageOf(error),
+              ...(hasCode(error, "unreachable") && { reachable: false }),
+            }),
+          ),
+        cacheChanged: () => void dispatch(readCache()),
+        timerEnded: () => dispatch(soundsChanged({ timer: null })),
       },
-      failed: (error) =>
-        dispatch(
-          soundsChanged({
-            error: messageOf(error),
-            ...(hasCode(error, "unreachable") && { reachable: false }),
-          }),
-        ),
-      cacheChanged: () => void dispatch(readCache()),
-      timerEnded: () => dispatch(soundsChanged({ timer: null })),
-    });
+      account.closed,
+    );
   };
 }
 

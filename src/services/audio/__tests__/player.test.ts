@@ -257,6 +257,11 @@ test("a play straight after a pause isn't undone by the end of the audio session
   }
 });
 
+test("two players that wait for the mode together both start", async () => {
+  const both = await Promise.all([start("sound"), start("lockedGuide")]);
+  expect(both.map(({ native }) => native.playing)).toEqual([true, true]);
+});
+
 test("recording is allowed only while the recorder holds the audio", async () => {
   await start("sound");
   const hold = holdAudio("recording");
