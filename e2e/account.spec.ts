@@ -1,9 +1,8 @@
-import { readFile } from "node:fs/promises";
-
 import { expect, expectAccessible, test } from "./support/fixtures";
 import { bodyField, logMood, newReflection } from "./support/journal";
 import { lockAtOnce } from "./support/lock";
 import { button, signInAs, tab } from "./support/pages";
+import { newEmail } from "./support/server";
 
 test("acceptance check 11: after deleting the account, the same email opens an empty app", async ({
   page,
@@ -34,29 +33,65 @@ test("acceptance check 11: after deleting the account, the same email opens an e
   ).toBeVisible();
 });
 
-test("the export downloads as one dated file, with what hasn't synced", async ({
+test("a code can be typed while its request hangs and after a reload, and Sign in still takes a tap", async ({
+  page,
+  server,
+}) => {
+  const email = newEmail();
+  const field = page.getByLabel("Code", { exact: true });
+  await page.route("**/auth/email-code", (route) => void route.fetch());
+  await page.goto(server.url);
+  await page.getByLabel("Email", { exact: true }).fill(email);
+  await button(page, "Send code").click();
+  const code = await server.codeFor(email);
+  await field.pressSequentially(code === "000000" ? "111111" : "000000");
+  await button(page, "Retry").click();
+  await expect(field).toBeFocused();
+  await expectAccessible(page);
+
+  await page.clock.install();
+  await page.reload();
+  await field.waitFor();
+  await page.clock.pauseAt(Date.now() + 60_000);
+  await field.fill(code);
+  await button(page, "Sign in").click();
+  await expect(button(page, "Skip")).toBeVisible();
+});
+
+test("a deletion whose reply is lost covers every tab until the server answers", async ({
   page,
   context,
+  server,
   member,
 }) => {
-  await context.route("**/moods*", (route) => route.abort());
-  await logMood(page, "Great");
-  await button(page, "Settings").click();
-  const downloading = page.waitForEvent("download");
-  await button(page, "Export my data").click();
-
-  const download = await downloading;
-  expect(download.suggestedFilename()).toMatch(
-    /^stress-relief-mindfulness-\d{4}-\d\d-\d\d\.json$/,
-  );
-  expect(
-    JSON.parse(await readFile(await download.path(), "utf8")),
-  ).toMatchObject({
-    formatVersion: 1,
-    user: { email: member.user.email },
-    moods: [{ mood: 5 }],
-    streak: { current: 1 },
+  const other = await context.newPage();
+  await other.goto(server.url);
+  await tab(other, "Home").waitFor();
+  let dropped = false;
+  await context.route("**/*", async (route) => {
+    const request = route.request();
+    if (request.method() === "DELETE") {
+      dropped = true;
+      await server.call("DELETE", "/account", member);
+    }
+    await (dropped && request.headers().authorization
+      ? route.abort()
+      : route.continue());
   });
+  await button(page, "Settings").click();
+  await button(page, "Delete account").click();
+  await page.getByLabel("Type DELETE").fill("DELETE");
+  await button(page, "Delete for good").click();
+  for (const each of [page, other])
+    await expect(each.getByText(/couldn't confirm the deletion/)).toBeVisible();
+  await expect(tab(other, "Reflect")).toBeHidden();
+  await expectAccessible(page);
+
+  dropped = false;
+  for (const each of [page, other])
+    await expect(each.getByText(/have been deleted/)).toBeVisible({
+      timeout: 15_000,
+    });
 });
 
 test("a passkey is added, signs in, and stops working once removed", async ({

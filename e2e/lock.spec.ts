@@ -75,8 +75,27 @@ test("offline, the lock hides a draft from sight, keyboard and screen readers, a
     await expect(button(page, name)).toBeFocused();
   }
 
-  await enterPin(page, PIN);
+  await pinField(page).pressSequentially(PIN);
   await expect(bodyField(page)).toHaveValue("Only for me");
+});
+
+test("the lock outlasts Sign out, and after Forgot PIN its setup is offered", async ({
+  page,
+  server,
+  member,
+}) => {
+  await lockAtOnce(page);
+  await button(page, "Settings").click();
+  await button(page, "Sign out").click();
+  await signInAs(page, server, member.user.email);
+  await page.reload();
+
+  await button(page, "Forgot PIN").click();
+  await expect(page.getByText(/needs a connection/)).toBeVisible();
+  await expectAccessible(page);
+  await button(page, "Sign out").click();
+  await signInAs(page, server, member.user.email);
+  await expect(button(page, "Turn on lock")).toBeVisible();
 });
 
 test("neither Back nor an address leads past the lock", async ({

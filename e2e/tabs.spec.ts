@@ -117,6 +117,7 @@ test("two tabs share one lock and one count, and Forgot PIN closes both", async 
   }
 
   await button(page, "Forgot PIN").click();
+  await button(page, "Sign out").click();
   await expect(button(other, "Send code")).toBeVisible();
   await expect
     .poll(() => other.evaluate(() => localStorage.getItem("lock")))

@@ -104,6 +104,5 @@ export async function signInAs(email) {
   await tap("Send code");
   await until(() => screen.getByLabelText("Code"));
   await type("Code", await standIn.codeFor(email));
-  await tap("Sign in");
   await until(() => expect(store!.getState().account.status).toBe("signedIn"));
 }

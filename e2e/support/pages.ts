@@ -47,5 +47,5 @@ export async function signInAs(
   await page
     .getByLabel("Code", { exact: true })
     .fill(await server.codeFor(email));
-  await button(page, "Sign in").click();
+  await button(page, "Sign in").waitFor({ state: "hidden" });
 }

@@ -2,16 +2,18 @@ import { useEffect, type ReactElement, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useTheme } from "react-native-paper";
 
+import { CONCEALED } from "@/src/components/lock/concealed";
 import { CoveredContext } from "@/src/hooks/useCovered";
 import { useAppSelector } from "@/src/hooks/useStore";
 import { hideFromSwitcher } from "@/src/services/lock/appSwitcher";
+import { leaveOnBack } from "@/src/services/lock/backButton";
 import { layout } from "@/src/ui/styles/layout";
 
+import LockScreen from "./LockScreen";
 import { lazyScreen } from "./navigation/lazyScreen";
+import UnconfirmedDeletionScreen from "./UnconfirmedDeletionScreen";
 
-const fetchLockScreen = () => import("./LockScreen");
-const LockScreen = lazyScreen(fetchLockScreen);
-const LockSetupScreen = lazyScreen(() => import("./LockSetupScreen"));
+const LockSetupScreen = lazyScreen("LockSetupScreen");
 
 const ignore = (): void => {};
 
@@ -26,34 +28,39 @@ export default function LockGate({
   const locked = useAppSelector((state) => state.lock.locked);
   const away = useAppSelector((state) => state.lock.away);
   const offerSetup = useAppSelector((state) => state.lock.offerSetup);
+  const inDoubt = useAppSelector((state) => state.account.deletionUnconfirmed);
+  const covered = locked || inDoubt;
+
+  useEffect(() => (covered ? leaveOnBack() : undefined), [covered]);
 
   useEffect(() => {
     if (!hasLock) return;
-    // Fetched ahead, since the connection may be gone by the time that it is needed.
-    fetchLockScreen().catch(ignore);
     // Android refuses these calls once its window has gone, and then nothing is left to hide.
     hideFromSwitcher(true).catch(ignore);
     return () => void hideFromSwitcher(false).catch(ignore);
   }, [hasLock]);
 
-  if (offerSetup && !locked) return <LockSetupScreen />;
+  if (offerSetup && !covered) return <LockSetupScreen />;
+  const cover = [
+    StyleSheet.absoluteFill,
+    { backgroundColor: colors.background },
+  ];
   return (
     <>
-      <View aria-hidden={locked} style={locked ? styles.hidden : layout.fill}>
-        <CoveredContext value={locked}>{children}</CoveredContext>
+      {/* Never flattened, or locking would move the native screens to a new parent. */}
+      <View
+        collapsable={false}
+        aria-hidden={covered}
+        style={[layout.fill, covered && CONCEALED]}
+      >
+        <CoveredContext value={covered}>{children}</CoveredContext>
       </View>
-      {locked && <LockScreen />}
-      {away && !locked && (
-        <View
-          testID="away-cover"
-          style={[
-            StyleSheet.absoluteFill,
-            { backgroundColor: colors.background },
-          ]}
-        />
+      {covered && (
+        <View style={cover}>
+          {locked ? <LockScreen /> : <UnconfirmedDeletionScreen />}
+        </View>
       )}
+      {away && !locked && <View testID="away-cover" style={cover} />}
     </>
   );
 }
-
-const styles = StyleSheet.create({ hidden: { display: "none" } });

@@ -1,22 +1,18 @@
-import { useEffect, type ReactElement } from "react";
+import type { ReactElement } from "react";
 
 import EntryLayout from "@/src/components/account/EntryLayout";
 import Button from "@/src/components/common/Button";
 import ErrorText from "@/src/components/common/ErrorText";
 import Panel from "@/src/components/common/Panel";
-import MutedText from "@/src/components/common/MutedText";
+import ForgotPinButton from "@/src/components/lock/ForgotPinButton";
 import UnlockForm from "@/src/components/lock/UnlockForm";
 import { useAppDispatch, useAppSelector } from "@/src/hooks/useStore";
-import { leaveOnBack } from "@/src/services/lock/backButton";
 import { lockOpened } from "@/src/store/slices/lockSlice";
-import { closeAccount } from "@/src/store/thunks/account";
 import { reloadLock } from "@/src/store/thunks/loadLock";
-import { layout } from "@/src/ui/styles/layout";
 
 export default function LockScreen(): ReactElement {
   const dispatch = useAppDispatch();
   const unreadable = useAppSelector((state) => state.lock.unreadable);
-  useEffect(() => leaveOnBack(), []);
 
   return (
     <EntryLayout title="Locked" reservedHeight={460}>
@@ -40,15 +36,7 @@ export default function LockScreen(): ReactElement {
           />
         )}
       </Panel>
-      <Button
-        mode="text"
-        onPress={() => void dispatch(closeAccount("forgotPin"))}
-      >
-        Forgot PIN
-      </Button>
-      <MutedText variant="bodySmall" style={layout.centredText}>
-        That signs you out and erases nothing.
-      </MutedText>
+      <ForgotPinButton />
     </EntryLayout>
   );
 }

@@ -10,6 +10,11 @@ export const passkeysSupported = (): boolean => isSupported();
 /** Each platform names the same failures in its own way. */
 const EXPLANATIONS: [RegExp, string][] = [
   [
+    // The library refuses on iOS whenever biometrics can't be used, though the system would take the passcode.
+    /ERR_BIOMETRIC|Biometrics must be enabled/,
+    "Passkeys here need Face ID or Touch ID. Set one up and allow it for this app in the phone's settings, or use an email code.",
+  ],
+  [
     /InvalidState|excluded/i,
     "This device already has a passkey for your account.",
   ],

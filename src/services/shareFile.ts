@@ -16,11 +16,23 @@ const REMOVE_AFTER_MS = 5 * 60_000;
 
 const sharedFolder = (): Directory => new Directory(Paths.cache, "shared");
 
-function remove(folder: Directory): void {
+export function removeFolder(folder: Directory): void {
   if (folder.exists) folder.delete();
 }
 
-/** Offers a file in the share sheet. The copy made for it is removed soon after. */
+/** Offers a file in the share sheet. The folder made for it is removed soon after. */
+export async function shareThenRemove(
+  file: File,
+  folder: Directory,
+  mimeType: string,
+): Promise<void> {
+  try {
+    await duringOwnPrompt(() => shareAsync(file.uri, { mimeType }));
+  } finally {
+    setTimeout(() => removeFolder(folder), REMOVE_AFTER_MS);
+  }
+}
+
 export async function shareFile({
   name,
   mimeType,
@@ -29,19 +41,16 @@ export async function shareFile({
   const folder = new Directory(sharedFolder(), randomUUID());
   const file = new File(folder, name);
   try {
-    try {
-      folder.create({ intermediates: true });
-      file.write(bytes);
-    } catch (cause) {
-      failedToWrite(cause);
-    }
-    await duringOwnPrompt(() => shareAsync(file.uri, { mimeType }));
-  } finally {
-    setTimeout(() => remove(folder), REMOVE_AFTER_MS);
+    folder.create({ intermediates: true });
+    file.write(bytes);
+  } catch (cause) {
+    removeFolder(folder);
+    failedToWrite(cause);
   }
+  await shareThenRemove(file, folder, mimeType);
 }
 
 /** Removes the copies whose time hasn't come, or that a stopped app left. */
 export function removeSharedFiles(): void {
-  remove(sharedFolder());
+  removeFolder(sharedFolder());
 }

@@ -39,6 +39,8 @@ export interface OpenAccount extends StoreAccess {
   /** Aborts when the account closes. For effects beyond the store, such as a sound or a share sheet. */
   closed: AbortSignal;
   close(reason: CloseReason): void;
+  /** Stops every tab from taking more writing, until it is known whether the account was deleted. */
+  doubtDeletion(): void;
 }
 
 /** Holds whichever account is open. Only opening and closing one need it, and its `dispatch` is unguarded. */

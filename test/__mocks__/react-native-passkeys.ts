@@ -1,6 +1,7 @@
 import { createAuthenticator } from "@/server/__tests__/support/authenticator";
 
 import { onNewDevice } from "../device";
+import { SecurityLevel, sensor } from "./expo-local-authentication";
 
 /** The device's passkeys, whose signatures the real server checks. */
 export const authenticator = {
@@ -12,13 +13,18 @@ onNewDevice(() =>
   Object.assign(authenticator, { supported: true, cancels: false, keys: [] }),
 );
 
+const onIos = process.env.EXPO_OS === "ios";
+const coded = (code, message) => Object.assign(new Error(message), { code });
+
+const cancelled = () =>
+  onIos
+    ? coded("ERR_USER_CANCELLED", "The operation couldn't be completed.")
+    : new Error("UserCancelled");
+
 function askMember() {
-  if (authenticator.cancels)
-    throw new Error(
-      process.env.EXPO_OS === "ios"
-        ? "User cancelled the passkey interaction"
-        : "UserCancelled",
-    );
+  if (onIos && sensor.level !== SecurityLevel.BIOMETRIC_STRONG)
+    throw coded("ERR_BIOMETRIC", "Biometrics must be enabled");
+  if (authenticator.cancels) throw cancelled();
 }
 
 export const isSupported = () => authenticator.supported;
@@ -38,6 +44,7 @@ export async function create(options) {
 export async function get(options) {
   askMember();
   const key = authenticator.keys.at(-1);
-  if (!key) throw new Error("NoCredentials");
+  // Only Android has an error for this.
+  if (!key) throw onIos ? cancelled() : new Error("NoCredentials");
   return key.get(options);
 }

@@ -1,16 +1,18 @@
 import { act, screen } from "@testing-library/react-native";
-import { BackHandler } from "react-native";
+import { BackHandler, StyleSheet } from "react-native";
 
 import { duringOwnPrompt } from "@/src/services/ownPrompt";
 import { notify } from "@/src/store/slices/statusSlice";
 import { appSwitcher } from "@/test/__mocks__/expo-screen-capture";
 import { keychain, keychainFaults } from "@/test/__mocks__/expo-secure-store";
 import { launchApp, pass, see, tap, type, until, withApp } from "@/test/app";
+import { BODY, newReflection } from "@/test/journal";
 
 import {
   enterPin,
   expectLocked,
   expectOpen,
+  forgetPin,
   goTo,
   launchWithLock,
   leaveFor,
@@ -34,6 +36,7 @@ describe("wrong PINs", () => {
     await see("Wrong PIN. 1 try left.");
     await enterPin("0000");
     await see("Try again in 60 seconds.");
+    await see(/^Keep the app open/);
 
     await pass(59_000);
     expect(screen.getByRole("button", { name: "Unlock" })).toBeDisabled();
@@ -91,6 +94,38 @@ describe("wrong PINs", () => {
     await enterPin(PIN);
     await see(/storage may be full/);
     await expectLocked();
+  });
+});
+
+describe("a complete PIN", () => {
+  test("submits itself, and a tap on Unlock before or after that costs no second try", async () => {
+    await launchWithLock(0);
+    await leaveFor(1);
+    await type("PIN", "000");
+    await pass(2000);
+    await type("PIN", "0000");
+    await see("Wrong PIN. 4 tries left.");
+    await tap("Unlock");
+    await see("Wrong PIN. 4 tries left.");
+    await enterPin("0000");
+    await pass(2000);
+    await see("Wrong PIN. 3 tries left.");
+    await type("PIN", PIN);
+    await expectOpen();
+  });
+
+  test("that was stored without its length isn't cut short, and submits itself once it has been entered", async () => {
+    await launchWithLock(0);
+    keychain.set("lock", keychain.get("lock")!.replace('"pinLength":4,', ""));
+    await launchApp();
+    await type("PIN", PIN);
+    await pass(2000);
+    await expectLocked();
+    await tap("Unlock");
+    await expectOpen();
+    await launchApp();
+    await type("PIN", PIN);
+    await expectOpen();
   });
 });
 
@@ -174,6 +209,28 @@ describe("behind the lock", () => {
     await see("Something private");
   });
 
+  test("an open editor is out of sight, and its native views aren't destroyed", async () => {
+    await launchWithLock(0);
+    await newReflection("Only for me");
+    await leaveFor(1);
+    await expectLocked();
+    const field = screen.getByLabelText(BODY, { includeHiddenElements: true });
+    expect(field).not.toBeVisible();
+
+    // The renderer mounts nothing beneath `display: "none"`, except on Android.
+    let destroyed = false;
+    for (let view: any = field; view; view = view.parent)
+      destroyed ||=
+        process.env.EXPO_OS === "ios" &&
+        StyleSheet.flatten(view.props.style)?.display === "none";
+    expect(destroyed).toBe(false);
+
+    await enterPin(PIN);
+    await until(() =>
+      expect(screen.getByLabelText(BODY)).toHaveDisplayValue("Only for me"),
+    );
+  });
+
   test("a dialog is hidden, and keeps what was typed", async () => {
     await launchWithLock(0);
     await tap("Settings");
@@ -230,7 +287,7 @@ describe("the stored lock", () => {
     await launchApp();
     await tap("Try again");
     await expectLocked();
-    await tap("Forgot PIN");
+    await forgetPin();
     await until(() => expect(keychain.has("lock")).toBe(false));
     expect(keychain.has("credentials")).toBe(false);
   });

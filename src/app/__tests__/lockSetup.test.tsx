@@ -19,10 +19,12 @@ import {
   withApp,
 } from "@/test/app";
 
+import { goOnline } from "./support/account";
 import {
   enterPin,
   expectLocked,
   expectOpen,
+  forgetPin,
   goTo,
   launchWithLock,
   leaveFor,
@@ -59,6 +61,28 @@ describe("Lock setup", () => {
     await tap("Sign out");
     await signInAs(`other-${email}`);
     await see("Keep your journal private");
+  });
+
+  test("is offered again after Forgot PIN, which asks first", async () => {
+    const email = await firstSignIn();
+    await choosePin(PIN);
+    await expectOpen();
+    await goOnline(false);
+    await launchApp();
+    await tap("Forgot PIN");
+    await see(/Signing in again needs a connection/);
+    await see("This device is offline now.");
+    await tap("Cancel");
+    await expectLocked();
+
+    await goOnline(true);
+    await forgetPin();
+    await signInAs(email);
+    await choosePin("99887");
+    await expectOpen();
+    await launchApp();
+    await type("PIN", "99887");
+    await expectOpen();
   });
 
   test("takes 4 to 6 digits, entered twice", async () => {

@@ -2,7 +2,10 @@ import type { ReactElement } from "react";
 
 import { useAppSelector } from "@/src/hooks/useStore";
 import { countOf } from "@/src/lib/words";
-import type { CloseReason } from "@/src/store/slices/accountSlice";
+import type {
+  CloseReason,
+  HiddenEntries,
+} from "@/src/services/account/signOutCleanup";
 
 import Callout from "../common/Callout";
 
@@ -12,17 +15,20 @@ const MESSAGES: Record<CloseReason, string> = {
   expired:
     "You were signed out. Nothing was erased: your entries come back when you do.",
   forgotPin:
-    "You're signed out, and nothing was erased. Once you're back, set a new PIN in Settings.",
+    "You're signed out, and nothing was erased. Sign in again to set a new PIN.",
 };
+
+function describe(hidden: HiddenEntries | null): string {
+  if (hidden?.all)
+    return " The server couldn't confirm your entries, so they stay on this device, hidden until you come back.";
+  return hidden?.unsent
+    ? ` This device keeps ${countOf(hidden.unsent, "unsent entry", "unsent entries")} hidden until you come back.`
+    : "";
+}
 
 /** Says why the member is back on Welcome, and what became of their entries. */
 export default function ClosedNotice(): ReactElement | null {
   const reason = useAppSelector((state) => state.account.closedBecause);
-  const kept = useAppSelector((state) => state.account.hiddenUnsent);
-  if (!reason) return null;
-  const unsent =
-    kept > 0
-      ? ` This device keeps ${countOf(kept, "unsent entry", "unsent entries")} hidden until you come back.`
-      : "";
-  return <Callout message={MESSAGES[reason] + unsent} />;
+  const hidden = useAppSelector((state) => state.account.hidden);
+  return reason && <Callout message={MESSAGES[reason] + describe(hidden)} />;
 }

@@ -1,22 +1,26 @@
 import { useState, type ReactElement } from "react";
 
+import type { Exporter } from "@/src/hooks/useExport";
 import { useAppDispatch } from "@/src/hooks/useStore";
 import { useTask } from "@/src/hooks/useTask";
 import { plain } from "@/src/lib/typed";
-import { deleteAccount } from "@/src/store/thunks/dataControls";
+import { deleteAccount } from "@/src/store/thunks/deleteAccount";
 
 import Confirm from "../common/Confirm";
 import Field from "../common/Field";
+import ExportButtons from "./ExportButtons";
 
 const WORD = "DELETE";
 
 interface Props {
   email: string;
+  exporter: Exporter;
   onDismiss(): void;
 }
 
 export default function DeleteAccountDialog({
   email,
+  exporter,
   onDismiss,
 }: Props): ReactElement {
   const dispatch = useAppDispatch();
@@ -27,6 +31,7 @@ export default function DeleteAccountDialog({
     void task.run(async () => {
       if (plain(typed) !== WORD)
         throw new Error(`Type ${WORD} in capitals to go on.`);
+      if (exporter.running) throw new Error("Wait for the export to finish.");
       await dispatch(deleteAccount());
     });
   }
@@ -34,12 +39,13 @@ export default function DeleteAccountDialog({
   return (
     <Confirm
       title="Delete your account?"
-      message={`Every session, check-in, reflection and voice note of ${email} is removed from the server and from this device. This cannot be undone.`}
+      message={`Every session, check-in, reflection and voice note of ${email} is removed from the server and from this device. This cannot be undone, so export what you want to have first.`}
       action="Delete for good"
       busy={task.busy}
       onConfirm={submit}
       onCancel={onDismiss}
     >
+      <ExportButtons exporter={exporter} />
       <Field
         label={`Type ${WORD}`}
         value={typed}

@@ -1,8 +1,10 @@
+import { HeaderHeightContext } from "@react-navigation/elements";
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { Text, useTheme } from "react-native-paper";
-import { SafeAreaView } from "react-native-safe-area-context";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { useKeyboardOpen } from "@/src/hooks/useKeyboardOpen";
 import { APP_NAME } from "@/src/lib/product";
 import { layout } from "@/src/ui/styles/layout";
 
@@ -29,34 +31,40 @@ export default function EntryLayout({
   children,
 }: Props): ReactElement {
   const { colors } = useTheme();
+  const { top } = useSafeAreaInsets();
+  // Above a small phone's keyboard, only the title and the controls fit.
+  const typing = useKeyboardOpen();
   const room = useWindowDimensions().height - reservedHeight;
   return (
-    <SafeAreaView edges={["top"]} style={layout.fill}>
-      <Page>
-        <View style={[layout.centred, styles.hero]}>
-          {room >= SMALLEST_EMBLEM && (
-            <Emblem
-              size={Math.min(room, LARGEST_EMBLEM)}
-              color={colors.primary}
-            />
-          )}
-          <MutedText variant="labelLarge">{APP_NAME}</MutedText>
-          <Text
-            role="heading"
-            variant="headlineSmall"
-            style={layout.centredText}
-          >
-            {title}
-          </Text>
-          {words && (
-            <MutedText variant="bodyLarge" style={layout.centredText}>
-              {words}
-            </MutedText>
-          )}
-        </View>
-        <View style={styles.controls}>{children}</View>
-      </Page>
-    </SafeAreaView>
+    <View style={[layout.fill, { paddingTop: top }]}>
+      {/* The status bar is all that stands above the page. */}
+      <HeaderHeightContext value={top}>
+        <Page>
+          <View style={[layout.centred, styles.hero]}>
+            {!typing && room >= SMALLEST_EMBLEM && (
+              <Emblem
+                size={Math.min(room, LARGEST_EMBLEM)}
+                color={colors.primary}
+              />
+            )}
+            {!typing && <MutedText variant="labelLarge">{APP_NAME}</MutedText>}
+            <Text
+              role="heading"
+              variant="headlineSmall"
+              style={layout.centredText}
+            >
+              {title}
+            </Text>
+            {!typing && words && (
+              <MutedText variant="bodyLarge" style={layout.centredText}>
+                {words}
+              </MutedText>
+            )}
+          </View>
+          <View style={styles.controls}>{children}</View>
+        </Page>
+      </HeaderHeightContext>
+    </View>
   );
 }
 

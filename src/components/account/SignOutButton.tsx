@@ -4,8 +4,7 @@ import { useState, type ReactElement } from "react";
 import { useAppDispatch } from "@/src/hooks/useStore";
 import { useTask } from "@/src/hooks/useTask";
 import { countOf } from "@/src/lib/words";
-import { closeAccount } from "@/src/store/thunks/account";
-import { signOutIfSynced } from "@/src/store/thunks/dataControls";
+import { signOut } from "@/src/store/thunks/signOut";
 
 import Button from "../common/Button";
 import Confirm from "../common/Confirm";
@@ -17,8 +16,10 @@ export default function SignOutButton(): ReactElement {
   const [unsent, setUnsent] = useState(0);
   const task = useTask();
 
-  function start(): void {
-    void task.run(async () => setUnsent(await dispatch(signOutIfSynced())));
+  function start(leaveUnsent = false): void {
+    void task.run(async () =>
+      setUnsent(await dispatch(signOut({ leaveUnsent }))),
+    );
   }
 
   return (
@@ -33,7 +34,8 @@ export default function SignOutButton(): ReactElement {
           message={`${countOf(unsent, "entry hasn't", "entries haven't")} synced yet. What is unsent stays on this device, hidden, and is sent when you sign in here again.`}
           action="Sign out now"
           destructive={false}
-          onConfirm={() => void dispatch(closeAccount("signedOut"))}
+          busy={task.busy}
+          onConfirm={() => start(true)}
           onCancel={() => setUnsent(0)}
         />
       )}

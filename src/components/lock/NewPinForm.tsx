@@ -40,7 +40,7 @@ export default function NewPinForm({
         onChangeText={setPin}
         error={errorOf("pin")}
         hint="4 to 6 digits"
-        onSubmitEditing={submit}
+        onSubmitEditing={again ? submit : undefined}
       />
       <PinField
         label="Confirm PIN"

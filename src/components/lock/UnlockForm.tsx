@@ -2,10 +2,11 @@ import { mdiFingerprint } from "@mdi/js";
 import { useEffect, useEffectEvent, useState, type ReactElement } from "react";
 import { AppState } from "react-native";
 
+import { useAutoSubmit } from "@/src/hooks/useAutoSubmit";
 import { usePinWait } from "@/src/hooks/usePinWait";
 import { useAppDispatch, useAppSelector } from "@/src/hooks/useStore";
 import { useTask } from "@/src/hooks/useTask";
-import { pinSchema } from "@/src/lib/lock/pin";
+import { isCompletePin, pinSchema } from "@/src/lib/lock/pin";
 import { countOf } from "@/src/lib/words";
 import { isOwnPromptOpen } from "@/src/services/ownPrompt";
 import { checkBiometrics, checkPin } from "@/src/store/thunks/lock";
@@ -29,7 +30,9 @@ export default function UnlockForm({
   const biometric = useAppSelector(
     (state) => state.lock.settings?.method === "biometric",
   );
+  const pinLength = useAppSelector((state) => state.lock.settings?.pinLength);
   const waitS = usePinWait();
+  const waiting = waitS > 0;
   const task = useTask();
   const [typed, setTyped] = useState("");
 
@@ -40,6 +43,8 @@ export default function UnlockForm({
   const tryBiometrics = (): void => attempt(() => dispatch(checkBiometrics()));
 
   function tryPin(): void {
+    // A tap that follows the automatic submit leaves its answer in view.
+    if (typed === "" && (task.error || waiting)) return;
     attempt(() => {
       const { data, error } = pinSchema.safeParse(typed);
       if (error) throw new Error(error.issues[0]?.message);
@@ -47,6 +52,11 @@ export default function UnlockForm({
       return dispatch(checkPin(data));
     });
   }
+  useAutoSubmit(
+    typed,
+    isCompletePin(typed, pinLength) && !waiting && !task.busy,
+    tryPin,
+  );
 
   // The prompt is offered once each time the member arrives. Closing it isn't an arrival.
   const offerBiometrics = useEffectEvent(() => biometric && tryBiometrics());
@@ -63,7 +73,6 @@ export default function UnlockForm({
     return () => appState.remove();
   }, []);
 
-  const waiting = waitS > 0;
   return (
     <>
       <PinField
@@ -80,6 +89,9 @@ export default function UnlockForm({
           <ErrorText>Too many wrong PINs.</ErrorText>
           <MutedText role="timer">
             Try again in {countOf(waitS, "second")}.
+          </MutedText>
+          <MutedText>
+            Keep the app open: the wait only counts down here.
           </MutedText>
         </>
       )}

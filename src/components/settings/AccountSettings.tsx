@@ -1,49 +1,42 @@
-import { mdiAccountOutline, mdiDeleteOutline, mdiTrayArrowDown } from "@mdi/js";
+import { mdiAccountOutline, mdiDeleteOutline } from "@mdi/js";
 import { useState, type ReactElement } from "react";
 
-import { useAppDispatch, useAppSelector } from "@/src/hooks/useStore";
-import { useTask } from "@/src/hooks/useTask";
+import { useExport } from "@/src/hooks/useExport";
+import { useAppSelector } from "@/src/hooks/useStore";
 import { countOf } from "@/src/lib/words";
 import { selectOutboxCounts } from "@/src/store/selectors/records";
-import { exportData } from "@/src/store/thunks/dataControls";
 
 import DeleteAccountDialog from "../account/DeleteAccountDialog";
+import ExportButtons from "../account/ExportButtons";
 import SignOutButton from "../account/SignOutButton";
+import SignOutOthersButton from "../account/SignOutOthersButton";
 import Button from "../common/Button";
-import ErrorText from "../common/ErrorText";
 import Section from "../common/Section";
 import SettingRow from "../common/SettingRow";
 
 export default function AccountSettings(): ReactElement {
-  const dispatch = useAppDispatch();
   const email = useAppSelector((state) => state.account.user?.email ?? "");
   const unsent = useAppSelector((state) => selectOutboxCounts(state).unsent);
-  const exporting = useTask();
+  const loaded = useAppSelector((state) => state.records.loaded);
+  const exporter = useExport();
   const [deleting, setDeleting] = useState(false);
 
   return (
-    <Section
-      title="Account and data"
-      hint="The export is one JSON file. It lists your voice notes, and each can be saved from its reflection."
-    >
+    <Section title="Account and data">
       <SettingRow
         icon={mdiAccountOutline}
         title={email}
         state={
           unsent > 0
             ? `${countOf(unsent, "entry", "entries")} waiting to sync`
-            : "Nothing waiting to sync"
+            : loaded
+              ? "Nothing waiting to sync"
+              : "Checking…"
         }
       />
-      <Button
-        icon={mdiTrayArrowDown}
-        busy={exporting.busy}
-        onPress={() => void exporting.run(() => dispatch(exportData()))}
-      >
-        Export my data
-      </Button>
-      <ErrorText>{exporting.error}</ErrorText>
+      {!deleting && <ExportButtons exporter={exporter} />}
       <SignOutButton />
+      <SignOutOthersButton />
       <Button
         icon={mdiDeleteOutline}
         destructive
@@ -54,6 +47,7 @@ export default function AccountSettings(): ReactElement {
       {deleting && (
         <DeleteAccountDialog
           email={email}
+          exporter={exporter}
           onDismiss={() => setDeleting(false)}
         />
       )}

@@ -8,6 +8,11 @@ export const pinSchema = z
   .string(BAD_PIN)
   .check(z.overwrite(asciiDigits), z.regex(/^\d{4,6}$/, BAD_PIN));
 
+/** Whether no more digits are to come. A PIN of unknown length may be as long as any. */
+export function isCompletePin(typed: string, length = 6): boolean {
+  return (pinSchema.safeParse(typed).data?.length ?? 0) >= length;
+}
+
 export const newPinSchema = z
   .object({ pin: pinSchema, again: z.string().check(z.overwrite(asciiDigits)) })
   .check(

@@ -11,6 +11,8 @@ export const lockSettingsSchema = z.object({
   method: z.enum(["biometric", "pin"]),
   pinHash: z.string(),
   pinSalt: z.string(),
+  /** Unknown for a PIN that 0.1.0 stored, until it is next entered. */
+  pinLength: z.optional(z.int()),
   timeoutMin: z.literal(LOCK_TIMEOUTS),
   failedCount: z.int(),
   /** Tells one wait from another. The clock can be changed, so this never ends a wait. */

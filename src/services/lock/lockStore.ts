@@ -2,8 +2,11 @@ import { lockSettingsSchema, type LockSettings } from "@/src/lib/lock/settings";
 
 import { exclusively } from "../storage/exclusive";
 import { secretMap } from "../storage/secretMap";
+import { biometrics } from "./biometrics";
 
-/** By user id. An account whose sign-in ended by itself keeps its lock while another is in use. */
+type Locks = Record<string, LockSettings>;
+
+/** By user id. A lock stays with its account while that is signed out. */
 const locks = secretMap("lock", lockSettingsSchema);
 
 /** Null when the account has no lock. Rejects when that can't be told. */
@@ -27,12 +30,20 @@ export function withLock<T>(
   });
 }
 
-/** For an account that has been signed out. Locks that can't be read go too, or nobody could get in again. */
-export function removeLock(userId: string): Promise<void> {
+function dropLock(userId: string, others: () => Promise<Locks>): Promise<void> {
   return exclusively("lock", async () => {
-    const { [userId]: _removed, ...others } = await locks
-      .read()
-      .catch((): Record<string, LockSettings> => ({}));
-    await locks.write(others);
+    const { [userId]: _removed, ...rest } = await others();
+    await locks.write(rest);
+    await biometrics.forget(userId);
   });
+}
+
+/** For an account that is being erased. If the locks can't be read, the other accounts' stay as they are. */
+export function removeLock(userId: string): Promise<void> {
+  return dropLock(userId, locks.read).catch(() => undefined);
+}
+
+/** For Forgot PIN. Locks that can't be read go too, or nobody could get in again. */
+export function resetLock(userId: string): Promise<void> {
+  return dropLock(userId, () => locks.read().catch(() => ({})));
 }

@@ -6,7 +6,7 @@ import {
 
 import type { LockSettings } from "@/src/lib/lock/settings";
 
-type HashedPin = Pick<LockSettings, "pinHash" | "pinSalt">;
+type HashedPin = Pick<LockSettings, "pinHash" | "pinSalt" | "pinLength">;
 
 const SALT_BYTES = 16;
 
@@ -18,7 +18,11 @@ export async function hashPin(pin: string): Promise<HashedPin> {
     getRandomValues(new Uint8Array(SALT_BYTES)),
     (byte) => byte.toString(16).padStart(2, "0"),
   ).join("");
-  return { pinSalt, pinHash: await hashOf(pin, pinSalt) };
+  return {
+    pinSalt,
+    pinHash: await hashOf(pin, pinSalt),
+    pinLength: pin.length,
+  };
 }
 
 export async function pinMatches(

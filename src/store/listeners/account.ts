@@ -1,33 +1,49 @@
+import { isAnyOf } from "@reduxjs/toolkit";
+import { AppState } from "react-native";
+
+import { removeLeftoverArchives } from "@/src/services/archive/leftovers";
 import { watchConnection } from "@/src/services/connection";
-import { revokeRetiredTokens } from "@/src/services/signOutCleanup";
 import { removeSharedFiles } from "@/src/services/shareFile";
 
 import { accountClosed, accountOpened } from "../slices/accountSlice";
-import { rowsLoaded } from "../slices/recordsSlice";
-import { connectionChanged } from "../slices/statusSlice";
+import { appReturned, connectionChanged } from "../slices/statusSlice";
+import { reviewClosedAccounts } from "../thunks/closedAccounts";
 import { recoverRecordings } from "../thunks/unfinishedRecordings";
 import type { Listen } from "../types";
 
-/** Finishes what a sign-out without a connection, or an app stopped while sharing or recording, left undone. */
+/** Looks after the accounts that are closed, and finishes what a stopped app left undone. */
 export function listenForAccount(listen: Listen): void {
   listen({
     actionCreator: accountClosed,
-    async effect(_action, { extra, take }) {
-      const stopWatching = watchConnection((online) => {
-        if (online) void extra.slot.closing.then(revokeRetiredTokens);
-      });
+    async effect(_action, { dispatch, take }) {
+      const review = (): void => void dispatch(reviewClosedAccounts());
+      const stopWatching = watchConnection((online) => online && review());
+      const appState = AppState.addEventListener(
+        "change",
+        (state) => state === "active" && review(),
+      );
       await take(accountOpened.match);
       stopWatching();
+      appState.remove();
     },
   });
 
   listen({
-    actionCreator: connectionChanged,
-    effect: ({ payload: online }) =>
-      online ? revokeRetiredTokens() : undefined,
+    matcher: isAnyOf(connectionChanged, appReturned),
+    async effect(_action, { dispatch, getState }) {
+      if (getState().status.online) await dispatch(reviewClosedAccounts());
+    },
   });
 
-  listen({ actionCreator: rowsLoaded, effect: removeSharedFiles });
+  listen({
+    predicate: (_action, state, before) =>
+      before.account.status === "opening" && state.account.status !== "opening",
+    async effect() {
+      removeSharedFiles();
+      await removeLeftoverArchives();
+    },
+  });
+
   listen({
     actionCreator: accountOpened,
     effect: (_action, { extra }) => extra.account.dispatch(recoverRecordings()),

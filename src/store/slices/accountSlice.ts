@@ -5,7 +5,10 @@ import {
 } from "@reduxjs/toolkit";
 
 import type { User } from "@/src/lib/schemas/account";
-import type { CloseReason } from "@/src/services/signOutCleanup";
+import type {
+  CloseReason,
+  HiddenEntries,
+} from "@/src/services/account/signOutCleanup";
 
 export type { CloseReason };
 
@@ -13,15 +16,22 @@ interface AccountState {
   status: "opening" | "signedOut" | "signedIn";
   user: User | null;
   closedBecause: CloseReason | null;
-  /** How many unsent records the last sign-out left hidden on the device. */
-  hiddenUnsent: number;
+  closedUserId: string | null;
+  hidden: HiddenEntries | null;
+  /** Delete account may have reached the server, which hasn't answered since. */
+  deletionUnconfirmed: boolean;
+  /** The ids of this address's earlier accounts, which the device has and the server has lost. */
+  stranded: string[];
 }
 
 const initialState: AccountState = {
   status: "opening",
   user: null,
   closedBecause: null,
-  hiddenUnsent: 0,
+  closedUserId: null,
+  hidden: null,
+  deletionUnconfirmed: false,
+  stranded: [],
 };
 
 /** The last moment at which the open account can be written to. */
@@ -34,21 +44,34 @@ export const accountSlice = createSlice({
   name: "account",
   initialState,
   reducers: {
-    accountOpened: (_state, { payload }: PayloadAction<User>) => ({
+    accountOpened: (state, { payload }: PayloadAction<User>) => ({
       ...initialState,
       status: "signedIn" as const,
       user: payload,
+      deletionUnconfirmed: state.deletionUnconfirmed,
     }),
-    accountClosed: (
-      _state,
-      { payload }: PayloadAction<CloseReason | null>,
-    ) => ({
+    accountClosed: (state, { payload }: PayloadAction<CloseReason | null>) => ({
       ...initialState,
       status: "signedOut" as const,
       closedBecause: payload,
+      closedUserId: state.user?.id ?? null,
     }),
-    unsentHidden(state, { payload }: PayloadAction<number>) {
-      state.hiddenUnsent = payload;
+    entriesHidden(state, { payload }: PayloadAction<HiddenEntries | null>) {
+      state.hidden = payload;
+    },
+    closedAccountErased(state, { payload }: PayloadAction<string>) {
+      if (state.closedUserId !== payload) return;
+      state.closedBecause = "deleted";
+      state.hidden = null;
+    },
+    deletionDoubted(state, { payload }: PayloadAction<boolean>) {
+      state.deletionUnconfirmed = payload;
+    },
+    strandedAccountFound(state, { payload }: PayloadAction<string>) {
+      if (!state.stranded.includes(payload)) state.stranded.push(payload);
+    },
+    strandedAccountGone(state, { payload }: PayloadAction<string>) {
+      state.stranded = state.stranded.filter((id) => id !== payload);
     },
     userChanged(state, { payload }: PayloadAction<User>) {
       if (state.user?.id === payload.id) state.user = payload;
@@ -56,5 +79,13 @@ export const accountSlice = createSlice({
   },
 });
 
-export const { accountOpened, accountClosed, unsentHidden, userChanged } =
-  accountSlice.actions;
+export const {
+  accountOpened,
+  accountClosed,
+  entriesHidden,
+  closedAccountErased,
+  deletionDoubted,
+  strandedAccountFound,
+  strandedAccountGone,
+  userChanged,
+} = accountSlice.actions;

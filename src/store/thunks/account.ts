@@ -1,8 +1,13 @@
 import { messageOf } from "@/src/lib/errors";
 import type { Credentials } from "@/src/lib/schemas/account";
 import type { RecordKind } from "@/src/lib/vocabulary";
+import { hasDeletionMark } from "@/src/services/account/deletionMark";
+import { rememberAccount } from "@/src/services/account/knownAccounts";
+import {
+  cleanUpAfterSignOut,
+  type Closing,
+} from "@/src/services/account/signOutCleanup";
 import { createApi } from "@/src/services/api/client";
-import { cleanUpAfterSignOut } from "@/src/services/signOutCleanup";
 import { openAccountStorage } from "@/src/services/storage/accountStorage";
 import {
   readCredentials,
@@ -17,7 +22,8 @@ import {
   accountClosed,
   accountClosing,
   accountOpened,
-  unsentHidden,
+  deletionDoubted,
+  entriesHidden,
   type CloseReason,
 } from "../slices/accountSlice";
 import { progressLearned } from "../slices/progressSlice";
@@ -28,7 +34,9 @@ import { loadLock } from "./loadLock";
 import { exchangeProgress, readProgress } from "./progress";
 
 type TabMessage =
-  { kind: RecordKind; ids: string[] } | { closed: CloseReason; token: string };
+  | { kind: RecordKind; ids: string[] }
+  | { closed: CloseReason; token: string }
+  | { deletionUnconfirmed: true };
 
 /** Ties one account's storage, API and outbox to the store, until it closes. */
 function connect(
@@ -43,9 +51,10 @@ function connect(
   const tabs = openTabChannel<TabMessage>(`account-${user.id}`, (message) => {
     if ("kind" in message)
       void storage.tables[message.kind].refresh(message.ids);
+    else if ("deletionUnconfirmed" in message) dispatch(deletionDoubted(true));
     // One token's end says nothing of a later sign-in.
     else if (message.closed !== "expired" || message.token === token)
-      dispatch(closeAccount(message.closed, { following: true }));
+      void dispatch(closeAccount(message.closed, { following: true }));
   });
   const storage = openAccountStorage(user.id, {
     changed(kind, ids) {
@@ -81,12 +90,16 @@ function connect(
     finishingEditors: new Set(),
     closed: open.signal,
     close,
+    doubtDeletion() {
+      dispatch(deletionDoubted(true));
+      tabs.tell({ deletionUnconfirmed: true });
+    },
   };
   return account;
 }
 
-/** Home waits this long for the stored streak, and no longer. */
-const PROGRESS_WAIT_MS = 500;
+/** Home waits this long for the account's storage, and no longer. */
+const STORAGE_WAIT_MS = 500;
 
 function openAccount(
   credentials: Credentials,
@@ -99,10 +112,18 @@ function openAccount(
       (progress) => progress && account.dispatch(progressLearned(progress)),
       () => account.dispatch(unreadableRowsChanged(true)),
     );
+    const markRead = hasDeletionMark(account.storage.documents).then(
+      (marked) => marked && account.dispatch(deletionDoubted(true)),
+    );
+    // If storage is full, a later launch notes it.
+    rememberAccount(credentials.user).catch(() => undefined);
     await Promise.all([
       ready,
       dispatch(loadLock(account, justSignedIn)),
-      Promise.race([progressShown, wait(PROGRESS_WAIT_MS)]),
+      Promise.race([
+        Promise.all([progressShown, markRead]),
+        wait(STORAGE_WAIT_MS),
+      ]),
     ]);
     slot.open = account;
     dispatch(accountOpened(credentials.user));
@@ -134,11 +155,11 @@ export function enterAccount(
 
 /**
  * Hides the account's records and returns to Welcome. What is removed from the device depends on
- * `reason`. A tab is `following` when it closes because another one did.
+ * `reason` and `closing`.
  */
 export function closeAccount(
   reason: CloseReason,
-  { following = false } = {},
+  closing: Closing = {},
 ): AppThunk<Promise<void>> {
   return async (_dispatch, _getState, { current: account, slot }) => {
     if (!account || account !== slot.open) return;
@@ -147,8 +168,8 @@ export function closeAccount(
     slot.open = null;
     account.close(reason);
 
-    slot.closing = cleanUpAfterSignOut(account, reason, following).then(
-      (kept) => dispatch(unsentHidden(kept)),
+    slot.closing = cleanUpAfterSignOut(account, reason, closing).then(
+      (hidden) => dispatch(entriesHidden(hidden)),
       (error) => dispatch(notify(messageOf(error))),
     );
     dispatch(accountClosed(reason));

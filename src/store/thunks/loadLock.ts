@@ -1,6 +1,5 @@
-import * as z from "zod/mini";
-
 import { readLock, withLock } from "@/src/services/lock/lockStore";
+import { takeSetupOffer } from "@/src/services/lock/setupOffer";
 import { isSignedInHere } from "@/src/services/storage/credentials";
 
 import {
@@ -10,8 +9,6 @@ import {
   setupOfferChanged,
 } from "../slices/lockSlice";
 import type { AppThunk, OpenAccount } from "../types";
-
-const OFFERED_KEY = "lockOffered";
 
 /** Reads the lock of an account that is opening. A sign-in is as good as the PIN. */
 export function loadLock(
@@ -24,11 +21,8 @@ export function loadLock(
     if (!justSignedIn) return;
     dispatch(lockOpened());
 
-    if (await documents.read(OFFERED_KEY, z.boolean()).catch(() => true))
-      return;
-    dispatch(setupOfferChanged(settings === null));
-    // If this can't be stored, the offer is only made again.
-    documents.write(OFFERED_KEY, true).catch(() => undefined);
+    if (await takeSetupOffer(documents))
+      dispatch(setupOfferChanged(settings === null));
   };
 }
 
@@ -37,7 +31,7 @@ export function reloadLock(): AppThunk<Promise<void>> {
   return async (dispatch, getState, { account: { userId } }) => {
     await withLock(userId, async (stored) => {
       const { settings, unreadable } = getState().lock;
-      // A lock that went with a sign-out in another tab wasn't turned off.
+      // A lock that went with Forgot PIN in another tab wasn't turned off.
       const lost =
         !stored && (settings || unreadable) && !(await isSignedInHere(userId));
       dispatch(lost ? lockUnreadable() : lockLearned(stored));

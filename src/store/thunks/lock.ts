@@ -56,7 +56,7 @@ export function checkPin(pin: string): AppThunk<Promise<boolean>> {
         const counted = afterWrongPin(settings, new Date());
         await save(counted);
         if (await pinMatches(pin, settings)) {
-          await save({ ...settings, ...NO_FAILURES });
+          await save({ ...settings, ...NO_FAILURES, pinLength: pin.length });
           return true;
         }
         if (counted.lockedUntil) return false;

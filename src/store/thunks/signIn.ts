@@ -1,11 +1,16 @@
 import type { Credentials } from "@/src/lib/schemas/account";
+import { forgetPendingSignIn } from "@/src/services/account/pendingSignIn";
 import { createApi } from "@/src/services/api/client";
 
 import type { AppThunk } from "../types";
 import { enterAccount } from "./account";
 
-export function sendCode(email: string): AppThunk<Promise<void>> {
-  return () => createApi()("POST", "/auth/email-code", { data: { email } });
+export function sendCode(
+  email: string,
+  signal: AbortSignal,
+): AppThunk<Promise<void>> {
+  return () =>
+    createApi()("POST", "/auth/email-code", { data: { email }, signal });
 }
 
 /** Ends a sign-in of any kind: `proof` is the body that `path` needs. */
@@ -19,5 +24,6 @@ export function signIn(path: string, proof: object): AppThunk<Promise<void>> {
         }),
       ),
     );
+    forgetPendingSignIn();
   };
 }

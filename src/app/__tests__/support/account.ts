@@ -1,10 +1,17 @@
+import { randomUUID } from "node:crypto";
+import { readFileSync } from "node:fs";
+
 import { act } from "@testing-library/react-native";
 
+import { openAccountStorage } from "@/src/services/storage/accountStorage";
 import { selectOutboxCounts } from "@/src/store/selectors/records";
-import { saveMood } from "@/src/store/thunks/records";
+import { saveMood, saveReflection } from "@/src/store/thunks/records";
 import { disk } from "@/test/__mocks__/@react-native-async-storage/async-storage";
 import { setConnected } from "@/test/__mocks__/@react-native-community/netinfo";
-import { until } from "@/test/app";
+import { files } from "@/test/__mocks__/expo-file-system";
+import { keychain } from "@/test/__mocks__/expo-secure-store";
+import { tap, type, until } from "@/test/app";
+import { standIn } from "@/test/standIn";
 
 export const goOnline = (online) => act(async () => setConnected(online));
 
@@ -38,3 +45,43 @@ export const notesStored = (user) =>
     .filter(([key]) => key.startsWith("moods:"))
     .map(([, text]) => JSON.parse(text).value.record.note)
     .sort();
+
+export const notesOnServer = async (token) =>
+  (await standIn.records("moods", token)).map(({ note }) => note).sort();
+
+export const VOICE = readFileSync(
+  "src/services/sync/__tests__/samples/silence.m4a",
+);
+
+/** Saves a reflection with a voice note. */
+export async function speak({ store, user }) {
+  const voicePath = `${randomUUID()}.m4a`;
+  await openAccountStorage(user.id).voices.write(voicePath, VOICE);
+  const now = new Date().toISOString();
+  const reflection: any = {
+    id: randomUUID(),
+    body: "Spoken ✨",
+    voicePath,
+    voiceDurationS: 1,
+    createdAt: now,
+    updatedAt: now,
+  };
+  await act(() => store.dispatch(saveReflection(null, reflection)));
+  return reflection;
+}
+
+export async function askToDelete(word = "DELETE") {
+  await tap("Settings");
+  await tap("Delete account");
+  await type("Type DELETE", word);
+  await tap("Delete for good");
+}
+
+export const deleteElsewhere = async ({ email }) =>
+  standIn.call("DELETE", "/account", await standIn.signIn(email));
+
+export const expectNothingLeft = (user) =>
+  until(() => {
+    expect([rowsOf(user).size, files.size, keychain.size]).toEqual([0, 0, 0]);
+    expect([...disk.rows("device")].join()).not.toContain(user.id);
+  });

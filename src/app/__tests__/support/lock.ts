@@ -29,6 +29,11 @@ export async function enterPin(pin, submit = "Unlock") {
   await tap(submit);
 }
 
+export async function forgetPin() {
+  await tap("Forgot PIN");
+  await tap("Sign out");
+}
+
 export const expectLocked = () =>
   until(() => {
     expect(screen.getByText("Locked")).toBeOnTheScreen();
