@@ -1,23 +1,20 @@
 import { createSerialQueue, type SerialQueue } from "../src/lib/serialQueue";
 import { busy } from "./errors";
 
-/** Takes a share, or throws `busy`. What it returns gives the share back, and is called once. */
-export type Capacity = (share?: {
-  key?: string;
-  amount?: number;
-}) => () => void;
+/** Takes a place, or throws `busy`. What it returns gives the place back, and is called once. */
+export type Capacity = (key?: string) => () => void;
 
-/** Each key can hold up to `limit` at a time. */
+/** Each key has `limit` places. */
 export function createCapacity(limit: number): Capacity {
-  const held = new Map<string, number>();
-  return ({ key = "", amount = 1 } = {}) => {
-    const total = (held.get(key) ?? 0) + amount;
-    if (total > limit) throw busy();
-    held.set(key, total);
+  const taken = new Map<string, number>();
+  return (key = "") => {
+    const count = taken.get(key) ?? 0;
+    if (count >= limit) throw busy();
+    taken.set(key, count + 1);
     return () => {
-      const left = held.get(key)! - amount;
-      if (left > 0) held.set(key, left);
-      else held.delete(key);
+      const left = taken.get(key)! - 1;
+      if (left > 0) taken.set(key, left);
+      else taken.delete(key);
     };
   };
 }

@@ -1,15 +1,14 @@
 import assert from "node:assert/strict";
-import { execFileSync, spawnSync } from "node:child_process";
+import { spawnSync } from "node:child_process";
 import { join } from "node:path";
 import { it } from "node:test";
 
 import { clientOf, refusal } from "./support/client";
-import { stepsIn } from "./support/docs";
+import { backupSteps } from "./support/docs";
 import {
   createPostgresDatabase,
   isSuperuser,
   onEachEngine,
-  POSTGRES_URL,
 } from "./support/engines";
 import { tempFolder } from "./support/folders";
 import { aRecording } from "./support/recordings";
@@ -19,7 +18,7 @@ import { startServer } from "./support/testServer";
 const has = (program) => spawnSync(program, ["--version"]).status === 0;
 
 onEachEngine("the manual's backup and restore", (engine) => {
-  it("bring back records and voice notes, and devices notice what was lost", async (t) => {
+  it("bring back records and voice notes, sign everyone out, and devices notice what was lost", async (t) => {
     const onPostgres = engine === "postgres";
     const program = onPostgres ? "pg_dump" : "sqlite3";
     if (!has(program)) return t.skip(`needs ${program}`);
@@ -34,18 +33,9 @@ onEachEngine("the manual's backup and restore", (engine) => {
       DATA_DIR: join(folder, "data"),
       BACKUP: join(folder, "backup"),
       DATABASE_URL: database?.url,
+      ADMIN_URL: database?.adminUrl,
     };
-    if (database)
-      env.ADMIN_URL = Object.assign(new URL(POSTGRES_URL), {
-        pathname: new URL(database.url).pathname,
-      }).href;
-    const [backUp, restore] = stepsIn(
-      "server.md",
-      onPostgres ? "On PostgreSQL" : "On SQLite",
-    ).map(
-      (steps) => () =>
-        execFileSync("sh", ["-ec", steps], { env: { ...process.env, ...env } }),
-    );
+    const { backUp, restore } = backupSteps(engine);
     let server = await startServer(env);
     t.after(() => server.stop().then(database?.drop));
 
@@ -55,16 +45,42 @@ onEachEngine("the manual's backup and restore", (engine) => {
     await phone.save("reflections", kept);
     await phone.put(`/reflections/${kept.id}/voice`, audio);
     const early = await phone.pull("reflections");
-    backUp();
+    const { email } = phone.user;
+    const stolen = await server.signIn(email);
+    const left = await server.signIn();
+    await left.delete("/account");
+    await server.post("/auth/email-code", { email });
+    const usedCode = { email, code: server.codes.get(email) };
+    await backUp(env);
+    await server.post("/auth/verify", usedCode);
+    await phone.post("/auth/sign-out-others");
+    const newcomer = await server.signIn();
     await phone.save("reflections", lost);
     await phone.delete(`/reflections/${kept.id}/voice`);
     const late = await phone.pull("reflections");
 
     await server.stop();
-    restore();
+    await restore(env);
     server = await startServer(env);
 
-    const member = clientOf(server.origin, phone.token);
+    for (const [{ token, user }, code, status] of [
+      [stolen, "unauthorized", "active"],
+      [phone, "unauthorized", "active"],
+      [left, "account_deleted", "deleted"],
+      [newcomer, "unauthorized", "unknown"],
+    ]) {
+      assert.deepEqual(
+        refusal(await clientOf(server.origin, token).get("/account")),
+        [401, code],
+      );
+      assert.deepEqual(
+        (await server.post("/auth/account-status", { userId: user.id })).body,
+        { status },
+      );
+    }
+    assert.equal((await server.post("/auth/verify", usedCode)).status, 400);
+
+    const member = await server.signIn(email);
     assert.deepEqual(await member.pull("reflections"), early);
     assert.deepEqual(
       (await member.get(`/reflections/${kept.id}/voice`)).bytes,

@@ -6,6 +6,9 @@ import { SMTPServer } from "smtp-server";
 
 import { newAddress, refusal, signInAt } from "./support/client";
 import { quietDataDir, startCommand } from "./support/command";
+import { onEachEngine } from "./support/engines";
+import { serverFor } from "./support/testServer";
+import { until } from "./support/until";
 
 describe("codes by SMTP", () => {
   const inbox = [];
@@ -73,5 +76,43 @@ describe("codes by SMTP", () => {
     );
     assert.match(server.output.stderr, /could not be sent: Error EENVELOPE/);
     assert.ok(!server.output.stderr.includes(email));
+  });
+});
+
+onEachEngine("a slow mail server", (engine) => {
+  const mails = new Map();
+  const sendCode = (email, code) =>
+    new Promise((_resolve, fail) => mails.set(email, { code, fail }));
+  const server = serverFor(engine, { CODES_PER_ADDRESS: "1" }, { sendCode });
+  const verify = async (email, code) =>
+    (await server.post("/auth/verify", { email, code })).status;
+  async function beingSent() {
+    const email = newAddress();
+    const asking = server.post("/auth/email-code", { email });
+    await until(() => mails.has(email));
+    return { email, asking, ...mails.get(email) };
+  }
+
+  it("holds up neither the code nor, for long, the reply", async () => {
+    const [early, late] = [await beingSent(), await beingSent()];
+    assert.equal(await verify(early.email, early.code), 200);
+    for (const { asking } of [early, late])
+      assert.equal((await asking).status, 204);
+    assert.equal(await verify(late.email, late.code), 200);
+  });
+
+  it("gives no free guesses at a code whose mail then fails", async () => {
+    const { email, code, asking, fail } = await beingSent();
+    assert.equal(
+      await verify(email, code === "000000" ? "000001" : "000000"),
+      400,
+    );
+    fail(new Error("Refused."));
+    assert.deepEqual(refusal(await asking), [502, "email_failed"]);
+    assert.equal(await verify(email, code), 400);
+    assert.equal(
+      (await server.post("/auth/email-code", { email })).status,
+      429,
+    );
   });
 });

@@ -133,7 +133,7 @@ export function exportRoute(api: Api, { now, report }: Context): void {
       },
     },
     async ({ member }, reply: FastifyReply) => {
-      whenCallEnds(reply, takeOwn({ key: member.id }));
+      whenCallEnds(reply, takeOwn(member.id));
       whenCallEnds(reply, takeShared());
       const summary = await summaryOf(member, now());
       const name = exportFileName(localDateIn(summary.user.timezone, now()));

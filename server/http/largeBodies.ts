@@ -3,45 +3,50 @@ import type { Readable } from "node:stream";
 import { setImmediate as letOthersRun } from "node:timers/promises";
 import { errorCodes, type FastifyRequest } from "fastify";
 
+import { createSerialQueue } from "../../src/lib/serialQueue";
 import type { Context } from "../context";
 import { openScratchFile } from "../files";
 import { createCapacity, createSerialQueues } from "../sharing";
 import { voiceRoot } from "../voice/files";
 import type { Api } from "./api";
 
-const LARGE_BYTES = 512 * 1024;
+/** More than any batch that the app sends. */
+const LARGE_BYTES = 768 * 1024;
 const UPLOADS_PER_MEMBER = 4;
+const WAITING_PER_ROUTE = 16;
 
-/** Of all members together: room for the largest batch beside the largest voice note. */
-const BYTES_IN_MEMORY = 38 * 1024 * 1024;
+const chunkQueue = createSerialQueue();
+
+/** However many large bodies are arriving, the event loop takes one chunk between other work. */
+const nextChunkTurn = (): Promise<void> => chunkQueue(() => letOthersRun());
 
 async function copyTo(
   file: FileHandle,
   body: Readable,
   limit: number,
-): Promise<number> {
+): Promise<void> {
   let bytes = 0;
   for await (const chunk of body.iterator({ destroyOnReturn: false })) {
     bytes += chunk.length;
     if (bytes > limit) throw new errorCodes.FST_ERR_CTP_BODY_TOO_LARGE();
     await file.appendFile(chunk);
+    await nextChunkTurn();
   }
-  return bytes;
 }
 
 /** Many clients read a refusal only once they have sent everything. Node would take it all at once. */
 async function discardSlowly(body: Readable): Promise<void> {
   const chunks = body.iterator();
-  while (!(await chunks.next()).done) await letOthersRun();
+  while (!(await chunks.next()).done) await nextChunkTurn();
 }
 
 /**
- * A large body goes to the disk as it arrives, so that a slow sender holds no memory. It is read
- * back when its member's last one is done, if the server has room for it then.
+ * A large body goes to the disk as it arrives, so that a slow sender holds no memory. Each route
+ * then reads back one at a time, and a member has only one in line.
  */
 export function spoolLargeBodies(api: Api, { config }: Context): void {
   const takeUpload = createCapacity(UPLOADS_PER_MEMBER);
-  const takeMemory = createCapacity(BYTES_IN_MEMORY);
+  const joinLine = createCapacity(WAITING_PER_ROUTE);
   const inTurn = createSerialQueues();
   const takeTurn = (key: string): Promise<() => void> =>
     new Promise(
@@ -58,14 +63,16 @@ export function spoolLargeBodies(api: Api, { config }: Context): void {
     if (atMost > limit) throw new errorCodes.FST_ERR_CTP_BODY_TOO_LARGE();
     if (atMost <= LARGE_BYTES) return body;
 
-    const releases: (() => unknown)[] = [takeUpload({ key: member.id })];
+    const releases: (() => unknown)[] = [takeUpload(member.id)];
     releasesOf.set(request, releases);
     const file = await openScratchFile(voiceRoot(config));
     const spooled = file.createReadStream({ start: 0 });
     releases.push(() => spooled.destroy());
-    const amount = await copyTo(file, body, limit);
+    await copyTo(file, body, limit);
     releases.push(await takeTurn(member.id));
-    releases.push(takeMemory({ amount }));
+    const route = routeOptions.url!;
+    releases.push(joinLine(route));
+    releases.push(await takeTurn(route));
     return spooled;
   });
 

@@ -29,6 +29,6 @@ export async function limitMembers(
   api.addHook("onRequest", async ({ member, raw, routeOptions }, reply) => {
     raw.socket.setTimeout(STALLED_MS);
     if (routeOptions.config.rateLimit !== false)
-      whenCallEnds(reply, takeCall({ key: member.id }));
+      whenCallEnds(reply, takeCall(member.id));
   });
 }
