@@ -13,12 +13,16 @@ import {
 import { tempFolder } from "./support/folders";
 import { aRecording } from "./support/recordings";
 import { aReflection } from "./support/records";
+import { loadSample } from "./support/samples";
 import { startServer } from "./support/testServer";
 
 const has = (program) => spawnSync(program, ["--version"]).status === 0;
 
 onEachEngine("the manual's backup and restore", (engine) => {
-  it("bring back records and voice notes, sign everyone out, and devices notice what was lost", async (t) => {
+  const { backUp, restore } = backupSteps(engine);
+
+  /** The variables that the steps use, unless this machine can't run them. */
+  async function prepare(t) {
     const onPostgres = engine === "postgres";
     const program = onPostgres ? "pg_dump" : "sqlite3";
     if (!has(program)) return t.skip(`needs ${program}`);
@@ -35,7 +39,31 @@ onEachEngine("the manual's backup and restore", (engine) => {
       DATABASE_URL: database?.url,
       ADMIN_URL: database?.adminUrl,
     };
-    const { backUp, restore } = backupSteps(engine);
+    return { env, database };
+  }
+
+  it("bring back a backup that was made before an upgrade", async (t) => {
+    const { env, database } = (await prepare(t)) ?? {};
+    if (!env) return;
+    const { exported } = await loadSample(`${engine}-1`, env);
+    await backUp(env);
+    let server = await startServer(env);
+    t.after(() => server.stop().then(database?.drop));
+    await (await server.signIn(exported.user.email)).delete("/account");
+
+    await server.stop();
+    await restore(env);
+    server = await startServer(env);
+    const member = await server.signIn(exported.user.email);
+    assert.deepEqual(
+      (await member.post("/account/export")).body.reflections,
+      exported.reflections,
+    );
+  });
+
+  it("bring back records and voice notes, sign everyone out, and devices notice what was lost", async (t) => {
+    const { env, database } = (await prepare(t)) ?? {};
+    if (!env) return;
     let server = await startServer(env);
     t.after(() => server.stop().then(database?.drop));
 

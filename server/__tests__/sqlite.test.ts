@@ -1,15 +1,11 @@
 import Sqlite from "better-sqlite3";
 import { sql } from "kysely";
 import assert from "node:assert/strict";
-import { readFileSync } from "node:fs";
 import { join } from "node:path";
 import { describe, it } from "node:test";
 
 import { openSqlite } from "../db/sqlite";
-import { clientOf } from "./support/client";
 import { tempFolder } from "./support/folders";
-import { aReflection, idsOf } from "./support/records";
-import { startServer } from "./support/testServer";
 
 const newFile = () => join(tempFolder(), "database.sqlite");
 const store = (queries, name, value = "") =>
@@ -90,35 +86,5 @@ describe("SQLite", () => {
     );
     await assert.rejects(openSqlite(path), /written by a newer version/);
     editor.close();
-  });
-
-  it("opens a database of the first release", async (t) => {
-    const DATA_DIR = tempFolder();
-    const file = new Sqlite(join(DATA_DIR, "database.sqlite"));
-    file.exec(
-      readFileSync(join(__dirname, "samples", "database-1.sql"), "utf8"),
-    );
-    file.close();
-    const server = await startServer({ DATA_DIR });
-    t.after(() => server.stop());
-
-    const { token, cursor, exported } = JSON.parse(
-      readFileSync(join(__dirname, "samples", "database-1.json"), "utf8"),
-    );
-    const member = clientOf(server.origin, token);
-    assert.deepEqual((await member.post("/account/export")).body, {
-      ...exported,
-      moods: exported.moods.map((mood) => ({
-        otherNotes: [],
-        revision: {},
-        ...mood,
-      })),
-    });
-    const reflection = aReflection();
-    await member.save("reflections", reflection);
-    assert.deepEqual(
-      idsOf((await member.pull("reflections", cursor)).records),
-      [reflection.id],
-    );
   });
 });
