@@ -110,10 +110,6 @@ export class AccountStorage {
     return this.countEntries(({ syncState }) => syncState !== "synced");
   }
 
-  keepOnlyUnsent(): Promise<number> {
-    return this.removeSynced();
-  }
-
   /** Leaves only the entries that the server lacks, and resolves to how many they are. `Outbox.confirmSynced` comes first. */
   removeSynced(): Promise<number> {
     return exclusively(this.userId, async () => {
