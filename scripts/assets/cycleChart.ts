@@ -1,6 +1,8 @@
 import { PHASE_LABELS } from "../../src/constants/breathing";
 import { DEFAULT_RITUAL } from "../../src/lib/breathing/defaultRitual";
-import { planSession, pulseAt } from "../../src/lib/breathing/plan";
+import { breathOf } from "../../src/lib/breathing/pattern";
+import { planSample } from "../../src/lib/breathing/plan";
+import { allPulses } from "../../src/lib/breathing/pulses";
 import { impactFor } from "../../src/lib/breathing/strength";
 
 const HEIGHTS = { light: 24, medium: 48, heavy: 72 };
@@ -8,21 +10,17 @@ const [WIDTH, LEFT, BASE] = [900, 64, 112];
 
 /** The default ritual's last cycle and its closing pattern, drawn from the planner. */
 export function generateCycleChart(): string {
-  const whole = planSession(DEFAULT_RITUAL, 1);
-  const plan = { ...whole, cycles: 1, totalMs: whole.cycleMs };
+  const plan = planSample(breathOf(DEFAULT_RITUAL), true);
   const x = (ms: number): string =>
-    (LEFT + (ms / (plan.cycleMs + 2600)) * (WIDTH - LEFT - 8)).toFixed(1);
+    (LEFT + (ms / (plan.totalMs + 2600)) * (WIDTH - LEFT - 8)).toFixed(1);
   const spans = [
     ...plan.phases.map(({ kind, startMs }) => ({
       label: PHASE_LABELS[kind],
       startMs,
     })),
-    { label: "End", startMs: plan.cycleMs },
+    { label: "End", startMs: plan.totalMs },
   ];
-  const pulses = Array.from(
-    { length: plan.pulses.length + plan.closing.length },
-    (_, index) => pulseAt(plan, index)!,
-  );
+  const pulses = allPulses(plan);
 
   return [
     `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 ${WIDTH} 140" font-family="sans-serif" font-size="13" fill="#33403f">`,

@@ -1,6 +1,13 @@
-import { isHold, type PhaseKind } from "./pattern";
-import { phaseAt, pulseAt, type Plan } from "./plan";
-import type { Pulse } from "./pulses";
+import {
+  isUnderWay,
+  phaseOf,
+  type Pace,
+  type PauseCause,
+  type Stage,
+} from "./pace";
+import { breathStartAt, phaseIndexAt, type Plan } from "./plan";
+import { PulseQueue } from "./pulseQueue";
+import type { Pulse, PulseStyle } from "./pulses";
 
 /** A monotonic clock. `after` returns the way to cancel. */
 export interface Clock {
@@ -8,41 +15,35 @@ export interface Clock {
   after(delayMs: number, callback: () => void): () => void;
 }
 
-export type PauseCause = "member" | "away" | "frozen";
+/**
+ * What moves the pacer on. With "timer", a timer that is very late pauses the session. With "both", the
+ * guide has gone on meanwhile, so its next report takes over. With "guide", only its reports count.
+ */
+export type Timekeeper = "timer" | "both" | "guide";
 
-/** A phase under way. `startedAt` is on the pacer's clock. */
-export interface LivePhase {
-  kind: PhaseKind;
-  startedAt: number;
-  durationMs: number;
+export interface Cue {
+  positionMs: number;
+  /** The pulse to play now. */
+  due: Pulse | undefined;
+  /** Those that follow, as far as the end of their phase. */
+  upcoming: Pulse[];
 }
 
-type Stage =
-  | { status: "countIn"; secondsToGo: number }
-  | { status: "running"; phase: LivePhase }
-  | { status: "paused"; cause: PauseCause }
-  | { status: "finished"; completed: boolean };
-
-/** `furthestMs` is the furthest point reached in the plan. A breath that is begun again doesn't add to it. */
-export type Pace = Stage & { positionMs: number; furthestMs: number };
-
 export interface PacerOutput {
-  pulse(level: number): void;
+  /** Each time that the pacer moves on. */
+  cue(cue: Cue): void;
   /** Once for each phase, each second, each pause and the finish, and after any pulse due with it. */
   paced(pace: Pace): void;
 }
 
-export const COUNT_IN_MS = 3000;
-/** A pulse later than this would mislead, so it is dropped. */
-const MAX_LATE_MS = 100;
-/** Closer pulses blur into one. The extra millisecond covers the call to the motor. */
-const MIN_GAP_MS = 101;
 /** A timer later than this means that the process was frozen. */
 const FROZEN_MS = 2000;
 /** A timer may fire this early. Setting another would cost a whole frame on a phone. */
 const EARLY_MS = 1;
 /** Drawing takes time, so a second that ticks this close before a pulse waits for it. */
 const TICK_YIELD_MS = 80;
+/** The guide's reports waver by less than this, and the pulses shouldn't waver with them. */
+const ANCHOR_SLACK_MS = 6;
 
 /** Plays a plan. Every moment is an offset from one origin on the clock, so lateness never adds up. */
 export class Pacer {
@@ -52,36 +53,44 @@ export class Pacer {
     positionMs: 0,
     furthestMs: 0,
   };
+  private timekeeper: Timekeeper = "timer";
   /** The clock's reading at position 0. */
   private origin = 0;
   /** Where this stretch of breathing begins. Positions before it are the count-in. */
   private fromMs = 0;
   private dueMs = 0;
-  /** The position at the last timer, and so the last at which the process is known to have run. */
+  /** The last position that the session is known to have reached. */
   private wokeMs = 0;
   private tickMs = 0;
-  private nextPulse = 0;
-  private lastPulseAt = -Infinity;
-  private cancelTimer = (): void => {};
+  private readonly pulses: PulseQueue;
+  private cancelTimer: (() => void) | null = null;
 
   constructor(
     private readonly plan: Plan,
     private readonly clock: Clock,
     private readonly output: PacerOutput,
-  ) {}
+  ) {
+    this.pulses = new PulseQueue(plan);
+  }
 
   /** What was last reported. */
   get latest(): Pace {
     return this.pace;
   }
 
+  /** While under way, the position at this moment. In a count-in it is before the breath's start. */
+  get positionMs(): number {
+    return this.timekeeper === "guide" || this.isFrozen()
+      ? this.wokeMs
+      : Math.max(this.wokeMs, this.clock.now() - this.origin);
+  }
+
   /** Starts, or after a pause begins the interrupted breath again from its inhale. */
   play(countInMs: number): void {
     if (this.pace.status !== "paused") return;
-    const cycle = Math.floor(this.pace.positionMs / this.plan.cycleMs);
-    this.fromMs = cycle * this.plan.cycleMs;
-    this.nextPulse = cycle * this.plan.pulses.length;
+    this.fromMs = breathStartAt(this.plan, this.pace.positionMs);
     this.dueMs = this.wokeMs = this.tickMs = this.fromMs - countInMs;
+    this.pulses.skipTo(this.fromMs - 1);
     this.origin = this.clock.now() - this.dueMs;
     this.pace = {
       ...this.pace,
@@ -92,84 +101,94 @@ export class Pacer {
   }
 
   pause(cause: PauseCause): void {
-    if (this.halt()) this.report({ status: "paused", cause }, this.wokeMs);
+    if (this.halt()) this.report({ status: "paused", cause });
   }
 
   /** Ends early. If the plan has in fact just run out, the session is complete all the same. */
   end(): void {
     if (this.halt() || this.pace.status === "paused")
-      this.report({ status: "finished", completed: false }, this.wokeMs);
+      this.report({ status: "finished", completed: false });
   }
 
-  /** Goes silent for good, closing pattern included, and reports nothing. */
-  dispose(): void {
-    this.cancelTimer();
+  /** Stops its timer, closing pattern included, and reports nothing. */
+  stopTimer(): void {
+    this.cancelTimer?.();
+    this.cancelTimer = null;
+  }
+
+  setStyle(style: PulseStyle): void {
+    if (style === this.pulses.style) return;
+    this.pulses.style = style;
+    if (!this.isMoving()) return;
+    this.pulses.skipTo(Math.max(this.positionMs, this.fromMs - 1));
+    this.onTimer();
+  }
+
+  setTimekeeper(timekeeper: Timekeeper): void {
+    if (timekeeper === this.timekeeper) return;
+    this.timekeeper = timekeeper;
+    if (this.isMoving()) this.onTimer();
+  }
+
+  /** Follows the guide, which was at position 0 when the clock read `origin`. `atEnd` completes the session a moment early. */
+  anchor(origin: number, atEnd = false): void {
+    const agrees = Math.abs(origin - this.origin) <= ANCHOR_SLACK_MS;
+    if (!this.isMoving() || (agrees && this.cancelTimer)) return;
+    if (!agrees) this.origin = origin;
+    this.wake();
+    if (atEnd && isUnderWay(this.pace))
+      this.report({ status: "finished", completed: true }, this.plan.totalMs);
+  }
+
+  /** A completed session still has its closing pattern to play. */
+  private isMoving(): boolean {
+    const { pace } = this;
+    return isUnderWay(pace) || (pace.status === "finished" && pace.completed);
+  }
+
+  private isFrozen(): boolean {
+    return this.clock.now() - this.origin - this.dueMs > FROZEN_MS;
   }
 
   /** Stops the timer, and notes the position. False if there was nothing left to stop. */
   private halt(): boolean {
-    if (this.pace.status === "paused" || this.pace.status === "finished")
-      return false;
-    this.cancelTimer();
-    const positionMs = this.clock.now() - this.origin;
-    if (positionMs - this.dueMs > FROZEN_MS) return true;
-    if (positionMs >= this.plan.totalMs) {
-      this.wake();
-      return false;
-    }
-    this.wokeMs = Math.max(this.wokeMs, positionMs);
-    return true;
+    if (!isUnderWay(this.pace)) return false;
+    this.stopTimer();
+    this.wokeMs = this.positionMs;
+    if (this.wokeMs < this.plan.totalMs) return true;
+    this.wake();
+    return false;
   }
 
-  private readonly wake = (): void => {
-    const clockMs = this.clock.now() - this.origin;
-    if (clockMs - this.dueMs > FROZEN_MS && this.pace.status !== "finished")
-      return this.pause("frozen");
-    const positionMs =
-      clockMs >= this.dueMs - EARLY_MS
-        ? Math.max(clockMs, this.dueMs)
-        : clockMs;
-    this.wokeMs = positionMs;
-
-    const next = this.playDuePulse(positionMs);
-    const ticked = positionMs >= this.tickMs;
-    this.tickMs = this.tickAfter(positionMs);
-    const pulseMs = next?.atMs ?? Infinity;
-    this.dueMs = pulseMs - this.tickMs < TICK_YIELD_MS ? pulseMs : this.tickMs;
-    // The timer is set before anything is reported, so a listener may pause or end.
-    if (this.dueMs < Infinity) {
-      this.cancelTimer = this.clock.after(
-        Math.max(0, Math.round(this.origin + this.dueMs - this.clock.now())),
-        this.wake,
-      );
-    }
-    this.reportProgress(positionMs, ticked);
+  private readonly onTimer = (): void => {
+    this.stopTimer();
+    if (this.timekeeper === "guide") return;
+    if (!this.isFrozen()) this.wake();
+    else if (this.timekeeper === "timer") this.pause("frozen");
   };
 
-  /** Plays at most one pulse, the latest that is due, and returns the next to come. */
-  private playDuePulse(positionMs: number): Pulse | undefined {
-    let due: Pulse | undefined;
-    let next = pulseAt(this.plan, this.nextPulse);
-    while (next && next.atMs <= positionMs) {
-      due = next;
-      next = pulseAt(this.plan, ++this.nextPulse);
-    }
-    if (!due) return next;
+  private wake(): void {
+    this.stopTimer();
+    const clockMs = this.clock.now() - this.origin;
+    const reachedMs = clockMs >= this.dueMs - EARLY_MS ? this.dueMs : clockMs;
+    // If the guide has fallen behind, the pacer waits for it and doesn't go back.
+    const positionMs = Math.max(clockMs, reachedMs, this.wokeMs);
+    this.wokeMs = positionMs;
 
-    const now = this.clock.now();
-    const phase = phaseAt(this.plan, due.atMs);
-    const timely =
-      positionMs - due.atMs <= MAX_LATE_MS ||
-      (phase !== undefined && isHold(phase.kind));
-    // A late pulse gives way to the next, which then keeps its time.
-    const spaced =
-      now - this.lastPulseAt >= MIN_GAP_MS &&
-      (!next || next.atMs - positionMs >= MIN_GAP_MS + EARLY_MS);
-    if (timely && spaced) {
-      this.lastPulseAt = now;
-      this.output.pulse(due.level);
+    const due = this.pulses.takeDue(positionMs, this.clock.now());
+    this.output.cue({ positionMs, due, upcoming: this.pulses.upcoming });
+    const ticked = positionMs >= this.tickMs;
+    this.tickMs = this.tickAfter(positionMs);
+    const pulseMs = this.pulses.upcoming[0]?.atMs ?? Infinity;
+    this.dueMs = pulseMs - this.tickMs < TICK_YIELD_MS ? pulseMs : this.tickMs;
+    // The timer is set before anything is reported, so a listener may pause or end.
+    if (this.dueMs < Infinity && this.timekeeper !== "guide") {
+      this.cancelTimer = this.clock.after(
+        Math.max(0, Math.round(this.origin + this.dueMs - this.clock.now())),
+        this.onTimer,
+      );
     }
-    return next;
+    if (this.pace.status !== "finished") this.reportProgress(ticked);
   }
 
   /** The next whole second before the first inhale, or before the end. */
@@ -180,41 +199,23 @@ export class Pacer {
       : Infinity;
   }
 
-  private reportProgress(positionMs: number, ticked: boolean): void {
-    if (this.pace.status === "finished") return;
-    if (positionMs < this.fromMs) {
-      if (ticked)
-        this.report(
-          {
-            status: "countIn",
-            secondsToGo: Math.ceil((this.fromMs - positionMs) / 1000),
-          },
-          positionMs,
-        );
+  private reportProgress(ticked: boolean): void {
+    if (this.wokeMs < this.fromMs) {
+      const secondsToGo = Math.ceil((this.fromMs - this.wokeMs) / 1000);
+      if (ticked) this.report({ status: "countIn", secondsToGo });
       return;
     }
-    const phase = phaseAt(this.plan, positionMs);
-    if (!phase)
-      return this.report({ status: "finished", completed: true }, positionMs);
+    const planned = this.plan.phases[phaseIndexAt(this.plan, this.wokeMs)];
+    if (!planned) return this.report({ status: "finished", completed: true });
 
-    const startedAt = this.origin + phase.startMs;
-    if (
-      this.pace.status !== "running" ||
-      this.pace.phase.startedAt !== startedAt
-    ) {
-      this.report(
-        {
-          status: "running",
-          phase: { kind: phase.kind, startedAt, durationMs: phase.durationMs },
-        },
-        positionMs,
-      );
-    } else if (ticked) {
-      this.report({ status: "running", phase: this.pace.phase }, positionMs);
-    }
+    const startedAt = this.origin + planned.startMs;
+    const phase = phaseOf(this.pace);
+    if (phase?.startedAt !== startedAt)
+      this.report({ status: "running", phase: { ...planned, startedAt } });
+    else if (ticked) this.report({ status: "running", phase });
   }
 
-  private report(stage: Stage, atMs: number): void {
+  private report(stage: Stage, atMs = this.wokeMs): void {
     const positionMs = Math.min(
       Math.max(Math.floor(atMs), this.fromMs),
       this.plan.totalMs,

@@ -1,97 +1,102 @@
-import { foldDigits } from "../typed";
-import {
-  isValidPattern,
-  phasesOf,
-  type BreathLength,
-  type Pattern,
-  type Phase,
-} from "./pattern";
-import { CLOSING_PULSES, pulsesOf, type Pulse } from "./pulses";
+import { BAD_MINUTES, isValidMinutes } from "./duration";
+import { easingBreaths } from "./easeIn";
+import { brokenLimit, cycleMsOf, type Breath, type PhaseKind } from "./pattern";
 
-/** A session in whole milliseconds: one cycle, and how often it repeats. */
+export interface Phase {
+  kind: PhaseKind;
+  /** From the start of the session. */
+  startMs: number;
+  durationMs: number;
+  /** How many breaths came before its own. */
+  breath: number;
+  /** How strong its cues are: 1, or less while they fade into sleep. */
+  gain: number;
+}
+
+/** A whole session in whole milliseconds. Pulses, tones, labels and the circle all come from it. */
 export interface Plan {
   phases: Phase[];
-  pulses: Pulse[];
-  cycleMs: number;
-  cycles: number;
+  breaths: number;
   totalMs: number;
-  /** Played from `totalMs`. */
-  closing: Pulse[];
+  /** Whether the closing pattern and the chime follow the last breath. */
+  marksEnd: boolean;
 }
 
-export const QUICK_MINUTES = [1, 3, 5, 10, 20, 60];
-export const BAD_MINUTES = "Choose a whole number of minutes from 1 to 60.";
+/** The gains of a sleep session's breaths, from the last one back. */
+const SLEEP_GAINS = [0.15, 0.3, 0.5, 0.75];
 
-export function isValidMinutes(minutes: number): boolean {
-  return Number.isInteger(minutes) && minutes >= 1 && minutes <= 60;
-}
-
-/** Reads "7", " 07 ", "7 min" or "٧". Null for anything that isn't a valid duration. */
-export function parseMinutes(typed: string): number | null {
-  const minutes = Number(
-    /^(\d+)(?:[.,]0)?\s*(?:m|mins?|minutes?)?\.?$/i.exec(
-      foldDigits(typed),
-    )?.[1],
+function layOut(
+  breaths: Breath[],
+  marksEnd: boolean,
+  lastGains: number[] = [],
+): Plan {
+  let totalMs = 0;
+  const phases = breaths.flatMap((parts, breath) =>
+    parts.map(({ kind, durationMs }) => {
+      const startMs = totalMs;
+      totalMs += durationMs;
+      const gain = lastGains[breaths.length - 1 - breath] ?? 1;
+      return { kind, startMs, durationMs, breath, gain };
+    }),
   );
-  return isValidMinutes(minutes) ? minutes : null;
-}
-
-function repeat(phases: Phase[], atLeastMs: number, closing: Pulse[]): Plan {
-  const cycleMs = phases.reduce((sum, { durationMs }) => sum + durationMs, 0);
-  const cycles = Math.ceil(atLeastMs / cycleMs);
-  return {
-    phases,
-    pulses: phases.flatMap(pulsesOf),
-    cycleMs,
-    cycles,
-    totalMs: cycles * cycleMs,
-    closing,
-  };
+  return { phases, breaths: breaths.length, totalMs, marksEnd };
 }
 
 /** The session ends at the first cycle boundary at or after `minutes`. */
 export function planSession(
-  pattern: Pattern,
+  breath: Breath,
   minutes: number,
-  percent: BreathLength = 100,
+  { easeIn = false, forSleep = false } = {},
 ): Plan {
   if (!isValidMinutes(minutes)) throw new RangeError(BAD_MINUTES);
-  if (!isValidPattern(pattern, percent))
-    throw new RangeError(
-      "This ritual's phases are too short or too long to pace.",
-    );
-  return repeat(phasesOf(pattern, percent), minutes * 60_000, CLOSING_PULSES);
-}
+  const broken = brokenLimit(breath);
+  if (broken) throw new RangeError(broken.message);
 
-/** One breath with no closing pattern, as a sample. */
-export function planSample(pattern: Pattern): Plan {
-  return repeat(phasesOf(pattern), 1, []);
-}
-
-/** The pulse at `index` in the whole session, timed from its start. Undefined past the last. */
-export function pulseAt(
-  { pulses, cycleMs, cycles, totalMs, closing }: Plan,
-  index: number,
-): Pulse | undefined {
-  const cycle = Math.floor(index / pulses.length);
-  const [pulse, fromMs] =
-    cycle < cycles
-      ? [pulses[index % pulses.length], cycle * cycleMs]
-      : [closing[index - cycles * pulses.length], totalMs];
-  return pulse && { atMs: fromMs + pulse.atMs, level: pulse.level };
-}
-
-/** The phase under way at `positionMs`, timed from the session's start. Undefined once the plan has run out. */
-export function phaseAt(
-  { phases, cycleMs, totalMs }: Plan,
-  positionMs: number,
-): Phase | undefined {
-  const cycleStartMs = Math.floor(positionMs / cycleMs) * cycleMs;
-  const phase = phases.find(
-    ({ startMs, durationMs }) =>
-      positionMs - cycleStartMs < startMs + durationMs,
+  const sessionMs = minutes * 60_000;
+  const eased = easeIn ? easingBreaths(breath, sessionMs) : [];
+  const leftMs = Math.max(0, sessionMs - cycleMsOf(eased.flat()));
+  const breaths = eased.concat(
+    Array<Breath>(Math.ceil(leftMs / cycleMsOf(breath))).fill(breath),
   );
-  return phase && positionMs < totalMs
-    ? { ...phase, startMs: cycleStartMs + phase.startMs }
-    : undefined;
+  return forSleep
+    ? layOut(breaths, false, SLEEP_GAINS.slice(0, breaths.length - 1))
+    : layOut(breaths, true);
+}
+
+/** One breath that isn't a session. */
+export function planSample(breath: Breath, marksEnd = false): Plan {
+  return layOut([breath], marksEnd);
+}
+
+/** The index of the phase under way at `positionMs`: 0 before the start, and past the last once the plan has run out. */
+export function phaseIndexAt({ phases }: Plan, positionMs: number): number {
+  let [low, high] = [0, phases.length];
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    const { startMs, durationMs } = phases[middle]!;
+    if (positionMs < startMs + durationMs) high = middle;
+    else low = middle + 1;
+  }
+  return low;
+}
+
+/** How many whole breaths lie before `positionMs`. */
+export function breathsBefore(plan: Plan, positionMs: number): number {
+  return plan.phases[phaseIndexAt(plan, positionMs)]?.breath ?? plan.breaths;
+}
+
+/** Where the breath under way at `positionMs` began. */
+export function breathStartAt(plan: Plan, positionMs: number): number {
+  const index = breathsBefore(plan, positionMs);
+  return (
+    plan.phases.find(({ breath }) => breath === index)?.startMs ?? plan.totalMs
+  );
+}
+
+/** What the timer shows. At the start that is the length which is shown beforehand and saved afterwards. */
+export function secondsLeft({ totalMs }: Plan, positionMs = 0): number {
+  return Math.min(
+    Math.floor(totalMs / 1000),
+    Math.ceil((totalMs - positionMs) / 1000),
+  );
 }

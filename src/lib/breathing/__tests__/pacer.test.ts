@@ -1,21 +1,20 @@
 import fc from "fast-check";
 
-import { COUNT_IN_MS, Pacer } from "../pacer";
-import { planSession, pulseAt } from "../plan";
-import { anyMinutes, anyRitual, patternOf } from "./arbitraries";
+import { COUNT_IN_MS } from "../pace";
+import { Pacer } from "../pacer";
+import { allPulses, PULSE_STYLES } from "../pulses";
+import { anyPlan, planOf } from "./arbitraries";
 
 const START = 12_345.5;
-const RELAX = patternOf([4, 7, 8, 0]);
+const RELAX = [4, 7, 8, 0];
 
 /** A pacer on a clock that the test moves. Times are counted from its start. */
-function rig(plan = planSession(RELAX, 1), lateBy = () => 0) {
+function rig(plan = planOf(RELAX, 1), lateBy = () => 0, style = "full") {
   let now = START;
   const timers = new Set<{ at: number; callback(): void }>();
   const played: number[] = [];
   const paces = [];
-  const planned: number[] = [];
-  for (let pulse; (pulse = pulseAt(plan, planned.length));)
-    planned.push(pulse.atMs);
+  const planned = allPulses(plan, style).map(({ atMs }) => atMs);
   const elapsed = () => Math.round((now - START) * 1000) / 1000;
 
   const clock = {
@@ -28,9 +27,10 @@ function rig(plan = planSession(RELAX, 1), lateBy = () => 0) {
     },
   };
   const pacer = new Pacer(plan, clock, {
-    pulse: () => played.push(elapsed()),
+    cue: ({ due }) => due && played.push(elapsed()),
     paced: (pace) => paces.push({ ...pace, at: elapsed() }),
   });
+  pacer.setStyle(style);
 
   function runTo(atMs) {
     for (
@@ -62,9 +62,12 @@ const gapsOf = (times) => times.slice(1).map((time, i) => time - times[i]);
 
 test("on an exact clock every pulse is on its time, and the plan runs out once", () => {
   fc.assert(
-    fc.property(anyRitual, anyMinutes, ({ pattern, percent }, minutes) => {
-      const plan = planSession(pattern, minutes, percent);
-      const { pacer, played, planned, paces, timers, runTo } = rig(plan);
+    fc.property(anyPlan(), fc.constantFrom(...PULSE_STYLES), (plan, style) => {
+      const { pacer, played, planned, paces, timers, runTo } = rig(
+        plan,
+        undefined,
+        style,
+      );
       pacer.play(0);
       runTo(plan.totalMs + 5000);
       expect(played.join()).toBe(planned.join());
@@ -72,7 +75,7 @@ test("on an exact clock every pulse is on its time, and the plan runs out once",
         [{ completed: true, furthestMs: plan.totalMs, at: plan.totalMs }],
       );
       expect(new Set(paces.flatMap(({ phase }) => phase ?? [])).size).toBe(
-        plan.cycles * plan.phases.length,
+        plan.phases.length,
       );
       expect(paces.length / (plan.totalMs / 1000)).toBeLessThan(2);
       expect(timers.size).toBe(0);
@@ -84,13 +87,12 @@ test("on an exact clock every pulse is on its time, and the plan runs out once",
 test("an hour with late and early timers ends with no accumulated error", () => {
   fc.assert(
     fc.property(
-      anyRitual,
+      anyPlan(fc.constant(60)),
       fc.array(fc.integer({ min: -3, max: 40 }), {
         minLength: 7,
         maxLength: 31,
       }),
-      ({ pattern, percent }, delays) => {
-        const plan = planSession(pattern, 60, percent);
+      (plan, delays) => {
         let timer = 0;
         const { pacer, played, planned, runTo, last } = rig(
           plan,
@@ -114,13 +116,12 @@ test("an hour with late and early timers ends with no accumulated error", () => 
 test("whatever the stalls, no two pulses are played under 100 ms apart", () => {
   fc.assert(
     fc.property(
-      anyRitual,
+      anyPlan(fc.constant(1)),
       fc.array(fc.oneof(fc.nat(120), fc.nat(1900)), {
         minLength: 5,
         maxLength: 40,
       }),
-      ({ pattern, percent }, delays) => {
-        const plan = planSession(pattern, 1, percent);
+      (plan, delays) => {
         let timer = 0;
         const { pacer, played, runTo, last } = rig(
           plan,
@@ -208,7 +209,7 @@ test("pauses never add time, however many there are", () => {
         maxLength: 8,
       }),
       (stretches) => {
-        const { pacer, runTo, last } = rig(planSession(RELAX, 10));
+        const { pacer, runTo, last } = rig(planOf(RELAX, 10));
         let [at, position, furthest] = [0, 0, 0];
         for (const [playedMs, pausedMs] of stretches) {
           pacer.play(COUNT_IN_MS);
@@ -294,3 +295,59 @@ test.each([
     expect(paces.at(-1).status).toBe("finished");
   },
 );
+
+test("a change of pulses mid-breath repeats none and plays the new ones from there", () => {
+  fc.assert(
+    fc.property(anyPlan(fc.constant(1)), fc.nat(59_000), (plan, atMs) => {
+      const { pacer, played, runTo } = rig(plan, undefined, "off");
+      pacer.play(0);
+      runTo(atMs);
+      pacer.setStyle("sparse");
+      runTo(plan.totalMs + 5000);
+      expect(played).toEqual(
+        allPulses(plan, "sparse")
+          .map((pulse) => pulse.atMs)
+          .filter((at) => at > atMs),
+      );
+    }),
+  );
+});
+
+describe("with the guide keeping time", () => {
+  test("a guide that lags moves the later pulses with it, and repeats none", () => {
+    const { pacer, played, planned, paces, runTo } = rig();
+    pacer.play(0);
+    runTo(4020);
+    pacer.anchor(START + 80);
+    runTo(90_000);
+    expect(played).toEqual(planned.map((at) => (at > 4020 ? at + 80 : at)));
+    expect(Math.min(...gapsOf(paces.map(({ positionMs }) => positionMs)))).toBe(
+      0,
+    );
+  });
+
+  test("a late timer is no freeze, and the next report joins with no burst", () => {
+    const { pacer, played, runTo, stall, last } = rig();
+    pacer.setTimekeeper("both");
+    pacer.play(0);
+    runTo(1000);
+    stall(30_000);
+    played.length = 0;
+    runTo(31_100);
+    pacer.anchor(START);
+    expect(last()).toMatchObject({ status: "running", positionMs: 31_100 });
+    expect(played.length).toBeLessThanOrEqual(1);
+  });
+
+  test("with reports alone it sets no timer, and time without a report isn't earned", () => {
+    const { pacer, timers, stall, last } = rig();
+    pacer.play(0);
+    pacer.setTimekeeper("guide");
+    stall(20_000);
+    pacer.anchor(START);
+    expect(timers.size).toBe(0);
+    stall(600_000);
+    pacer.end();
+    expect(last()).toMatchObject({ completed: false, furthestMs: 20_000 });
+  });
+});

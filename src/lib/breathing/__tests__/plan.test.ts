@@ -1,8 +1,36 @@
 import fc from "fast-check";
 
-import { breathLengthsFor, describePattern, isValidPattern } from "../pattern";
-import { BAD_MINUTES, parseMinutes, phaseAt, planSession } from "../plan";
-import { anyMinutes, anyRitual, patternOf } from "./arbitraries";
+import { BAD_MINUTES, parseMinutes } from "../duration";
+import {
+  breathLengthsFor,
+  breathOf,
+  breathsAMinute,
+  brokenLimit,
+  cycleMsOf,
+  describeBreath,
+  isValidPattern,
+} from "../pattern";
+import {
+  breathsBefore,
+  breathStartAt,
+  phaseIndexAt,
+  planSession,
+  secondsLeft,
+} from "../plan";
+import {
+  anyBreath,
+  anyMinutes,
+  anyPlan,
+  patternOf,
+  planOf,
+} from "./arbitraries";
+
+function breathsIn(plan) {
+  const breaths = Array.from({ length: plan.breaths }, () => []);
+  for (const { kind, durationMs, breath } of plan.phases)
+    breaths[breath].push({ kind, durationMs });
+  return breaths;
+}
 
 test.each([
   [[4, 7, 8, 0], 1, 100, 4, 76000],
@@ -34,8 +62,10 @@ test.each([
 ])(
   "%j for %i min at %i%% is %i cycles and %i ms",
   (pattern, minutes, percent, cycles, totalMs) => {
-    expect(planSession(patternOf(pattern), minutes, percent)).toMatchObject({
-      cycles,
+    expect(
+      planSession(breathOf(patternOf(pattern), percent), minutes),
+    ).toMatchObject({
+      breaths: cycles,
       totalMs,
     });
   },
@@ -43,44 +73,133 @@ test.each([
 
 test("a session ends at the first cycle boundary at or after its duration", () => {
   fc.assert(
-    fc.property(anyRitual, anyMinutes, ({ pattern, percent }, minutes) => {
-      const { totalMs, cycleMs } = planSession(pattern, minutes, percent);
-      expect(totalMs % cycleMs).toBe(0);
-      expect(totalMs).toBeGreaterThanOrEqual(minutes * 60_000);
-      expect(totalMs - cycleMs).toBeLessThan(minutes * 60_000);
-    }),
+    fc.property(
+      anyBreath,
+      anyMinutes,
+      fc.boolean(),
+      fc.boolean(),
+      (breath, minutes, easeIn, forSleep) => {
+        const plan = planSession(breath, minutes, { easeIn, forSleep });
+        const cycles = breathsIn(plan).map(cycleMsOf);
+        expect(plan.phases).toHaveLength(plan.breaths * breath.length);
+        expect(plan.totalMs).toBeGreaterThanOrEqual(minutes * 60_000);
+        expect(plan.totalMs - cycles.at(-1)).toBeLessThan(minutes * 60_000);
+      },
+    ),
     { numRuns: 500 },
   );
 });
 
-test("phases are whole milliseconds, never empty, and fill the cycle with no gap", () => {
+test("phases are whole milliseconds, never empty, and fill the session with no gap", () => {
   fc.assert(
-    fc.property(anyRitual, anyMinutes, ({ pattern, percent }, minutes) => {
-      const plan = planSession(pattern, minutes, percent);
-      let atMs = plan.totalMs - plan.cycleMs;
-      for (const { kind, durationMs } of plan.phases) {
-        expect(Number.isInteger(durationMs) && durationMs > 0).toBe(true);
-        expect(phaseAt(plan, atMs)).toEqual({
-          kind,
-          durationMs,
-          startMs: atMs,
-        });
-        expect(phaseAt(plan, atMs + durationMs - 0.5)?.kind).toBe(kind);
-        atMs += durationMs;
-      }
+    fc.property(anyPlan(), (plan) => {
+      let [atMs, breathMs] = [0, 0];
+      const wrong = plan.phases.filter(
+        ({ kind, startMs, durationMs, breath }, index) => {
+          if (kind === "inhale") breathMs = atMs;
+          atMs += durationMs;
+          return !(
+            Number.isInteger(durationMs) &&
+            startMs + durationMs === atMs &&
+            phaseIndexAt(plan, startMs) === index &&
+            phaseIndexAt(plan, atMs - 0.5) === index &&
+            breathsBefore(plan, startMs) === breath &&
+            breathStartAt(plan, startMs) === breathMs
+          );
+        },
+      );
+      expect(wrong).toEqual([]);
       expect(atMs).toBe(plan.totalMs);
-      expect(phaseAt(plan, atMs)).toBeUndefined();
+      expect(breathsBefore(plan, atMs)).toBe(plan.breaths);
     }),
-    { numRuns: 500 },
+    { numRuns: 200 },
+  );
+});
+
+test("the timer starts at the length that is saved, and reaches 0 only at the end", () => {
+  fc.assert(
+    fc.property(anyPlan(), (plan) => {
+      expect(secondsLeft(plan)).toBe(Math.floor(plan.totalMs / 1000));
+      expect(secondsLeft(plan, plan.totalMs - 1)).toBe(1);
+      expect(secondsLeft(plan, plan.totalMs)).toBe(0);
+    }),
+  );
+});
+
+describe("Ease in", () => {
+  test("begins at the shortest valid breath not under half, and lengthens evenly over a third of the session, 5 minutes at most", () => {
+    fc.assert(
+      fc.property(anyBreath, anyMinutes, (chosen, minutes) => {
+        const breaths = breathsIn(
+          planSession(chosen, minutes, { easeIn: true }),
+        );
+        const eased = breaths.filter(
+          (breath) => cycleMsOf(breath) < cycleMsOf(chosen),
+        );
+        const isAllowed = (breath) =>
+          !brokenLimit(breath) &&
+          breath.every(
+            ({ durationMs }, i) => 2 * durationMs >= chosen[i].durationMs,
+          );
+        expect(eased.every(isAllowed)).toBe(true);
+        expect(
+          isAllowed(
+            breaths[0].map(({ kind, durationMs }) => ({
+              kind,
+              durationMs: durationMs - 1,
+            })),
+          ),
+        ).toBe(false);
+        expect(breaths.slice(0, eased.length)).toEqual(eased);
+
+        const cycles = [...eased, chosen].map(cycleMsOf);
+        const steps = eased.map((_, i) => cycles[i + 1] - cycles[i]);
+        // Each of four phases is rounded to a millisecond.
+        expect(Math.max(...steps) - Math.min(...steps)).toBeLessThanOrEqual(8);
+        const roomMs = Math.min(minutes * 20_000, 300_000);
+        const takenMs = cycleMsOf(eased.flat());
+        if (eased.length > 1) expect(takenMs).toBeLessThanOrEqual(roomMs);
+        if (steps[0] > 8)
+          expect(takenMs + cycleMsOf(chosen)).toBeGreaterThan(roomMs);
+      }),
+      { numRuns: 1000 },
+    );
+  });
+
+  test.each([
+    [
+      [4, 7, 8, 0],
+      3,
+      ["2-3.5-4", "2.5-4.38-5", "3-5.25-6", "3.5-6.13-7", "4-7-8"],
+    ],
+    [[5, 0, 5, 0], 1, ["3-3", "4-4", "5-5", "5-5", "5-5"]],
+    [[3, 0, 3, 0], 1, ["3-3", "3-3", "3-3", "3-3", "3-3"]],
+  ])("%j for %i min begins %j", (seconds, minutes, first) => {
+    const plan = planOf(seconds, minutes, { easeIn: true });
+    expect(breathsIn(plan).slice(0, 5).map(describeBreath)).toEqual(first);
+  });
+});
+
+test("For sleep keeps the timing, fades the last breaths' cues and doesn't mark the end", () => {
+  fc.assert(
+    fc.property(anyBreath, anyMinutes, (breath, minutes) => {
+      const plan = planSession(breath, minutes, { forSleep: true });
+      const gains = plan.phases.map(({ gain }) => gain);
+      expect(plan).toMatchObject({
+        totalMs: planSession(breath, minutes).totalMs,
+        marksEnd: false,
+      });
+      expect(gains).toEqual([...gains].sort((a, b) => b - a));
+      expect(gains[0]).toBe(1);
+      if (plan.breaths > 1) expect(gains.at(-1)).toBeLessThan(0.2);
+    }),
   );
 });
 
 test.each([0, 61, 1.5, -1, NaN, Infinity])(
   "a duration of %d gets a message",
   (minutes) => {
-    expect(() => planSession(patternOf([4, 7, 8, 0]), minutes)).toThrow(
-      BAD_MINUTES,
-    );
+    expect(() => planOf([4, 7, 8, 0], minutes)).toThrow(BAD_MINUTES);
   },
 );
 
@@ -95,13 +214,14 @@ test.each([
   [[4, 0, 30.1, 0], false],
   [[2.9, 0, 3, 0], false],
   [[NaN, 0, 8, 0], false],
+  [[0, 0, 8, 0], false],
 ])("%j is valid: %s", (pattern, valid) => {
   expect(isValidPattern(patternOf(pattern))).toBe(valid);
 });
 
 test("an invalid ritual can't be planned", () => {
-  expect(() => planSession(patternOf([1, 0, 1, 0]), 1)).toThrow(
-    /too short or too long/,
+  expect(() => planOf([1, 0, 1, 0], 1)).toThrow(
+    "An inhale lasts 1.5 to 30 seconds.",
   );
 });
 
@@ -122,11 +242,20 @@ test.each([
   expect(breathLengthsFor(patternOf(pattern))).toEqual(steps);
 });
 
-test("the pattern shown follows the breath length", () => {
-  expect(describePattern(patternOf([4, 7, 8, 0]))).toBe("4-7-8");
-  expect(describePattern(patternOf([4, 7, 8, 0]), 75)).toBe("3-5.25-6");
-  expect(describePattern(patternOf([5.5, 0, 5.5, 0]))).toBe("5.5-5.5");
-});
+test.each([
+  [[4, 7, 8, 0], 100, "4-7-8", 3.2],
+  [[4, 7, 8, 0], 75, "3-5.25-6", 4.2],
+  [[5.5, 0, 5.5, 0], 100, "5.5-5.5", 5.5],
+])(
+  "%j at %i%% is shown as %s, %d breaths a minute",
+  (seconds, percent, pattern, rate) => {
+    const breath = breathOf(patternOf(seconds), percent);
+    expect([describeBreath(breath), breathsAMinute(breath)]).toEqual([
+      pattern,
+      rate,
+    ]);
+  },
+);
 
 test.each(["7", " 07 ", "7 min", "7MIN", "7 minutes", "７", "٧", "७", "7.0"])(
   "%j is read as 7 minutes",

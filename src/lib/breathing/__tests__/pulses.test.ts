@@ -2,11 +2,11 @@ import fc from "fast-check";
 
 import { decodePulses, isBreak } from "@/test/pulseDecoder";
 
-import { isHold } from "../pattern";
-import { planSession, pulseAt } from "../plan";
-import { pulsesOf } from "../pulses";
+import { planSample } from "../plan";
+import { allPulses, pulsesOf } from "../pulses";
 import { HAPTIC_STRENGTHS, impactFor } from "../strength";
-import { anyRitual, patternOf } from "./arbitraries";
+import { vibrationPattern } from "../vibration";
+import { anyPlan, planOf } from "./arbitraries";
 
 const FIRMNESS = { light: 1, medium: 2, heavy: 3 };
 const steps = (values) => values.slice(1).map((value, i) => value - values[i]);
@@ -14,22 +14,33 @@ const firmness = (pulses, strength) =>
   pulses.map(({ level }) => FIRMNESS[impactFor(level, strength)]);
 
 test.each([
-  ["inhale", 1],
-  ["exhale", -1],
+  ["inhale", false, 1],
+  ["exhale", false, -1],
+  ["inhale", true, 1],
+  ["exhale", true, -1],
 ])(
-  "an %s of every length from 1.5 to 30 s keeps the rules of a train",
-  (kind, direction) => {
+  "an %s of every length from 1.5 to 30 s keeps the rules of a train (at a turn: %s)",
+  (kind, atTurn, direction) => {
     const broken = [];
     for (
       let durationMs = 1500;
       durationMs <= 30_000;
       durationMs += durationMs < 8000 ? 1 : 7
     ) {
-      const pulses = pulsesOf({ kind, startMs: 500, durationMs });
+      const other = atTurn ? 3000 : 1500;
+      const plan = planSample(
+        ["inhale", "exhale"].map((each) => ({
+          kind: each,
+          durationMs: each === kind ? durationMs : other,
+        })),
+      );
+      const index = kind === "inhale" ? 0 : 1;
+      const { startMs } = plan.phases[index];
+      const pulses = pulsesOf(plan, index, "full");
       const gaps = steps(pulses.map(({ atMs }) => atMs));
-      const rest = 500 + durationMs - pulses.at(-1).atMs;
+      const rest = startMs + durationMs - pulses.at(-1).atMs;
       const rules = {
-        startsOnBoundary: pulses[0].atMs === 500,
+        startsOnBoundary: pulses[0].atMs === startMs,
         longEnoughToFeel: pulses.length >= 4,
         wholeAndApart: gaps.every((gap) => Number.isInteger(gap) && gap >= 120),
         gapsChange: steps(gaps).every((step) => step * direction < 0),
@@ -47,8 +58,8 @@ test.each([
           );
         }),
       };
-      for (const [rule, kept] of Object.entries(rules))
-        if (!kept) broken.push(`${durationMs} ms: ${rule}`);
+      for (const [rule, holds] of Object.entries(rules))
+        if (!holds) broken.push(`${durationMs} ms: ${rule}`);
     }
     expect(broken.slice(0, 5)).toEqual([]);
   },
@@ -57,10 +68,10 @@ test.each([
 test.each(HAPTIC_STRENGTHS)(
   "at %s, a hold is one tap at its start, firmer on full lungs",
   (strength) => {
-    const [full, empty] = ["holdFull", "holdEmpty"].map((kind) =>
-      pulsesOf({ kind, startMs: 4000, durationMs: 30_000 }),
+    const [full, empty] = [1, 3].map((index) =>
+      pulsesOf(planOf([4, 30, 4, 30], 1), index, "full"),
     );
-    expect([...full, ...empty].map(({ atMs }) => atMs)).toEqual([4000, 4000]);
+    expect([...full, ...empty].map(({ atMs }) => atMs)).toEqual([4000, 38_000]);
     expect(firmness(full, strength)[0]).toBeGreaterThan(
       firmness(empty, strength)[0],
     );
@@ -68,12 +79,85 @@ test.each(HAPTIC_STRENGTHS)(
 );
 
 test("the three strengths are three different feels", () => {
-  const { pulses } = planSession(patternOf([4, 7, 8, 0]), 1);
+  const pulses = allPulses(planOf([4, 7, 8, 0], 1));
   const [light, medium, strong] = HAPTIC_STRENGTHS.map((strength) =>
     firmness(pulses, strength).reduce((a, b) => a + b),
   );
   expect(light).toBeLessThan(medium);
   expect(medium).toBeLessThan(strong);
+});
+
+test("the turn from in to out has a long rest, and then lets go", () => {
+  const seconds = fc
+    .oneof(
+      fc.integer({ min: 3000, max: 7000 }),
+      fc.integer({ min: 3000, max: 30_000 }),
+    )
+    .map((ms) => ms / 1000);
+  fc.assert(
+    fc.property(seconds, seconds, (inhaleS, exhaleS) => {
+      const plan = planOf([inhaleS, 0, exhaleS, 0], 1);
+      const [inhale, exhale] = [0, 1].map((index) =>
+        pulsesOf(plan, index, "full").map(({ atMs }) => atMs),
+      );
+      const lastGap = steps(inhale).at(-1);
+      expect(exhale[0] - inhale.at(-1)).toBeGreaterThanOrEqual(
+        Math.max(600, 3 * lastGap),
+      );
+      expect(steps(exhale)[0]).toBeGreaterThanOrEqual(1.5 * lastGap);
+    }),
+    { numRuns: 2000 },
+  );
+});
+
+test("Sparse marks only each phase's start, with at most 7 pulses a breath, and Off has none", () => {
+  fc.assert(
+    fc.property(anyPlan(undefined, fc.boolean()), (plan) => {
+      const counts = Array(plan.breaths).fill(0);
+      const stray = plan.phases.filter(({ startMs, breath }, index) => {
+        const pulses = pulsesOf(plan, index, "sparse");
+        counts[breath] += pulses.length;
+        return pulses[0].atMs !== startMs || pulses.at(-1).atMs > startMs + 500;
+      });
+      expect(stray).toEqual([]);
+      expect(Math.max(...counts)).toBeLessThanOrEqual(7);
+      expect(allPulses(plan, "off")).toEqual([]);
+    }),
+  );
+});
+
+test("For sleep softens the last pulses, and has no closing pattern", () => {
+  const plan = planOf([5, 0, 5, 0], 3, { forSleep: true });
+  const last = allPulses(plan).filter(({ atMs }) => atMs >= 170_000);
+  expect(new Set(firmness(last, "medium"))).toEqual(new Set([1]));
+  expect(last.at(-1).atMs).toBeLessThan(plan.totalMs);
+});
+
+test("as an Android pattern, a phase keeps its times, has four entries or more, and firmer is wider", () => {
+  fc.assert(
+    fc.property(
+      anyPlan(fc.constant(1)),
+      fc.constantFrom("full", "sparse"),
+      fc.nat(600),
+      (plan, style, leadMs) => {
+        for (let index = 0; index <= Math.min(4, plan.phases.length); index++) {
+          const pulses = pulsesOf(plan, index, style);
+          let atMs = pulses[0].atMs - leadMs;
+          const pattern = vibrationPattern(pulses, atMs);
+          const buzzes = pattern
+            .map((ms, i) => ({ ms, on: i % 2 === 1, at: (atMs += ms) - ms }))
+            .filter(({ ms, on }) => on && ms > 0);
+          expect(pattern.length).toBeGreaterThanOrEqual(4);
+          expect(buzzes.map(({ at }) => at)).toEqual(
+            pulses.map((pulse) => pulse.atMs),
+          );
+          expect(Math.sign(buzzes.at(-1).ms - buzzes[0].ms)).toBe(
+            Math.sign(pulses.at(-1).level - pulses[0].level),
+          );
+        }
+      },
+    ),
+  );
 });
 
 describe("by touch alone", () => {
@@ -86,66 +170,43 @@ describe("by touch alone", () => {
     ),
   );
 
-  function feel({ pattern, percent }, late, strength?) {
-    const plan = planSession(pattern, 1, percent);
-    const felt = [];
-    for (let pulse; (pulse = pulseAt(plan, felt.length));) {
-      felt.push({
-        at: pulse.atMs + late.next().value,
-        strength: strength && firmness([pulse], strength)[0],
-      });
-    }
-    const phases = Array.from({ length: plan.cycles }, (_, cycle) =>
-      plan.phases.map(({ kind, startMs }) => ({
-        name: kind,
-        at: cycle * plan.cycleMs + startMs,
-      })),
-    ).flat();
-    return {
-      decoded: decodePulses(felt),
-      expected: [...phases, { name: "end", at: plan.totalMs }],
-    };
-  }
-
-  function expectSame(decoded, expected) {
-    expect(decoded.map(({ name }) => name)).toEqual(
-      expected.map(({ name }) => name),
-    );
-    expect(
-      decoded.every(
-        ({ at }, i) => at >= expected[i].at && at <= expected[i].at + 17,
-      ),
-    ).toBe(true);
-  }
-
-  test("every phase and the end are found and named, at each strength and breath length", () => {
-    fc.assert(
-      fc.property(
-        anyRitual,
-        fc.constantFrom(...HAPTIC_STRENGTHS),
-        lateness,
-        (ritual, strength, late) => {
-          const { decoded, expected } = feel(ritual, late, strength);
-          expectSame(decoded, expected);
-        },
-      ),
-      { numRuns: 1500 },
-    );
-  });
-
-  test("with strengths removed, inhale, hold and exhale are still told apart", () => {
-    fc.assert(
-      fc.property(anyRitual, lateness, (ritual, late) => {
-        const { decoded, expected } = feel(ritual, late);
-        expectSame(
-          decoded,
-          expected.map(({ name, at }) => ({
-            at,
-            name: isHold(name) ? "hold" : name,
-          })),
-        );
-      }),
-      { numRuns: 1500 },
-    );
-  });
+  test.each([
+    ["full", HAPTIC_STRENGTHS],
+    ["sparse", HAPTIC_STRENGTHS],
+    ["full", [undefined]],
+    ["sparse", [undefined]],
+  ])(
+    "in %s, every phase and the end are found and named, with the strengths %j",
+    (style, strengths) => {
+      fc.assert(
+        fc.property(
+          anyPlan(fc.constantFrom(1, 3)),
+          fc.constantFrom(...strengths),
+          lateness,
+          (plan, strength, late) => {
+            const decoded = decodePulses(
+              allPulses(plan, style).map((pulse) => ({
+                at: pulse.atMs + late.next().value,
+                strength: strength && firmness([pulse], strength)[0],
+              })),
+            );
+            const expected = [
+              ...plan.phases,
+              { kind: "end", startMs: plan.totalMs },
+            ];
+            expect(decoded.map(({ name }) => name)).toEqual(
+              expected.map(({ kind }) => kind),
+            );
+            expect(
+              decoded.filter(
+                ({ at }, i) =>
+                  at < expected[i].startMs || at > expected[i].startMs + 17,
+              ),
+            ).toEqual([]);
+          },
+        ),
+        { numRuns: 700 },
+      );
+    },
+  );
 });

@@ -1,0 +1,28 @@
+import type { Phase } from "./plan";
+
+/** "outside" is the lock screen, a headset or a call. "silenced" is the guide stopping with nothing left to pace by. */
+export type PauseCause = "member" | "away" | "frozen" | "outside" | "silenced";
+
+/** A phase under way. `startedAt` is on the pacer's clock. */
+export type LivePhase = Phase & { startedAt: number };
+
+export type Stage =
+  | { status: "countIn"; secondsToGo: number }
+  | { status: "running"; phase: LivePhase }
+  | { status: "paused"; cause: PauseCause }
+  | { status: "finished"; completed: boolean };
+
+/** `furthestMs` is the furthest point reached in the plan. A breath that is begun again doesn't add to it. */
+export type Pace = Stage & { positionMs: number; furthestMs: number };
+
+export const COUNT_IN_MS = 3000;
+/** A longer pause closes the session, so that what follows counts for its own day. */
+export const LONGEST_PAUSE_MS = 30 * 60_000;
+
+export function isUnderWay(pace: Pace | null): boolean {
+  return pace?.status === "running" || pace?.status === "countIn";
+}
+
+export function phaseOf(pace: Pace | null): LivePhase | null {
+  return pace?.status === "running" ? pace.phase : null;
+}
