@@ -21,7 +21,6 @@ const project = (platform, testPathIgnorePatterns) => ({
   // Real calls to the server go on while a test holds the clock.
   fakeTimers: { doNotFake: ["nextTick", "setImmediate", "queueMicrotask"] },
   setupFilesAfterEnv: ["<rootDir>/test/setup.ts"],
-  transform: { "\\.wav$": "<rootDir>/test/assetName.js" },
   transformIgnorePatterns: [`node_modules/(?!(${ES_MODULES.join("|")}))`],
   moduleNameMapper: {
     "^@/(.*)$": "<rootDir>/$1",

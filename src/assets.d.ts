@@ -3,7 +3,3 @@ declare module "*.ttf" {
   const file: number | string;
   export default file;
 }
-declare module "*.wav" {
-  const file: number | string;
-  export default file;
-}

@@ -7,6 +7,11 @@ jest.mock(
   () => require("react-native-safe-area-context/jest/mock").default,
 );
 
+jest.mock("react-native/Libraries/Vibration/Vibration", () => ({
+  __esModule: true,
+  default: require("./vibration").Vibration,
+}));
+
 fc.configureGlobal({ seed: 478 });
 
 beforeEach(resetDevice);

@@ -1,27 +1,28 @@
-import { mdiGestureTap, mdiPlay } from "@mdi/js";
+import { mdiPlay } from "@mdi/js";
 import { useNavigation } from "@react-navigation/native";
 import { useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
 
-import DurationPicker from "@/src/components/breathing/DurationPicker";
-import RitualRow from "@/src/components/breathing/RitualRow";
 import Button from "@/src/components/common/Button";
-import Page from "@/src/components/common/Page";
 import MutedText from "@/src/components/common/MutedText";
-import Section from "@/src/components/common/Section";
+import Page from "@/src/components/common/Page";
+import GuidanceSheet from "@/src/components/guidance/GuidanceSheet";
+import DurationPicker from "@/src/components/rituals/DurationPicker";
+import RitualOptions from "@/src/components/rituals/RitualOptions";
+import RitualRow from "@/src/components/rituals/RitualRow";
+import { useBreathingSettings } from "@/src/hooks/useBreathingSettings";
 import { usePremium } from "@/src/hooks/usePremium";
+import { useRitual } from "@/src/hooks/useRitual";
 import { useAppDispatch, useAppSelector } from "@/src/hooks/useStore";
-import { planSession } from "@/src/lib/breathing/plan";
+import { MY_PACE } from "@/src/lib/breathing/myPace";
+import { planSession, secondsLeft } from "@/src/lib/breathing/plan";
+import { hasTiringHolds } from "@/src/lib/breathing/teaching";
 import type { Ritual } from "@/src/lib/schemas/catalogue";
 import { clockTime, countOf } from "@/src/lib/words";
-import {
-  selectBreathLength,
-  selectDefaultRitual,
-  selectRituals,
-} from "@/src/store/selectors/breathing";
-import { deviceSettingsChanged } from "@/src/store/slices/deviceSettingsSlice";
+import { selectRituals } from "@/src/store/selectors/breathing";
 import { startRitual } from "@/src/store/thunks/breathing";
+import { absorbSecondTap } from "@/src/ui/doubleTap";
 import { layout } from "@/src/ui/styles/layout";
 
 export default function BreatheScreen(): ReactElement {
@@ -29,30 +30,30 @@ export default function BreatheScreen(): ReactElement {
   const navigation = useNavigation();
   const premium = usePremium();
   const rituals = useAppSelector(selectRituals);
-  const fallback = useAppSelector(selectDefaultRitual);
-  const ritualId = useAppSelector((state) => state.deviceSettings.ritualId);
-  const minutes = useAppSelector((state) => state.deviceSettings.minutes);
+  const { ritual: chosen, breath } = useRitual("ritualId");
+  const [settings, change] = useBreathingSettings();
   const [validMinutes, setValidMinutes] = useState(true);
+  const [validPace, setValidPace] = useState(true);
+  const [guiding, setGuiding] = useState(false);
 
   const isLocked = (ritual: Ritual): boolean => ritual.premium && !premium;
-  const chosen =
-    rituals.find((ritual) => ritual.id === ritualId && !isLocked(ritual)) ??
-    fallback;
-  const { cycles, totalMs } = planSession(
-    chosen,
-    minutes,
-    useAppSelector((state) => selectBreathLength(state, chosen)),
-  );
 
-  function chooseMinutes(typed: number | null): void {
-    setValidMinutes(typed !== null);
-    if (typed !== null) dispatch(deviceSettingsChanged({ minutes: typed }));
+  function summary(): string {
+    if (!validMinutes) return "Choose a duration";
+    if (!validPace) return "Check your pace";
+    const plan = planSession(breath, settings.minutes, settings);
+    return `${countOf(plan.breaths, "breath")}, ${clockTime(secondsLeft(plan))}`;
   }
 
-  function chooseRitual(ritual: Ritual): void {
+  function choose(ritual: Ritual): void {
+    const ritualId = ritual.id;
+    // My pace is set before it is played.
+    const start = validMinutes && ritualId !== MY_PACE.id;
     if (isLocked(ritual))
-      navigation.navigate("Paywall", { ritualId: ritual.id });
-    else dispatch(deviceSettingsChanged({ ritualId: ritual.id }));
+      return navigation.navigate("Paywall", { ritualId, start });
+    // One card closes and another opens, so something else is now under the finger.
+    absorbSecondTap();
+    change({ ritualId });
   }
 
   function start(): void {
@@ -61,56 +62,70 @@ export default function BreatheScreen(): ReactElement {
   }
 
   const footer = (
-    <View style={layout.row}>
-      <View style={styles.summary}>
-        <Text variant="titleMedium">{chosen.name}</Text>
-        <MutedText aria-live="polite">
-          {validMinutes
-            ? `${countOf(cycles, "breath")}, ${clockTime(totalMs / 1000)}`
-            : "Choose a duration"}
+    <>
+      {hasTiringHolds(breath, settings.minutes) && (
+        <MutedText variant="bodySmall">
+          Long holds can tire you. For this long, an even pace may feel easier.
         </MutedText>
+      )}
+      <View style={layout.row}>
+        <View style={styles.summary}>
+          <Text variant="titleMedium">
+            {settings.forSleep ? `${chosen.name}, for sleep` : chosen.name}
+          </Text>
+          <MutedText aria-live="polite">{summary()}</MutedText>
+        </View>
+        <Button
+          mode="contained"
+          icon={mdiPlay}
+          disabled={!validMinutes || !validPace}
+          onPress={start}
+          style={styles.button}
+        >
+          Start
+        </Button>
       </View>
-      <Button
-        mode="contained"
-        icon={mdiPlay}
-        disabled={!validMinutes}
-        onPress={start}
-        style={styles.button}
-      >
-        Start
-      </Button>
-    </View>
+    </>
   );
   return (
     <Page footer={footer}>
-      <DurationPicker initial={minutes} onChange={chooseMinutes} />
-      <Section title="Ritual">
-        <View>
-          {rituals.map((ritual) => (
-            <RitualRow
-              key={ritual.id}
-              ritual={ritual}
-              chosen={ritual === chosen}
-              locked={isLocked(ritual)}
-              onPress={() => chooseRitual(ritual)}
-            />
-          ))}
+      <View style={styles.group}>
+        <DurationPicker onValid={setValidMinutes} />
+        <View style={layout.row}>
+          <Button
+            onPress={() => navigation.navigate("FeelPattern")}
+            style={styles.button}
+          >
+            Feel the pattern
+          </Button>
+          <Button onPress={() => setGuiding(true)} style={styles.button}>
+            Guidance
+          </Button>
         </View>
-      </Section>
-      <Button
-        icon={mdiGestureTap}
-        onPress={() => navigation.navigate("FeelPattern")}
-      >
-        Feel the pattern
-      </Button>
-      <MutedText variant="bodySmall">
-        {"Stop if you feel dizzy, and don't practise while driving."}
-      </MutedText>
+        <MutedText variant="bodySmall" style={layout.centredText}>
+          {"Stop if you feel dizzy, and don't practise while driving."}
+        </MutedText>
+      </View>
+      <View style={styles.group}>
+        {rituals.map((ritual) => (
+          <RitualRow
+            key={ritual.id}
+            ritual={ritual}
+            chosen={ritual.id === chosen.id}
+            locked={isLocked(ritual)}
+            onPress={() => choose(ritual)}
+          >
+            <RitualOptions ritual={ritual} onValid={setValidPace} />
+          </RitualRow>
+        ))}
+      </View>
+      {guiding && <GuidanceSheet onClose={() => setGuiding(false)} />}
     </Page>
   );
 }
 
 const styles = StyleSheet.create({
+  group: { gap: 10 },
   summary: { flexGrow: 3, flexShrink: 1 },
   button: { flexGrow: 1 },
 });

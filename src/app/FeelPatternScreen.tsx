@@ -6,53 +6,65 @@ import { Text, useTheme } from "react-native-paper";
 import BreathCircle from "@/src/components/breathing/BreathCircle";
 import HapticsNotice from "@/src/components/breathing/HapticsNotice";
 import Button from "@/src/components/common/Button";
+import MutedText from "@/src/components/common/MutedText";
 import Page from "@/src/components/common/Page";
-import { PHASE_LABELS } from "@/src/constants/breathing";
 import { useEmblemSize } from "@/src/hooks/useEmblemSize";
+import { useLeadingCue } from "@/src/hooks/useLeadingCue";
+import { useRitual } from "@/src/hooks/useRitual";
 import { useSample } from "@/src/hooks/useSample";
-import type { PhaseKind } from "@/src/lib/breathing/pattern";
-
-const ONE_BREATH = { inhaleS: 4, hold1S: 3, exhaleS: 5, hold2S: 0 };
-
-const FEELS: [PhaseKind, string][] = [
-  ["inhale", "Pulses quicken and firm up: breathe in."],
-  ["holdFull", "One tap, then stillness: hold."],
-  ["exhale", "Pulses slow and soften: breathe out."],
-];
+import { phaseOf } from "@/src/lib/breathing/pace";
+import { describeBreath } from "@/src/lib/breathing/pattern";
+import { planSample } from "@/src/lib/breathing/plan";
+import { CUE_MEANINGS } from "@/src/lib/breathing/teaching";
 
 export default function FeelPatternScreen(): ReactElement {
   const { colors } = useTheme();
-  const { phase, play } = useSample(ONE_BREATH);
-  const size = useEmblemSize(480);
+  const { ritual, breath } = useRitual("ritualId");
+  const { pace, play } = useSample();
+  const cue = useLeadingCue();
+  const size = useEmblemSize(540);
+  const phase = phaseOf(pace);
+  const reached = pace?.status === "finished" ? "end" : phase?.kind;
 
+  const footer = (
+    <Button
+      mode="contained"
+      icon={mdiPlay}
+      onPress={() => play(planSample(breath, true))}
+    >
+      Play one breath
+    </Button>
+  );
   return (
-    <Page intro="Three feels are all there is to learn. A session ends with three heartbeats.">
+    <Page
+      intro={`One breath of ${ritual.name}, ${describeBreath(breath)}, and the ending.`}
+      footer={footer}
+    >
       <HapticsNotice />
-      <BreathCircle
-        phase={phase}
-        label={phase ? PHASE_LABELS[phase.kind] : "Ready"}
-        size={size}
-      />
-      <Button mode="contained" icon={mdiPlay} onPress={play}>
-        Play one breath
-      </Button>
-      <View>
-        {FEELS.map(([kind, feel]) => (
-          <Text
-            key={kind}
-            variant="bodyLarge"
-            style={[
-              styles.feel,
-              kind === phase?.kind && {
-                backgroundColor: colors.secondaryContainer,
-                color: colors.onSecondaryContainer,
-              },
-            ]}
-          >
-            {feel}
-          </Text>
-        ))}
-      </View>
+      <BreathCircle phase={phase} label="Ready" size={size} />
+      {cue ? (
+        <View>
+          {[...breath.map(({ kind }) => kind), "end" as const].map((kind) => (
+            <Text
+              key={kind}
+              variant="bodyLarge"
+              style={[
+                styles.feel,
+                kind === reached && {
+                  backgroundColor: colors.secondaryContainer,
+                  color: colors.onSecondaryContainer,
+                },
+              ]}
+            >
+              {CUE_MEANINGS[cue][kind]}
+            </Text>
+          ))}
+        </View>
+      ) : (
+        <MutedText style={styles.feel}>
+          With no pulses and no tones, the circle is your guide.
+        </MutedText>
+      )}
     </Page>
   );
 }

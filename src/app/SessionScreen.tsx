@@ -1,19 +1,22 @@
 import { usePreventRemove } from "@react-navigation/native";
 import { useEffect, useState, type ReactElement } from "react";
 
-import RunningSession from "@/src/components/breathing/RunningSession";
-import SessionClosing from "@/src/components/breathing/SessionClosing";
-import Button from "@/src/components/common/Button";
-import Dialog from "@/src/components/common/Dialog";
-import MutedText from "@/src/components/common/MutedText";
+import Confirm from "@/src/components/common/Confirm";
+import DimCover from "@/src/components/session/DimCover";
+import EndDialog from "@/src/components/session/EndDialog";
+import RunningSession from "@/src/components/session/RunningSession";
+import SessionClosing from "@/src/components/session/SessionClosing";
+import SessionSheet, {
+  type SheetName,
+} from "@/src/components/session/SessionSheet";
 import { useAppDispatch, useAppSelector } from "@/src/hooks/useStore";
+import { dimChanged } from "@/src/store/slices/breathingSlice";
 import {
-  endBreathing,
+  keepGoing,
   leaveBreathing,
   pauseBreathing,
-  resumeBreathing,
+  saveBreathing,
 } from "@/src/store/thunks/breathing";
-import type { AppThunk } from "@/src/store/types";
 
 import type { ScreenProps } from "./navigation/routes";
 
@@ -25,12 +28,39 @@ export default function SessionScreen({
   const finish = useAppSelector(({ breathing: { pace } }) =>
     pace?.status === "finished" ? pace : null,
   );
-  const [asking, setAsking] = useState(false);
+  const nothingToLose = useAppSelector(
+    ({ breathing: { pace, saving } }) =>
+      !pace ||
+      saving.status === "saved" ||
+      (pace.status !== "running" && pace.furthestMs === 0),
+  );
+  const dimmed = useAppSelector((state) => state.breathing.dimmed);
+  const [sheet, setSheet] = useState<SheetName | null>(null);
+  const [askingToEnd, setAskingToEnd] = useState(false);
+  const [unsaved, setUnsaved] = useState<{ goOn(): void } | null>(null);
 
-  usePreventRemove(setup !== null && !finish, () => {
+  function askToEnd(): void {
     dispatch(pauseBreathing("member"));
-    setAsking(true);
-  });
+    dispatch(dimChanged(false));
+    setAskingToEnd(true);
+  }
+
+  async function afterSaving(goOn: () => void): Promise<void> {
+    if (nothingToLose || (await dispatch(saveBreathing()))) goOn();
+    else setUnsaved({ goOn });
+  }
+
+  function again(): void {
+    setAskingToEnd(false);
+    dispatch(keepGoing());
+  }
+
+  // End, Done and the faces all come through here, as Back does.
+  usePreventRemove(!nothingToLose, ({ data }) =>
+    finish
+      ? void afterSaving(() => navigation.dispatch(data.action))
+      : askToEnd(),
+  );
   // However the screen goes, even by an error, the session is saved and the device restored.
   useEffect(() => () => dispatch(leaveBreathing()), [dispatch]);
   // The browser's Forward button can lead here after a session has closed.
@@ -38,41 +68,42 @@ export default function SessionScreen({
     if (!setup && navigation.isFocused()) navigation.goBack();
   }, [setup, navigation]);
 
-  function answer(action: AppThunk): void {
-    setAsking(false);
-    dispatch(action);
-  }
-
   if (!setup) return null;
-  if (finish)
-    return (
-      <SessionClosing
-        setup={setup}
-        pace={finish}
-        onCheckIn={() => navigation.replace("MoodCheckIn")}
-        onDone={navigation.goBack}
-      />
-    );
   return (
     <>
-      <RunningSession title={setup.title} />
-      {asking && (
-        <Dialog
-          title="End this session?"
-          onDismiss={() => setAsking(false)}
-          actions={
-            <>
-              <Button mode="text" onPress={() => answer(resumeBreathing())}>
-                Keep going
-              </Button>
-              <Button mode="text" onPress={() => answer(endBreathing())}>
-                End and save
-              </Button>
-            </>
-          }
-        >
-          <MutedText>It is paused. The time so far will be saved.</MutedText>
-        </Dialog>
+      {!finish && (
+        <RunningSession
+          setup={setup}
+          onOpen={setSheet}
+          onEnd={navigation.goBack}
+        />
+      )}
+      {finish && !dimmed && (
+        <SessionClosing
+          setup={setup}
+          pace={finish}
+          onNotFelt={() => setSheet("cantFeelIt")}
+          onCheckIn={(mood) => navigation.replace("MoodCheckIn", { mood })}
+          onKeepGoing={() => void afterSaving(again)}
+          onDone={navigation.goBack}
+        />
+      )}
+      <DimCover />
+      {sheet && <SessionSheet name={sheet} onClose={() => setSheet(null)} />}
+      {askingToEnd && !finish && (
+        <EndDialog onClose={() => setAskingToEnd(false)} />
+      )}
+      {unsaved && (
+        <Confirm
+          title="Go on without saving?"
+          message="This session still couldn't be saved, and may be lost. You can free some storage and retry."
+          action="Don't save"
+          onCancel={() => setUnsaved(null)}
+          onConfirm={() => {
+            setUnsaved(null);
+            unsaved.goOn();
+          }}
+        />
       )}
     </>
   );

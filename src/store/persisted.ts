@@ -18,6 +18,12 @@ import { READ_TIMEOUT_MS } from "@/src/services/storage/readTimeout";
 /** The member chose to go on with new settings, in place of stored ones that can't be read. */
 export const unreadableStateReplaced = createAction("persisted/replaced");
 
+/** Settings that are stored some other way can't be read. */
+export const settingsUnreadable = createAction("persisted/unreadable");
+
+export const SETTINGS_NOT_SAVED =
+  "Your settings couldn't be saved. The device's storage may be full.";
+
 export interface Persistence<S> {
   key: string;
   /** Checks what was stored. Fields that it leaves out aren't stored. */

@@ -1,11 +1,13 @@
 import { combineReducers } from "@reduxjs/toolkit";
 
 import { accountSlice } from "./slices/accountSlice";
+import { breathingSettingsSlice } from "./slices/breathingSettingsSlice";
 import { breathingSlice } from "./slices/breathingSlice";
 import { accountValuesSlice } from "./slices/accountValuesSlice";
 import { lockSlice } from "./slices/lockSlice";
 import { catalogueSchema, catalogueSlice } from "./slices/catalogueSlice";
 import {
+  deviceSettingsMigrations,
   deviceSettingsSchema,
   deviceSettingsSlice,
 } from "./slices/deviceSettingsSlice";
@@ -24,6 +26,7 @@ export function createRootReducer(onWriteFailed: () => void) {
     records: recordsReducer,
     progress: progressSlice.reducer,
     breathing: breathingSlice.reducer,
+    breathingSettings: breathingSettingsSlice.reducer,
     lock: lockSlice.reducer,
     accountValues: accountValuesSlice.reducer,
     sounds: persisted(
@@ -33,7 +36,11 @@ export function createRootReducer(onWriteFailed: () => void) {
     ),
     deviceSettings: persisted(
       deviceSettingsSlice.reducer,
-      { key: "preferences", schema: deviceSettingsSchema },
+      {
+        key: "preferences",
+        schema: deviceSettingsSchema,
+        migrations: deviceSettingsMigrations,
+      },
       onWriteFailed,
     ),
     catalogue: persisted(

@@ -1,6 +1,7 @@
 import { act, screen } from "@testing-library/react-native";
 import { BackHandler, Platform } from "react-native";
 
+import { DAY_MS, HOUR_MS } from "@/src/lib/calendar";
 import { catalogueFetched } from "@/src/store/slices/catalogueSlice";
 import { closeAccount } from "@/src/store/thunks/account";
 import { saveMood } from "@/src/store/thunks/records";
@@ -104,6 +105,46 @@ test("Back pauses and asks, and ending from there saves", async () => {
     { durationS: 25, completed: false },
   ]);
 });
+
+test("End pauses and asks, as Back does", async () => {
+  const { store } = await launchSignedIn();
+  await tap("Reset");
+  await pass(20_000);
+  await tap("End");
+  await see("End this session?");
+  await tap("Keep going");
+  await pass(63_000);
+  expect(savedSessions(store)).toMatchObject([
+    { durationS: 76, completed: true },
+  ]);
+});
+
+test.each([
+  ["its timer", () => pass(30 * 60_000 + 1)],
+  ["the return to the app", () => act(async () => setAppState("active"))],
+  ["Resume", () => tap("Resume")],
+])(
+  "a session paused at 22:00 is closed by %s, and the morning counts for the new day",
+  async (_, notice) => {
+    const { store } = await launchSignedIn();
+    const evening = new Date().setHours(22, 0, 0, 0) - DAY_MS;
+    jest.setSystemTime(evening);
+    await tap("Reset");
+    await pass(62_000);
+    await tap("Pause");
+    jest.setSystemTime(evening + 10 * HOUR_MS);
+    await notice();
+    await see("Session ended");
+    await tap("Keep going");
+    await pass(80_000);
+    expect(
+      savedSessions(store)
+        .map(({ durationS }) => durationS)
+        .sort(),
+    ).toEqual([62, 76]);
+    await see("Streak: 2 days");
+  },
+);
 
 test("a sync or a catalogue change leaves the plan and its timing untouched", async () => {
   const { store, token } = await launchSignedIn();

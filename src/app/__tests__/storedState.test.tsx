@@ -88,6 +88,42 @@ test("an unreadable row is told of on Home", async () => {
   ).toBeOnTheScreen();
 });
 
+test("breathing settings that the first release stored go to the account that is signed in, and to no other", async () => {
+  const theirs = {
+    hapticStrength: "strong",
+    tones: true,
+    ritualId: "box",
+    minutes: 7,
+    breathLengths: { box: 150 },
+  };
+  const row = JSON.parse(sample.databases.device[KEY]);
+  for (const [name, value] of Object.entries(theirs))
+    row[name] = JSON.stringify(value);
+  disk.rows("device").set(KEY, JSON.stringify(row));
+
+  const { token, user } = await launchSignedIn();
+  const second = await launchSignedIn();
+  expect(second.store.getState()).toMatchObject({
+    breathingSettings: { ritualId: null, minutes: 3, tones: false },
+    deviceSettings: { palette: "Moss" },
+  });
+  const first = await launchSignedIn({ token, user });
+  expect(first.store.getState().breathingSettings).toMatchObject(theirs);
+});
+
+test("breathing settings that can't be read aren't overwritten until the member says so", async () => {
+  const { user } = await launchSignedIn();
+  const rows = disk.rows(`account-${user.id}`);
+  rows.set("breathing", "{");
+  await launchApp();
+  await tap("Breathe", "tab");
+  await tap("10 min", "radio");
+  expect(rows.get("breathing")).toBe("{");
+  await tap("Home", "tab");
+  await tap("Use new settings");
+  await until(() => expect(rows.get("breathing")).toContain('"minutes":10'));
+});
+
 // The sample is what members' devices hold. Never edit it: migrate it, and add the new format's beside it.
 test("what the first release stored still opens", async () => {
   for (const [name, rows] of Object.entries(sample.databases))

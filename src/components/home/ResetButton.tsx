@@ -4,13 +4,10 @@ import { Pressable, StyleSheet, View } from "react-native";
 import { Text, useTheme } from "react-native-paper";
 
 import { useEmblemSize } from "@/src/hooks/useEmblemSize";
-import { useAppDispatch, useAppSelector } from "@/src/hooks/useStore";
-import { describePattern } from "@/src/lib/breathing/pattern";
-import {
-  selectBreathLength,
-  selectDefaultRitual,
-} from "@/src/store/selectors/breathing";
-import { startBreathing } from "@/src/store/thunks/breathing";
+import { useRitual } from "@/src/hooks/useRitual";
+import { useAppDispatch } from "@/src/hooks/useStore";
+import { describeBreath } from "@/src/lib/breathing/pattern";
+import { startReset } from "@/src/store/thunks/breathing";
 import { layout } from "@/src/ui/styles/layout";
 
 import Emblem from "../common/Emblem";
@@ -20,15 +17,12 @@ export default function ResetButton(): ReactElement {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const { colors } = useTheme();
-  const ritual = useAppSelector(selectDefaultRitual);
-  const pattern = useAppSelector((state) =>
-    describePattern(ritual, selectBreathLength(state, ritual)),
-  );
+  const { ritual, breath } = useRitual("resetRitualId");
   const size = useEmblemSize(520);
   const small = size < 240;
 
   function reset(): void {
-    dispatch(startBreathing(ritual, 1, 0));
+    dispatch(startReset(ritual));
     navigation.navigate("Session");
   }
 
@@ -55,8 +49,8 @@ export default function ResetButton(): ReactElement {
         <Text
           variant={small ? "labelMedium" : "labelLarge"}
           maxFontSizeMultiplier={1.15}
-          style={{ color: colors.onPrimary }}
-        >{`${pattern} · 1 min`}</Text>
+          style={[layout.centredText, { color: colors.onPrimary }]}
+        >{`1 min of breathing\n${describeBreath(breath)}`}</Text>
       </View>
     </Pressable>
   );

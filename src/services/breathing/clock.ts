@@ -1,4 +1,5 @@
 import type { Clock } from "@/src/lib/breathing/pacer";
+import type { Moment } from "@/src/lib/moment";
 
 /** Monotonic, so setting the phone's clock changes nothing. */
 export const monotonicClock: Clock = {
@@ -8,3 +9,8 @@ export const monotonicClock: Clock = {
     return () => clearTimeout(timer);
   },
 };
+
+export const thisMoment = (): Moment => ({
+  wallMs: Date.now(),
+  steadyMs: performance.now(),
+});

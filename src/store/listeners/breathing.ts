@@ -2,70 +2,88 @@ import { isAnyOf } from "@reduxjs/toolkit";
 import { AppState } from "react-native";
 
 import { PHASE_LABELS } from "@/src/constants/breathing";
-import { CLOSING_MS } from "@/src/lib/breathing/pulses";
-import { holdBackgroundWork } from "@/src/services/backgroundWork";
-import { setAwake, setDim } from "@/src/services/breathing/screen";
-import { tones } from "@/src/services/breathing/tones";
+import { spokenLength } from "@/src/lib/breathing/teaching";
+import { removeOldGuides } from "@/src/services/breathing/guideFolder";
+import { setDim } from "@/src/services/breathing/dim";
 import { announce } from "@/src/ui/announce";
 
 import { selectIsBreathing, selectPhase } from "../selectors/breathing";
 import { accountClosing, accountOpened } from "../slices/accountSlice";
-import { sessionBegun, sessionLeft } from "../slices/breathingSlice";
-import { deviceSettingsChanged } from "../slices/deviceSettingsSlice";
-import { leaveBreathing, pauseBreathing } from "../thunks/breathing";
+import {
+  dimChanged,
+  paced,
+  sessionBegun,
+  sessionLeft,
+  viewChanged,
+} from "../slices/breathingSlice";
+import { leaveBreathing } from "../thunks/breathing";
+import { resumeSuspendedSound, suspendSound } from "../thunks/sounds";
 import type { Listen } from "../types";
 
 /** The device follows the session's state, so every way out restores it by the same path. */
 export function listenForBreathing(listen: Listen): void {
   listen({
-    predicate: (_action, state, before) =>
-      selectIsBreathing(state) && !selectIsBreathing(before),
-    async effect(_action, { dispatch, condition, getState }) {
-      const release = holdBackgroundWork();
-      const appState = AppState.addEventListener(
-        "change",
-        (state) => state !== "active" && dispatch(pauseBreathing("away")),
+    actionCreator: sessionBegun,
+    async effect(_action, { dispatch, take }) {
+      const appState = AppState.addEventListener("change", (state) =>
+        dispatch(viewChanged(state === "active")),
       );
-      setAwake(true);
-      await condition((_next, state) => !selectIsBreathing(state));
+      await take(isAnyOf(sessionBegun, sessionLeft));
       appState.remove();
-      // The closing pattern needs a lit screen and a free thread, like any other pulse.
-      const { pace } = getState().breathing;
-      if (pace?.status === "finished" && pace.completed)
-        await condition(sessionLeft.match, CLOSING_MS);
-      if (!selectIsBreathing(getState())) setAwake(false);
-      release();
     },
   });
 
+  // The seconds weren't shown meanwhile.
   listen({
-    predicate: (_action, state, before) =>
-      state.breathing.dimmed !== before.breathing.dimmed,
-    effect: (_action, { getState }) => setDim(getState().breathing.dimmed),
+    matcher: isAnyOf(dimChanged, viewChanged),
+    effect(_action, { dispatch, extra }) {
+      const session = extra.current?.breathing;
+      if (session) dispatch(paced(session.latest));
+    },
   });
 
+  // Once the app has been left, only breathing lowers the brightness again: a black page must be readable by day.
+  let lowered = false;
   listen({
     predicate: (_action, state, before) =>
-      selectPhase(state) !== selectPhase(before),
+      (lowered || state.breathing.dimmed) && state !== before,
     effect(_action, { getState }) {
-      const phase = selectPhase(getState());
-      if (phase) announce(PHASE_LABELS[phase.kind]);
+      const { breathing, lock } = getState();
+      const showsBlack = breathing.dimmed && breathing.inView && !lock.locked;
+      const lower = showsBlack && (lowered || selectIsBreathing(getState()));
+      if (lower !== lowered) setDim((lowered = lower));
     },
   });
 
   listen({
-    matcher: isAnyOf(accountOpened, deviceSettingsChanged, sessionBegun),
-    async effect(_action, { getState }) {
-      if (!getState().deviceSettings.tones) return;
-      await tones
-        .preload()
-        .catch(() =>
-          Promise.reject(
-            new Error("The tones couldn't be loaded. Check your connection."),
-          ),
-        );
+    predicate: (_action, state, before) =>
+      selectPhase(state)?.startMs !== selectPhase(before)?.startMs,
+    effect(_action, { getState }) {
+      const state = getState();
+      const phase = selectPhase(state);
+      if (
+        phase &&
+        state.breathingSettings.announcePhases &&
+        state.breathing.inView
+      )
+        announce(PHASE_LABELS[phase.kind] + spokenLength(phase));
     },
   });
+
+  // The lock screen shows only the guide, so its pause is for the sound as well.
+  listen({
+    predicate: (_action, state, before) =>
+      selectIsBreathing(state) !== selectIsBreathing(before),
+    effect(_action, { dispatch, getState, getOriginalState }) {
+      const { pace } = getState().breathing;
+      if (pace?.status === "paused" && pace.cause === "outside")
+        dispatch(suspendSound());
+      else if (getOriginalState().breathing.pace?.status === "paused")
+        dispatch(resumeSuspendedSound());
+    },
+  });
+
+  listen({ actionCreator: accountOpened, effect: removeOldGuides });
 
   listen({
     actionCreator: accountClosing,

@@ -1,6 +1,7 @@
 import type { Listen } from "../types";
 import { listenForAccount } from "./account";
 import { listenForBreathing } from "./breathing";
+import { listenForBreathingSettings } from "./breathingSettings";
 import { listenForHealth } from "./health";
 import { listenForAccountValues } from "./accountValues";
 import { listenForLock } from "./lock";
@@ -13,6 +14,7 @@ export const LISTENERS: ((listen: Listen) => void)[] = [
   listenForSync,
   listenForProgress,
   listenForBreathing,
+  listenForBreathingSettings,
   listenForLock,
   listenForAccount,
   listenForAccountValues,

@@ -1,29 +1,48 @@
 import { createSelector } from "@reduxjs/toolkit";
 
 import { DEFAULT_RITUAL } from "@/src/lib/breathing/defaultRitual";
-import type { LivePhase } from "@/src/lib/breathing/pacer";
+import { MY_PACE } from "@/src/lib/breathing/myPace";
+import { isUnderWay, phaseOf, type LivePhase } from "@/src/lib/breathing/pace";
 import { isValidPattern, type BreathLength } from "@/src/lib/breathing/pattern";
 import type { Ritual } from "@/src/lib/schemas/catalogue";
 
-import { isUnderWay } from "../slices/breathingSlice";
 import type { RootState } from "../types";
 
-/** The catalogue's rituals in order. The default is always among them, and always free. */
-export const selectRituals = createSelector(
+/** The catalogue's version if it has one. It is always free. */
+const selectDefaultRitual = createSelector(
   [(state: RootState) => state.catalogue.rituals],
-  (rituals) => {
-    const edited = rituals.find(({ id }) => id === DEFAULT_RITUAL.id);
-    return [
-      { ...(edited ?? DEFAULT_RITUAL), premium: false },
-      ...rituals.filter((ritual) => ritual !== edited),
-    ].sort((a, b) => a.order - b.order);
-  },
+  (rituals) => ({
+    ...(rituals.find(({ id }) => id === DEFAULT_RITUAL.id) ?? DEFAULT_RITUAL),
+    premium: false,
+  }),
 );
 
-export function selectDefaultRitual(state: RootState): Ritual {
+/** The catalogue's rituals in order, with the default always among them, and then My pace. */
+export const selectRituals = createSelector(
+  [
+    selectDefaultRitual,
+    (state: RootState) => state.catalogue.rituals,
+    (state: RootState) => state.breathingSettings.myPace,
+  ],
+  (standard, rituals, myPace): Ritual[] => [
+    ...[
+      standard,
+      ...rituals.filter(({ id }) => id !== standard.id && id !== MY_PACE.id),
+    ].sort((a, b) => a.order - b.order),
+    { ...MY_PACE, ...myPace, order: 0 },
+  ],
+);
+
+/** The ritual of that id, or the default if it is locked or gone. */
+export function selectPlayable(
+  state: RootState,
+  id: string | null,
+  hasPremium: boolean,
+): Ritual {
   return (
-    selectRituals(state).find(({ id }) => id === DEFAULT_RITUAL.id) ??
-    DEFAULT_RITUAL
+    selectRituals(state).find(
+      (ritual) => ritual.id === id && (hasPremium || !ritual.premium),
+    ) ?? selectDefaultRitual(state)
   );
 }
 
@@ -32,7 +51,7 @@ export function selectBreathLength(
   state: RootState,
   ritual: Ritual,
 ): BreathLength {
-  const percent = state.deviceSettings.breathLengths[ritual.id] ?? 100;
+  const percent = state.breathingSettings.breathLengths[ritual.id] ?? 100;
   return isValidPattern(ritual, percent) ? percent : 100;
 }
 
@@ -41,8 +60,6 @@ export function selectIsBreathing(state: RootState): boolean {
   return isUnderWay(state.breathing.pace);
 }
 
-export function selectPhase({
-  breathing: { pace },
-}: RootState): LivePhase | null {
-  return pace?.status === "running" ? pace.phase : null;
+export function selectPhase(state: RootState): LivePhase | null {
+  return phaseOf(state.breathing.pace);
 }

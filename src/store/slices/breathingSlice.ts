@@ -1,20 +1,34 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 
-import type { Pace } from "@/src/lib/breathing/pacer";
+import { isUnderWay, type Pace } from "@/src/lib/breathing/pace";
 import type { Plan } from "@/src/lib/breathing/plan";
+import type { Ritual } from "@/src/lib/schemas/catalogue";
 import type { Session } from "@/src/lib/schemas/records";
+import type { BadgeCode } from "@/src/lib/vocabulary";
 
-/** What a session is, fixed at its start: nothing that changes later can touch it. */
-export interface SessionSetup {
+/** What is played, fixed at the start: nothing that changes later can touch it. Keep going plays it again. */
+export interface Programme {
   title: string;
+  ritual: Ritual;
   plan: Plan;
-  record: Pick<Session, "id" | "ritualId" | "startedAt" | "localDate">;
+  forSleep: boolean;
+}
+
+export interface SessionSetup extends Programme {
+  record: Pick<Session, "id" | "startedAt" | "localDate">;
+  /** Whether its first breaths are captioned. */
+  teaches: boolean;
+  badgesBefore: BadgeCode[];
 }
 
 interface BreathingState {
   setup: SessionSetup | null;
   pace: Pace | null;
+  /** Black until the member lifts it, through a pause and the end too. */
   dimmed: boolean;
+  /** False while the app isn't the active one. */
+  inView: boolean;
+  tonesFailed: boolean;
   saving:
     { status: "pending" | "saved" } | { status: "failed"; message: string };
 }
@@ -23,12 +37,10 @@ const initialState: BreathingState = {
   setup: null,
   pace: null,
   dimmed: false,
+  inView: true,
+  tonesFailed: false,
   saving: { status: "pending" },
 };
-
-export function isUnderWay(pace: Pace | null): boolean {
-  return pace?.status === "running" || pace?.status === "countIn";
-}
 
 export const breathingSlice = createSlice({
   name: "breathing",
@@ -36,14 +48,21 @@ export const breathingSlice = createSlice({
   reducers: {
     sessionBegun: (_state, { payload }: PayloadAction<SessionSetup>) => ({
       ...initialState,
-      setup: payload,
+      // Immer would otherwise walk every phase to freeze it.
+      setup: Object.freeze(payload),
+      dimmed: payload.forSleep,
     }),
     paced(state, { payload }: PayloadAction<Pace>) {
       state.pace = payload;
-      state.dimmed &&= isUnderWay(payload);
     },
     dimChanged(state, { payload }: PayloadAction<boolean>) {
       state.dimmed = payload && isUnderWay(state.pace);
+    },
+    viewChanged(state, { payload }: PayloadAction<boolean>) {
+      state.inView = payload;
+    },
+    tonesFailedChanged(state, { payload }: PayloadAction<boolean>) {
+      state.tonesFailed = payload;
     },
     savingChanged(
       state,
@@ -55,5 +74,12 @@ export const breathingSlice = createSlice({
   },
 });
 
-export const { sessionBegun, paced, dimChanged, savingChanged, sessionLeft } =
-  breathingSlice.actions;
+export const {
+  sessionBegun,
+  paced,
+  dimChanged,
+  viewChanged,
+  tonesFailedChanged,
+  savingChanged,
+  sessionLeft,
+} = breathingSlice.actions;

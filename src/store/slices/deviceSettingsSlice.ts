@@ -1,44 +1,45 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
+import type { MigrationManifest } from "redux-persist";
 import * as z from "zod/mini";
 
-import { BREATH_LENGTHS, type BreathLength } from "@/src/lib/breathing/pattern";
-import { isValidMinutes } from "@/src/lib/breathing/plan";
-import { HAPTIC_STRENGTHS } from "@/src/lib/breathing/strength";
+import {
+  breathingSettingsSchema,
+  DEFAULT_BREATHING_SETTINGS,
+} from "@/src/lib/breathing/settings";
 import { PALETTE_NAMES } from "@/src/ui/styles/seeds";
 
+/** What stays with the device, whoever is signed in. */
 export const deviceSettingsSchema = z.object({
   themeMode: z.enum(["light", "dark", "auto"]),
   palette: z.enum(PALETTE_NAMES),
-  hapticStrength: z.enum(HAPTIC_STRENGTHS),
-  tones: z.boolean(),
-  ritualId: z.nullable(z.string()),
-  minutes: z.int().check(z.refine(isValidMinutes)),
-  /** By ritual id. */
-  breathLengths: z.record(z.string(), z.literal(BREATH_LENGTHS)),
+  /** Whether a closing screen has asked if this device's pulses can be felt. */
+  askedAboutPulses: z.boolean(),
+  /** Version 1 stored these for the device. They wait here until an account has taken them. */
+  unclaimedBreathing: z.nullable(breathingSettingsSchema),
 });
+
+export const deviceSettingsMigrations: MigrationManifest = {
+  2: (stored) =>
+    stored && {
+      ...stored,
+      askedAboutPulses: false,
+      unclaimedBreathing: { ...DEFAULT_BREATHING_SETTINGS, ...stored },
+    },
+};
 
 export type DeviceSettings = z.infer<typeof deviceSettingsSchema>;
 
 const initialState: DeviceSettings = {
   themeMode: "auto",
   palette: "Tide",
-  hapticStrength: "medium",
-  tones: false,
-  ritualId: null,
-  minutes: 3,
-  breathLengths: {},
+  askedAboutPulses: false,
+  unclaimedBreathing: null,
 };
 
 export const deviceSettingsSlice = createSlice({
   name: "deviceSettings",
   initialState,
   reducers: {
-    breathLengthChosen(
-      state,
-      { payload }: PayloadAction<{ ritualId: string; percent: BreathLength }>,
-    ) {
-      state.breathLengths[payload.ritualId] = payload.percent;
-    },
     deviceSettingsChanged: (
       state,
       { payload }: PayloadAction<Partial<DeviceSettings>>,
@@ -46,5 +47,4 @@ export const deviceSettingsSlice = createSlice({
   },
 });
 
-export const { breathLengthChosen, deviceSettingsChanged } =
-  deviceSettingsSlice.actions;
+export const { deviceSettingsChanged } = deviceSettingsSlice.actions;

@@ -1,0 +1,136 @@
+import { expect, expectAccessible, test } from "./support/fixtures";
+import { flipInGuidance, setLocked, watchGuide } from "./support/guide";
+import { lockAtOnce, lockScreen } from "./support/lock";
+import { button, tab } from "./support/pages";
+
+test.beforeEach(({ page }) => watchGuide(page));
+
+const guideAt = (page) =>
+  page.evaluate(() => (window.guide?.currentTime ?? 0) - 3);
+const reach = (page, seconds) =>
+  expect
+    .poll(() => guideAt(page), {
+      timeout: (seconds + 20) * 1000,
+      intervals: [100],
+    })
+    .toBeGreaterThan(seconds);
+const isPlaying = (page, name = "guide") =>
+  expect.poll(() => page.evaluate(`!${name}.paused`));
+
+async function start(page) {
+  await flipInGuidance(page, "Keep going when locked");
+  await button(page, /^Even/).tap();
+  await page.getByRole("radio", { name: "1 min", exact: true }).tap();
+  await page.evaluate("window.guide = null");
+  await button(page, "Start").tap();
+  await reach(page, -2.9);
+}
+
+test("hidden, with no timers, the guide goes on, is joined at the right place, and completes one Session", async ({
+  page,
+  server,
+  member,
+}) => {
+  test.setTimeout(150_000);
+  await start(page);
+  await setLocked(page, true);
+  await reach(page, 15.5);
+  await setLocked(page, false);
+  await expect(page.getByRole("alert")).toHaveText("Exhale, 5 seconds");
+  await expect(page.getByRole("timer")).toHaveText(/^0:4\d left/);
+
+  await setLocked(page, true);
+  await reach(page, 60.5);
+  await isPlaying(page).toBe(false);
+  // No timer has run since before the end, so this is what was saved without one.
+  await page.reload();
+  await expect
+    .poll(async () => (await server.call("GET", "/sessions", member)).records)
+    .toMatchObject([{ ritualId: "even", durationS: 60, completed: true }]);
+  await expect(page.getByText("Streak: 1 day")).toBeVisible();
+});
+
+test("the lock screen pauses the guide and the rain, and its Play counts in to the same breath", async ({
+  page,
+  member: _,
+}) => {
+  test.slow();
+  await tab(page, "Sounds").tap();
+  await button(page, /^Gentle rain/).tap({ timeout: 90_000 });
+  await expect(button(page, "Pause")).toBeVisible();
+  await reach(page, -2.9);
+  await page.evaluate("void (window.rain = guide)");
+  await button(page, "Close").tap();
+  await start(page);
+  await setLocked(page, true);
+  await reach(page, 12.3);
+  expect(await page.evaluate("navigator.mediaSession.metadata.title")).toBe(
+    "Breathing",
+  );
+
+  await page.evaluate("remote.pause()");
+  await isPlaying(page).toBe(false);
+  await isPlaying(page, "rain").toBe(false);
+  await page.evaluate("remote.play()");
+  await expect.poll(() => guideAt(page)).toBeLessThan(10);
+  await isPlaying(page, "rain").toBe(true);
+  await reach(page, 10.5);
+  await setLocked(page, false);
+  await expect(page.getByRole("alert")).toHaveText("Inhale, 5 seconds");
+
+  await button(page, "Sound").tap();
+  await page.getByRole("radio", { name: "15 min" }).tap();
+  await expectAccessible(page);
+  await page.getByRole("dialog").getByRole("button", { name: "Pause" }).tap();
+  await isPlaying(page, "rain").toBe(false);
+  await isPlaying(page).toBe(true);
+});
+
+test("when the system pauses the guide, as for a call, the session pauses, and a reload then saves it that far", async ({
+  page,
+  server,
+  member,
+}) => {
+  await start(page);
+  await setLocked(page, true);
+  await reach(page, 2.2);
+  await page.evaluate("guide.pause()");
+  await setLocked(page, false);
+  await expect(page.getByText(/^Stopped at 0:0[2-5]\. A call/)).toBeVisible();
+  await page.waitForTimeout(3000);
+  const durationS = expect.closeTo(await guideAt(page), -0.35);
+  await page.reload();
+  await expect
+    .poll(async () => (await server.call("GET", "/sessions", member)).records)
+    .toMatchObject([{ durationS, completed: false }]);
+});
+
+test("behind the app lock it goes on, and pauses without the PIN", async ({
+  page,
+  member: _,
+}) => {
+  await lockAtOnce(page);
+  await start(page);
+  await setLocked(page, true);
+  await reach(page, 1);
+  await setLocked(page, false);
+  await expect(lockScreen(page)).toBeVisible();
+  await isPlaying(page).toBe(true);
+  await expectAccessible(page);
+  await button(page, "Pause").tap();
+  await isPlaying(page).toBe(false);
+});
+
+test("a browser that refuses to play says so, and the session carries on", async ({
+  page,
+  member: _,
+}) => {
+  await flipInGuidance(page, "Keep going when locked");
+  await page.evaluate(() => {
+    HTMLMediaElement.prototype.play = () =>
+      Promise.reject(new DOMException("", "NotAllowedError"));
+  });
+  await button(page, "Start").tap();
+  await expect(page.getByText(/^The tones couldn't be played/)).toBeVisible();
+  await expect(page.getByRole("alert")).toHaveText("Inhale, 4 seconds");
+});

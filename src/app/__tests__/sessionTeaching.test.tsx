@@ -1,0 +1,106 @@
+import { screen } from "@testing-library/react-native";
+
+import { motor } from "@/test/__mocks__/react-native-haptic-feedback";
+import {
+  launchApp,
+  launchSignedIn,
+  pass,
+  see,
+  seeButton,
+  tap,
+  until,
+  withApp,
+} from "@/test/app";
+import {
+  endSession,
+  feltPulses,
+  savedSessions,
+  setBreathing,
+} from "@/test/breathing";
+
+withApp();
+
+const CLOSE_EYES = "You can close your eyes.";
+
+test("a member's first three sessions caption two breaths, and only then say to close the eyes", async () => {
+  await launchSignedIn();
+  for (let lessons = 0; lessons < 3; lessons++) {
+    await tap("Reset");
+    for (const [ms, instruction, pulses] of [
+      [0, "In through your nose, 4", /^Pulses quicken/],
+      [4000, "Hold gently, 7", /^One firm tap/],
+      [26_000, "Out through your mouth, 8", /^Pulses slow/],
+    ]) {
+      await pass(ms);
+      expect(screen.getByText(instruction)).toBeOnTheScreen();
+      expect(screen.getByText(pulses)).toBeOnTheScreen();
+      expect(screen.queryByText(CLOSE_EYES)).toBeNull();
+    }
+    await pass(8000);
+    expect(screen.getByText(CLOSE_EYES)).toBeOnTheScreen();
+    await endSession();
+    await tap("Done");
+  }
+  await launchApp();
+  await tap("Reset");
+  expect(screen.getByText(CLOSE_EYES)).toBeOnTheScreen();
+});
+
+test.each([
+  ["no motor", () => (motor.present = false)],
+  ["the pulses off", (store) => setBreathing(store, { pulses: "off" })],
+])("with %s, the eyes stay open until there are tones", async (_, arrange) => {
+  const { store } = await launchSignedIn();
+  await arrange(store);
+  await tap("Reset");
+  expect(screen.queryByText(/^Pulses/)).toBeNull();
+  await pass(40_000);
+  await see("Breathe with the circle.");
+  await setBreathing(store, { tones: true });
+  await see(CLOSE_EYES);
+});
+
+describe("the closing screen", () => {
+  async function finishReset() {
+    await tap("Reset");
+    await pass(80_000);
+  }
+
+  test("shows the streak and a new badge, and a face opens the check-in with it chosen", async () => {
+    await launchSignedIn();
+    await finishReset();
+    await see("Streak: 1 day");
+    await see("New badge: First breath");
+    await tap("Good");
+    await until(() =>
+      expect(screen.getByRole("radio", { name: "Good" })).toBeChecked(),
+    );
+  });
+
+  test("Keep going starts the same again at once, as a Session of its own", async () => {
+    const { store } = await launchSignedIn();
+    await finishReset();
+    const pulses = feltPulses().length;
+    await tap("Keep going");
+    expect(feltPulses()).toHaveLength(pulses + 1);
+    await pass(80_000);
+    expect(savedSessions(store)).toMatchObject([
+      { durationS: 76 },
+      { durationS: 76 },
+    ]);
+    expect(screen.queryByText(/New badge/)).toBeNull();
+  });
+
+  test("asks once on a device whether the pulses were felt, and No leads to help", async () => {
+    await launchSignedIn();
+    await finishReset();
+    await see("Did you feel the pulses?");
+    await tap("No");
+    await seeButton("Try Strong");
+
+    await launchSignedIn();
+    await finishReset();
+    await seeButton("Done");
+    expect(screen.queryByText("Did you feel the pulses?")).toBeNull();
+  });
+});

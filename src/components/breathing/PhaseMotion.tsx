@@ -1,0 +1,59 @@
+import { useEffect, useState, type ReactElement } from "react";
+import { Animated } from "react-native";
+
+import { breathEasing } from "@/src/lib/breathing/motion";
+import { monotonicClock } from "@/src/services/breathing/clock";
+
+import { SETTLE_MS, type MotionProps } from "./motionProps";
+
+/** Changes one property of its children over a phase, joining the curve at the point that the clock has reached. */
+export default function PhaseMotion({
+  phase,
+  property,
+  from,
+  to,
+  linear,
+  testID,
+  children,
+}: MotionProps): ReactElement {
+  const [value] = useState(() => new Animated.Value(from));
+
+  useEffect(() => {
+    const curve = linear ? (t: number) => t : breathEasing;
+    const move = (duration: number, easing: typeof curve): (() => void) => {
+      const animation = Animated.timing(value, {
+        toValue: to,
+        duration,
+        easing,
+        useNativeDriver: true,
+        isInteraction: false,
+      });
+      animation.start();
+      return () => animation.stop();
+    };
+    if (!phase) return move(SETTLE_MS, curve);
+
+    const done = Math.min(
+      1,
+      Math.max(0, (monotonicClock.now() - phase.startedAt) / phase.durationMs),
+    );
+    const eased = curve(done);
+    value.setValue(from + (to - from) * eased);
+    if (from === to || eased === 1) return undefined;
+    return move(
+      phase.durationMs * (1 - done),
+      (t) => (curve(done + t * (1 - done)) - eased) / (1 - eased),
+    );
+  }, [phase, value, from, to, linear]);
+
+  const style = {
+    opacity: { opacity: value },
+    scale: { transform: [{ scale: value }] },
+    scaleX: { transform: [{ scaleX: value }] },
+  }[property];
+  return (
+    <Animated.View testID={testID} style={style}>
+      {children}
+    </Animated.View>
+  );
+}

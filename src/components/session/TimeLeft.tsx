@@ -1,0 +1,30 @@
+import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
+
+import { useAppSelector } from "@/src/hooks/useStore";
+import { secondsLeft } from "@/src/lib/breathing/plan";
+import { clockTime } from "@/src/lib/words";
+
+import MutedText from "../common/MutedText";
+
+/** The only part of a session that is drawn every second. */
+export default function TimeLeft(): ReactElement {
+  const seconds = useAppSelector(({ breathing: { setup, pace } }) =>
+    setup ? secondsLeft(setup.plan, pace?.positionMs) : 0,
+  );
+  return (
+    <MutedText
+      role="timer"
+      variant="bodyMedium"
+      style={styles.time}
+    >{`${clockTime(seconds)} left`}</MutedText>
+  );
+}
+
+const styles = StyleSheet.create({
+  time: {
+    fontVariant: ["tabular-nums"],
+    textAlign: "center",
+    alignSelf: "stretch",
+  },
+});

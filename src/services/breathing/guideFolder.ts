@@ -1,0 +1,15 @@
+import { Directory, Paths, type File } from "expo-file-system";
+
+export const guideFolder = (): Directory => new Directory(Paths.cache, "guide");
+
+/** What can't be removed now goes at the next launch, or when the system empties the cache. */
+export function removeQuietly(entry: Directory | File): void {
+  try {
+    if (entry.exists) entry.delete();
+  } catch {}
+}
+
+/** Removes the file that a killed app left. */
+export function removeOldGuides(): void {
+  removeQuietly(guideFolder());
+}

@@ -1,0 +1,2 @@
+/** A browser's guide is in memory, and goes with its page. */
+export function removeOldGuides(): void {}

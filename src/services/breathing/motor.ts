@@ -1,0 +1,85 @@
+import type { Cue } from "@/src/lib/breathing/pacer";
+import { impactFor, type HapticStrength } from "@/src/lib/breathing/strength";
+import { vibrationPattern, WIDEST_MS } from "@/src/lib/breathing/vibration";
+
+import { monotonicClock } from "./clock";
+import { playImpact } from "./haptics";
+import { vibrator, type Vibrator } from "./vibrator";
+
+/** A phase is handed over at most this long ahead: room for two of the guide's reports. */
+const LEAD_MS = 600;
+/** Android cancels a vibration as the screen goes off, which is a moment after the app hears of it. */
+const SCREEN_OFF_MS = 1200;
+/** A pattern further than this from the pacer is handed over again. */
+const STRAYED_MS = 15;
+
+/** Plays the pacer's pulses: one impact each, or on Android, for Strong and in the background, one pattern for each phase. */
+export class Motor {
+  strength: HapticStrength = "medium";
+  private leftAt: number | null = null;
+  /** The time of the last pulse that was played or handed over. */
+  private doneMs = -Infinity;
+  /** The pacer's origin when the motor was given its pattern. Null while it has none. */
+  private patternOrigin: number | null = null;
+  private stale = false;
+
+  setAway(away: boolean): void {
+    this.leftAt = away ? monotonicClock.now() : null;
+  }
+
+  /** The pulses have changed, so a pattern under way is wrong. */
+  restyle(): void {
+    this.stale = true;
+  }
+
+  stop(): void {
+    this.takeBack(-Infinity);
+  }
+
+  play(cue: Cue): void {
+    const { leftAt, patternOrigin } = this;
+    const now = monotonicClock.now();
+    const origin = now - cue.positionMs;
+    const byPattern =
+      (leftAt !== null || this.strength === "strong") && vibrator;
+    if (
+      this.stale ||
+      !byPattern ||
+      (leftAt !== null && now - leftAt < SCREEN_OFF_MS) ||
+      Math.abs(origin - (patternOrigin ?? origin)) > STRAYED_MS
+    )
+      this.takeBack(cue.positionMs);
+
+    if (byPattern) this.handOver(byPattern, cue, origin);
+    else if (cue.due && cue.due.atMs > this.doneMs && leftAt === null) {
+      this.doneMs = cue.due.atMs;
+      playImpact(impactFor(cue.due.level, this.strength));
+    }
+  }
+
+  private takeBack(positionMs: number): void {
+    if (this.patternOrigin !== null) vibrator?.cancel();
+    this.patternOrigin = null;
+    this.stale = false;
+    this.doneMs = Math.min(this.doneMs, positionMs);
+  }
+
+  /** A new pattern replaces the one that is playing, so it waits for the rest between two phases. */
+  private handOver(
+    motor: Vibrator,
+    { due, upcoming, positionMs }: Cue,
+    origin: number,
+  ): void {
+    if (this.patternOrigin !== null && positionMs < this.doneMs + WIDEST_MS)
+      return;
+    const fresh = (due ? [due, ...upcoming] : upcoming).filter(
+      ({ atMs }) => atMs > this.doneMs,
+    );
+    const [first] = fresh;
+    if (!first || first.atMs - positionMs > LEAD_MS) return;
+    const pulses = fresh.filter(({ phase }) => phase === first.phase);
+    this.doneMs = pulses.at(-1)!.atMs;
+    this.patternOrigin = origin;
+    motor.vibrate(vibrationPattern(pulses, positionMs));
+  }
+}

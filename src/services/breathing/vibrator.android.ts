@@ -1,0 +1,1 @@
+export { Vibration as vibrator } from "react-native";

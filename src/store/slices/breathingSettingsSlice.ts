@@ -1,0 +1,48 @@
+import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
+
+import type { BreathLength } from "@/src/lib/breathing/pattern";
+import {
+  DEFAULT_BREATHING_SETTINGS,
+  type BreathingSettings,
+} from "@/src/lib/breathing/settings";
+
+import { accountClosed } from "./accountSlice";
+
+/** The open account's. A change shows at once, and a listener stores it. */
+export const breathingSettingsSlice = createSlice({
+  name: "breathingSettings",
+  initialState: DEFAULT_BREATHING_SETTINGS,
+  reducers: {
+    breathingSettingsLoaded: (
+      _state,
+      { payload }: PayloadAction<BreathingSettings>,
+    ) => payload,
+    breathingSettingsChanged(
+      state,
+      { payload }: PayloadAction<Partial<BreathingSettings>>,
+    ) {
+      Object.assign(state, payload);
+      // A locked session keeps time by its tones.
+      if (payload.whenLocked) state.tones = true;
+      state.whenLocked &&= state.tones;
+    },
+    breathLengthChosen(
+      state,
+      { payload }: PayloadAction<{ ritualId: string; percent: BreathLength }>,
+    ) {
+      state.breathLengths[payload.ritualId] = payload.percent;
+    },
+    lessonGiven(state) {
+      state.lessonsLeft = Math.max(0, state.lessonsLeft - 1);
+    },
+  },
+  extraReducers: (builder) =>
+    builder.addCase(accountClosed, () => DEFAULT_BREATHING_SETTINGS),
+});
+
+export const {
+  breathingSettingsLoaded,
+  breathingSettingsChanged,
+  breathLengthChosen,
+  lessonGiven,
+} = breathingSettingsSlice.actions;
