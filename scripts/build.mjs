@@ -77,6 +77,7 @@ const WEB_SOURCES = [
   "public",
   "plugins",
   "index.ts",
+  "PRIVACY.md",
   "app.config.ts",
   "babel.config.js",
   "metro.config.js",
@@ -104,18 +105,17 @@ await buildIfStale("web", WEB_SOURCES, async (version) => {
       },
     },
   );
-  const files = filesIn("dist/web").filter((name) =>
-    /\.(js|ttf|wav)$/.test(name),
-  );
+  const files = filesIn("dist/web").filter((name) => /\.(js|ttf)$/.test(name));
   for (const file of [...files, "dist/web/index.html"]) {
     const bytes = readFileSync(file);
     writeFileSync(`${file}.br`, brotliCompressSync(bytes));
     writeFileSync(`${file}.gz`, gzipSync(bytes));
   }
-  // The AAC encoder is larger than all the rest, and is fetched only to convert a recording.
-  const addresses = files
-    .filter((file) => !file.includes("aacEncoder"))
-    .map((file) => `/${relative("dist/web", file).replaceAll(sep, "/")}`);
+  const addresses = [
+    ...files,
+    "dist/web/manifest.webmanifest",
+    ...filesIn("dist/web/icons"),
+  ].map((file) => `/${relative("dist/web", file).replaceAll(sep, "/")}`);
   await build({
     entryPoints: ["src/serviceWorker.ts"],
     outfile: "dist/web/sw.js",

@@ -1,4 +1,4 @@
-// Keeps the web app's own files, so that it opens with no connection. It leaves every API call alone.
+// Serves the web app's own files from a cache, so that a launch never waits for the network. It leaves every API call alone.
 
 /** The build fills these in. */
 declare const FILES: string[];
@@ -6,6 +6,7 @@ declare const VERSION: string;
 
 interface WorkerEvent {
   request: Request;
+  resultingClientId: string;
   waitUntil(work: Promise<unknown>): void;
   respondWith(response: Promise<Response>): void;
 }
@@ -16,34 +17,40 @@ declare const self: {
     listener: (event: WorkerEvent) => void,
   ): void;
   skipWaiting(): Promise<void>;
+  registration: ServiceWorkerRegistration;
+  clients: {
+    claim(): Promise<void>;
+    get(id: string): Promise<unknown>;
+    matchAll(options: { includeUncontrolled: true }): Promise<{ id: string }[]>;
+  };
 };
 
 const PREFIX = "app-";
 const cacheName = PREFIX + VERSION;
-/** A server that takes longer than this to send the page is as good as unreachable. */
-const PAGE_WAIT_MS = 1500;
+/** A name here has its content's hash in it, so any release's copy is the right one. */
+const HASHED = /^\/(_expo|assets)\//;
 
-async function fromCache(request: Request | string): Promise<Response> {
-  return (
-    (await caches.match(request, { cacheName, ignoreVary: true })) ??
-    fetch(request)
-  );
+async function fromCache(path: string, release?: string): Promise<Response> {
+  const cached = await caches
+    .match(path, { cacheName: release, ignoreVary: true })
+    .catch(() => undefined);
+  return cached ?? fetch(path);
 }
 
-/** The page is asked for first, so that a new release shows at the next load. */
-async function page(): Promise<Response> {
-  const fresh = await fetch("/", {
-    signal: AbortSignal.timeout(PAGE_WAIT_MS),
-  }).catch(() => null);
-  return fresh?.ok ? fresh : fromCache("/");
-}
-
-async function dropOlderReleases(): Promise<void> {
-  for (const name of await caches.keys())
+/** An open tab may still need its own release's files, which the server no longer has. */
+async function dropOtherReleases(launched: string): Promise<void> {
+  // This waits until the new page has replaced the one that it reloads.
+  await self.clients.get(launched);
+  const names = await caches.keys();
+  const tabs = await self.clients.matchAll({ includeUncontrolled: true });
+  const { installing, waiting } = self.registration;
+  if (installing || waiting || tabs.some(({ id }) => id !== launched)) return;
+  for (const name of names)
     if (name.startsWith(PREFIX) && name !== cacheName)
       await caches.delete(name);
 }
 
+// Once a release is whole in its cache, it serves the next launch. No open page is reloaded.
 self.addEventListener("install", (event) => {
   event.waitUntil(
     caches
@@ -54,15 +61,17 @@ self.addEventListener("install", (event) => {
 });
 
 self.addEventListener("activate", (event) =>
-  event.waitUntil(dropOlderReleases()),
+  event.waitUntil(self.clients.claim()),
 );
 
 self.addEventListener("fetch", (event) => {
   const { pathname } = new URL(event.request.url);
-  if (event.request.mode === "navigate" && pathname === "/")
-    event.respondWith(page());
+  if (event.request.mode === "navigate" && pathname === "/") {
+    event.respondWith(fromCache("/", cacheName));
+    event.waitUntil(dropOtherReleases(event.resultingClientId));
+  } else if (HASHED.test(pathname)) event.respondWith(fromCache(pathname));
   else if (FILES.includes(pathname))
-    event.respondWith(fromCache(event.request));
+    event.respondWith(fromCache(pathname, cacheName));
 });
 
 export {};

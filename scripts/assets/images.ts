@@ -7,29 +7,37 @@ import { launchOptions } from "../browser.mjs";
 /** `share` is how much of the side the emblem takes. Android may crop an adaptive icon to 61%. */
 const IMAGES = [
   {
-    name: "icon",
+    name: "assets/images/icon",
     side: 1024,
     share: 0.8,
     color: SEEDS.Tide,
     ground: "#FAF5EC",
   },
   {
-    name: "emblem",
+    name: "assets/images/emblem",
     side: 1024,
     share: 0.6,
     color: SEEDS.Tide,
     ground: "transparent",
   },
   {
-    name: "notification",
+    name: "assets/images/notification",
     side: 96,
     share: 0.9,
     color: "#FFFFFF",
     ground: "transparent",
   },
+  // A launcher may crop a web app's icon to a circle of 80%.
+  ...[180, 192, 512].map((side) => ({
+    name: `public/icons/${side}`,
+    side,
+    share: 0.76,
+    color: SEEDS.Tide,
+    ground: "#FAF5EC",
+  })),
 ];
 
-export async function drawImages(folder: string): Promise<void> {
+export async function drawImages(_folder?: string): Promise<void> {
   const browser = await chromium.launch(launchOptions());
   const page = await browser.newPage();
   for (const { name, side, share, color, ground } of IMAGES) {
@@ -42,7 +50,7 @@ export async function drawImages(folder: string): Promise<void> {
       `<body style="margin:0;background:${ground}"><svg viewBox="0 0 100 100" style="display:block">${rings.join("")}</svg>`,
     );
     await page.screenshot({
-      path: `${folder}/${name}.png`,
+      path: `${name}.png`,
       omitBackground: true,
     });
   }

@@ -1,4 +1,3 @@
-import { StatusBar } from "expo-status-bar";
 import { useEffect, type ReactElement } from "react";
 import { View } from "react-native";
 import { PaperProvider } from "react-native-paper";
@@ -6,11 +5,12 @@ import { Provider } from "react-redux";
 
 import ErrorBoundary from "@/src/components/shell/ErrorBoundary";
 import Notices from "@/src/components/shell/Notices";
+import WindowColour from "@/src/components/shell/WindowColour";
 import { useChosenTheme } from "@/src/hooks/useChosenTheme";
 import { useAppSelector } from "@/src/hooks/useStore";
 import { whenNotPacing } from "@/src/services/backgroundWork";
 import { cacheAppForOffline } from "@/src/services/offlineApp";
-import { revealApp, useFontsReady } from "@/src/ui/launch";
+import { hideSplash, useFontsReady } from "@/src/ui/launch";
 import type { AppStore } from "@/src/store/store";
 import { doubleTapHandlers } from "@/src/ui/doubleTap";
 import Icon from "@/src/ui/Icon";
@@ -41,10 +41,8 @@ function Shell(): ReactElement | null {
   const ready = useFontsReady() && !opening;
 
   useEffect(() => {
-    if (ready) revealApp(theme.colors.background, theme.dark);
-  }, [ready, theme]);
-  useEffect(() => {
     if (!ready) return;
+    hideSplash();
     const timer = setTimeout(() => void prefetch(), PREFETCH_AFTER_MS);
     return () => clearTimeout(timer);
   }, [ready]);
@@ -52,7 +50,7 @@ function Shell(): ReactElement | null {
   if (!ready) return null;
   return (
     <PaperProvider theme={theme} settings={PAPER_SETTINGS}>
-      <StatusBar style={theme.dark ? "light" : "dark"} />
+      <WindowColour />
       <View
         role="main"
         {...doubleTapHandlers}

@@ -7,6 +7,7 @@ import AppearanceSettings from "@/src/components/settings/AppearanceSettings";
 import AudioCacheSettings from "@/src/components/settings/AudioCacheSettings";
 import BreathingSettings from "@/src/components/settings/BreathingSettings";
 import HealthSettings from "@/src/components/settings/HealthSettings";
+import InstallSettings from "@/src/components/settings/InstallSettings";
 import LockSettings from "@/src/components/settings/LockSettings";
 import PasskeySettings from "@/src/components/settings/PasskeySettings";
 import ReminderSettings from "@/src/components/settings/ReminderSettings";
@@ -20,6 +21,7 @@ export default function SettingsScreen(): ReactElement {
       <ReminderSettings />
       <HealthSettings />
       <AppearanceSettings />
+      <InstallSettings />
       <AudioCacheSettings />
       <SubscriptionSettings />
       <PasskeySettings />

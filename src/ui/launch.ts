@@ -18,8 +18,11 @@ export function useFontsReady(): boolean {
   return loaded || error !== null;
 }
 
-/** Swaps the splash for the app, and gives the window behind it the theme's colour. */
-export function revealApp(background: string, _dark: boolean): void {
-  void setBackgroundColorAsync(background);
+export function hideSplash(): void {
   SplashScreen.hide();
+}
+
+export function colourWindow(background: string, _dark: boolean): void {
+  // Android refuses once its window has gone.
+  setBackgroundColorAsync(background).catch(() => undefined);
 }

@@ -20,8 +20,13 @@ export function useFontsReady(): boolean {
   return true;
 }
 
-export function revealApp(background: string, dark: boolean): void {
+export function hideSplash(): void {
   document.getElementById("splash")?.remove();
+}
+
+export function colourWindow(background: string, dark: boolean): void {
+  for (const meta of document.querySelectorAll("meta[name=theme-color]"))
+    meta.setAttribute("content", background);
   Object.assign(document.documentElement.style, {
     background,
     colorScheme: dark ? "dark" : "light",

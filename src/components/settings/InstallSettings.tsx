@@ -1,0 +1,4 @@
+/** A phone's app is installed already. */
+export default function InstallSettings(): null {
+  return null;
+}
