@@ -4,7 +4,7 @@ import { Text, useTheme } from "react-native-paper";
 
 import { layout } from "@/src/ui/styles/layout";
 
-/** A banner that stays until its cause is dealt with. `children` are its actions. */
+/** A banner that stays until its cause is dealt with. `children` are its actions; Paper's `Banner` takes only its own 40 px buttons. */
 export default function Callout({
   message,
   children,

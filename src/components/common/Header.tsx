@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { Text, useTheme } from "react-native-paper";
+import { Appbar, Text, useTheme } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { layout } from "@/src/ui/styles/layout";
@@ -13,12 +13,13 @@ interface Props {
   right?: ReactNode;
 }
 
+/** Paper's bar, free to grow. `Appbar.Header` has a fixed height and `Appbar.Content` one line, which cut large text off. */
 export default function Header({ title, left, right }: Props): ReactElement {
   const { colors } = useTheme();
   const { top } = useSafeAreaInsets();
   return (
     <View style={{ paddingTop: top, backgroundColor: colors.background }}>
-      <View style={[layout.column, styles.bar]}>
+      <Appbar style={[layout.column, styles.bar]}>
         {left}
         <Text
           role="heading"
@@ -28,7 +29,7 @@ export default function Header({ title, left, right }: Props): ReactElement {
           {title}
         </Text>
         {right}
-      </View>
+      </Appbar>
     </View>
   );
 }
@@ -36,8 +37,8 @@ export default function Header({ title, left, right }: Props): ReactElement {
 const styles = StyleSheet.create({
   bar: {
     minHeight: HEADER_HEIGHT,
-    flexDirection: "row",
-    alignItems: "center",
+    height: undefined,
+    backgroundColor: "transparent",
     paddingHorizontal: 8,
   },
   alone: { marginStart: 12 },

@@ -11,6 +11,7 @@ interface Props {
   onPress(): void;
 }
 
+/** Paper's is 40 px, and makes up the rest with a `hitSlop` that a browser ignores. */
 export default function IconButton({
   icon,
   label,

@@ -1,19 +1,17 @@
 import type { ReactElement } from "react";
-import { StyleSheet, View, type ViewProps } from "react-native";
-import { useTheme } from "react-native-paper";
+import { StyleSheet, type ViewProps } from "react-native";
+import { Surface } from "react-native-paper";
 
 /** The rounded, tinted surface that holds a group of controls or a card's content. */
-export default function Panel({ style, ...props }: ViewProps): ReactElement {
-  const { colors } = useTheme();
+export default function Panel({
+  style,
+  children,
+  ...props
+}: ViewProps): ReactElement {
   return (
-    <View
-      style={[
-        styles.panel,
-        { backgroundColor: colors.elevation.level2 },
-        style,
-      ]}
-      {...props}
-    />
+    <Surface mode="flat" elevation={2} style={[styles.panel, style]} {...props}>
+      {children}
+    </Surface>
   );
 }
 

@@ -10,6 +10,7 @@ interface Props {
   children: ReactNode;
 }
 
+/** Paper's `List.Section` cuts its title off at one line, and doesn't make it a heading. */
 export default function Section({
   title,
   hint,

@@ -15,6 +15,7 @@ interface Props {
   children?: ReactNode;
 }
 
+/** A row that isn't itself pressed. Paper's `List.Item` would tell a screen reader that it, and any control in it, is disabled. */
 export default function SettingRow({
   icon,
   title,

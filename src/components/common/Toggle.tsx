@@ -1,9 +1,10 @@
 import type { ReactElement } from "react";
-import { Pressable, StyleSheet, View } from "react-native";
-import { useTheme } from "react-native-paper";
+import { Pressable, StyleSheet } from "react-native";
 
 import { spaceActivates } from "@/src/ui/keyboard";
 import { layout } from "@/src/ui/styles/layout";
+
+import ToggleTrack from "./ToggleTrack";
 
 interface Props {
   label: string;
@@ -11,13 +12,12 @@ interface Props {
   onChange(value: boolean): void;
 }
 
-/** A Material 3 switch with a 48 px target. The platform's is 20 px high in a browser. */
+/** A switch on its own, with a 48 px target. */
 export default function Toggle({
   label,
   value,
   onChange,
 }: Props): ReactElement {
-  const { colors } = useTheme();
   const flip = (): void => onChange(!value);
   return (
     <Pressable
@@ -32,38 +32,11 @@ export default function Toggle({
         pressed && styles.pressed,
       ]}
     >
-      <View
-        style={[
-          styles.track,
-          value
-            ? { backgroundColor: colors.primary, borderColor: colors.primary }
-            : {
-                backgroundColor: colors.surfaceVariant,
-                borderColor: colors.outline,
-              },
-        ]}
-      >
-        <View
-          style={
-            value
-              ? [styles.on, { backgroundColor: colors.onPrimary }]
-              : [styles.off, { backgroundColor: colors.outline }]
-          }
-        />
-      </View>
+      <ToggleTrack on={value} />
     </Pressable>
   );
 }
 
 const styles = StyleSheet.create({
   pressed: { opacity: 0.7 },
-  track: {
-    width: 52,
-    height: 32,
-    borderRadius: 16,
-    borderWidth: 2,
-    justifyContent: "center",
-  },
-  off: { width: 16, height: 16, borderRadius: 8, marginStart: 6 },
-  on: { width: 24, height: 24, borderRadius: 12, marginStart: 22 },
 });

@@ -10,7 +10,7 @@ import { noticeDismissed } from "@/src/store/slices/statusSlice";
 const SHOWN_MS = 2500;
 const MS_PER_CHARACTER = 40;
 
-/** The snackbar. It sits at the top and takes no touches, so it never gets in the way of a control. */
+/** The snackbar. Unlike Paper's, it sits at the top and takes no touches, so it never gets in the way of a control. */
 export default function Notices(): ReactElement {
   const dispatch = useAppDispatch();
   const covered = useCovered();

@@ -1,11 +1,12 @@
 import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
 import type { ReactElement } from "react";
 import { Pressable, StyleSheet, View } from "react-native";
-import { Text, useTheme } from "react-native-paper";
+import { Surface, Text, useTheme } from "react-native-paper";
 
 import { spaceActivates } from "@/src/ui/keyboard";
 import { layout } from "@/src/ui/styles/layout";
 
+/** Paper's `BottomNavigation.Bar` calls its tabs buttons on iOS, and doesn't tell a browser's screen reader which is open. */
 export default function TabBar({
   state,
   descriptors,
@@ -14,12 +15,7 @@ export default function TabBar({
 }: BottomTabBarProps): ReactElement {
   const { colors } = useTheme();
   return (
-    <View
-      style={{
-        backgroundColor: colors.elevation.level2,
-        paddingBottom: insets.bottom,
-      }}
-    >
+    <Surface mode="flat" elevation={2} style={{ paddingBottom: insets.bottom }}>
       <View role="tablist" style={[layout.column, styles.bar]}>
         {state.routes.map(({ key, name }, index) => {
           const focused = index === state.index;
@@ -71,7 +67,7 @@ export default function TabBar({
           );
         })}
       </View>
-    </View>
+    </Surface>
   );
 }
 

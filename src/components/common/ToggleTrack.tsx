@@ -1,0 +1,41 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { useTheme } from "react-native-paper";
+
+/** How a Material 3 switch looks. Paper's is the platform's own control, which is 20 px high in a browser. */
+export default function ToggleTrack({ on }: { on: boolean }): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <View
+      style={[
+        styles.track,
+        on
+          ? { backgroundColor: colors.primary, borderColor: colors.primary }
+          : {
+              backgroundColor: colors.surfaceVariant,
+              borderColor: colors.outline,
+            },
+      ]}
+    >
+      <View
+        style={
+          on
+            ? [styles.on, { backgroundColor: colors.onPrimary }]
+            : [styles.off, { backgroundColor: colors.outline }]
+        }
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: {
+    width: 52,
+    height: 32,
+    borderRadius: 16,
+    borderWidth: 2,
+    justifyContent: "center",
+  },
+  off: { width: 16, height: 16, borderRadius: 8, marginStart: 6 },
+  on: { width: 24, height: 24, borderRadius: 12, marginStart: 22 },
+});
