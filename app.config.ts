@@ -1,3 +1,6 @@
+import { readFileSync } from "node:fs";
+import { join } from "node:path";
+
 import type { ExpoConfig } from "expo/config";
 
 import { version } from "./package.json";
@@ -5,6 +8,7 @@ import { version } from "./package.json";
 const ID = "app.stressrelief.mindfulness";
 const CREAM = "#FAF5EC";
 const EMBLEM = "./assets/images/emblem.png";
+const PRIVACY_URL = `${ID}://privacy`;
 const FACE_ID = "Face ID unlocks your journal when the app lock is on.";
 
 /** Passkeys belong to the server's domain, which must vouch for this app. */
@@ -45,12 +49,26 @@ const config: ExpoConfig = {
     ],
   },
   web: { output: "single" },
+  extra: {
+    privacy: {
+      markdown: readFileSync(join(__dirname, "PRIVACY.md"), "utf8"),
+      url: PRIVACY_URL,
+    },
+  },
   plugins: [
     // The first plugin's changes are made last.
     "./plugins/withNoPush",
     "./plugins/withNoIosBackup",
     "./plugins/withServerOnlyDependencies",
-    ["expo-build-properties", { android: { minSdkVersion: 26 } }],
+    [
+      "expo-build-properties",
+      {
+        // The tracks are FLAC, which Android is sure to decode only from 8.1.
+        android: { minSdkVersion: 27 },
+        // Built with Xcode 27, an app with no scene manifest doesn't launch.
+        ios: { enableSceneSupport: true },
+      },
+    ],
     [
       "expo-splash-screen",
       {
@@ -85,6 +103,7 @@ const config: ExpoConfig = {
       },
     ],
     "react-native-health-connect",
+    ["./plugins/withHealthPrivacyLink", PRIVACY_URL],
   ],
 };
 

@@ -1,3 +1,4 @@
+const { getConfig } = require("expo/config");
 const { getDefaultConfig } = require("expo/metro-config");
 
 const slimZod = require("./plugins/slimZod");
@@ -6,7 +7,13 @@ const isUnusedOnWeb = require("./plugins/unusedOnWeb");
 const config = getDefaultConfig(__dirname);
 
 // These settings are written into the bundle, and a cached module would keep their last values.
-config.cacheVersion += `${process.env.EXPO_PUBLIC_API_URL} ${process.env.EXPO_PUBLIC_BILLING_MODE}`;
+const { version, extra } = getConfig(__dirname, { skipPlugins: true }).exp;
+config.cacheVersion += JSON.stringify([
+  process.env.EXPO_PUBLIC_API_URL,
+  process.env.EXPO_PUBLIC_BILLING_MODE,
+  version,
+  extra,
+]);
 
 // A module is run when it is first used, and not at start-up.
 config.transformer.getTransformOptions = async () => ({

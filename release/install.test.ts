@@ -29,7 +29,7 @@ const SOURCES = {
 for (const [name, source] of Object.entries(SOURCES)) {
   const folder = scratchFolder();
 
-  test(`installed from ${name}, the command serves the app and a session can be completed`, async (t) => {
+  test(`installed from ${name}, it takes at most 120 MB, the command serves the app and a session can be completed`, async (t) => {
     writeFileSync(join(folder, "package.json"), "{}");
     run(folder, "npm", [
       "install",
@@ -37,6 +37,11 @@ for (const [name, source] of Object.entries(SOURCES)) {
       "--no-audit",
       source(folder),
     ]);
+    const kibibytes = parseInt(run(folder, "du", ["-sk", "node_modules"]));
+    const megabytes = Math.ceil((kibibytes * 1024) / 1e6);
+    t.diagnostic(`${megabytes} MB installed`);
+    assert.ok(megabytes <= 120, `${megabytes} MB`);
+
     const server = await startServer([
       join(folder, "node_modules/.bin/stress-relief-mindfulness"),
     ]);

@@ -13,6 +13,7 @@ import { run, scratchFolder } from "./support";
 
 const SERVER = { EXPO_PUBLIC_API_URL: "https://calm.example.com" };
 const read = (...path) => readFileSync(join(...path), "utf8");
+const LIBRARIES = Object.keys(JSON.parse(read("package.json")).devDependencies);
 const matches = (text, pattern) =>
   [...new Set([...text.matchAll(pattern)].map(([, found]) => found))].sort();
 
@@ -36,7 +37,6 @@ test("the iOS and Android bundles export, with the server's address in them", ()
       "-p",
       "android",
       "--no-bytecode",
-
       "--output-dir",
       out,
     ],
@@ -48,6 +48,55 @@ test("the iOS and Android bundles export, with the server's address in them", ()
     ];
     assert.ok(read(out, bundle).includes(SERVER.EXPO_PUBLIC_API_URL), platform);
   }
+});
+
+const autolinking = (command, platform) =>
+  JSON.parse(
+    run(".", "npx", [
+      "expo-modules-autolinking",
+      command,
+      "--json",
+      "--platform",
+      platform,
+    ]),
+  );
+
+for (const platform of ["android", "ios"]) {
+  test(`autolinking finds every library that has code for ${platform}`, () => {
+    const native = LIBRARIES.filter((name) => {
+      const folder = join("node_modules", name);
+      return platform === "android"
+        ? existsSync(join(folder, "android/src"))
+        : [folder, join(folder, "ios")]
+            .filter(existsSync)
+            .flatMap((path) => readdirSync(path))
+            .some((file) => file.endsWith(".podspec"));
+    });
+    const linked = [
+      "react-native",
+      ...autolinking("resolve", platform).modules.map(
+        ({ packageName }) => packageName,
+      ),
+      ...Object.keys(autolinking("react-native-config", platform).dependencies),
+    ];
+    assert.ok(native.includes("expo-haptics"));
+    assert.deepEqual(
+      native.filter((name) => !linked.includes(name)),
+      [],
+    );
+  });
+}
+
+test("Android compiles expo-audio from a source that pauses when headphones disconnect", () => {
+  const { configuration, modules } = autolinking("resolve", "android");
+  const [{ name, sourceDir }] = modules.find(
+    ({ packageName }) => packageName === "expo-audio",
+  ).projects;
+  assert.deepEqual(configuration.buildFromSource, [name]);
+  assert.match(
+    read(sourceDir, "src/main/java/expo/modules/audio/AudioPlayer.kt"),
+    /ExoPlayer\.Builder\(context\)(\s+\.set.*)*\s+\.setHandleAudioBecomingNoisy\(true\)/,
+  );
 });
 
 describe("prebuild", () => {
@@ -63,18 +112,67 @@ describe("prebuild", () => {
     read(project, "android/app/src/main/AndroidManifest.xml");
 
   before(() => {
-    for (const path of ["package.json", "app.config.ts", "assets", "plugins"])
+    for (const path of [
+      "package.json",
+      "app.config.ts",
+      "PRIVACY.md",
+      "assets",
+      "plugins",
+    ])
       cpSync(path, join(project, path), { recursive: true });
     symlinkSync(resolve("node_modules"), join(project, "node_modules"));
     run(project, "npx", ["expo", "prebuild", "--no-install"], SERVER);
+    // Each `npm run android` or `npm run ios` applies the plugins again.
+    run(
+      project,
+      "npx",
+      ["expo", "prebuild", "--no-install", "--no-clean"],
+      SERVER,
+    );
+  });
+
+  test("package.json is left as it was", () => {
+    assert.equal(read(project, "package.json"), read("package.json"));
+  });
+
+  test("Android is new enough to decode the tracks", () => {
+    assert.match(
+      read(project, "android/gradle.properties"),
+      /^android\.minSdkVersion=27$/m,
+    );
+  });
+
+  test("iOS starts from a scene", () => {
+    assert.match(
+      ios(/^Info\.plist$/),
+      /UISceneDelegateClassName<\/key>\s*<string>EXExpoAppSceneDelegate/,
+    );
+    assert.match(ios(/^AppDelegate/), /ExpoReactNativeFactoryProvider/);
+    assert.doesNotMatch(ios(/^AppDelegate/), /startReactNative/);
+  });
+
+  test("both of Health Connect's privacy intents become the privacy link, at a launch and later", () => {
+    const activity = read(
+      project,
+      "android/app/src/main/java/app/stressrelief/mindfulness/MainActivity.kt",
+    );
+    const declared = matches(
+      manifest(),
+      /<action android:name="([\w.]*PERMISSION\w*)"/g,
+    );
+    assert.equal(declared.length, 2);
+    assert.deepEqual(matches(activity, /action == "(.*?)"/g), declared);
+    assert.match(activity, /Uri\.parse\("[\w.]+:\/\/privacy"\)/);
+    assert.deepEqual(
+      activity.match(/\w+(?=\(.*\{\s+linkToPrivacy\(intent\))/g),
+      ["onNewIntent", "onCreate"],
+    );
   });
 
   test("Android's permissions, the libraries' included, are exactly those that PRIVACY.md explains", () => {
-    const libraries = Object.keys(JSON.parse(read("package.json")).dependencies)
-      .map(
-        (name) => `node_modules/${name}/android/src/main/AndroidManifest.xml`,
-      )
-      .filter((path) => existsSync(path));
+    const libraries = LIBRARIES.map(
+      (name) => `node_modules/${name}/android/src/main/AndroidManifest.xml`,
+    ).filter((path) => existsSync(path));
     const all = [manifest(), ...libraries.map((path) => read(path))].join("\n");
     const asked = matches(
       all,

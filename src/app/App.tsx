@@ -5,6 +5,7 @@ import { Provider } from "react-redux";
 
 import ErrorBoundary from "@/src/components/shell/ErrorBoundary";
 import Notices from "@/src/components/shell/Notices";
+import PrivacyOnRequest from "@/src/components/shell/PrivacyOnRequest";
 import WindowColour from "@/src/components/shell/WindowColour";
 import { useChosenTheme } from "@/src/hooks/useChosenTheme";
 import { useAppSelector } from "@/src/hooks/useStore";
@@ -68,6 +69,7 @@ function Shell(): ReactElement | null {
               <Notices />
             </>
           )}
+          <PrivacyOnRequest />
         </ErrorBoundary>
       </View>
     </PaperProvider>

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { openSettings } from "expo-linking";
+import { Platform } from "react-native";
 
 import { closeAccount } from "@/src/store/thunks/account";
 import { setReminder } from "@/src/store/thunks/reminder";
@@ -45,6 +46,10 @@ test("setting, changing and clearing the time leaves exactly what was chosen", a
   await turnOn();
   await scheduledAre([20, 0]);
   expect(notifications.prompts).toBe(1);
+  expect(screen.queryByText(/may show it later/) !== null).toBe(
+    Platform.OS === "android",
+  );
+  expect([...notifications.scheduled.values()][0].content.sound).toBe(true);
   expect(JSON.stringify([...notifications.scheduled.values()])).not.toContain(
     user.email,
   );

@@ -68,7 +68,11 @@ export default function Navigator(): ReactElement {
       documentTitle={{ formatter: () => APP_NAME }}
     >
       <Stack.Navigator
-        screenOptions={{ header: (props) => <StackHeader {...props} /> }}
+        screenOptions={{
+          header: (props) => <StackHeader {...props} />,
+          // From iOS 26 a swipe goes back from anywhere, even from a slider. Only the edge should.
+          fullScreenGestureEnabled: false,
+        }}
       >
         <Stack.Screen
           name="Tabs"
@@ -78,7 +82,12 @@ export default function Navigator(): ReactElement {
         <Stack.Screen
           name="Session"
           component={SessionScreen}
-          options={{ headerShown: false, animation: "fade" }}
+          options={{
+            headerShown: false,
+            animation: "fade",
+            // With eyes closed, a hand may brush the edge.
+            gestureEnabled: false,
+          }}
         />
         <Stack.Screen
           name="ReflectionEditor"

@@ -1,12 +1,15 @@
 import { mdiInformationOutline } from "@mdi/js";
 import Constants from "expo-constants";
-import type { ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 
 import { APP_NAME } from "@/src/lib/product";
+import Button from "../common/Button";
 import Section from "../common/Section";
 import SettingRow from "../common/SettingRow";
+import PrivacySheet from "./PrivacySheet";
 
 export default function AboutSettings(): ReactElement {
+  const [reading, setReading] = useState(false);
   return (
     <Section
       title="About"
@@ -17,6 +20,8 @@ export default function AboutSettings(): ReactElement {
         title={APP_NAME}
         state={`Version ${Constants.expoConfig?.version ?? "unknown"}`}
       />
+      <Button onPress={() => setReading(true)}>Privacy</Button>
+      {reading && <PrivacySheet onClose={() => setReading(false)} />}
     </Section>
   );
 }

@@ -1,5 +1,5 @@
 import { mdiBellOutline, mdiClockOutline, mdiKeyboardOutline } from "@mdi/js";
-import { useState, type ReactElement } from "react";
+import { useLayoutEffect, useState, type ReactElement } from "react";
 import { useWindowDimensions } from "react-native";
 import { TimePickerModal } from "react-native-paper-dates";
 
@@ -7,12 +7,14 @@ import { useCovered } from "@/src/hooks/useCovered";
 import { useAppDispatch, useAppSelector } from "@/src/hooks/useStore";
 import { useTask } from "@/src/hooks/useTask";
 import { partsOfTime, timeInWords, timeOfDay } from "@/src/lib/timeOfDay";
+import { TIMING_NOTE } from "@/src/services/reminder/timing";
 import { openSystemSettings } from "@/src/services/systemSettings";
 import {
   allowReminder,
   selectReminderTime,
   setReminder,
 } from "@/src/store/thunks/reminder";
+import { absorbSecondTap } from "@/src/ui/doubleTap";
 
 import Button from "../common/Button";
 import Callout from "../common/Callout";
@@ -35,6 +37,7 @@ export default function ReminderSettings(): ReactElement {
   const { width } = useWindowDimensions();
   const task = useTask();
   const { hour, minute } = partsOfTime(time ?? SUGGESTED);
+  useLayoutEffect(() => absorbSecondTap(), [picking]);
 
   function set(chosen: string | null): void {
     setPicking(false);
@@ -46,7 +49,7 @@ export default function ReminderSettings(): ReactElement {
   }
 
   return (
-    <Section title="Reminder">
+    <Section title="Reminder" hint={time ? TIMING_NOTE : undefined}>
       <ToggleRow
         icon={mdiBellOutline}
         title="Daily reminder"

@@ -27,7 +27,8 @@ export const healthStore: HealthStore | null = {
       CategoryValueNotApplicable.notApplicable,
       start,
       end,
-      { HKSyncIdentifier: id, HKSyncVersion: 1 },
+      // These reach HealthKit unchanged, and it doesn't know the shorter names in the library's types.
+      { HKMetadataKeySyncIdentifier: id, HKMetadataKeySyncVersion: 1 },
     );
     if (!sample) throw new Error("Apple Health didn't save the session.");
     return "written";

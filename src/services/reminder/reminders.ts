@@ -47,7 +47,12 @@ export const reminders: Reminders | null = {
       await openChannel();
       await scheduleNotificationAsync({
         identifier: ID,
-        content: { title: "A minute for you", body: "Take a slow breath." },
+        // Without a sound, iOS doesn't vibrate either.
+        content: {
+          title: "A minute for you",
+          body: "Take a slow breath.",
+          sound: true,
+        },
         trigger: {
           type: SchedulableTriggerInputTypes.DAILY,
           channelId: ID,

@@ -8,7 +8,7 @@ import { reminderBlocked } from "../slices/accountValuesSlice";
 import type { AppThunk, RootState } from "../types";
 import { changeAccountValue } from "./accountValues";
 
-/** The user stored with the sign-in is as old as the sign-in, so what the device has kept since comes first. */
+/** The user stored with the sign-in is as old as the sign-in, so what the device has stored since comes first. */
 export function selectReminderTime({
   accountValues,
   account,

@@ -36,8 +36,10 @@ export async function saveCategorySample(
 ) {
   if (type !== "HKCategoryTypeIdentifierMindfulSession" || value !== 0)
     throw new Error("Not a mindful session.");
-  if (metadata?.HKSyncIdentifier && metadata.HKSyncVersion === undefined)
+  // The library passes keys on unchanged, and HealthKit takes any other name as the app's own.
+  const key = metadata?.HKMetadataKeySyncIdentifier;
+  if (key && metadata.HKMetadataKeySyncVersion === undefined)
     throw new Error("A sync identifier needs a sync version.");
-  writeRecord({ key: metadata?.HKSyncIdentifier, start, end });
+  writeRecord({ key, start, end });
   return { startDate: start, endDate: end };
 }

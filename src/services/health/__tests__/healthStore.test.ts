@@ -1,11 +1,13 @@
 import { health } from "@/test/health";
 
-import { healthStore } from "../healthStore.android";
+import { healthStore } from "../healthStore";
+import { healthStore as healthConnect } from "../healthStore.android";
 
-const write = () => healthStore.write("id", new Date(0), new Date(60_000));
+const write = (store = healthStore) =>
+  store.write("id", new Date(0), new Date(60_000));
 
 beforeEach(async () => {
-  await healthStore.isAvailable();
+  await healthConnect.isAvailable();
   await healthStore.askPermission();
 });
 
@@ -17,7 +19,7 @@ test("a session written again stays one record", async () => {
 
 test("a Health Connect that lacks the record type is told apart from a failure", async () => {
   health.failure = "SDK_VERSION_ERROR";
-  expect(await write()).toBe("unsupported");
+  expect(await write(healthConnect)).toBe("unsupported");
   health.failure = "IO_EXCEPTION";
-  await expect(write()).rejects.toThrow("IO_EXCEPTION");
+  await expect(write(healthConnect)).rejects.toThrow("IO_EXCEPTION");
 });

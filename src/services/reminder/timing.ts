@@ -1,0 +1,2 @@
+/** iOS shows a notification at its time, so there is nothing to say. */
+export const TIMING_NOTE: string | undefined = undefined;
