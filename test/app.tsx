@@ -80,6 +80,7 @@ export async function killApp() {
   // A real clock never stands still, and redux-persist writes on a timer of no delay.
   await act(() => jest.advanceTimersByTimeAsync(0));
   store.dispatch((_dispatch, _getState, context) => {
+    context.current?.breathing?.dispose();
     context.current?.close("expired");
     context.slot.open = null;
   });

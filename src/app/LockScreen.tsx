@@ -6,6 +6,7 @@ import ErrorText from "@/src/components/common/ErrorText";
 import Panel from "@/src/components/common/Panel";
 import ForgotPinButton from "@/src/components/lock/ForgotPinButton";
 import UnlockForm from "@/src/components/lock/UnlockForm";
+import SessionBehindLock from "@/src/components/session/SessionBehindLock";
 import { useAppDispatch, useAppSelector } from "@/src/hooks/useStore";
 import { lockOpened } from "@/src/store/slices/lockSlice";
 import { reloadLock } from "@/src/store/thunks/loadLock";
@@ -16,6 +17,7 @@ export default function LockScreen(): ReactElement {
 
   return (
     <EntryLayout title="Locked" reservedHeight={460}>
+      <SessionBehindLock />
       <Panel>
         {unreadable ? (
           <>

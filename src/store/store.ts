@@ -9,6 +9,7 @@ import { messageOf } from "@/src/lib/errors";
 
 import { bindThunksToAccount, contextFor } from "./accountGuard";
 import { LISTENERS } from "./listeners";
+import { SETTINGS_NOT_SAVED } from "./persisted";
 import { createRootReducer } from "./rootReducer";
 import { notify } from "./slices/statusSlice";
 import { openStoredAccount } from "./thunks/account";
@@ -32,11 +33,7 @@ export function launchStore(): AppStore {
   });
   const store: AppStore = configureStore({
     reducer: createRootReducer(() =>
-      store.dispatch(
-        notify(
-          "Your settings couldn't be saved. The device's storage may be full.",
-        ),
-      ),
+      store.dispatch(notify(SETTINGS_NOT_SAVED)),
     ),
     // The development checks would walk every record on every action, and journal text stays out of tools.
     middleware: (defaults) =>

@@ -194,7 +194,8 @@ describe("behind the lock", () => {
     await pass(8000);
     await leaveFor(1000);
     await expectLocked();
-    expect(screen.queryByRole("button", { name: "Resume" })).toBeNull();
+    expect(screen.queryByRole("button", { name: "End" })).toBeNull();
+    await see("Your session is paused.");
     await act(async () => store.dispatch(notify("Something private")));
     expect(
       screen.queryByText("Something private", { includeHiddenElements: true }),
@@ -205,7 +206,7 @@ describe("behind the lock", () => {
     expect(exit).toHaveBeenCalled();
 
     await enterPin(PIN);
-    await until(() => screen.getByRole("button", { name: "Resume" }));
+    await until(() => screen.getByRole("button", { name: "End" }));
     await see("Something private");
   });
 

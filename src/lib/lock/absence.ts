@@ -1,8 +1,4 @@
-/** The wall clock can be changed, and the steady one may stop while the device sleeps. */
-export interface Moment {
-  wallMs: number;
-  steadyMs: number;
-}
+import { msBetween, type Moment } from "../moment";
 
 export interface Departure extends Moment {
   /** Whether a system prompt or sheet that the app opened was up. */
@@ -19,12 +15,8 @@ export function locksAfter(
   timeoutMin: number,
 ): boolean {
   if (now.wallMs < left.wallMs) return true;
-  const awayMs = Math.max(
-    now.wallMs - left.wallMs,
-    now.steadyMs - left.steadyMs,
-  );
   return (
-    awayMs >=
+    msBetween(left, now) >=
     Math.max(timeoutMin * 60_000, left.forOwnPrompt ? OWN_PROMPT_MS : 0)
   );
 }

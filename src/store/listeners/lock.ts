@@ -1,21 +1,14 @@
 import { AppState, Keyboard } from "react-native";
 
-import {
-  locksAfter,
-  type Departure,
-  type Moment,
-} from "@/src/lib/lock/absence";
+import { locksAfter, type Departure } from "@/src/lib/lock/absence";
+import type { Moment } from "@/src/lib/moment";
+import { thisMoment } from "@/src/services/breathing/clock";
 import { isOwnPromptOpen } from "@/src/services/ownPrompt";
 
 import { accountOpened } from "../slices/accountSlice";
 import { awayChanged, lockEngaged } from "../slices/lockSlice";
 import { reloadLock } from "../thunks/loadLock";
 import type { Listen } from "../types";
-
-const thisMoment = (): Moment => ({
-  wallMs: Date.now(),
-  steadyMs: performance.now(),
-});
 
 /** Locks the app when it has been out of sight too long. This lives in the store, which outlasts Android's Back. */
 export function listenForLock(listen: Listen): void {

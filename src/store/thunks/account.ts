@@ -30,6 +30,7 @@ import { progressLearned } from "../slices/progressSlice";
 import { rowsChanged } from "../slices/recordsSlice";
 import { notify, unreadableRowsChanged } from "../slices/statusSlice";
 import type { AccountSlot, AppThunk, OpenAccount, StoreAccess } from "../types";
+import { loadBreathingSettings } from "./breathingSettings";
 import { loadLock } from "./loadLock";
 import { exchangeProgress, readProgress } from "./progress";
 
@@ -119,6 +120,7 @@ function openAccount(
     rememberAccount(credentials.user).catch(() => undefined);
     await Promise.all([
       ready,
+      account.dispatch(loadBreathingSettings(ready)),
       dispatch(loadLock(account, justSignedIn)),
       Promise.race([
         Promise.all([progressShown, markRead]),
