@@ -49,9 +49,7 @@ test("a double tap on Start, End or Done is one action", async ({
   await doubleTap(button(page, "Start"));
   await expect(page.getByText("Hold", { exact: true })).toBeVisible();
   await doubleTap(button(page, "End"));
-  const confirm = button(page, "End and save");
-  await confirm.or(button(page, "Done")).waitFor();
-  if (await confirm.isVisible()) await doubleTap(confirm);
+  await doubleTap(button(page, "End and save"));
   await doubleTap(button(page, "Done"));
   await expect(button(page, "Start")).toBeVisible();
   await stored(server, member, "/sessions").toHaveLength(1);

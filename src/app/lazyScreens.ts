@@ -11,3 +11,6 @@ export { default as ReflectScreen } from "./ReflectScreen";
 export { default as ReflectionEditorScreen } from "./ReflectionEditorScreen";
 export { default as SettingsScreen } from "./SettingsScreen";
 export { default as SoundsScreen } from "./SoundsScreen";
+
+export { default as StrandedOffers } from "@/src/components/account/StrandedOffers";
+export { default as SessionSheet } from "@/src/components/session/SessionSheet";

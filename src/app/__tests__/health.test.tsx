@@ -12,6 +12,7 @@ import {
   until,
   withApp,
 } from "@/test/app";
+import { endSession } from "@/test/breathing";
 import { setAppState } from "@/test/device";
 import { health, mindfulMinutes } from "@/test/health";
 import { standIn } from "@/test/standIn";
@@ -33,7 +34,7 @@ async function turnOn() {
 async function reset(seconds) {
   await tap(/^Reset/);
   await pass(seconds * 1000);
-  if (screen.queryByRole("button", { name: "End" })) await tap("End");
+  if (screen.queryByRole("button", { name: "End" })) await endSession();
   await tap("Done");
 }
 

@@ -1,14 +1,14 @@
 import {
-  lazy,
-  Suspense,
   useEffect,
   useState,
+  type ComponentProps,
   type ComponentType,
   type ReactElement,
 } from "react";
 
 import Button from "@/src/components/common/Button";
 import Callout from "@/src/components/common/Callout";
+import Dialog from "@/src/components/common/Dialog";
 import Page from "@/src/components/common/Page";
 
 type Screens = typeof import("../lazyScreens");
@@ -19,21 +19,11 @@ export async function fetchScreens(): Promise<Screens> {
   return (fetched ??= await import("../lazyScreens"));
 }
 
-/** A screen whose code is fetched apart. Unlike `React.lazy`, one already fetched shows at once, and a failed fetch can be retried. */
-export function lazyScreen(
-  name: keyof Screens | (() => Promise<{ default: ComponentType }>),
-): ComponentType<object> {
-  if (typeof name === "function") {
-    const Screen = lazy(name);
-    return function OwnBundle(): ReactElement {
-      return (
-        <Suspense>
-          <Screen />
-        </Suspense>
-      );
-    };
-  }
-  return function LazyScreen(props: object): ReactElement | null {
+/** A screen, or a sheet with `onClose`, whose code is fetched apart. Unlike `React.lazy`, one already fetched shows at once, and a failed fetch can be retried. */
+export function lazyScreen<Name extends keyof Screens>(
+  name: Name,
+): ComponentType<ComponentProps<Screens[Name]> & object> {
+  return function LazyScreen(props: { onClose?(): void }): ReactElement | null {
     const [screens, setScreens] = useState(fetched);
     const [failed, setFailed] = useState(false);
 
@@ -47,14 +37,19 @@ export function lazyScreen(
       return <Screen {...props} />;
     }
     if (!failed) return null;
-    return (
-      <Page>
-        <Callout message="This screen couldn't be loaded. Check your connection.">
-          <Button mode="text" onPress={() => setFailed(false)}>
-            Retry
-          </Button>
-        </Callout>
-      </Page>
+    const retry = (
+      <Callout message="This screen couldn't be loaded. Check your connection.">
+        <Button mode="text" onPress={() => setFailed(false)}>
+          Retry
+        </Button>
+      </Callout>
+    );
+    return props.onClose ? (
+      <Dialog sheet title="Not loaded" onDismiss={props.onClose}>
+        {retry}
+      </Dialog>
+    ) : (
+      <Page>{retry}</Page>
     );
   };
 }

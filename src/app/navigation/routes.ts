@@ -17,8 +17,8 @@ export type StackParams = {
   MoodCheckIn: { mood?: number; id?: string } | undefined;
   ReflectionEditor: { id?: string } | undefined;
   Player: undefined;
-  /** What was tapped, to go on to after a purchase. */
-  Paywall: { ritualId?: string; soundId?: string } | undefined;
+  /** What was tapped, to go on to after a purchase. With `start`, the ritual then starts. */
+  Paywall: { ritualId?: string; start?: boolean; soundId?: string } | undefined;
   Settings: undefined;
 };
 

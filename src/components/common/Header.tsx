@@ -5,8 +5,6 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { layout } from "@/src/ui/styles/layout";
 
-export const HEADER_HEIGHT = 56;
-
 interface Props {
   title: string;
   left?: ReactNode;
@@ -36,7 +34,7 @@ export default function Header({ title, left, right }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   bar: {
-    minHeight: HEADER_HEIGHT,
+    minHeight: 56,
     height: undefined,
     backgroundColor: "transparent",
     paddingHorizontal: 8,
