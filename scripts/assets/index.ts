@@ -11,7 +11,7 @@ async function generate(): Promise<void> {
     `${JSON.stringify(generatePalettes(), null, 2)}\n`,
   );
   writeFileSync("docs/images/cycle.svg", generateCycleChart());
-  await drawImages("assets/images");
+  await drawImages();
 }
 
 void generate();

@@ -6,9 +6,7 @@ import DimCover from "@/src/components/session/DimCover";
 import EndDialog from "@/src/components/session/EndDialog";
 import RunningSession from "@/src/components/session/RunningSession";
 import SessionClosing from "@/src/components/session/SessionClosing";
-import SessionSheet, {
-  type SheetName,
-} from "@/src/components/session/SessionSheet";
+import type { SheetName } from "@/src/components/session/SessionSheet";
 import { useAppDispatch, useAppSelector } from "@/src/hooks/useStore";
 import { dimChanged } from "@/src/store/slices/breathingSlice";
 import {
@@ -18,7 +16,10 @@ import {
   saveBreathing,
 } from "@/src/store/thunks/breathing";
 
+import { lazyScreen } from "./navigation/lazyScreen";
 import type { ScreenProps } from "./navigation/routes";
+
+const SessionSheet = lazyScreen("SessionSheet");
 
 export default function SessionScreen({
   navigation,
