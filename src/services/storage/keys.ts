@@ -6,6 +6,7 @@ export const cursorKey = (kind: RecordKind): string => `cursor:${kind}`;
 export const pullKey = (kind: RecordKind): string => `pull:${kind}`;
 export const PROGRESS_KEY = "progress";
 export const WRITER_KEY = "writer";
+export const DELETION_MARK_KEY = "deletionUnconfirmed";
 
 /**
  * The documents that are true only beside the rows that they were written with. The writer's name

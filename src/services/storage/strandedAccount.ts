@@ -6,7 +6,7 @@ import { isLive, voiceOf } from "@/src/lib/records/content";
 import { RECORD_KINDS, type RecordKind } from "@/src/lib/vocabulary";
 
 import { openAccountStorage, type AccountStorage } from "./accountStorage";
-import { BOOKKEEPING_KEYS, rowKey } from "./keys";
+import { BOOKKEEPING_KEYS, DELETION_MARK_KEY, rowKey } from "./keys";
 import { unsent } from "./row";
 import { unreadable } from "./storageError";
 
@@ -55,7 +55,8 @@ async function copyRows<K extends RecordKind>(
   }
 }
 
-const isOwnDocument = (key: string): boolean =>
+const isMovable = (key: string): boolean =>
+  key !== DELETION_MARK_KEY &&
   !BOOKKEEPING_KEYS.includes(key) &&
   RECORD_KINDS.every((kind) => !key.startsWith(rowKey(kind, "")));
 
@@ -79,7 +80,7 @@ export async function moveEntries(
 
   const held = new Set(await to.documents.keys(""));
   for (const key of await from.documents.keys(""))
-    if (isOwnDocument(key) && !held.has(key))
+    if (isMovable(key) && !held.has(key))
       await to.documents.write(
         key,
         await from.documents.read(key, z.unknown()),

@@ -5,7 +5,7 @@ import {
 } from "@reduxjs/toolkit";
 import { REHYDRATE } from "redux-persist";
 
-import { unreadableStateReplaced } from "../persisted";
+import { settingsUnreadable, unreadableStateReplaced } from "../persisted";
 import { accountClosed } from "./accountSlice";
 
 interface StatusState {
@@ -69,7 +69,9 @@ export const statusSlice = createSlice({
         unreadableSettings: false,
       }))
       .addMatcher(
-        (action) => action.type === REHYDRATE && Boolean(action.err),
+        (action) =>
+          action.type === settingsUnreadable.type ||
+          (action.type === REHYDRATE && Boolean(action.err)),
         (state) => ({ ...state, unreadableSettings: true }),
       ),
 });

@@ -2,6 +2,7 @@ import { moveEntries } from "@/src/services/storage/strandedAccount";
 
 import type { AppThunk } from "../types";
 import { loadAccountValues } from "./accountValues";
+import { loadBreathingSettings } from "./breathingSettings";
 import { draftsChanged } from "./drafts";
 
 /** Brings what this device holds of a stranded account into the open one. If it rejects, nothing is lost. */
@@ -12,6 +13,7 @@ export function adoptEntries(userId: string): AppThunk<Promise<void>> {
     } finally {
       dispatch(draftsChanged());
       await dispatch(loadAccountValues());
+      await dispatch(loadBreathingSettings(Promise.resolve()));
       void account.outbox.syncNow();
     }
   };

@@ -1,5 +1,9 @@
 import { randomUUID } from "node:crypto";
 
+import {
+  hasDeletionMark,
+  setDeletionMark,
+} from "@/src/services/account/deletionMark";
 import { openAccountStorage } from "@/src/services/storage/accountStorage";
 import {
   countEntries,
@@ -20,6 +24,7 @@ async function stranded() {
   await old.checkIn({ note: "Calm" });
   await old.delete((await old.write("Deleted")).id);
   await old.storage.documents.write("draft:1", { body: "Draft" });
+  await setDeletionMark(old.storage.documents, true);
   return { id, old };
 }
 
@@ -34,6 +39,7 @@ test("rows, drafts and voice files move into the new account, even after a move 
   await moveEntries(id, a.storage);
   expect([old.disk.size, await old.storage.voices.names()]).toEqual([0, []]);
   expect(a.disk.get("draft:1")).toContain("Draft");
+  expect(await hasDeletionMark(a.storage.documents)).toBe(false);
   await syncAll(a, b);
   expect(b.checkIns).toMatchObject([{ note: "Calm" }]);
   expect(b.bodies).toEqual(["Recorded elsewhere", "Spoken"]);
