@@ -21,8 +21,15 @@ function makeStoppable(timer) {
   const { func, id } = timer;
   if (unstoppable.has(func) || timer.stoppable) return;
   timer.stoppable = true;
-  timer.func = (...args) =>
-    stopped ? overdue.set(id, () => func(...args)) : func(...args);
+  timer.func = (...args) => {
+    if (!stopped) return func(...args);
+    // An interval is parked, since one of no delay would hold the clock still for ever.
+    timer.callAt = Number.MAX_SAFE_INTEGER;
+    overdue.set(id, () => {
+      timer.callAt = Date.now() + (timer.interval ?? 0);
+      func(...args);
+    });
+  };
 }
 
 function after(clock, method, effect) {

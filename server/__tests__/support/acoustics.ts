@@ -23,13 +23,10 @@ function biquad(samples, [b0, b1, b2], [a0, a1, a2]) {
   return out;
 }
 
+const poles = (k, q) => [1 + k / q + k * k, 2 * (k * k - 1), 1 - k / q + k * k];
+
 /** Ungated loudness by ITU-R BS.1770, with the standard's filters worked out for this rate. */
 export function loudnessOf(channels, rate) {
-  const poles = (k, q) => [
-    1 + k / q + k * k,
-    2 * (k * k - 1),
-    1 - k / q + k * k,
-  ];
   const k = Math.tan((Math.PI * 1681.974) / rate);
   const [high, band] = [1.584865, (1.258721 * k) / 0.707175];
   const shelf = [high + band + k * k, 2 * (k * k - high), high - band + k * k];
@@ -40,6 +37,18 @@ export function loudnessOf(channels, rate) {
     ),
   );
   return -0.691 + decibels(powers[0] + powers[1]);
+}
+
+/** Decibels lost through a fourth-order Butterworth high-pass at 450 Hz, which stands for a phone's speaker. */
+export function speakerLossOf(channels, rate) {
+  const k = Math.tan((Math.PI * 450) / rate);
+  const passed = channels.map((samples) =>
+    [0.5412, 1.3066].reduce(
+      (signal, q) => biquad(signal, [1, -2, 1], poles(k, q)),
+      samples,
+    ),
+  );
+  return decibels(mean(channels.map(powerOf)) / mean(passed.map(powerOf)));
 }
 
 /** Power for each hertz at one frequency: Goertzel's algorithm, averaged over Hann windows. */
