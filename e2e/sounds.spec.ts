@@ -34,10 +34,10 @@ test("acceptance check 8: a rain track played online replays offline, and an unp
   member,
 }) => {
   await expect(
-    button(page, "Rain on the roof, 1:00, Premium, locked"),
+    button(page, "Rain on the roof, 1:00 loop, Premium, locked"),
   ).toBeVisible();
   await expectAccessible(page);
-  await button(page, "Gentle rain, 1:00").click();
+  await button(page, "Gentle rain, 1:00 loop").click();
   await expectSound(page);
   await expect(saved(page)).toBeVisible();
   await expectAccessible(page);
@@ -54,10 +54,10 @@ test("acceptance check 8: a rain track played online replays offline, and an unp
 
   await context.setOffline(true);
   await expect(
-    button(page, "Ocean waves, 1:00, Available when online"),
+    button(page, "Ocean waves, 1:00 loop, Available when online"),
   ).toBeVisible();
   expect(await level(page)).toBe(0);
-  await button(page, "Gentle rain, 1:00, Saved offline").click();
+  await button(page, "Gentle rain, 1:00 loop, Saved offline").click();
   await expectSound(page);
 });
 
@@ -78,7 +78,7 @@ test("a cached track plays after a cold start with the API unreachable, until th
   await expectSound(page);
   await tab(page, "Sounds").click();
   await expect(
-    button(page, "Ocean waves, 1:00, Available when online"),
+    button(page, "Ocean waves, 1:00 loop, Available when online"),
   ).toBeVisible();
   await expectSound(page);
 
@@ -116,6 +116,71 @@ test("a track plays before its download ends, and a refused link is renewed", as
   expect(refused).toBeGreaterThan(1);
   await expect(page.getByText("Not on this device yet")).toBeVisible();
   await expect(page.getByRole("alert")).toHaveCount(0);
+});
+
+test("a stream that hangs says so, and then recovers", async ({
+  page,
+  member: _,
+}) => {
+  let hanging = true;
+  await page.route(/\/audio\?/, (route) => hanging || route.continue());
+  await button(page, /^Ocean waves,/).click();
+  await expect(page.getByText(/isn't coming through/)).toBeInViewport({
+    timeout: 20_000,
+  });
+  hanging = false;
+  await expect(page.getByText("Nature · 1:00 loop")).toBeVisible({
+    timeout: 30_000,
+  });
+  await expectSound(page);
+});
+
+test("an unreachable track leaves the rain and its timer on, and a failure on Home is in view", async ({
+  page,
+  server,
+  member: _,
+}) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await button(page, /^Gentle rain,/).click();
+  await expect(saved(page)).toBeVisible();
+  await page.getByRole("radio", { name: "15 min" }).click();
+  await button(page, "Close").click();
+  await page.route(/\/sounds\/.*\/url/, (route) => route.abort());
+  const notice = page.getByText(/^The server can't be reached/);
+  await button(page, /^Ocean waves,/).click();
+  await expect(notice).toBeVisible();
+  await expect(button(page, /Gentle rain, Playing, Timer ends/)).toBeVisible();
+  await expectSound(page);
+
+  await page.evaluate(() => caches.delete("sounds"));
+  await page.goto(server.url);
+  await button(page, "Play Gentle rain").click();
+  await expect(notice).toBeInViewport({ ratio: 1 });
+});
+
+test("a sound asks Safari to go on when locked, wakes a suspended context, and obeys the lock screen", async ({
+  page,
+  member: _,
+}) => {
+  // Chromium has no audio session, and a test can't press its media keys.
+  await page.evaluate(`
+    Object.defineProperty(navigator, "audioSession", { value: { type: "auto" } });
+    window.lockScreen = {};
+    navigator.mediaSession.setActionHandler = (action, handler) => (lockScreen[action] = handler);
+    undefined`);
+  await button(page, /^White noise,/).click();
+  await expectSound(page);
+  expect(await page.evaluate("navigator.audioSession.type")).toBe("playback");
+
+  await page.evaluate("ear.analyser.context.suspend()");
+  await expectSound(page);
+
+  await page.evaluate("lockScreen.pause()");
+  await expect(button(page, "Play")).toBeVisible();
+  await expect.poll(() => level(page)).toBeLessThan(0.0001);
+  await page.evaluate("lockScreen.play()");
+  await expect(button(page, "Pause")).toBeVisible();
+  await expectSound(page);
 });
 
 test("a loop has no gap at its seam", async ({ page, member: _ }) => {
@@ -194,5 +259,5 @@ test("a premium track plays after a purchase, and Close returns to the list", as
   await button(page, "Buy").click();
   await expectSound(page);
   await button(page, "Close").click();
-  await expect(button(page, "Pink noise, 1:00, Premium")).toBeVisible();
+  await expect(button(page, "Pink noise, 1:00 loop, Premium")).toBeVisible();
 });

@@ -7,8 +7,9 @@ import Page from "@/src/components/common/Page";
 import MutedText from "@/src/components/common/MutedText";
 import PlanOffer from "@/src/components/premium/PlanOffer";
 import { useAppDispatch, useAppSelector } from "@/src/hooks/useStore";
+import { useUnlock } from "@/src/hooks/useUnlock";
 import { selectRituals } from "@/src/store/selectors/breathing";
-import { deviceSettingsChanged } from "@/src/store/slices/deviceSettingsSlice";
+import { breathingSettingsChanged } from "@/src/store/slices/breathingSettingsSlice";
 import { notify } from "@/src/store/slices/statusSlice";
 import { startRitual } from "@/src/store/thunks/breathing";
 import { playSound } from "@/src/store/thunks/sounds";
@@ -34,18 +35,22 @@ export default function PaywallScreen({
   async function goOn(): Promise<void> {
     const here = navigation.isFocused();
     const watching = here && AppState.currentState !== "background";
-    if (watching && ritual) {
-      dispatch(deviceSettingsChanged({ ritualId: ritual.id }));
+    if (here && ritual)
+      dispatch(breathingSettingsChanged({ ritualId: ritual.id }));
+    if (watching && ritual && params?.start) {
       dispatch(startRitual(ritual));
       navigation.replace("Session");
     } else if (watching && sound) {
-      await dispatch(playSound(sound));
-      navigation.popTo("Player");
+      const outcome = await dispatch(playSound(sound));
+      if (!navigation.isFocused()) return;
+      if (outcome === "opened") navigation.popTo("Player");
+      else navigation.goBack();
     } else {
       dispatch(notify("Premium is unlocked."));
       if (here) navigation.goBack();
     }
   }
+  const unlock = useUnlock(() => void goOn());
 
   return (
     <Page>
@@ -59,7 +64,7 @@ export default function PaywallScreen({
           ends.
         </MutedText>
       </View>
-      <PlanOffer onUnlocked={() => void goOn()} />
+      <PlanOffer onUnlocked={unlock} />
     </Page>
   );
 }

@@ -13,8 +13,7 @@ import { CATEGORIES } from "@/src/constants/sounds";
 import { useAppDispatch, useAppSelector } from "@/src/hooks/useStore";
 import { SOUND_CATEGORIES } from "@/src/lib/vocabulary";
 import { selectCurrentSound } from "@/src/store/selectors/sounds";
-import { soundsChanged } from "@/src/store/slices/soundsSlice";
-import { refreshCatalogue } from "@/src/store/thunks/catalogue";
+import { refreshSounds } from "@/src/store/thunks/catalogue";
 import { loadPlayer, readSoundCache } from "@/src/store/thunks/sounds";
 import { layout } from "@/src/ui/styles/layout";
 
@@ -29,15 +28,13 @@ export default function SoundsScreen(): ReactElement {
   const { colors } = useTheme();
   const sounds = useAppSelector((state) => state.catalogue.sounds);
   const current = useAppSelector(selectCurrentSound);
+  const reachable = useAppSelector((state) => state.sounds.reachable);
   const [fetching, setFetching] = useState(true);
 
   const refresh = useCallback(() => {
     setFetching(true);
     void dispatch(readSoundCache());
-    void dispatch(refreshCatalogue()).then((reachable) => {
-      dispatch(soundsChanged({ reachable }));
-      setFetching(false);
-    });
+    void dispatch(refreshSounds()).then(() => setFetching(false));
   }, [dispatch]);
   useFocusEffect(refresh);
 
@@ -52,6 +49,8 @@ export default function SoundsScreen(): ReactElement {
 
   const empty = fetching ? (
     <MutedText variant="bodyLarge">Loading the sounds…</MutedText>
+  ) : reachable ? (
+    <MutedText variant="bodyLarge">This server has no sounds yet.</MutedText>
   ) : (
     <Callout message="The sounds couldn't be loaded. Check your connection.">
       <Button mode="text" onPress={refresh}>

@@ -2,9 +2,11 @@ import { mdiLockOutline, mdiPause, mdiPlay } from "@mdi/js";
 import { useNavigation } from "@react-navigation/native";
 
 import type { Sound } from "@/src/lib/schemas/catalogue";
+import type { PlayState } from "@/src/services/sounds/playback";
 import {
   selectAvailability,
   selectIsPlaying,
+  selectPlayState,
 } from "@/src/store/selectors/sounds";
 import { notify } from "@/src/store/slices/statusSlice";
 import { pauseSound, playSound } from "@/src/store/thunks/sounds";
@@ -13,6 +15,7 @@ import { usePremium } from "./usePremium";
 import { useAppDispatch, useAppSelector } from "./useStore";
 
 interface SoundControl {
+  state: PlayState;
   playing: boolean;
   locked: boolean;
   saved: boolean;
@@ -40,6 +43,7 @@ const TOGGLES = {
 export function useSound(sound: Sound): SoundControl {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
+  const playState = useAppSelector((state) => selectPlayState(state, sound.id));
   const playing = useAppSelector((state) => selectIsPlaying(state, sound.id));
   const availability = useAppSelector((state) =>
     selectAvailability(state, sound.id),
@@ -51,19 +55,18 @@ export function useSound(sound: Sound): SoundControl {
   const locked = !usePremium() && sound.premium && !playing;
 
   async function play(): Promise<boolean> {
-    if (locked) {
-      navigation.navigate("Paywall", { soundId: sound.id });
-      return false;
-    }
-    if (outOfReach && !playing) {
+    if (outOfReach && !playing && !locked) {
       dispatch(notify(`Connect to play "${sound.title}" and save it.`));
       return false;
     }
-    await dispatch(playSound(sound));
-    return true;
+    const outcome = locked ? "needsPremium" : await dispatch(playSound(sound));
+    if (outcome === "needsPremium" && navigation.isFocused())
+      navigation.navigate("Paywall", { soundId: sound.id });
+    return outcome === "opened";
   }
 
   return {
+    state: playState,
     playing,
     locked,
     saved: availability === "saved",

@@ -116,6 +116,53 @@ test("Restore finds a purchase made on another device, and says when there is no
   await see(/^Long exhale · /);
 });
 
+test("an open paywall goes on to what was tapped when another device buys", async () => {
+  const { token } = await openPaywall();
+  await pass(1000);
+  await grant(token, 10);
+  await pass(5000);
+  await see(/^Long exhale · /);
+});
+
+test("a purchase gives 30 days when the device's clock is 10 days slow", async () => {
+  const { token } = await openPaywall();
+  const now = Date.now();
+  await skipDays(-10);
+  await tap("Buy");
+  await see(/^Long exhale · /);
+  const { expiresAt } = await stored(token);
+  expect((Date.parse(expiresAt) - now) / DAY_MS).toBeCloseTo(30, 1);
+});
+
+test("a purchase on a device whose date is past its end names the cause", async () => {
+  await openPaywall();
+  await skipDays(60);
+  await tap("Buy");
+  await see(/Correct the date/);
+});
+
+test("a premium track that the server refuses leads to the paywall, and plays after a purchase", async () => {
+  const member = await standIn.signIn();
+  await grant(member.token, 10);
+  await launchSignedIn(member);
+  await tap("Sounds", "tab");
+  await seeButton("Pink noise, 1:00 loop, Premium");
+  await standIn.fault({ mode: "fail", method: "GET", path: "/entitlement" });
+  await standIn.fault({
+    mode: "fail",
+    path: "/sounds/pink-noise/url",
+    times: 1,
+    refusal: [403, "premium_required", "This sound needs Premium."],
+  });
+  await tap(/^Pink noise,/);
+  await see("Unlock Pink noise");
+  await tap("Close");
+  await tap("Pink noise, 1:00 loop, Premium, locked");
+  await see("Monthly");
+  await tap("Buy");
+  await see("Saved offline");
+});
+
 test("premium holds offline through its grace, then relocks without cutting off or deleting anything", async () => {
   await launchSignedIn();
   await tap("Sounds", "tab");
@@ -165,6 +212,6 @@ test("an entitlement comes from the server at launch, and is never the next acco
   await standIn.fault({ mode: "fail", path: "/entitlement" });
   await launchSignedIn();
   await tap("Sounds", "tab");
-  await seeButton("Pink noise, 1:00, Premium, locked");
+  await seeButton("Pink noise, 1:00 loop, Premium, locked");
   expect(lockScreenPlayer()).toBeUndefined();
 });

@@ -31,7 +31,7 @@ export default function AudioCacheSettings(): ReactElement {
   return (
     <Section
       title="Sounds"
-      hint={`Sounds that you play are kept for offline use, up to ${megabytes(CACHE_BYTES)}. Clearing leaves one that is playing.`}
+      hint={`Sounds that you play are saved for offline use, up to ${megabytes(CACHE_BYTES)}. Clearing leaves one that is playing.`}
     >
       <SettingRow
         icon={mdiDownloadOutline}

@@ -8,12 +8,12 @@ import { useEmblemSize } from "@/src/hooks/useEmblemSize";
 import { useSound } from "@/src/hooks/useSound";
 import { useAppSelector } from "@/src/hooks/useStore";
 import type { Sound } from "@/src/lib/schemas/catalogue";
-import { clockTime } from "@/src/lib/words";
 import { layout } from "@/src/ui/styles/layout";
 
 import Emblem from "../common/Emblem";
 import ErrorText from "../common/ErrorText";
 import MutedText from "../common/MutedText";
+import { lengthLabel, WAIT_LABELS } from "./labels";
 
 const RESERVED_HEIGHT = 560;
 
@@ -21,8 +21,7 @@ const RESERVED_HEIGHT = 560;
 export default function NowPlaying({ sound }: { sound: Sound }): ReactElement {
   const { colors } = useTheme();
   const size = useEmblemSize(RESERVED_HEIGHT);
-  const { saved, note, toggle } = useSound(sound);
-  const loading = useAppSelector(({ sounds }) => sounds.state === "loading");
+  const { state, saved, note, toggle } = useSound(sound);
   const error = useAppSelector(({ sounds }) => sounds.error);
 
   return (
@@ -49,9 +48,8 @@ export default function NowPlaying({ sound }: { sound: Sound }): ReactElement {
         {sound.title}
       </Text>
       <MutedText variant="bodyLarge">
-        {loading
-          ? "Loading…"
-          : `${CATEGORIES[sound.category].name} · ${clockTime(sound.durationS)}`}
+        {WAIT_LABELS[state] ??
+          `${CATEGORIES[sound.category].name} · ${lengthLabel(sound)}`}
       </MutedText>
       <View style={[layout.row, layout.centred]}>
         <Icon

@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
 import { useAppDispatch, useAppSelector } from "@/src/hooks/useStore";
-import { soundsChanged } from "@/src/store/slices/soundsSlice";
+import { loopChosen } from "@/src/store/slices/soundsSlice";
 
 import Panel from "../common/Panel";
 import ToggleRow from "../common/ToggleRow";
@@ -13,6 +13,8 @@ import SoundVolume from "./SoundVolume";
 export default function PlayerControls(): ReactElement {
   const dispatch = useAppDispatch();
   const loop = useAppSelector(({ sounds }) => sounds.loop);
+  const timed = useAppSelector(({ sounds }) => sounds.timer !== null);
+  const whenOff = timed ? "Repeats until the timer ends" : "Plays once";
 
   return (
     <Panel style={styles.panel}>
@@ -20,9 +22,9 @@ export default function PlayerControls(): ReactElement {
       <ToggleRow
         icon={mdiRepeat}
         title="Loop"
-        state={loop ? "Repeats" : "Plays once"}
+        state={loop ? "Repeats" : whenOff}
         value={loop}
-        onChange={(on) => dispatch(soundsChanged({ loop: on }))}
+        onChange={(on) => dispatch(loopChosen(on))}
       />
       <SleepTimerChoice />
     </Panel>

@@ -6,14 +6,15 @@ import { StyleSheet, View } from "react-native";
 import { useSound } from "@/src/hooks/useSound";
 import { useAppSelector } from "@/src/hooks/useStore";
 import type { Sound } from "@/src/lib/schemas/catalogue";
+import { timeInWords } from "@/src/lib/timeOfDay";
 import { layout } from "@/src/ui/styles/layout";
 
-import ErrorText from "../common/ErrorText";
 import IconButton from "../common/IconButton";
+import { WAIT_LABELS } from "./labels";
 import SoundLine from "./SoundLine";
 
 const STATES = {
-  loading: "Loading…",
+  ...WAIT_LABELS,
   playing: "Playing",
   paused: "Paused",
   stopped: "Last played",
@@ -22,28 +23,28 @@ const STATES = {
 /** The current sound in one row: it opens the player, and plays or pauses. */
 export default function SoundBar({ sound }: { sound: Sound }): ReactElement {
   const navigation = useNavigation();
-  const { playing, saved, note, toggle } = useSound(sound);
-  const state = useAppSelector(({ sounds }) => sounds.state);
-  const error = useAppSelector(({ sounds }) => sounds.error);
-  const detail =
-    (!playing && !saved && note) || (error ? "Not playing" : STATES[state]);
+  const { state, playing, saved, note, toggle } = useSound(sound);
+  const failed = useAppSelector(({ sounds }) => sounds.error !== null);
+  const timer = useAppSelector(({ sounds }) => sounds.timer);
+  const obstacle = (!saved && note) || (failed && "Not playing");
+  const facts = [
+    (!playing && obstacle) || STATES[state],
+    timer && `Timer ends ${timeInWords(new Date(timer.endsAt))}`,
+  ].filter(Boolean);
 
   return (
-    <View>
-      <View style={styles.bar}>
-        <View style={layout.fill}>
-          <SoundLine
-            icon={mdiHeadphones}
-            title={sound.title}
-            detail={detail}
-            label={`Open the player: ${sound.title}, ${detail}`}
-            active={playing}
-            onPress={() => navigation.navigate("Player")}
-          />
-        </View>
-        <IconButton {...toggle} label={`${toggle.label} ${sound.title}`} />
+    <View style={styles.bar}>
+      <View style={layout.fill}>
+        <SoundLine
+          icon={mdiHeadphones}
+          title={sound.title}
+          detail={facts.join(" · ")}
+          label={`Open the player: ${[sound.title, ...facts].join(", ")}`}
+          active={playing}
+          onPress={() => navigation.navigate("Player")}
+        />
       </View>
-      <ErrorText>{error}</ErrorText>
+      <IconButton {...toggle} label={`${toggle.label} ${sound.title}`} />
     </View>
   );
 }

@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { Icon, useTheme } from "react-native-paper";
 
 import { useAppDispatch, useAppSelector } from "@/src/hooks/useStore";
-import { soundsChanged } from "@/src/store/slices/soundsSlice";
+import { volumeChosen } from "@/src/store/slices/soundsSlice";
 
 import VolumeSlider from "./VolumeSlider";
 
@@ -17,7 +17,7 @@ export default function SoundVolume(): ReactElement {
       <Icon source={mdiVolumeHigh} size={24} color={colors.onSurfaceVariant} />
       <VolumeSlider
         value={volume}
-        onChange={(level) => dispatch(soundsChanged({ volume: level }))}
+        onChange={(level) => dispatch(volumeChosen(level))}
       />
     </View>
   );

@@ -9,17 +9,17 @@ import type { ReactElement } from "react";
 
 import { useSound } from "@/src/hooks/useSound";
 import type { Sound } from "@/src/lib/schemas/catalogue";
-import { clockTime } from "@/src/lib/words";
 
+import { lengthLabel, WAIT_LABELS } from "./labels";
 import SoundLine from "./SoundLine";
 
 export default function TrackRow({ sound }: { sound: Sound }): ReactElement {
   const navigation = useNavigation();
-  const { playing, locked, saved, note, play } = useSound(sound);
+  const { state, playing, locked, saved, note, play } = useSound(sound);
   const facts = [
-    clockTime(sound.durationS),
+    lengthLabel(sound),
     sound.premium && "Premium",
-    note,
+    WAIT_LABELS[state] ?? note,
   ].filter(Boolean);
   const idle = locked
     ? mdiLockOutline
@@ -28,7 +28,7 @@ export default function TrackRow({ sound }: { sound: Sound }): ReactElement {
       : mdiPlay;
 
   async function open(): Promise<void> {
-    if (await play()) navigation.navigate("Player");
+    if ((await play()) && navigation.isFocused()) navigation.navigate("Player");
   }
 
   return (

@@ -4,7 +4,7 @@ import type { Session } from "../schemas/records";
 
 export type SoundSession = Omit<Session, "userId">;
 
-export interface SessionKeeper {
+export interface SessionSink {
   newId(): string;
   /** False while the time belongs to a breathing session. */
   counts(): boolean;
@@ -26,7 +26,7 @@ export class ListeningLog {
 
   constructor(
     private readonly soundId: string,
-    private readonly keeper: SessionKeeper,
+    private readonly sink: SessionSink,
   ) {}
 
   report(sounding: boolean, now: number): void {
@@ -34,7 +34,7 @@ export class ListeningLog {
     if (sounding && gap > LONGEST_PAUSE_MS) this.close(false);
     if (this.sounding && gap > 0 && gap <= LONGEST_GAP_MS) this.add(gap);
     if (sounding)
-      this.open ??= { id: this.keeper.newId(), start: new Date(now), ms: 0 };
+      this.open ??= { id: this.sink.newId(), start: new Date(now), ms: 0 };
     if (sounding || this.sounding) this.heardAt = now;
     this.sounding = sounding;
   }
@@ -50,7 +50,7 @@ export class ListeningLog {
   }
 
   private add(ms: number): void {
-    if (!this.open || !this.keeper.counts()) return;
+    if (!this.open || !this.sink.counts()) return;
     const due = (this.open.ms % CHECKPOINT_MS) + ms >= CHECKPOINT_MS;
     this.open.ms += ms;
     if (due) this.hand("checkpoint", false);
@@ -59,7 +59,7 @@ export class ListeningLog {
   private hand(to: "save" | "checkpoint", completed: boolean): void {
     const seconds = Math.round((this.open?.ms ?? 0) / 1000);
     if (!this.open || seconds === 0) return;
-    this.keeper[to]({
+    this.sink[to]({
       id: this.open.id,
       kind: "sound",
       soundId: this.soundId,

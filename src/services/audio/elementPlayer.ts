@@ -63,7 +63,12 @@ export function createElementPlayer(
     shouldPlay = going;
     state = next;
     toldAt = performance.now();
-    onStatus(state, element.currentTime);
+    const failure = element.error ? "unreadable" : "refused";
+    onStatus(
+      state,
+      element.currentTime,
+      state === "failed" ? failure : undefined,
+    );
   }
 
   function progress(): void {

@@ -10,14 +10,13 @@ import { APP_NAME } from "@/src/lib/product";
 import { holdAudio, type AudioHold } from "./owner";
 import { claimLockScreen, regainFocus } from "./quirks";
 import type {
+  Failure,
   Player,
   PlayerOptions,
   PlayerState,
   StatusListener,
 } from "./types";
 
-/** Android goes idle when the system stops it, and `play` doesn't bring it back. */
-const DEAD_STATES = ["idle", "failed"];
 const END_TOLERANCE_S = 0.01;
 
 function isAtEnd(status: AudioStatus): boolean {
@@ -69,7 +68,7 @@ class PhonePlayer implements Player {
     this.endSeek();
     this.state = "waiting";
     this.hasSource = true;
-    this.attempt((native) => {
+    this.attempt("unreadable", (native) => {
       // Otherwise iOS plays the new source once it has loaded, even after a pause.
       native.pause();
       native.replace({ uri });
@@ -130,21 +129,24 @@ class PhonePlayer implements Player {
   private start(play = (native: AudioPlayer) => native.play()): void {
     this.starting = false;
     if (!this.shouldPlay || !this.hasSource) return;
-    if (this.hold.isSettled()) return this.attempt(play);
+    if (this.hold.isSettled()) return this.attempt("refused", play);
     this.starting = true;
     this.hold.settled().then(
       () => this.start(play),
-      () => this.stopAs("failed"),
+      () => this.stopAs("failed", "refused"),
     );
   }
 
   /** iOS's `play` throws when the audio session can't be activated, as during a call. */
-  private attempt(action: (native: AudioPlayer) => void): void {
+  private attempt(
+    failure: Failure,
+    action: (native: AudioPlayer) => void,
+  ): void {
     try {
       if (this.native) action(this.native);
     } catch {
       this.starting = true;
-      void Promise.resolve().then(() => this.stopAs("failed"));
+      void Promise.resolve().then(() => this.stopAs("failed", failure));
     }
   }
 
@@ -171,9 +173,12 @@ class PhonePlayer implements Player {
     const { native, seek } = this;
     if (!native || !this.hasSource) return;
     const status = native.currentStatus;
-    if (event?.error || DEAD_STATES.includes(status.playbackState)) {
-      this.hasSource = false;
-      return this.stopAs("failed");
+    if (event?.error || status.playbackState === "failed")
+      return this.stopAs("failed", "unreadable");
+    // Android goes idle after an error, whose own event comes first, and when the system stops it.
+    if (status.playbackState === "idle") {
+      if (event?.playbackState === "idle") this.stopAs("failed", "stopped");
+      return;
     }
     if (status.isLoaded) this.sendSeek();
     const finished = event?.didJustFinish && status.isLoaded;
@@ -199,14 +204,16 @@ class PhonePlayer implements Player {
     this.hold.set(playing ? "playing" : "interrupted");
   }
 
-  private stopAs(state: "ended" | "failed"): void {
-    if (!this.native || this.state === state) return;
+  private stopAs(state: "ended" | "failed", failure?: Failure): void {
+    const losesSource = failure === "unreadable" || failure === "stopped";
+    if (!this.native || (this.state === state && !losesSource)) return;
+    if (losesSource) this.hasSource = false;
     this.state = state;
     this.starting = false;
     this.endSeek();
     // Android would otherwise play on after a seek back from the end.
     this.pause();
-    this.onStatus(state, this.native.currentTime);
+    this.onStatus(state, this.native.currentTime, failure);
   }
 }
 

@@ -7,11 +7,18 @@ export type AudioMode = "idle" | "mixing" | "exclusive" | "recording";
 
 export type PlayerState = "waiting" | "playing" | "paused" | "ended" | "failed";
 
+/** After "refused", `play` can be tried again. After the others, the source must be loaded again. */
+export type Failure = "refused" | "unreadable" | "stopped";
+
 /**
  * Told of each change, and at intervals during play, also while JavaScript's timers are stopped.
  * "ended" and "failed" come once. It is never called from within a call to the player.
  */
-export type StatusListener = (state: PlayerState, positionS: number) => void;
+export type StatusListener = (
+  state: PlayerState,
+  positionS: number,
+  failure?: Failure,
+) => void;
 
 export interface PlayerOptions {
   use: PlayerUse;

@@ -1,213 +1,248 @@
+import type { Sound } from "@/src/lib/schemas/catalogue";
 import {
   ListeningLog,
-  type SessionKeeper,
+  type SessionSink,
+  type SoundSession,
 } from "@/src/lib/sounds/listeningLog";
-import type { Sound } from "@/src/lib/schemas/catalogue";
-import { fadeAt, type SleepTimer } from "@/src/lib/sounds/sleepTimer";
+import type { SleepTimer } from "@/src/lib/sounds/sleepTimer";
 
 import type { Api } from "../api/client";
-import type { PlayerState } from "../audio/types";
-import { TrackSource } from "./source";
+import { listenForVoice, type VoiceEvent } from "../audio/owner";
+import type { Failure, PlayerState } from "../audio/types";
+import { revokeUri } from "../storage/folder";
+import { TrackFeed } from "./feed";
+import { SleepCountdown } from "./sleepCountdown";
+import { TrackSource, type Place } from "./source";
 import { createSpeaker, type Speaker } from "./speaker";
 
-export type PlayState = "loading" | "playing" | "paused" | "stopped";
+export type PlayState =
+  "loading" | "reconnecting" | "playing" | "paused" | "stopped";
 
-export interface PlaybackOwner extends SessionKeeper {
-  settings(): { loop: boolean; volume: number; timer: SleepTimer | null };
+export interface PlaybackOwner extends SessionSink {
+  save(session: SoundSession): Promise<unknown>;
+  settings(): { loop: boolean; volume: number };
+  /** The track that is being looked for, or null. */
+  requested(id: string | null): void;
+  opened(sound: Sound, streamed: boolean): void;
   /** Told only of changes, so that steady playback costs the screens nothing. */
   changed(state: PlayState): void;
   failed(error: unknown): void;
   cacheChanged(): void;
-  timerEnded(): void;
+  timerChanged(timer: SleepTimer | null): void;
 }
 
-/** Enough to get past a damaged file and then an expired link. */
-const MAX_REOPENS = 2;
-/** After playing this long without a fault, the count starts again. */
-const STEADY_MS = 10_000;
+const REFUSED =
+  "The device wouldn't play just now, perhaps because of a call. Tap Play to try again.";
 
-interface Track {
-  source: TrackSource;
-  log: ListeningLog;
-  /** False until the speaker holds it. */
-  open: boolean;
-  openedAt: number;
-  reopens: number;
-  positionS: number;
-}
-
-/** Plays one track at a time. All of its timing rides on the speaker's reports, since a locked Android phone runs no timers. */
+/** Plays one track at a time. Its timing rides on the speaker's statuses, since a locked Android phone runs no timers. */
 export class Playback {
+  readonly sleepTimer = new SleepCountdown(
+    (timer) => {
+      this.applySettings();
+      this.owner.timerChanged(timer);
+    },
+    () => {
+      this.suspended = false;
+      if (this.isGoing) this.stop(true);
+    },
+  );
   private state: PlayState = "stopped";
   private speaker: Speaker | null = null;
-  private track: Track | null = null;
+  private track: { feed: TrackFeed; log: ListeningLog } | null = null;
+  /** The track that was asked for, until it has been found. */
+  private next: TrackSource | null = null;
   private suspended = false;
-  private level: number | null = null;
+  private lastSave: Promise<unknown> = Promise.resolve();
 
   constructor(
     private readonly api: Api,
     private readonly owner: PlaybackOwner,
     closed: AbortSignal,
   ) {
-    closed.addEventListener("abort", () => this.speaker?.close());
+    const stopListening = listenForVoice((event) => this.giveWayToVoice(event));
+    closed.addEventListener("abort", () => {
+      stopListening();
+      this.request(null);
+      this.sleepTimer.set(null);
+      this.track?.feed.stop();
+      this.closeSpeaker();
+    });
   }
 
-  /** Resolves once the speaker holds the track, or has failed to. It never rejects. */
-  async play(sound: Sound): Promise<void> {
-    const { track } = this;
-    if (track?.source.sound.id === sound.id && this.state !== "stopped") {
-      if (this.state === "paused") this.resume(track);
-      return;
+  private get isGoing(): boolean {
+    return this.state !== "paused" && this.state !== "stopped";
+  }
+
+  /**
+   * What is playing goes on until the new track is found. Rejects if it isn't.
+   * Resolves to false if another choice overtook this one.
+   */
+  async play(sound: Sound): Promise<boolean> {
+    this.sleepTimer.check();
+    this.request(null);
+    if (
+      this.state !== "stopped" &&
+      this.track?.feed.source.sound.id === sound.id
+    ) {
+      this.resume();
+      return true;
     }
-    this.leaveTrack(false);
-    track?.source.abandon();
-    this.track = {
-      source: new TrackSource(sound, this.api),
-      log: new ListeningLog(sound.id, this.owner),
-      open: false,
-      openedAt: 0,
-      reopens: 0,
-      positionS: 0,
-    };
-    this.enter("loading");
-    await this.open(this.track);
+    const source = new TrackSource(sound, this.api);
+    this.request(source);
+    const locating = source.locate();
+    try {
+      // Made while the tap is fresh, or a browser may not let it play.
+      const [place] = await Promise.all([locating, this.openSpeaker().ready]);
+      if (this.next === source) this.begin(source, place);
+      else revokeUri(place.uri);
+      return this.next === source;
+    } catch (error) {
+      if (this.next === source) throw error;
+      return false;
+    } finally {
+      if (this.next === source) this.request(null);
+      if (!this.next && this.state === "stopped") this.closeSpeaker();
+    }
+  }
+
+  pause(): void {
+    this.request(null);
+    this.suspended = false;
+    if (!this.track?.feed.isLoaded) return this.stop(false);
+    this.speaker?.pause();
+    this.enter("paused");
   }
 
   /** Pauses a playing sound until `resumeSuspended`. */
   suspend(): void {
-    if (this.state === "paused" || this.state === "stopped") return;
+    this.request(null);
+    if (!this.isGoing) return;
     this.pause();
     this.suspended = true;
   }
 
   resumeSuspended(): void {
-    if (this.suspended && this.track) this.resume(this.track);
+    this.sleepTimer.check();
+    if (this.suspended) this.resume();
   }
 
-  pause(): void {
-    if (this.state === "stopped") return;
-    this.speaker?.pause();
-    this.enter("paused");
-  }
-
-  /** Stops, saves the session, and gives up any download. */
-  close(): void {
+  /** Stops, and gives up any download. Resolves once the session is saved. */
+  async close(): Promise<void> {
+    this.request(null);
     this.stop(false);
-    this.track?.source.abandon();
+    this.track?.feed.source.abandon();
+    await this.lastSave;
   }
 
-  /** Call when the owner's settings change. */
+  /** Call when the owner's settings change. A sleep timer makes any track loop until it ends. */
   applySettings(): void {
-    this.speaker?.setLoop(this.owner.settings().loop);
-    this.followTimer();
+    const { loop, volume } = this.owner.settings();
+    this.speaker?.setLoop(loop || this.sleepTimer.isSet);
+    this.speaker?.setVolume(volume * this.sleepTimer.fade);
   }
 
-  /** Caches the open track, unless it is cached. A failure leaves it streaming, to be tried at the next call. */
+  /** Caches the open track now, unless it is cached. */
   saveOffline(): void {
-    const { track } = this;
-    if (!track?.open) return;
-    track.source
-      .save()
-      .then(
-        (uri) =>
-          uri && track.open && this.speaker?.switchToFile(uri, track.positionS),
-      )
-      .catch(() => undefined)
-      .finally(() => this.owner.cacheChanged());
+    this.track?.feed.saveOffline();
   }
 
-  private resume(track: Track): void {
-    this.followTimer();
+  /** After a call or the loss of headphones, starting again would be a surprise. */
+  private giveWayToVoice(event: VoiceEvent): void {
+    if (event === "began") this.suspend();
+    else if (event === "ended") this.resumeSuspended();
+    else this.suspended = false;
+  }
+
+  private request(source: TrackSource | null): void {
+    if (source === this.next) return;
+    this.next = source;
+    this.owner.requested(source?.sound.id ?? null);
+  }
+
+  private begin(source: TrackSource, place: Place): void {
+    const { owner } = this;
+    this.leaveTrack(false);
+    this.track?.feed.source.abandon();
+    const speaker = this.openSpeaker();
+    const feed = new TrackFeed(source, speaker, {
+      reconnecting: () => this.enter("reconnecting"),
+      gaveUp: (error) => {
+        this.stop(false);
+        owner.failed(error);
+      },
+      cacheChanged: () => owner.cacheChanged(),
+    });
+    const log = new ListeningLog(source.sound.id, {
+      ...owner,
+      save: (session) => void (this.lastSave = owner.save(session)),
+    });
+    this.track = { feed, log };
+    speaker.setTitle(source.sound.title);
+    this.applySettings();
+    feed.start(place);
+    owner.opened(source.sound, !place.local);
     this.enter("loading");
-    if (track.open) this.speaker?.play();
+  }
+
+  private resume(): void {
+    if (this.state !== "paused") return;
+    this.speaker?.play();
+    this.enter("loading");
     this.saveOffline();
   }
 
-  private async open(track: Track): Promise<void> {
-    const wanted = (): boolean =>
-      this.track === track && this.state !== "stopped";
-    try {
-      if (track.reopens > MAX_REOPENS)
-        throw new Error(
-          "This sound couldn't be played. Try again, or choose another.",
-        );
-      if (track.reopens > 0) await track.source.distrust();
-      if (!wanted()) return;
-      const locating = track.source.locate();
-      const speaker = (this.speaker ??= createSpeaker((state, positionS) =>
-        this.hear(state, positionS),
-      ));
-      const [place] = await Promise.all([locating, speaker.ready]);
-      if (!wanted()) return;
-      speaker.setTitle(track.source.sound.title);
-      speaker.open(place, track.positionS);
-      Object.assign(track, { open: true, openedAt: Date.now() });
-      this.applySettings();
-      if (this.state === "loading") speaker.play();
-      this.saveOffline();
-    } catch (error) {
-      if (!wanted()) return;
-      this.stop(false);
-      this.owner.failed(error);
-      this.owner.cacheChanged();
-    }
-  }
+  private hear(state: PlayerState, positionS: number, failure?: Failure): void {
+    // First, so that a timer that ran out during a pause doesn't stop what the lock screen resumes.
+    this.sleepTimer.check();
+    const feed = this.track?.feed;
+    if (!feed?.isLoaded) return;
+    if (this.sleepTimer.fade < 1) this.applySettings();
+    if (state === "playing") feed.noteSound(positionS);
 
-  private hear(state: PlayerState, positionS: number): void {
-    const { track } = this;
-    if (!track?.open) return;
-    if (state === "ended") return this.stop(true);
-    if (state === "failed") return this.reopen(track);
-    track.positionS = positionS;
-    // In this order, a timer that ran out during a pause doesn't stop what the lock screen resumes.
-    this.followTimer();
-    if (!track.open) return;
-    if (state !== "waiting") this.enter(state);
-    else if (this.state === "playing") this.enter("loading");
-  }
-
-  private reopen(track: Track): void {
-    const steady =
-      Date.now() - track.openedAt > STEADY_MS && this.state === "playing";
-    track.reopens = steady ? 1 : track.reopens + 1;
-    track.open = false;
-    if (this.state === "playing") this.enter("loading");
-    void this.open(track);
-  }
-
-  private followTimer(): void {
-    const { timer, volume } = this.owner.settings();
-    const fade = fadeAt(timer, Date.now());
-    if (fade === 0) {
-      if (this.state !== "paused") this.stop(true);
-      this.owner.timerEnded();
-    } else if (this.speaker && this.level !== volume * fade) {
-      this.level = volume * fade;
-      this.speaker.setVolume(this.level);
-    }
+    if (state === "playing" || state === "paused") this.enter(state);
+    else if (state === "waiting") {
+      if (this.state !== "reconnecting") this.enter("loading");
+    } else if (failure === "unreadable") feed.noteFailure();
+    else if (failure === "refused") {
+      this.enter("paused");
+      this.owner.failed(new Error(REFUSED));
+    } else this.stop(state === "ended");
+    if (this.state === "paused" && !feed.isLoaded) this.stop(false);
   }
 
   private enter(state: PlayState): void {
     this.track?.log.report(state === "playing", Date.now());
     if (state === this.state) return;
-    if (state === "paused") this.track?.log.save();
+    if (state === "loading") this.track?.feed.expectSound();
+    if (state === "paused") {
+      this.track?.feed.notePause();
+      this.track?.log.save();
+    }
     this.state = state;
     this.suspended = false;
     this.owner.changed(state);
   }
 
   private leaveTrack(completed: boolean): void {
-    if (!this.track) return;
-    this.track.open = false;
-    this.speaker?.pause();
-    this.track.log.report(false, Date.now());
-    this.track.log.close(completed);
+    this.track?.feed.stop();
+    this.track?.log.report(false, Date.now());
+    this.track?.log.close(completed);
   }
 
   private stop(completed: boolean): void {
     this.leaveTrack(completed);
-    this.speaker?.close();
-    this.speaker = this.level = null;
+    this.closeSpeaker();
     this.enter("stopped");
+  }
+
+  private openSpeaker(): Speaker {
+    return (this.speaker ??= createSpeaker((...status) =>
+      this.hear(...status),
+    ));
+  }
+
+  private closeSpeaker(): void {
+    this.speaker?.close();
+    this.speaker = null;
   }
 }

@@ -16,6 +16,8 @@ export function createSpeaker(onStatus: StatusListener): Speaker {
     if (element.src !== uri) load(uri, element.currentTime);
   });
 
+  const readsFile = (): boolean => element.src.startsWith("blob:");
+
   function load(uri: string, atS: number): void {
     player.load(uri);
     if (atS > 0) void player.seekTo(atS);
@@ -37,9 +39,11 @@ export function createSpeaker(onStatus: StatusListener): Speaker {
     },
     switchToFile(uri, atS) {
       // A stream that flows is left for the loop to take over, which can't be heard.
-      if (element.readyState < element.HAVE_FUTURE_DATA) load(uri, atS);
+      if (readsFile() || element.readyState < element.HAVE_FUTURE_DATA)
+        load(uri, atS);
       loop.setFile(uri);
     },
+    readsFile,
     play() {
       player.play();
       wake();

@@ -1,43 +1,41 @@
-import { selectIsBreathing } from "../selectors/breathing";
+import { isAnyOf } from "@reduxjs/toolkit";
+import { AppState } from "react-native";
+
 import { accountClosing } from "../slices/accountSlice";
-import { soundsChanged } from "../slices/soundsSlice";
-import { connectionChanged } from "../slices/statusSlice";
+import { loopChosen, volumeChosen } from "../slices/soundsSlice";
+import { appReturned, connectionChanged } from "../slices/statusSlice";
+import { refreshSounds } from "../thunks/catalogue";
 import { clearSoundCache, readSoundCache } from "../thunks/sounds";
-import type { Listen } from "../types";
+import type { Listen, RootState } from "../types";
+
+const ASK_AGAIN_MS = 10_000;
+
+/** Tracks are labelled "Available when online" although the device is online. */
+const awaitsServer = ({ sounds, status }: RootState): boolean =>
+  status.online && !sounds.reachable && sounds.saved !== null;
 
 export function listenForSounds(listen: Listen): void {
   listen({
-    predicate: (_action, { sounds }, { sounds: before }) =>
-      sounds.loop !== before.loop ||
-      sounds.volume !== before.volume ||
-      sounds.timer !== before.timer,
+    matcher: isAnyOf(loopChosen, volumeChosen),
     effect: (_action, { extra }) => extra.current?.playback?.applySettings(),
   });
 
-  // A silent player sends no reports, so its sleep timer is ended from here.
   listen({
-    predicate: (_action, state, before) =>
-      state.sounds.timer !== before.sounds.timer,
-    async effect(
-      _action,
-      { cancelActiveListeners, delay, dispatch, getState, extra },
-    ) {
-      cancelActiveListeners();
-      const { timer } = getState().sounds;
-      if (!timer) return;
-      while (Date.now() < timer.endsAt) await delay(timer.endsAt - Date.now());
-      extra.current?.playback?.applySettings();
-      dispatch(soundsChanged({ timer: null }));
-    },
+    actionCreator: appReturned,
+    effect: (_action, { extra }) => extra.current?.playback?.sleepTimer.check(),
   });
 
-  // A paused sound still holds the audio for its lock-screen controls, and a tone would then stop another app's.
   listen({
-    predicate: (_action, state) =>
-      state.sounds.state === "paused" &&
-      state.deviceSettings.tones &&
-      selectIsBreathing(state),
-    effect: (_action, { extra }) => extra.current?.playback?.close(),
+    predicate: (_action, state, before) =>
+      awaitsServer(state) !== awaitsServer(before),
+    async effect(_action, { cancelActiveListeners, delay, getState, extra }) {
+      cancelActiveListeners();
+      while (awaitsServer(getState())) {
+        await delay(ASK_AGAIN_MS);
+        if (AppState.currentState !== "background")
+          await extra.current?.dispatch(refreshSounds());
+      }
+    },
   });
 
   listen({
@@ -51,7 +49,7 @@ export function listenForSounds(listen: Listen): void {
   listen({
     actionCreator: accountClosing,
     async effect({ payload: { reason } }, { dispatch, extra }) {
-      extra.current?.playback?.close();
+      void extra.current?.playback?.close();
       if (reason === "deleted") await dispatch(clearSoundCache());
     },
   });

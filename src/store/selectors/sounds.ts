@@ -1,4 +1,5 @@
 import type { Sound } from "@/src/lib/schemas/catalogue";
+import type { PlayState } from "@/src/services/sounds/playback";
 
 import type { RootState } from "../types";
 
@@ -18,11 +19,14 @@ export function selectCurrentSound({
 export const selectHasOpenSound = ({ sounds }: RootState): boolean =>
   sounds.state !== "stopped";
 
+export function selectPlayState({ sounds }: RootState, id?: string): PlayState {
+  if (sounds.requestedId === id) return "loading";
+  return sounds.track?.id === id ? sounds.state : "stopped";
+}
+
 /** True while it plays or is about to. */
-export function selectIsPlaying({ sounds }: RootState, id?: string): boolean {
-  return (
-    sounds.track?.id === id && ["loading", "playing"].includes(sounds.state)
-  );
+export function selectIsPlaying(state: RootState, id?: string): boolean {
+  return !["paused", "stopped"].includes(selectPlayState(state, id));
 }
 
 export function selectAvailability(

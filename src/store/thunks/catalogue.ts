@@ -1,36 +1,43 @@
 import type * as z from "zod/mini";
 
 import { ritualSchema, soundSchema } from "@/src/lib/schemas/catalogue";
+import type { Api } from "@/src/services/api/client";
 import { whenNotPacing } from "@/src/services/backgroundWork";
 
 import { catalogueFetched } from "../slices/catalogueSlice";
+import { serverMissed, serverReached } from "../slices/soundsSlice";
 import type { AppThunk } from "../types";
 
-/** Resolves to whether it was fetched. An invalid entry is skipped, and the stored catalogue serves offline. */
-export function refreshCatalogue(): AppThunk<Promise<boolean>> {
-  return async (dispatch, _getState, context) => {
-    async function fetchValid<T>(
-      path: string,
-      schema: z.ZodMiniType<T>,
-    ): Promise<T[]> {
-      await whenNotPacing();
-      const { records } = await context.account.api<{ records: unknown[] }>(
-        "GET",
-        path,
-      );
-      await whenNotPacing();
-      return records.flatMap((record) => schema.safeParse(record).data ?? []);
-    }
+/** Null if it couldn't be fetched, and then the stored catalogue serves. An invalid entry is skipped. */
+async function fetchValid<T>(
+  api: Api,
+  path: string,
+  schema: z.ZodMiniType<T>,
+): Promise<T[] | null> {
+  try {
+    await whenNotPacing();
+    const { records } = await api<{ records: unknown[] }>("GET", path);
+    await whenNotPacing();
+    return records.flatMap((record) => schema.safeParse(record).data ?? []);
+  } catch {
+    return null;
+  }
+}
 
-    // Apart, because a new server answers for its sounds only once it has made them.
-    const outcomes = await Promise.allSettled([
-      fetchValid("/rituals", ritualSchema).then((rituals) =>
-        dispatch(catalogueFetched({ rituals })),
-      ),
-      fetchValid("/sounds", soundSchema).then((sounds) =>
-        dispatch(catalogueFetched({ sounds })),
-      ),
-    ]);
-    return outcomes.every(({ status }) => status === "fulfilled");
+export function refreshSounds(): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { account }) => {
+    const sounds = await fetchValid(account.api, "/sounds", soundSchema);
+    if (sounds) dispatch(catalogueFetched({ sounds }));
+    dispatch(sounds ? serverReached() : serverMissed());
+  };
+}
+
+/** The two lists are fetched apart, because a new server answers for its sounds only once it has made them. */
+export function refreshCatalogue(): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { account }) => {
+    const refreshing = dispatch(refreshSounds());
+    const rituals = await fetchValid(account.api, "/rituals", ritualSchema);
+    if (rituals) dispatch(catalogueFetched({ rituals }));
+    await refreshing;
   };
 }

@@ -1,32 +1,38 @@
 import { randomUUID } from "expo-crypto";
 
 import { messageOf } from "@/src/lib/errors";
-import type { CachedSound } from "@/src/lib/sounds/eviction";
 import type { Sound } from "@/src/lib/schemas/catalogue";
 import { hasCode } from "@/src/services/api/client";
 import { whenNotPacing } from "@/src/services/backgroundWork";
 import { soundCache } from "@/src/services/sounds/cache";
-import { Playback } from "@/src/services/sounds/playback";
+import { Playback, type PlaybackOwner } from "@/src/services/sounds/playback";
 
 import { selectIsBreathing } from "../selectors/breathing";
-import { selectAvailability, selectIsPlaying } from "../selectors/sounds";
-import { soundsChanged } from "../slices/soundsSlice";
+import { selectIsPlaying } from "../selectors/sounds";
+import {
+  cacheRead,
+  playbackFailed,
+  playStateChanged,
+  serverMissed,
+  serverReached,
+  sleepTimerChanged,
+  trackOpened,
+  trackRequested,
+} from "../slices/soundsSlice";
 import { notify } from "../slices/statusSlice";
-import type { AppThunk } from "../types";
-import { checkpointSession, finishSession } from "./checkpoints";
+import type { AppThunk, StoreAccess } from "../types";
 import { changeAccountValue } from "./accountValues";
+import { checkpointSession, finishSession } from "./checkpoints";
+import { expirePremium } from "./premium";
 
-// Reach these through ./sounds, which keeps the player and the cache out of the first web bundle.
+// Reach these through ./sounds, which leaves the player and the cache out of the first web bundle.
 
-function showCache(sounds: CachedSound[]): ReturnType<typeof soundsChanged> {
-  const sizes = sounds.map(({ soundId, sizeBytes }) => [soundId, sizeBytes]);
-  return soundsChanged({ saved: Object.fromEntries(sizes) });
-}
+export type PlayOutcome = "opened" | "needsPremium" | "notOpened";
 
 export function readCache(): AppThunk<Promise<void>> {
   return async (dispatch) => {
     await whenNotPacing();
-    dispatch(showCache(await soundCache.list().catch(() => [])));
+    dispatch(cacheRead(await soundCache.list().catch(() => [])));
   };
 }
 
@@ -34,55 +40,69 @@ export function clearCache(): AppThunk<Promise<void>> {
   return async (dispatch, getState, { current }) => {
     const id = getState().sounds.track?.id;
     const playingId = id && selectIsPlaying(getState(), id) ? id : null;
-    if (playingId === null) current?.playback?.close();
-    dispatch(showCache(await soundCache.clear(playingId)));
+    if (playingId === null) void current?.playback?.close();
+    dispatch(cacheRead(await soundCache.clear(playingId)));
   };
 }
 
-function createPlayback(): AppThunk<Playback> {
-  return (dispatch, getState, { account }) => {
-    const show = (error: unknown): unknown =>
-      dispatch(notify(messageOf(error)));
-    return new Playback(
+/** Says what went wrong, and corrects the labels and locks that it has shown to be untrue. */
+function reportFailure(error: unknown): AppThunk<Promise<void>> {
+  return async (dispatch) => {
+    dispatch(notify(messageOf(error)));
+    void dispatch(readCache());
+    if (hasCode(error, "unreachable")) dispatch(serverMissed());
+    if (hasCode(error, "premium_required"))
+      await dispatch(expirePremium()).catch(() => undefined);
+  };
+}
+
+function playbackOwner({ dispatch, getState }: StoreAccess): PlaybackOwner {
+  const show = (error: unknown): unknown => dispatch(notify(messageOf(error)));
+  return {
+    newId: randomUUID,
+    counts: () => !selectIsBreathing(getState()),
+    checkpoint: (session) => dispatch(checkpointSession(session)),
+    save: (session) => dispatch(finishSession(session)).catch(show),
+    settings: () => getState().sounds,
+    requested: (id) => dispatch(trackRequested(id)),
+    opened(sound, streamed) {
+      dispatch(trackOpened(sound));
+      if (streamed) dispatch(serverReached());
+    },
+    changed(state) {
+      dispatch(playStateChanged(state));
+      const id = getState().sounds.track?.id;
+      if (state === "playing" && id)
+        dispatch(changeAccountValue("lastSoundId", () => id)).catch(show);
+      if (state === "reconnecting")
+        dispatch(notify("The sound isn't coming through. Trying again."));
+    },
+    failed(error) {
+      dispatch(playbackFailed(messageOf(error)));
+      void dispatch(reportFailure(error));
+    },
+    cacheChanged: () => void dispatch(readCache()),
+    timerChanged: (timer) => dispatch(sleepTimerChanged(timer)),
+  };
+}
+
+export function openPlayback(): AppThunk<Playback> {
+  return (_dispatch, _getState, { account }) =>
+    (account.playback ??= new Playback(
       account.api,
-      {
-        newId: randomUUID,
-        counts: () => !selectIsBreathing(getState()),
-        checkpoint: (session) => dispatch(checkpointSession(session)),
-        save: (session) => void dispatch(finishSession(session)).catch(show),
-        settings: () => getState().sounds,
-        changed(state) {
-          dispatch(
-            soundsChanged({
-              state,
-              ...(state === "stopped" && { timer: null }),
-            }),
-          );
-          const id = getState().sounds.track?.id;
-          if (state === "playing" && id)
-            dispatch(changeAccountValue("lastSoundId", () => id)).catch(show);
-        },
-        failed: (error) =>
-          dispatch(
-            soundsChanged({
-              error: messageOf(error),
-              ...(hasCode(error, "unreachable") && { reachable: false }),
-            }),
-          ),
-        cacheChanged: () => void dispatch(readCache()),
-        timerEnded: () => dispatch(soundsChanged({ timer: null })),
-      },
+      playbackOwner(account),
       account.closed,
-    );
-  };
+    ));
 }
 
-/** Waits for a cached track to open, which is quick unless it must queue behind the drawing of the next screen. */
-export function play(track: Sound): AppThunk<Promise<void>> {
-  return async (dispatch, getState, { account }) => {
-    account.playback ??= dispatch(createPlayback());
-    dispatch(soundsChanged({ track, error: null }));
-    const opening = account.playback.play(track);
-    if (selectAvailability(getState(), track.id) === "saved") await opening;
+export function play(sound: Sound): AppThunk<Promise<PlayOutcome>> {
+  return async (dispatch) => {
+    try {
+      const opened = await dispatch(openPlayback()).play(sound);
+      return opened ? "opened" : "notOpened";
+    } catch (error) {
+      await dispatch(reportFailure(error));
+      return hasCode(error, "premium_required") ? "needsPremium" : "notOpened";
+    }
   };
 }

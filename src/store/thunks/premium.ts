@@ -37,9 +37,20 @@ function obtain(
         unlocks || now === before ? answer : now,
       ),
     );
+    if (!unlocks && answer?.status === "active")
+      throw new Error(
+        "Premium is active, but this device's date is past its end. Correct the date.",
+      );
     return unlocks;
   };
 }
+
+/** The server has refused what the device took to be unlocked. */
+export const expirePremium = (): AppThunk<Promise<unknown>> =>
+  changeAccountValue(
+    "entitlement",
+    (now) => now && { ...now, status: "expired" },
+  );
 
 export const buyPlan = (planId: string): AppThunk<Promise<boolean>> =>
   obtain((billing) => billing.purchase(planId));

@@ -1,9 +1,9 @@
 import { messageOf } from "@/src/lib/errors";
 import type { Sound } from "@/src/lib/schemas/catalogue";
 
-import { soundsChanged } from "../slices/soundsSlice";
 import { notify } from "../slices/statusSlice";
 import type { AppThunk } from "../types";
+import type { PlayOutcome } from "./listening";
 
 /** The one way to the player's code, so that on web it is one file, fetched after Home. */
 export function loadPlayer(): Promise<typeof import("./listening")> {
@@ -12,14 +12,15 @@ export function loadPlayer(): Promise<typeof import("./listening")> {
   });
 }
 
-export function playSound(sound: Sound): AppThunk<Promise<void>> {
+export function playSound(sound: Sound): AppThunk<Promise<PlayOutcome>> {
   return async (dispatch, _getState, { account }) => {
     try {
       const { play } = await loadPlayer();
-      if (!account.closed.aborted) await dispatch(play(sound));
+      if (!account.closed.aborted) return await dispatch(play(sound));
     } catch (error) {
       dispatch(notify(messageOf(error)));
     }
+    return "notOpened";
   };
 }
 
@@ -38,14 +39,18 @@ export function resumeSuspendedSound(): AppThunk {
     current?.playback?.resumeSuspended();
 }
 
+/** Ends whatever plays or is paused. Resolves once its session is stored. */
+export function stopSound(): AppThunk<Promise<void>> {
+  return async (_dispatch, _getState, { current }) =>
+    current?.playback?.close();
+}
+
 export function setSleepTimer(minutes: number | null): AppThunk {
-  return (dispatch) => {
-    const timer =
-      minutes === null
-        ? null
-        : { minutes, endsAt: Date.now() + minutes * 60_000 };
-    dispatch(soundsChanged({ timer }));
-  };
+  return (dispatch) =>
+    void loadPlayer().then(
+      ({ openPlayback }) => dispatch(openPlayback()).sleepTimer.set(minutes),
+      (error) => dispatch(notify(messageOf(error))),
+    );
 }
 
 /** Finds out which sounds are really on the device. Without the player's code, that stays unknown. */

@@ -66,7 +66,9 @@ test("statuses go on while JavaScript's timers are stopped, and the end comes on
   expect(heard.at(-1)).toEqual(["playing", 5]);
   await pass(6000);
   expect(changes()).toEqual(["playing", "ended"]);
-  expect(heard.filter(([state]) => state === "ended")).toEqual([["ended", 10]]);
+  expect(heard.filter(([state]) => state === "ended")).toEqual([
+    ["ended", 10, undefined],
+  ]);
 
   const calls = () => [early, late, cancelled].map((f) => f.mock.calls.length);
   expect(calls()).toEqual([0, 0, 0]);
@@ -154,7 +156,7 @@ test("an unreadable source fails once, and a stop by the system is reported", as
   const missing = await start("voice", "file:///cache/missing.wav");
   await missing.player.seekTo(1);
   expect(missing.heard.filter(([state]) => state !== "waiting")).toEqual([
-    ["failed", 0],
+    ["failed", 0, "unreadable"],
   ]);
 
   const { native, changes } = await start("lockedGuide");
