@@ -1,13 +1,15 @@
 const { getConfig } = require("expo/config");
 const { getDefaultConfig } = require("expo/metro-config");
 
-const slimZod = require("./plugins/slimZod");
+const slimLibraries = require("./plugins/slimLibraries");
 const isUnusedOnWeb = require("./plugins/unusedOnWeb");
 
 const config = getDefaultConfig(__dirname);
 
-// These settings are written into the bundle, and a cached module would keep their last values.
 const { version, extra } = getConfig(__dirname, { skipPlugins: true }).exp;
+process.env.EXPO_PUBLIC_VERSION = version;
+
+// These settings are written into the bundle, and a cached module would keep their last values.
 config.cacheVersion += JSON.stringify([
   process.env.EXPO_PUBLIC_API_URL,
   process.env.EXPO_PUBLIC_BILLING_MODE,
@@ -25,20 +27,14 @@ const sourceFile = (filePath) => ({ type: "sourceFile", filePath });
 // Paper looks for an icon font by this name. It gets our paths instead.
 const PAPER_ICON_FONT = "@react-native-vector-icons/material-design-icons";
 const icons = sourceFile(require.resolve("./src/ui/Icon.tsx"));
-const zod = sourceFile(slimZod(__dirname));
+const slim = slimLibraries(__dirname);
 const leftOut = sourceFile(require.resolve("./plugins/leftOut"));
 
 config.resolver.resolveRequest = (context, name, platform) => {
   if (name === PAPER_ICON_FONT) return icons;
   // In development, a part that has just come into use must be there without a restart.
-  if (name === "zod/mini" && !context.dev) return zod;
-  // Inlined requires would otherwise bring its CommonJS build beside its module.
-  const isESMImport = context.isESMImport || name === "immer";
-  const found = context.resolveRequest(
-    { ...context, isESMImport },
-    name,
-    platform,
-  );
+  if (slim.has(name) && !context.dev) return sourceFile(slim.get(name));
+  const found = context.resolveRequest(context, name, platform);
   return platform === "web" && isUnusedOnWeb(found.filePath ?? "")
     ? leftOut
     : found;

@@ -21,7 +21,21 @@ const UNUSED = {
   ],
   "@react-navigation/routers": ["DrawerRouter"],
   "expo-crypto": ["aes/index"],
-  "react-native-paper": ["TextInputFlat"],
+  "react-native-paper": [
+    "AppbarAction",
+    "AppbarBackAction",
+    "AppbarContent",
+    "AppbarHeader",
+    "ListAccordion",
+    "ListAccordionGroup",
+    "ListIcon",
+    "ListImage",
+    "ListSection",
+    "ListSubheader",
+    "TextInputAffix",
+    "TextInputFlat",
+    "TextInputIcon",
+  ],
   "react-native-screens": ["ScreenStackItem"],
   "react-native-svg": [
     "deprecated",
@@ -34,6 +48,9 @@ const UNUSED = {
     "AnimatedFlatList",
     "AnimatedImage",
     "AnimatedSectionList",
+    "DecayAnimation",
+    "Image/index",
+    "SpringAnimation",
   ],
 };
 

@@ -37,7 +37,7 @@ const IMAGES = [
   })),
 ];
 
-export async function drawImages(_folder?: string): Promise<void> {
+export async function drawImages(): Promise<void> {
   const browser = await chromium.launch(launchOptions());
   const page = await browser.newPage();
   for (const { name, side, share, color, ground } of IMAGES) {

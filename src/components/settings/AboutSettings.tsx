@@ -1,7 +1,7 @@
 import { mdiInformationOutline } from "@mdi/js";
-import Constants from "expo-constants";
 import { useState, type ReactElement } from "react";
 
+import { appVersion } from "@/src/constants/version";
 import { APP_NAME } from "@/src/lib/product";
 import Button from "../common/Button";
 import Section from "../common/Section";
@@ -18,7 +18,7 @@ export default function AboutSettings(): ReactElement {
       <SettingRow
         icon={mdiInformationOutline}
         title={APP_NAME}
-        state={`Version ${Constants.expoConfig?.version ?? "unknown"}`}
+        state={`Version ${appVersion()}`}
       />
       <Button onPress={() => setReading(true)}>Privacy</Button>
       {reading && <PrivacySheet onClose={() => setReading(false)} />}
