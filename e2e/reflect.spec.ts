@@ -1,5 +1,12 @@
+import { aReflection, several } from "../server/__tests__/support/records";
 import { expect, expectAccessible, test } from "./support/fixtures";
-import { bodyField, entry, newReflection, titleField } from "./support/journal";
+import {
+  bodyField,
+  entry,
+  newReflection,
+  put,
+  titleField,
+} from "./support/journal";
 import { button, tab } from "./support/pages";
 
 const onServer = async (server, member) =>
@@ -95,4 +102,98 @@ test("a reload with unsaved text asks first, and saves meanwhile", async ({
     timeout: 5000,
   });
   await expect(bodyField(page)).toHaveValue("Almost gone");
+});
+
+test("a search after scrolling starts at the top and keeps the focus, and a new reflection is in view", async ({
+  page,
+  server,
+  member,
+}) => {
+  await put(
+    server,
+    member,
+    "reflections",
+    several(120, (index) =>
+      aReflection({
+        title: `Walk ${index}`,
+        body: "Walked the dog by the river",
+        createdAt: new Date(2026, 0, 200 - index).toISOString(),
+      }),
+    ),
+  );
+  await tab(page, "Reflect").tap();
+  await entry(page, "Walk 0").hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 500);
+    await expect(entry(page, "Walk 5\\d").first()).toBeAttached({
+      timeout: 100,
+    });
+  }).toPass({ intervals: [20] });
+
+  const field = page.getByLabel("Search", { exact: true });
+  await field.tap();
+  await page.keyboard.type("river dog", { delay: 30 });
+  await expect(field).toHaveValue("river dog");
+  await expect(field).toBeFocused();
+  await expect(entry(page, "Walk 0")).toBeInViewport();
+
+  await button(page, "New").tap();
+  await bodyField(page).fill("Tea");
+  await button(page, "Done").tap();
+  await expect(entry(page, "Tea")).toBeInViewport();
+});
+
+test("a pull brings what another device wrote", async ({
+  page,
+  context,
+  server,
+  member,
+}) => {
+  await put(
+    server,
+    member,
+    "reflections",
+    several(12, () => aReflection({ createdAt: "2026-01-01T08:00:00Z" })),
+  );
+  await tab(page, "Reflect").tap();
+  await entry(page, "Morning").first().waitFor();
+  await page.waitForLoadState("networkidle");
+  await put(server, member, "reflections", [aReflection({ title: "Pulled" })]);
+
+  const devtools = await context.newCDPSession(page);
+  const touch = (type, ...touchPoints) =>
+    devtools.send("Input.dispatchTouchEvent", { type, touchPoints });
+  await touch("touchStart", { x: 200, y: 200 });
+  for (let y = 220; y <= 400; y += 20) await touch("touchMove", { x: 200, y });
+  await expect(page.getByLabel("Refreshing")).toBeVisible();
+  await touch("touchEnd");
+  await expect(entry(page, "Pulled")).toBeInViewport();
+  await expect(page.getByLabel("Refreshing")).toBeHidden();
+});
+
+test("an open editor shows another tab's version, and clearing it asks first", async ({
+  page,
+  context,
+  server,
+  member,
+}) => {
+  await newReflection(page);
+  await bodyField(page).fill("First");
+  await button(page, "Done").tap();
+  await entry(page, "First").tap();
+  const second = await context.newPage();
+  await second.goto(server.url);
+  await tab(second, "Reflect").tap();
+  await entry(second, "First").tap();
+  await bodyField(second).fill("Second");
+  await button(second, "Done").tap();
+  await expect(bodyField(page)).toHaveValue("Second");
+
+  await bodyField(page).fill("");
+  await page.goBack();
+  await expect(page.getByText("“Second” will be removed")).toBeVisible();
+  await button(page, "Cancel").tap();
+  await expect(bodyField(page)).toHaveValue("Second");
+  await button(page, "Back").tap();
+  await expect(entry(page, "Second", "Synced")).toBeVisible();
 });

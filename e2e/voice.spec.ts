@@ -124,6 +124,65 @@ test.describe("with the microphone allowed", () => {
     expect(await deviceFiles(page, member)).toBe(1);
   });
 
+  test("a recording survives a killed tab, all but its last seconds", async ({
+    page,
+    context,
+    server,
+    member,
+  }) => {
+    await newReflection(page);
+    await bodyField(page).fill("Cut off");
+    await recordFor(page, 6);
+    const devtools = await context.newCDPSession(page);
+    const crashed = page.waitForEvent("crash");
+    devtools.send("Page.crash").catch(() => undefined);
+    await crashed;
+    await page.close();
+
+    const next = await context.newPage();
+    await next.goto(server.url);
+    await expect(next.getByText("A recording was cut short")).toBeVisible();
+    await tab(next, "Reflect").tap();
+    await entry(next, "Cut off", SYNCED_NOTE).tap({ timeout: 30_000 });
+    await expectToPlay(next);
+    const { records } = await server.call("GET", "/reflections", member);
+    expect(records).toHaveLength(1);
+    expect(records[0].voiceDurationS).toBeGreaterThanOrEqual(3);
+    expect(await deviceFiles(next, member)).toBe(1);
+  });
+
+  test("a second tab leaves a recording under way alone, and the screen stays awake for it", async ({
+    page,
+    context,
+    server,
+    member,
+  }) => {
+    await newReflection(page);
+    await page.evaluate(() => {
+      window["awake"] = 0;
+      navigator.wakeLock.request = async () => {
+        window["awake"] += 1;
+        return { release: () => (window["awake"] -= 1) } as never;
+      };
+    });
+    await recordFor(page, 2);
+    const second = await context.newPage();
+    await second.goto(server.url);
+    await tab(second, "Reflect").tap();
+    await expect(
+      second.getByText("Your first reflection starts here"),
+    ).toBeVisible();
+    expect(await page.evaluate("awake")).toBe(1);
+
+    await button(page, "Stop recording").tap();
+    await expect(entry(second, "Untitled", SYNCED_NOTE)).toBeVisible({
+      timeout: 30_000,
+    });
+    await expect(entry(second, "Untitled")).toHaveCount(1);
+    expect(await deviceFiles(page, member)).toBe(1);
+    expect(await page.evaluate("awake")).toBe(0);
+  });
+
   test("a microphone that goes away leaves what was recorded", async ({
     page,
     member: _,
@@ -150,10 +209,11 @@ test("a refused microphone is explained", async ({
   member: _,
 }) => {
   await context.grantPermissions([]);
+  await page.setViewportSize({ width: 320, height: 568 });
   await newReflection(page);
-  await button(page, "Record").click();
+  await button(page, "Record").tap();
   await expect(
     page.getByText(/Allow it in your browser's settings/),
-  ).toBeVisible();
+  ).toBeInViewport({ ratio: 1 });
   await expectAccessible(page);
 });

@@ -1,9 +1,12 @@
-import { screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 
-import { tap, type, until } from "./app";
+import { refreshRecords } from "@/src/store/thunks/records";
+
+import { launchSignedIn, pass, tap, type, until } from "./app";
 import { standIn } from "./standIn";
 
 export const BODY = "Your thoughts";
+export const NOTE = "Note (optional)";
 export const TITLE = "Title (optional)";
 
 export const labelled = (label) => until(() => screen.getByLabelText(label));
@@ -49,3 +52,30 @@ export const put = ({ token, user }, kind, records) =>
       records: records.map((record) => ({ ...record, userId: user.id })),
     },
   });
+
+export const bodies = (records) => records.map(({ body }) => body).sort();
+
+/** Those of the synced rows that the Reflect list has drawn. */
+export const headings = () =>
+  screen
+    .queryAllByLabelText(/, Synced$/)
+    .map(({ props }) => props.accessibilityLabel.split(",")[0]);
+
+/** Opens Reflect on a new device, for an account that has these. */
+export async function launchWith(reflections) {
+  const member = await standIn.signIn();
+  await put(member, "reflections", reflections);
+  const app = await launchSignedIn(member);
+  await tap("Reflect", "tab");
+  return app;
+}
+
+/** Has the device fetch what is new, without a touch. */
+export const pull = ({ store }) =>
+  act(async () => void store.dispatch(refreshRecords()));
+
+export async function recordFor(seconds) {
+  await tap("Record");
+  await labelled("Stop recording");
+  await pass(seconds * 1000);
+}

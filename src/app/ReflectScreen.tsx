@@ -1,20 +1,22 @@
 import { mdiMagnify, mdiNotebookOutline, mdiPlus } from "@mdi/js";
 import { useNavigation } from "@react-navigation/native";
-import { useCallback, useState, type ReactElement } from "react";
-import { FlatList, StyleSheet, View } from "react-native";
-import { ActivityIndicator } from "react-native-paper";
+import { useCallback, useRef, useState, type ReactElement } from "react";
+import { FlatList, Keyboard, StyleSheet, View } from "react-native";
 
 import Button from "@/src/components/common/Button";
-import Page from "@/src/components/common/Page";
 import EmptyState from "@/src/components/reflect/EmptyState";
 import EntryRow from "@/src/components/reflect/EntryRow";
 import { NewButton, SearchField } from "@/src/components/reflect/ListControls";
+import PullToRefresh from "@/src/components/reflect/PullToRefresh";
 import DataBanners from "@/src/components/shell/DataBanners";
+import LoadNotice from "@/src/components/shell/LoadNotice";
 import { useDrafts } from "@/src/hooks/useDrafts";
+import { useRefresh } from "@/src/hooks/useRefresh";
 import { useSearch } from "@/src/hooks/useSearch";
 import { useAppSelector } from "@/src/hooks/useStore";
 import type { Draft } from "@/src/lib/journal/draft";
 import { selectEntries, type Entry } from "@/src/store/selectors/journal";
+import { selectLoadState } from "@/src/store/selectors/records";
 import { layout } from "@/src/ui/styles/layout";
 
 const NO_DRAFTS: Draft[] = [];
@@ -22,60 +24,79 @@ const NO_DRAFTS: Draft[] = [];
 export default function ReflectScreen(): ReactElement {
   const navigation = useNavigation();
   const drafts = useDrafts();
-  const loaded = useAppSelector((state) => state.records.loaded) && drafts;
+  const load = useAppSelector((state) =>
+    drafts ? selectLoadState(state) : "loading",
+  );
   const entries = useAppSelector((state) =>
     selectEntries(state, drafts ?? NO_DRAFTS),
   );
+  const refresh = useRefresh();
+
+  const list = useRef<FlatList<Entry>>(null);
   const [query, setQuery] = useState("");
   const found = useSearch(entries, query);
+  const searchFor = useCallback((text: string) => {
+    setQuery(text);
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, []);
+
   const open = useCallback(
     (id?: string) => navigation.navigate("ReflectionEditor", { id }),
     [navigation],
   );
+  const openNew = useCallback(() => {
+    // It will be at the top of the whole list.
+    searchFor("");
+    open();
+  }, [searchFor, open]);
   const renderEntry = useCallback(
     ({ item }: { item: Entry }) => <EntryRow entry={item} onOpen={open} />,
     [open],
   );
 
-  if (loaded && entries.length === 0)
-    return (
-      <Page>
-        <DataBanners />
-        <EmptyState
-          icon={mdiNotebookOutline}
-          title="Your first reflection starts here"
-          hint="Write a few lines, or say them aloud."
-        >
-          <Button mode="contained" icon={mdiPlus} onPress={open}>
-            New
-          </Button>
-        </EmptyState>
-      </Page>
-    );
-
-  const nothingFound = loaded ? (
-    <EmptyState icon={mdiMagnify} title="No reflections match">
-      <Button onPress={() => setQuery("")}>Clear search</Button>
+  const isEmpty = load === "ready" && entries.length === 0;
+  const nothing = isEmpty ? (
+    <EmptyState
+      icon={mdiNotebookOutline}
+      title="Your first reflection starts here"
+      hint="Write a few lines, or say them aloud."
+    >
+      <Button mode="contained" icon={mdiPlus} onPress={openNew}>
+        New
+      </Button>
     </EmptyState>
   ) : (
-    <ActivityIndicator aria-label="Loading reflections" style={layout.fill} />
+    <EmptyState icon={mdiMagnify} title="No reflections match">
+      <Button onPress={() => searchFor("")}>Clear search</Button>
+    </EmptyState>
   );
   return (
     <View style={[layout.fill, layout.column]}>
       <View style={styles.top}>
         <DataBanners />
-        <SearchField value={query} onChangeText={setQuery} />
+        {load === "failed" && <LoadNotice state={load} what="reflections" />}
+        {entries.length > 0 && (
+          <SearchField value={query} onChangeText={searchFor} />
+        )}
       </View>
       <FlatList
+        ref={list}
         data={found}
         renderItem={renderEntry}
         windowSize={3}
+        refreshControl={<PullToRefresh {...refresh} />}
         keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
+        // In a browser, `keyboardDismissMode` also acts on the scroll that a search causes.
+        onScrollBeginDrag={Keyboard.dismiss}
         contentContainerStyle={styles.list}
-        ListEmptyComponent={nothingFound}
+        ListEmptyComponent={load === "ready" ? nothing : null}
+        ListFooterComponent={
+          load === "loading" ? (
+            <LoadNotice state={load} what="reflections" />
+          ) : null
+        }
       />
-      <NewButton onPress={open} />
+      {!isEmpty && <NewButton onPress={openNew} />}
     </View>
   );
 }

@@ -2,13 +2,14 @@ import { useIsFocused } from "@react-navigation/native";
 import { useEffect, useRef, useState } from "react";
 
 import type { Draft } from "@/src/lib/journal/draft";
+import { selectHidesNewerVersion } from "@/src/store/selectors/journal";
 import { draftsChanged, readDrafts } from "@/src/store/thunks/drafts";
-import { finishDraft } from "@/src/store/thunks/editors";
+import { tendDraft } from "@/src/store/thunks/editors";
 import { onAction } from "@/src/store/thunks/onAction";
 
 import { useAppDispatch, useAppSelector } from "./useStore";
 
-/** The stored drafts, or null until they are read. Recordings that wait in them are converted once online. */
+/** The stored drafts, or null until they are read. Those with work left to do are tended. */
 export function useDrafts(): Draft[] | null {
   const dispatch = useAppDispatch();
   const [drafts, setDrafts] = useState<Draft[] | null>(null);
@@ -27,11 +28,15 @@ export function useDrafts(): Draft[] | null {
   // While the list has the focus no editor is on screen, so this can't become a second one.
   const focused = useIsFocused();
   const online = useAppSelector((state) => state.status.online);
+  const hiding = useAppSelector((state) =>
+    drafts?.some((draft) => selectHidesNewerVersion(state, draft)),
+  );
   useEffect(() => {
-    if (!focused || !online) return;
+    if (!focused) return;
     for (const { id, take } of drafts ?? [])
-      if (take) void dispatch(finishDraft(id));
-  }, [drafts, focused, online, dispatch]);
+      if (take || hiding) void dispatch(tendDraft(id));
+    // A browser fetches its encoder, so a new connection is a new chance.
+  }, [drafts, focused, hiding, online, dispatch]);
 
   return drafts;
 }

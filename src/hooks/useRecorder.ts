@@ -1,13 +1,14 @@
 import { useEffect, useRef, useState } from "react";
 
-import type { Take } from "@/src/lib/journal/storage";
-import { startRecording } from "@/src/services/voice/microphone";
+import type { Editor } from "@/src/lib/journal/editor";
 import {
   MicrophoneRefused,
   type Recording,
 } from "@/src/services/voice/recording";
+import { recordVoiceNote } from "@/src/store/thunks/voice";
 
 import { useCovered } from "./useCovered";
+import { useAppDispatch } from "./useStore";
 import { useTask } from "./useTask";
 import { useWhenAway } from "./useWhenAway";
 
@@ -17,18 +18,20 @@ export interface Recorder {
   /** From the tap on Record until the recording has been handed over. */
   busy: boolean;
   refused: boolean;
+  dismissRefusal(): void;
   error: string | null;
   start(): void;
-  /** Ends any recording, and resolves once `keep` has dealt with it. */
+  /** Ends any recording, and resolves once the editor has it. */
   finish(): Promise<void>;
 }
 
-/** However a recording ends, `keep` gets what there is of it. */
-export function useRecorder(keep: (take: Take) => Promise<void>): Recorder {
+/** However a recording ends, the editor gets what there is of it. */
+export function useRecorder(editor: Editor): Recorder {
+  const dispatch = useAppDispatch();
   const task = useTask();
   const [recording, setRecording] = useState<Recording | null>(null);
   const [refused, setRefused] = useState(false);
-  const current = useRef<{ stop(): void; kept: Promise<void> }>(null);
+  const current = useRef<Recording>(null);
 
   // The permission prompt can outlast the screen. The microphone must not open behind it.
   const covered = useCovered();
@@ -41,11 +44,11 @@ export function useRecorder(keep: (take: Take) => Promise<void>): Recorder {
   async function record(): Promise<void> {
     setRefused(false);
     try {
-      const started = await startRecording();
-      current.current = { stop: started.stop, kept: started.ended.then(keep) };
+      const started = await dispatch(recordVoiceNote(editor));
+      current.current = started;
       setRecording(started);
       if (!inView.current) started.stop();
-      await current.current.kept;
+      await started.ended;
     } catch (error) {
       if (!(error instanceof MicrophoneRefused)) throw error;
       setRefused(true);
@@ -58,11 +61,12 @@ export function useRecorder(keep: (take: Take) => Promise<void>): Recorder {
   async function finish(): Promise<void> {
     current.current?.stop();
     // `record` shows a failure.
-    await current.current?.kept.catch(() => undefined);
+    await current.current?.ended.catch(() => undefined);
   }
   useWhenAway(() => void finish());
 
   const { busy, error } = task;
   const start = (): void => void task.run(record);
-  return { recording, busy, refused, error, start, finish };
+  const dismissRefusal = (): void => setRefused(false);
+  return { recording, busy, refused, dismissRefusal, error, start, finish };
 }

@@ -1,10 +1,15 @@
 import { randomUUID } from "node:crypto";
 
+import { AppState } from "react-native";
+
 import { files } from "../__mocks__/expo-file-system";
 import { onNewDevice } from "../device";
-import { audioSession } from "./mode";
+import { nativeTimeout } from "../jsTimers";
+import { audioSession, IOS } from "./mode";
 
-export const microphone = {
+// After expo-audio's AudioRecorder and AudioModule, in Swift and in Kotlin.
+
+const fresh = () => ({
   /** What the member answers, if asked. The system asks only once. */
   answer: true,
   permission: null as boolean | null,
@@ -12,16 +17,11 @@ export const microphone = {
   busy: false,
   /** The recorder that hasn't been released. */
   recorder: null as AudioRecorder | null,
-};
+});
 
-onNewDevice(() =>
-  Object.assign(microphone, {
-    answer: true,
-    permission: null,
-    busy: false,
-    recorder: null,
-  }),
-);
+export const microphone = fresh();
+
+onNewDevice(() => Object.assign(microphone, fresh()));
 
 export async function requestRecordingPermissionsAsync() {
   microphone.permission ??= microphone.answer;
@@ -29,75 +29,90 @@ export async function requestRecordingPermissionsAsync() {
 }
 
 export const RecordingPresets = {
-  HIGH_QUALITY: {
-    ios: { outputFormat: "aac " },
-    android: { outputFormat: "mpeg4", audioEncoder: "aac" },
-  },
+  HIGH_QUALITY: { ios: { outputFormat: "aac ", audioQuality: 127 } },
 };
 
-/** Real AAC, which the server accepts. Jest can load only mediabunny's CommonJS build. */
-function silence(seconds) {
-  jest.doMock("mediabunny", () =>
-    jest.requireActual(
-      "../../node_modules/mediabunny/dist/bundles/mediabunny.node.cjs",
-    ),
-  );
-  return require("../../server/__tests__/support/recordings").aRecording(
-    seconds,
-  );
+/** An ADTS header, and 1,024 samples of silence at 44.1 kHz in mono. */
+const FRAME = Buffer.from("fff1504001bffc00c800802380", "hex");
+
+/** Each frame is padded to the bit rate. */
+function silence(seconds, bitRate) {
+  const frame = Buffer.alloc(Math.round((bitRate / 8) * (1024 / 44_100)));
+  FRAME.copy(frame);
+  frame.writeUInt16BE((frame.length << 5) | 0x1f, 4);
+  const frames = Math.round((seconds * 44_100) / 1024);
+  return new Uint8Array(Buffer.alloc(frames * frame.length, frame));
 }
 
-/** As on a phone, its file is whole only after a stop, and a stopped recorder forgets its length. */
+/** Only ADTS can be read before a stop, so that is all that it records. */
 class AudioRecorder {
-  uri: string | null = null;
+  uri = "";
+  /** The system's word, which on iOS can differ from the status. */
+  isRecording = false;
   private state = "idle";
   private startedAt = 0;
-  private pausedMs = 0;
-  private limit?: ReturnType<typeof setTimeout>;
-  private written?: Promise<void>;
+  private earlierMs = 0;
+  private timers: ReturnType<typeof setTimeout>[] = [];
   private listeners = new Set<(status) => void>();
+  private appState = AppState.addEventListener("change", (state) => {
+    if (state === "background" && this.isRecording) this.pause();
+    if (state === "active" && this.state === "paused") this.record();
+  });
 
   constructor(readonly options) {
+    const { extension, outputFormat, audioEncoder } = options;
+    const isAdts = IOS
+      ? extension === ".aac" && outputFormat === "aac "
+      : outputFormat === "aac_adts" && audioEncoder === "aac";
+    if (!isAdts) throw new Error("This double records only ADTS.");
     microphone.recorder = this;
   }
 
   async prepareToRecordAsync() {
-    if (microphone.busy) throw new Error("Failed to prepare recorder");
-    const folder = process.env.EXPO_OS === "ios" ? "ExpoAudio" : "Audio";
-    this.uri = `file:///cache/${folder}/recording-${randomUUID()}${this.options.extension}`;
+    const { directory, extension } = this.options;
+    if (IOS && audioSession.refusesToActivate)
+      throw new Error("Failed to configure audio session");
+    if (IOS) audioSession.active = true;
+    const root = directory === "document" ? "documents" : "cache";
+    this.uri = `file:///${root}/${IOS ? "ExpoAudio" : "Audio"}/recording-${randomUUID()}${extension}`;
+    files.set(this.uri, new Uint8Array());
     this.state = "prepared";
   }
-  record({ forDuration = undefined } = {}) {
-    if (!microphone.permission || !audioSession.mode.allowsRecording)
-      throw new Error("Recording is not allowed");
-    if (this.state !== "prepared") return;
+  /** iOS doesn't look at whether the system started. */
+  record({ forDuration = 0 } = {}) {
+    if (!microphone.permission) throw new Error("No permission to record");
+    if (microphone.busy && !IOS) throw new Error("start failed");
     this.state = "recording";
+    this.isRecording = !microphone.busy;
     this.startedAt = performance.now();
+    this.flushSoon();
     if (forDuration)
-      this.limit = setTimeout(() => this.stop(), forDuration * 1000);
+      this.timers.push(nativeTimeout(() => this.stop(), forDuration * 1000));
   }
-  /** A phone call: it pauses, and sends no event. */
+  /** A phone call. There is no event, and on iOS the status may go on saying that it records. */
   interrupt() {
-    this.pausedMs = this.getStatus().durationMillis;
-    this.state = "paused";
+    if (IOS) this.isRecording = false;
+    else this.pause();
   }
   getStatus() {
     if (this.state === "released")
       throw new Error("Cannot use shared object that was already released");
     const isRecording = this.state === "recording";
-    return {
-      isRecording,
-      durationMillis: isRecording
-        ? performance.now() - this.startedAt
-        : this.pausedMs,
-    };
+    const sinceStart = isRecording ? performance.now() - this.startedAt : 0;
+    return { isRecording, durationMillis: this.earlierMs + sinceStart };
   }
-  stop() {
-    return (this.written ??= this.finish());
+  /** A stopped recorder forgets its length. */
+  async stop() {
+    if (this.state !== "recording" && this.state !== "paused") return;
+    files.set(this.uri, this.recorded());
+    this.halt("stopped");
+    await Promise.resolve();
+    for (const listener of this.listeners)
+      listener({ isFinished: true, url: this.uri });
   }
   release() {
-    clearTimeout(this.limit);
-    this.state = "released";
+    this.halt("released");
+    this.appState.remove();
     microphone.recorder = null;
   }
   addListener(_event: "recordingStatusUpdate", listener) {
@@ -105,14 +120,27 @@ class AudioRecorder {
     return { remove: () => this.listeners.delete(listener) };
   }
 
-  private async finish() {
-    const seconds = this.getStatus().durationMillis / 1000;
-    clearTimeout(this.limit);
-    Object.assign(this, { state: "stopped", pausedMs: 0 });
-    if (seconds > 0)
-      files.set(this.uri!, Uint8Array.from(await silence(seconds)));
-    for (const listener of this.listeners)
-      listener({ isFinished: true, url: this.uri });
+  private pause() {
+    this.earlierMs = this.getStatus().durationMillis;
+    Object.assign(this, { state: "paused", isRecording: false });
+  }
+  private halt(state) {
+    this.timers.forEach(clearTimeout);
+    Object.assign(this, { state, isRecording: false, earlierMs: 0 });
+  }
+  private recorded() {
+    return silence(
+      this.getStatus().durationMillis / 1000,
+      this.options.bitRate,
+    );
+  }
+  /** The file trails the recording, and ends in the middle of a frame. */
+  private flushSoon() {
+    const flush = () => {
+      files.set(this.uri, this.recorded().subarray(0, -50));
+      this.flushSoon();
+    };
+    this.timers.push(nativeTimeout(flush, 1000));
   }
 }
 

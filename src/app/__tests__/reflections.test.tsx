@@ -1,4 +1,4 @@
-import { act, screen } from "@testing-library/react-native";
+import { act } from "@testing-library/react-native";
 
 import { aReflection, several } from "@/server/__tests__/support/records";
 import { closeAccount } from "@/src/store/thunks/account";
@@ -16,9 +16,12 @@ import {
 } from "@/test/app";
 import { setAppState } from "@/test/device";
 import {
+  bodies,
   BODY,
   entry,
+  headings,
   labelled,
+  launchWith,
   leaveBy,
   newReflection,
   onDevice,
@@ -30,20 +33,6 @@ import {
 import { standIn } from "@/test/standIn";
 
 withApp();
-
-const bodies = (records) => records.map(({ body }) => body).sort();
-const headings = () =>
-  screen
-    .queryAllByLabelText(/, Synced$/)
-    .map(({ props }) => props.accessibilityLabel.split(",")[0]);
-
-async function launchWith(reflections) {
-  const member = await standIn.signIn();
-  await put(member, "reflections", reflections);
-  const app = await launchSignedIn(member);
-  await tap("Reflect", "tab");
-  return app;
-}
 
 test("acceptance check 6: a reflection saved offline is local, then synced", async () => {
   const body = "👩‍👩‍👧 مرحبا\r\n\n静かな夜 <script>alert(1)</script> ";
@@ -83,21 +72,45 @@ test("it saves every 10 s, on leaving the app and on Back, always as the one ent
   expect(bodies(await onServer(app))).toEqual(["Three"]);
 });
 
-test("no blank entry is left, whether nothing was written or it was all removed", async () => {
+test("a reflection with nothing in it is not stored", async () => {
   const app = await launchSignedIn();
-  await newReflection();
+  await newReflection("Second thoughts");
+  await type(BODY, " \n");
   await pass(11_000);
   await leaveBy("Back");
   expect(app.store.getState().records.reflections).toEqual([]);
+});
 
-  await newReflection("Second thoughts");
-  await tap("Low", "radio");
+test("cleared text stays saved until deleting it is confirmed", async () => {
+  const app = await launchWith([aReflection({ title: "", body: "Only" })]);
+  await tap(entry("Only"));
+  await type(BODY, "");
   await pass(11_000);
-  await type(BODY, " \n");
-  await tap("Low", "radio");
-  await leaveBy("Back");
+  await see("Not saved yet");
+  await tap("Back");
+  await see(/^“Only” will be removed/);
+  expect(bodies(onDevice(app))).toEqual(["Only"]);
+  await tap("Cancel");
+  expect(await valueOf(BODY)).toBe("Only");
+
+  await type(BODY, "");
+  await tap("Done");
+  await leaveBy("Delete");
   await see("Your first reflection starts here");
   await until(async () => expect(await onServer(app)).toEqual([]));
+});
+
+test("clearing the text beside a mood asks too, and leaves the mood", async () => {
+  const app = await launchWith([
+    aReflection({ title: "", body: "Only", mood: 4 }),
+  ]);
+  await tap(entry("Only"));
+  await type(BODY, "");
+  await tap("Done");
+  await see("Delete all its text?");
+  expect(bodies(onDevice(app))).toEqual(["Only"]);
+  await leaveBy("Delete");
+  expect(onDevice(app)).toMatchObject([{ body: "", mood: 4 }]);
 });
 
 test("text past the limit is kept whole across Back and a restart, and syncs once shortened", async () => {
@@ -161,52 +174,6 @@ test("an open editor writes nothing back into a deleted account", async () => {
   await act(() => store.dispatch(closeAccount("deleted")));
   await pass(11_000);
   expect([...disk.rows(`account-${user.id}`).keys()]).toEqual([]);
-});
-
-test.each(["before", "after"])(
-  "an edit from elsewhere that arrives %s a save leaves two versions, not three",
-  async (when) => {
-    const original = aReflection();
-    const app = await launchWith([original]);
-    await tap(entry("Morning"));
-    await type(BODY, "Mine");
-    if (when === "after") {
-      setConnected(false);
-      await pass(10_000);
-    }
-    await put(app, "reflections", [
-      { ...original, body: "Theirs", revision: { phone: 2 } },
-    ]);
-    await act(async () => setConnected(true));
-    await until(() => expect(bodies(onDevice(app))).toContain("Theirs"));
-    await pass(10_000);
-    await type(BODY, "Mine, longer");
-    await leaveBy("Done");
-    await until(async () =>
-      expect(bodies(await onServer(app))).toEqual(["Mine, longer", "Theirs"]),
-    );
-  },
-);
-
-test("the list is newest first, and search narrows it", async () => {
-  await launchWith([
-    aReflection({ title: "Café", createdAt: "2026-03-02T08:00:00Z" }),
-    aReflection({
-      title: "Oldest",
-      body: "100% (really) at the cafe",
-      createdAt: "2026-03-01T08:00:00Z",
-    }),
-    aReflection({ title: "Newest", createdAt: "2026-03-02T08:00:00.500Z" }),
-  ]);
-  await until(() => expect(headings()).toEqual(["Newest", "Café", "Oldest"]));
-  await type("Search", "CAFE");
-  expect(headings()).toEqual(["Café", "Oldest"]);
-  await type("Search", "% (");
-  expect(headings()).toEqual(["Oldest"]);
-  await type("Search", "*");
-  await see("No reflections match");
-  await tap("Clear search");
-  expect(headings()).toHaveLength(3);
 });
 
 test("deleting quotes the reflection, and can be cancelled", async () => {

@@ -1,18 +1,24 @@
-import { mdiMicrophoneOutline } from "@mdi/js";
+import { mdiCloudCheckOutline, mdiMicrophoneOutline } from "@mdi/js";
 import { memo, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { Text, TouchableRipple, useTheme } from "react-native-paper";
 
+import { useAppSelector } from "@/src/hooks/useStore";
+import { writtenOn } from "@/src/lib/journal/dates";
 import { excerpt, headingOf } from "@/src/lib/journal/draft";
 import { moodName } from "@/src/lib/journal/moods";
-import type { Entry } from "@/src/store/selectors/journal";
+import {
+  selectIsConflictCopy,
+  type Entry,
+} from "@/src/store/selectors/journal";
 import Icon from "@/src/ui/Icon";
 import { layout } from "@/src/ui/styles/layout";
 
 import MutedText from "../common/MutedText";
 import MoodFace from "../mood/MoodFace";
 import SyncStatus, { STATUS_WORDS } from "./SyncStatus";
-import { writtenOn } from "./writtenOn";
+
+const COPY = "Conflict copy";
 
 interface Props {
   entry: Entry;
@@ -22,11 +28,13 @@ interface Props {
 function EntryRow({ entry, onOpen }: Props): ReactElement {
   const { colors } = useTheme();
   const { id, title, body, mood, hasVoice, status } = entry;
+  const isCopy = useAppSelector((state) => selectIsConflictCopy(state, entry));
   const heading = headingOf(entry);
   const preview = title.trim() && excerpt(body);
   const date = writtenOn(new Date(entry.createdMs));
   const label = [
     heading,
+    isCopy && COPY,
     date,
     mood !== null && `mood ${moodName(mood)}`,
     hasVoice && "voice note",
@@ -57,10 +65,23 @@ function EntryRow({ entry, onOpen }: Props): ReactElement {
             <MoodFace mood={mood} size={24} color={colors.primary} />
           )}
         </View>
+        {isCopy && (
+          <Text variant="labelLarge" style={{ color: colors.primary }}>
+            {COPY}
+          </Text>
+        )}
         {preview !== "" && <MutedText numberOfLines={1}>{preview}</MutedText>}
         <View style={[layout.row, styles.bottom]}>
           <MutedText variant="bodySmall">{date}</MutedText>
-          <SyncStatus status={status} />
+          {status === "synced" ? (
+            <Icon
+              name={mdiCloudCheckOutline}
+              size={16}
+              color={colors.onSurfaceVariant}
+            />
+          ) : (
+            <SyncStatus status={status} />
+          )}
         </View>
       </View>
     </TouchableRipple>

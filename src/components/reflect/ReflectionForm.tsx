@@ -1,29 +1,41 @@
-import { useState, useSyncExternalStore, type ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import {
+  useEffect,
+  useState,
+  useSyncExternalStore,
+  type ReactElement,
+} from "react";
 
 import { useAutosave } from "@/src/hooks/useAutosave";
 import { useLeaveGuard } from "@/src/hooks/useLeaveGuard";
 import { useRecorder } from "@/src/hooks/useRecorder";
 import { useAppDispatch, useAppSelector } from "@/src/hooks/useStore";
 import { useUnloadGuard } from "@/src/hooks/useUnloadGuard";
-import { headingOf, isBlank, needsKeeping } from "@/src/lib/journal/draft";
+import {
+  exceedsRecord,
+  headingOf,
+  isBlank,
+  isCleared,
+  withoutClearing,
+} from "@/src/lib/journal/draft";
 import type { Editor } from "@/src/lib/journal/editor";
-import { selectSyncState } from "@/src/store/selectors/journal";
+import {
+  selectIsConflictCopy,
+  selectReflectionRow,
+} from "@/src/store/selectors/journal";
 import { notify } from "@/src/store/slices/statusSlice";
-import { layout } from "@/src/ui/styles/layout";
 
 import Button from "../common/Button";
+import Callout from "../common/Callout";
 import Confirm from "../common/Confirm";
-import ErrorText from "../common/ErrorText";
 import Page from "../common/Page";
-import MutedText from "../common/MutedText";
 import Section from "../common/Section";
 import DataBanners from "../shell/DataBanners";
+import EditorFooter from "./EditorFooter";
 import RecordControls from "./RecordControls";
-import SyncStatus from "./SyncStatus";
 import VoiceNote from "./VoiceNote";
 import WritingFields from "./WritingFields";
-import { writtenOn } from "./writtenOn";
+
+type Question = "delete" | "clear" | "discard";
 
 export default function ReflectionForm({
   editor,
@@ -31,109 +43,125 @@ export default function ReflectionForm({
   editor: Editor;
 }): ReactElement {
   const dispatch = useAppDispatch();
-  const { draft, dirty, error, converting } = useSyncExternalStore(
-    editor.subscribe,
-    () => editor.state,
-  );
-  const syncState = useAppSelector((state) => selectSyncState(state, draft.id));
-  const recorder = useRecorder((take) => editor.addVoice(take));
-  const [asking, setAsking] = useState<"delete" | "discard" | null>(null);
+  const state = useSyncExternalStore(editor.subscribe, () => editor.state);
+  const { draft, saved, generation, dirty, error } = state;
+  const row = useAppSelector((all) => selectReflectionRow(all, draft.id));
+  const isCopy = useAppSelector((all) => selectIsConflictCopy(all, draft.base));
+  const recorder = useRecorder(editor);
+  const [voiceProblem, setVoiceProblem] = useState<string | null>(null);
+
+  // A recording under way is for the version on screen.
+  useEffect(() => {
+    if (!recorder.busy) void editor.catchUp();
+  }, [editor, row?.record, recorder.busy]);
+
+  // A question lapses when the writing that it was about is replaced.
+  const [asked, setAsked] = useState<[Question | null, number]>([null, 0]);
+  const ask = (question: Question | null): void =>
+    setAsked([question, generation]);
+  const asking = asked[1] === generation ? asked[0] : null;
 
   async function saveAll(): Promise<boolean> {
     await recorder.finish();
     return editor.save();
   }
-  const unsaved = dirty || recorder.recording !== null;
-  const leave = useLeaveGuard(unsaved, async () => {
-    const saved = await saveAll();
-    if (!saved) setAsking("discard");
-    return saved;
-  });
+
+  async function mayLeave(ifUnsaved: Question | null): Promise<boolean> {
+    const stored = await saveAll();
+    const now = editor.state;
+    if (!stored) ask(ifUnsaved);
+    else if (isCleared(now.draft, now.saved))
+      ask(isBlank(now.draft) ? "delete" : "clear");
+    else return true;
+    return false;
+  }
+
+  const unsaved =
+    dirty || isCleared(draft, saved) || recorder.recording !== null;
+  const leave = useLeaveGuard(unsaved, () => mayLeave("discard"));
   useAutosave(editor);
   useUnloadGuard(unsaved, () => void saveAll());
 
-  async function remove(): Promise<void> {
-    setAsking(null);
-    if (!(await editor.remove())) return;
-    dispatch(notify("Reflection deleted."));
-    leave();
-  }
-
-  function discard(): void {
-    editor.abandon();
-    leave();
-  }
-
   const voiceFile = draft.voicePath ?? draft.take?.name;
-  const status = unsaved
-    ? "unsaved"
-    : needsKeeping(draft)
-      ? "draft"
-      : syncState;
-  const footer = (
-    <>
-      <ErrorText>{error}</ErrorText>
-      <View style={layout.row}>
-        <View style={styles.status}>
-          <MutedText>{writtenOn(new Date(draft.createdAt))}</MutedText>
-          {status && <SyncStatus status={status} />}
-        </View>
-        <Button
-          mode="contained"
-          style={styles.done}
-          onPress={() => void saveAll().then((saved) => saved && leave())}
-        >
-          Done
-        </Button>
-      </View>
-    </>
-  );
+  const whole = withoutClearing(draft, saved);
+  const questions = {
+    delete: {
+      title: "Delete this reflection?",
+      message: `“${headingOf(whole)}”${voiceFile ? " and its voice note" : ""} will be removed from all your devices.`,
+      action: "Delete",
+      async onConfirm() {
+        ask(null);
+        if (!(await editor.remove())) return;
+        dispatch(notify("Reflection deleted."));
+        leave();
+      },
+    },
+    clear: {
+      title: "Delete all its text?",
+      message: `The text of “${headingOf(whole)}” will be removed from all your devices. Its ${voiceFile ? "voice note" : "mood"} stays.`,
+      action: "Delete",
+      async onConfirm() {
+        ask(null);
+        if (await editor.confirmClearing()) leave();
+      },
+    },
+    discard: {
+      title: "Leave without saving?",
+      message: error ?? "",
+      action: "Discard changes",
+      onConfirm() {
+        editor.abandon();
+        leave();
+      },
+    },
+  };
 
+  function cancel(): void {
+    ask(null);
+    if (isCleared(draft, saved)) editor.undoClearing();
+  }
+
+  const footer = (
+    <EditorFooter
+      createdAt={draft.createdAt}
+      status={
+        unsaved ? "unsaved" : exceedsRecord(draft) ? "draft" : row?.syncState
+      }
+      error={error ?? voiceProblem}
+      recorder={recorder}
+      onDone={() => void mayLeave(null).then((yes) => yes && leave())}
+    />
+  );
   return (
     <Page footer={footer}>
-      {syncState === "failed" && <DataBanners />}
-      <WritingFields editor={editor} />
+      {row?.syncState === "failed" && <DataBanners />}
+      {state.deletedElsewhere && (
+        <Callout message="This reflection was deleted elsewhere. Editing it brings it back." />
+      )}
+      {isCopy && (
+        <Callout message="This is a conflict copy: the reflection was changed in two places, and both versions are in your list." />
+      )}
+      <WritingFields key={generation} editor={editor} />
       <Section title="Voice note">
         {voiceFile ? (
           <VoiceNote
             key={voiceFile}
             draft={draft}
             file={voiceFile}
-            converting={converting || dirty}
+            converting={state.converting || dirty}
+            onProblem={setVoiceProblem}
             onDelete={() => void editor.removeVoice()}
           />
         ) : (
           <RecordControls recorder={recorder} />
         )}
       </Section>
-      {(draft.base || voiceFile || !isBlank(draft)) && (
-        <Button mode="text" destructive onPress={() => setAsking("delete")}>
+      {(draft.base || !isBlank(whole)) && (
+        <Button mode="text" destructive onPress={() => ask("delete")}>
           Delete reflection
         </Button>
       )}
-      {asking === "delete" && (
-        <Confirm
-          title="Delete this reflection?"
-          message={`“${headingOf(draft)}”${voiceFile ? " and its voice note" : ""} will be removed from all your devices.`}
-          action="Delete"
-          onConfirm={() => void remove()}
-          onCancel={() => setAsking(null)}
-        />
-      )}
-      {asking === "discard" && (
-        <Confirm
-          title="Leave without saving?"
-          message={error ?? ""}
-          action="Discard changes"
-          onConfirm={discard}
-          onCancel={() => setAsking(null)}
-        />
-      )}
+      {asking && <Confirm {...questions[asking]} onCancel={cancel} />}
     </Page>
   );
 }
-
-const styles = StyleSheet.create({
-  status: { flexGrow: 3, flexShrink: 1, flexBasis: 130 },
-  done: { flexGrow: 1, minWidth: 96 },
-});

@@ -1,5 +1,5 @@
 import { mdiDeleteOutline, mdiPlay, mdiStop, mdiTrayArrowDown } from "@mdi/js";
-import { useState, type ReactElement } from "react";
+import { useEffect, useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { useAppDispatch } from "@/src/hooks/useStore";
@@ -13,7 +13,6 @@ import { layout } from "@/src/ui/styles/layout";
 import Button from "../common/Button";
 import Callout from "../common/Callout";
 import Confirm from "../common/Confirm";
-import ErrorText from "../common/ErrorText";
 import IconButton from "../common/IconButton";
 import MutedText from "../common/MutedText";
 
@@ -23,6 +22,8 @@ interface Props {
   file: string;
   converting: boolean;
   onDelete(): void;
+  /** Told why it can't be played or saved, and null once that is past. */
+  onProblem(message: string | null): void;
 }
 
 export default function VoiceNote({
@@ -30,6 +31,7 @@ export default function VoiceNote({
   file,
   converting,
   onDelete,
+  onProblem,
 }: Props): ReactElement {
   const dispatch = useAppDispatch();
   const { position, loading, error, play, stop } = useVoicePlayer(
@@ -40,6 +42,12 @@ export default function VoiceNote({
   const [asking, setAsking] = useState(false);
   const playing = position !== null;
   const length = clockTime(draft.take?.seconds ?? draft.voiceDurationS ?? 0);
+
+  const problem = error ?? sharing.error;
+  useEffect(() => {
+    onProblem(problem);
+    return () => onProblem(null);
+  }, [problem, onProblem]);
 
   if (draft.take && converting)
     return (
@@ -79,7 +87,6 @@ export default function VoiceNote({
       {draft.take && (
         <Callout message="This recording is safe on this device, but couldn't be prepared for syncing yet. That is tried again whenever you are online." />
       )}
-      <ErrorText>{error ?? sharing.error}</ErrorText>
       {asking && (
         <Confirm
           title="Delete this voice note?"

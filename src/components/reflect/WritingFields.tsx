@@ -11,7 +11,7 @@ import CountedField from "../common/CountedField";
 import Section from "../common/Section";
 import MoodPicker from "../mood/MoodPicker";
 
-const TOO_LONG = "Kept as a draft on this device. It syncs once shortened.";
+const TOO_LONG = "Saved as a draft on this device. It syncs once shortened.";
 
 function WritingFields({ editor }: { editor: Editor }): ReactElement {
   const { draft } = editor.state;

@@ -45,13 +45,31 @@ function fitsLimits(writing: Writing): boolean {
 }
 
 /** Whether it has something that its record can't hold. */
-export function needsKeeping(draft: Draft): boolean {
+export function exceedsRecord(draft: Draft): boolean {
   return draft.take !== null || !fitsLimits(draft);
 }
 
-export function isBlank(entry: Writing & Pick<Draft, "voicePath">): boolean {
-  const { title, body, mood, voicePath } = entry;
-  return !title.trim() && !body.trim() && mood === null && voicePath === null;
+const hasText = ({ title, body }: Writing): boolean =>
+  title.trim() !== "" || body.trim() !== "";
+
+export function isBlank(
+  entry: Writing & Pick<Draft, "voicePath"> & Partial<Pick<Draft, "take">>,
+): boolean {
+  return !hasText(entry) && !entry.mood && !entry.voicePath && !entry.take;
+}
+
+/** Whether all the text that was saved, or the last thing in it, has been taken out. */
+export function isCleared(draft: Draft, saved: Writing): boolean {
+  return hasText(saved)
+    ? !hasText(draft)
+    : saved.mood !== null && isBlank(draft);
+}
+
+/** What may be stored unasked: cleared writing stays as it was saved. */
+export function withoutClearing(draft: Draft, saved: Writing): Draft {
+  if (!isCleared(draft, saved)) return draft;
+  const { title, body, mood } = saved;
+  return { ...draft, title, body, mood: draft.mood ?? mood };
 }
 
 /** As much of a draft as can be synced. Writing past a limit is never cut: the last that fitted stands in. */

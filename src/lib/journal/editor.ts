@@ -1,19 +1,25 @@
 import { messageOf } from "../errors";
 import { sameContent } from "../records/content";
-import type { Reflection } from "../schemas/records";
 import { createSerialQueue } from "../serialQueue";
 import {
-  isBlank,
-  needsKeeping,
+  draftOf,
+  exceedsRecord,
   NO_VOICE,
-  recordOf,
+  withoutClearing,
   type Draft,
   type Writing,
 } from "./draft";
-import type { EditorStorage, Take } from "./storage";
+import { DraftWriter } from "./draftWriter";
+import type { EditorStorage } from "./storage";
+import { wholeSeconds, type Take } from "./take";
 
 export interface EditorState {
   draft: Draft;
+  /** The writing that the device last stored. */
+  saved: Writing;
+  /** Goes up whenever the writing is replaced other than by typing. */
+  generation: number;
+  deletedElsewhere: boolean;
   /** Whether there are changes that the device hasn't stored. */
   dirty: boolean;
   /** Why the last save failed. */
@@ -24,22 +30,32 @@ export interface EditorState {
 /** One reflection being edited. Its writes run in turn, and it can outlive its screen to finish a voice note. */
 export class Editor {
   state: EditorState;
+  /** How many screens and jobs have it open. */
+  holders = 0;
+  abandoned = false;
   private readonly listeners = new Set<() => void>();
   private readonly queue = createSerialQueue();
   private edits = 0;
-  private abandoned = false;
+  private conversion?: Promise<void>;
   private conversionAsked = false;
   private unwrittenTake: Take["bytes"] | null = null;
-  /** The draft that storage holds, if any. */
-  private storedDraft: Draft | null;
+  private readonly writer: DraftWriter;
 
   constructor(
     private readonly storage: EditorStorage,
     draft: Draft,
     isStored: boolean,
   ) {
-    this.state = { draft, dirty: false, error: null, converting: false };
-    this.storedDraft = isStored ? draft : null;
+    this.state = {
+      draft,
+      saved: draft,
+      generation: 0,
+      deletedElsewhere: false,
+      dirty: false,
+      error: null,
+      converting: false,
+    };
+    this.writer = new DraftWriter(storage, isStored ? draft : null);
   }
 
   subscribe = (listener: () => void): (() => void) => {
@@ -60,10 +76,10 @@ export class Editor {
   }
 
   /** Resolves once the recording is stored as it came. Converting it goes on afterwards. */
-  async addVoice({ bytes, seconds }: Take): Promise<void> {
-    this.unwrittenTake = bytes;
-    const name = `${this.storage.newId()}.take`;
-    this.edit({ ...NO_VOICE, take: { name, seconds } });
+  async addVoice(take: Take): Promise<void> {
+    this.unwrittenTake = take.bytes;
+    const seconds = wholeSeconds(take);
+    this.edit({ ...NO_VOICE, take: { name: take.name, seconds } });
     await this.save();
     void this.convertTake();
   }
@@ -76,25 +92,57 @@ export class Editor {
 
   /** Makes the waiting recording the voice note. If that can't be done now, it goes on waiting. */
   async convertTake(): Promise<void> {
-    if (!this.state.draft.take) return;
     // An attempt under way may be bound to fail, so a call during it earns another.
-    this.conversionAsked = true;
-    if (this.state.converting) return;
-    this.set({ converting: true });
-    while (this.conversionAsked) {
-      this.conversionAsked = false;
-      await this.attemptConversion();
-    }
-    this.set({ converting: false });
+    this.conversionAsked = this.state.draft.take !== null;
+    if (this.conversionAsked && !this.state.converting)
+      this.conversion = this.convertWhileAsked();
+    await this.conversion;
   }
 
-  /** Deletes the reflection, its draft and its recording. Resolves to whether it did. */
-  remove(): Promise<boolean> {
+  /** Saves cleared writing as it is, once the member has agreed to that. */
+  confirmClearing(): Promise<boolean> {
+    return this.enqueue(() => {
+      this.set({ saved: this.state.draft, dirty: true });
+      return this.store();
+    });
+  }
+
+  undoClearing(): void {
+    this.replace(withoutClearing(this.state.draft, this.state.saved));
+  }
+
+  /** Meets a change from elsewhere. An untouched editor shows it; otherwise what it holds is saved beside it. */
+  catchUp(): Promise<boolean> {
     return this.enqueue(async () => {
       const { base } = this.state.draft;
-      if (base)
-        await this.storage.deleteReflection(this.storage.follow(base).id);
-      await this.keep(null);
+      if (!base) return;
+      const latest = await this.storage.readReflection(base.id);
+      this.set({ deletedElsewhere: !latest });
+      if (!latest || sameContent(latest, base)) return;
+
+      const draft = withoutClearing(this.state.draft, this.state.saved);
+      const touched = draft.take || !sameContent(base, { ...base, ...draft });
+      if (!touched && this.storage.follow(base) === base)
+        this.replace(draftOf(latest), latest);
+      this.edit({});
+      await this.store();
+    });
+  }
+
+  /** Deletes the reflection as it is shown, with its draft and its recording. Resolves to whether it did. */
+  remove(): Promise<boolean> {
+    const { generation } = this.state;
+    return this.enqueue(async () => {
+      const { storage, state } = this;
+      const seen = state.draft.base && storage.follow(state.draft.base);
+      if (
+        state.generation !== generation ||
+        (seen && !(await storage.deleteReflection(seen)))
+      )
+        throw new Error(
+          "This has just changed elsewhere, so it wasn't deleted.",
+        );
+      await this.writer.writeDraft(null);
       this.abandon();
     });
   }
@@ -116,6 +164,10 @@ export class Editor {
     this.set({ draft: { ...this.state.draft, ...change }, dirty: true });
   }
 
+  private replace(draft: Draft, saved = this.state.saved): void {
+    this.set({ draft, saved, generation: this.state.generation + 1 });
+  }
+
   private enqueue(work: () => Promise<void>): Promise<boolean> {
     return this.queue(async () => (this.abandoned ? undefined : work())).then(
       () => true,
@@ -124,6 +176,15 @@ export class Editor {
         return false;
       },
     );
+  }
+
+  private async convertWhileAsked(): Promise<void> {
+    this.set({ converting: true });
+    while (this.conversionAsked) {
+      this.conversionAsked = false;
+      await this.attemptConversion();
+    }
+    this.set({ converting: false });
   }
 
   private async attemptConversion(): Promise<void> {
@@ -140,9 +201,9 @@ export class Editor {
     if (aac && wanted())
       await this.enqueue(async () => {
         const voicePath = `${newId()}.m4a`;
-        await voices.write(voicePath, aac);
+        await voices.write(voicePath, aac.bytes);
         if (!wanted()) return voices.remove(voicePath);
-        this.edit({ voicePath, voiceDurationS: take.seconds, take: null });
+        this.edit({ voicePath, voiceDurationS: wholeSeconds(aac), take: null });
         await this.store();
       });
   }
@@ -150,46 +211,19 @@ export class Editor {
   private async store(): Promise<void> {
     if (!this.state.dirty) return;
     const { edits, unwrittenTake } = this;
-    const { draft } = this.state;
+    const draft = withoutClearing(this.state.draft, this.state.saved);
     if (draft.take && unwrittenTake) {
       await this.storage.voices.write(draft.take.name, unwrittenTake);
       if (this.unwrittenTake === unwrittenTake) this.unwrittenTake = null;
     }
 
-    const base = await this.storeRecord(draft);
+    const base = await this.writer.writeRecord(draft);
     const stored = { base, id: base?.id ?? draft.id };
     this.set({ draft: { ...this.state.draft, ...stored } });
 
-    await this.keep(needsKeeping(draft) ? { ...draft, ...stored } : null);
-    this.set({ dirty: this.edits !== edits, error: null });
-  }
-
-  /** Resolves to the stored version, or to null when there is nothing in it to store. */
-  private async storeRecord(draft: Draft): Promise<Reflection | null> {
-    const { storage } = this;
-    const base = draft.base && storage.follow(draft.base);
-    const id = base?.id ?? draft.id;
-    const edit = recordOf(
-      { ...draft, base, id },
-      storage.userId,
-      storage.now(),
+    await this.writer.writeDraft(
+      exceedsRecord(draft) ? { ...draft, ...stored } : null,
     );
-    if (base ? sameContent(base, edit) : isBlank(edit)) return base;
-
-    // Even an emptied one is saved first, so that a change from elsewhere isn't deleted with it.
-    const saved = await storage.saveReflection(base, edit);
-    if (!isBlank(saved)) return saved;
-    await storage.deleteReflection(saved.id);
-    return null;
-  }
-
-  private async keep(draft: Draft | null): Promise<void> {
-    const { storedDraft, storage } = this;
-    if (draft) await storage.writeDraft(draft);
-    if (storedDraft && storedDraft.id !== draft?.id)
-      await storage.removeDraft(storedDraft.id);
-    this.storedDraft = draft;
-    if (storedDraft?.take && storedDraft.take.name !== draft?.take?.name)
-      await storage.voices.remove(storedDraft.take.name);
+    this.set({ saved: draft, dirty: this.edits !== edits, error: null });
   }
 }

@@ -1,13 +1,8 @@
 import type { Reflection } from "../schemas/records";
 import type { Draft } from "./draft";
+import type { Clip } from "./take";
 
-type Bytes = Uint8Array<ArrayBuffer>;
-
-/** A recording, in whatever format the device made it. */
-export interface Take {
-  bytes: Bytes;
-  seconds: number;
-}
+type Bytes = Clip["bytes"];
 
 /** All that an editor needs of the device. */
 export interface EditorStorage {
@@ -16,11 +11,14 @@ export interface EditorStorage {
   newId(): string;
   /** The copy that sync moved this version to, or else the version itself. */
   follow(version: Reflection): Reflection;
+  /** Null when it is deleted. */
+  readReflection(id: string): Promise<Reflection | null>;
   saveReflection(
     base: Reflection | null,
     edit: Reflection,
   ): Promise<Reflection>;
-  deleteReflection(id: string): Promise<void>;
+  /** Resolves to false, and deletes nothing, if it is no longer as it was seen. */
+  deleteReflection(seen: Reflection): Promise<boolean>;
   writeDraft(draft: Draft): Promise<void>;
   removeDraft(id: string): Promise<void>;
   voices: {
@@ -28,5 +26,5 @@ export interface EditorStorage {
     write(name: string, bytes: Bytes): Promise<void>;
     remove(name: string): Promise<void>;
   };
-  toAac(recording: Bytes): Promise<Bytes>;
+  toAac(recording: Bytes): Promise<Clip>;
 }

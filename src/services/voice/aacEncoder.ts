@@ -6,7 +6,7 @@ import {
   Output,
 } from "mediabunny";
 
-import type { Take } from "@/src/lib/journal/storage";
+import type { Clip } from "@/src/lib/journal/take";
 import { LIMITS } from "@/src/lib/limits";
 
 import { VOICE_BIT_RATE } from "./recording";
@@ -17,7 +17,7 @@ const SAMPLE_RATE = 48_000;
 registerAacEncoder();
 
 /** A browser can decode whatever it recorded. Rendering mixes that down to one channel, within the limit. */
-async function decode(recording: Take["bytes"]): Promise<AudioBuffer> {
+async function decode(recording: Clip["bytes"]): Promise<AudioBuffer> {
   const buffer = await new OfflineAudioContext(
     1,
     1,
@@ -32,9 +32,7 @@ async function decode(recording: Take["bytes"]): Promise<AudioBuffer> {
 }
 
 /** For browsers only: a recording as an .m4a file. */
-export async function encodeAac(
-  recording: Take["bytes"],
-): Promise<Take["bytes"]> {
+export async function encodeAac(recording: Clip["bytes"]): Promise<Clip> {
   const audio = await decode(recording);
   const target = new BufferTarget();
   const format = new Mp4OutputFormat({ fastStart: "in-memory" });
@@ -48,5 +46,5 @@ export async function encodeAac(
   await track.add(audio);
   await output.finalize();
   if (!target.buffer) throw new Error("The encoder wrote nothing.");
-  return new Uint8Array(target.buffer);
+  return { bytes: new Uint8Array(target.buffer), seconds: audio.duration };
 }

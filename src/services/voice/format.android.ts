@@ -1,4 +1,8 @@
-import { RecordingPresets } from "expo-audio";
+import type { RecordingOptionsAndroid } from "expo-audio";
 
-/** AAC in an MP4 file, as Android names it. */
-export const AAC_FORMAT: object = RecordingPresets.HIGH_QUALITY.android;
+export const ADTS_FORMAT: RecordingOptionsAndroid = {
+  outputFormat: "aac_adts",
+  audioEncoder: "aac",
+};
+
+export const RECORDER_FOLDER = "Audio";

@@ -1,4 +1,7 @@
 import { RecordingPresets } from "expo-audio";
 
-/** AAC in an MP4 file, as iOS names it. */
-export const AAC_FORMAT: object = RecordingPresets.HIGH_QUALITY.ios;
+/** AAC, as iOS names it. It takes the container, ADTS, from the file's extension. */
+export const ADTS_FORMAT: object = RecordingPresets.HIGH_QUALITY.ios;
+
+/** Where expo-audio records. */
+export const RECORDER_FOLDER = "ExpoAudio";

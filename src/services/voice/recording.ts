@@ -1,8 +1,9 @@
-import type { Take } from "@/src/lib/journal/storage";
-import { LIMITS } from "@/src/lib/limits";
+import type { Take } from "@/src/lib/journal/take";
 
 /** A recording under way. */
 export interface Recording {
+  /** Its name in the spool. */
+  name: string;
   seconds(): number;
   stop(): void;
   /** Settles however it ends: by `stop`, at the limit, or by an interruption. */
@@ -19,11 +20,4 @@ export function microphoneFailed(cause: unknown): Error {
     "The microphone couldn't be started. Check that there is one, and that no other app is using it.",
     { cause },
   );
-}
-
-/** Throws if there is too little to be a voice note. */
-export function takeOf(bytes: Take["bytes"], seconds: number): Take {
-  if (bytes.length === 0 || seconds < 0.5)
-    throw new Error("That was too short to keep. Tap Record, then speak.");
-  return { bytes, seconds: Math.min(Math.round(seconds), LIMITS.voiceSeconds) };
 }

@@ -1,17 +1,20 @@
 import { createSelector } from "@reduxjs/toolkit";
 
 import type { Draft, Writing } from "@/src/lib/journal/draft";
-import type { Reflection } from "@/src/lib/schemas/records";
+import { sameContent } from "@/src/lib/records/content";
+import type { MoodEntry, Reflection, Session } from "@/src/lib/schemas/records";
 import type { Row, SyncState } from "@/src/services/storage/row";
 
 import type { RootState } from "../types";
-import { selectReflectionRows } from "./records";
+import { selectMoods, selectReflectionRows, selectSessions } from "./records";
 
 /** A line of the Reflect list. */
 export interface Entry extends Writing {
   id: string;
   createdMs: number;
   hasVoice: boolean;
+  /** The reflection that it was split from when two edits met. */
+  copyOf: string | null;
   status: SyncState | "draft";
 }
 
@@ -34,6 +37,7 @@ function entryOf(source: Source): Entry {
       mood,
       createdMs: Date.parse(createdAt),
       hasVoice: voicePath !== null || (!isRow && source.take !== null),
+      copyOf: (isRow ? source.record : source.base)?.copyOf ?? null,
       status: isRow ? source.syncState : "draft",
     };
     entries.set(source, entry);
@@ -52,10 +56,43 @@ export const selectEntries = createSelector(
   },
 );
 
-export function selectSyncState(
+export function selectReflectionRow(
   state: RootState,
-  id: string,
-): SyncState | undefined {
-  return selectReflectionRows(state).find(({ record }) => record.id === id)
-    ?.syncState;
+  id: string | null | undefined,
+): Row<Reflection> | undefined {
+  if (!id) return undefined;
+  return selectReflectionRows(state).find(({ record }) => record.id === id);
 }
+
+/** A copy is marked for as long as its original is there too. */
+export function selectIsConflictCopy(
+  state: RootState,
+  entry: Pick<Entry, "copyOf"> | null,
+): boolean {
+  return selectReflectionRow(state, entry?.copyOf) !== undefined;
+}
+
+export function selectHidesNewerVersion(
+  state: RootState,
+  { base }: Draft,
+): boolean {
+  const row = selectReflectionRow(state, base?.id);
+  return Boolean(base && row && !sameContent(row.record, base));
+}
+
+const selectMonth = (_state: RootState, month: string): string => month;
+
+const inMonth = <T extends { localDate: string }>(
+  records: T[],
+  month: string,
+): T[] => records.filter(({ localDate }) => localDate.startsWith(month));
+
+export const selectMonthMoods = createSelector(
+  [selectMoods, selectMonth],
+  inMonth<MoodEntry>,
+);
+
+export const selectMonthSessions = createSelector(
+  [selectSessions, selectMonth],
+  inMonth<Session>,
+);

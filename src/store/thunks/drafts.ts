@@ -1,12 +1,25 @@
 import { createAction } from "@reduxjs/toolkit";
 
 import { draftSchema, type Draft } from "@/src/lib/journal/draft";
+import type { Reflection } from "@/src/lib/schemas/records";
 import { DRAFT_PREFIX } from "@/src/services/storage/accountStorage";
 
 import { unreadableRowsChanged } from "../slices/statusSlice";
 import type { AppThunk } from "../types";
 
 export const draftsChanged = createAction("drafts/changed");
+
+/** The stored reflection, or null when there is none. */
+export function readReflection(
+  id: string,
+): AppThunk<Promise<Reflection | null>> {
+  return async (_dispatch, _getState, { account: { storage } }) => {
+    const { reflections } = storage.tables;
+    if (!reflections.get(id)) await storage.load();
+    const record = reflections.get(id)?.record;
+    return record && !record.deleted ? record : null;
+  };
+}
 
 export function readDraft(id: string): AppThunk<Promise<Draft | null>> {
   return (_dispatch, _getState, { account }) =>

@@ -9,7 +9,7 @@ import { toAac } from "@/src/services/voice/toAac";
 import { selectReflectionRows } from "../selectors/records";
 import { notify } from "../slices/statusSlice";
 import type { AppThunk } from "../types";
-import { readDraft, removeDraft, writeDraft } from "./drafts";
+import { readDraft, readReflection, removeDraft, writeDraft } from "./drafts";
 import { whenAccountCloses } from "./onAction";
 import { deleteReflection, saveReflection } from "./records";
 
@@ -29,6 +29,7 @@ function editorStorage(): AppThunk<EditorStorage> {
         );
         return copy?.record ?? version;
       },
+      readReflection: (id) => dispatch(readReflection(id)),
       async saveReflection(base, edit) {
         const saved = await dispatch(saveReflection(base, edit));
         if (saved.id !== edit.id && !isBlank(saved))
@@ -39,7 +40,7 @@ function editorStorage(): AppThunk<EditorStorage> {
           );
         return saved;
       },
-      deleteReflection: (id) => dispatch(deleteReflection(id)),
+      deleteReflection: (seen) => dispatch(deleteReflection(seen)),
       writeDraft: (draft) => dispatch(writeDraft(draft)),
       removeDraft: (id) => dispatch(removeDraft(id)),
       voices: account.storage.voices,
@@ -48,56 +49,55 @@ function editorStorage(): AppThunk<EditorStorage> {
   };
 }
 
-/** An editor for a reflection or its draft, or for a new one. Hand it to `closeEditor` afterwards. */
-export function openEditor(id?: string): AppThunk<Promise<Editor>> {
-  return async (dispatch, _getState, { account }) => {
+function loadEditor(id?: string): AppThunk<Promise<Editor>> {
+  return async (dispatch) => {
     const storage = dispatch(editorStorage());
     if (id === undefined)
       return new Editor(storage, newDraft(randomUUID(), new Date()), false);
 
-    const resumed = (): Editor | undefined => {
-      const editors = account.finishingEditors;
-      const found = [...editors].find(({ state }) => state.draft.id === id);
-      if (found) editors.delete(found);
-      return found;
-    };
-    const editor = resumed();
-    if (editor) return editor;
-
     const draft = await dispatch(readDraft(id));
-    if (draft) return resumed() ?? new Editor(storage, draft, true);
-    await account.storage.load();
-    const record = account.storage.tables.reflections.get(id)?.record;
-    if (!record || record.deleted)
-      throw new Error("This reflection has been deleted.");
+    if (draft) return new Editor(storage, draft, true);
+    const record = await dispatch(readReflection(id));
+    if (!record) throw new Error("This reflection has been deleted.");
     return new Editor(storage, draftOf(record), false);
   };
 }
 
-/** Lets an editor finish its recording with no screen. */
-export function closeEditor(editor: Editor): AppThunk {
-  return (dispatch, _getState, { current }) => {
-    if (!current) return;
-    void editor.convertTake();
-    if (!editor.state.converting) return;
-
-    current.finishingEditors.add(editor);
-    const stopListening = dispatch(
-      whenAccountCloses((erased) => erased && editor.abandon()),
-    );
-    const unsubscribe = editor.subscribe(() => {
-      if (editor.state.converting) return;
-      current.finishingEditors.delete(editor);
-      stopListening();
-      unsubscribe();
-    });
+/** The one editor of a reflection or its draft, or one for a new reflection. Hand it to `closeEditor` afterwards. */
+export function openEditor(id?: string): AppThunk<Promise<Editor>> {
+  return async (dispatch, _getState, { account }) => {
+    const editors = account.finishingEditors;
+    const inUse = (): Editor | undefined =>
+      [...editors].find(
+        ({ state, abandoned }) => state.draft.id === id && !abandoned,
+      );
+    const loaded = inUse() ?? (await dispatch(loadEditor(id)));
+    const editor = inUse() ?? loaded;
+    editor.holders += 1;
+    editors.add(editor);
+    return editor;
   };
 }
 
-/** Tries again to convert the recording that waits in a draft. If it fails, the draft stays as it is. */
-export function finishDraft(id: string): AppThunk<Promise<void>> {
+/** Lets an editor finish its recording with no screen. */
+export function closeEditor(editor: Editor): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { current }) => {
+    if (!current) return;
+    const stopListening = dispatch(
+      whenAccountCloses((erased) => erased && editor.abandon()),
+    );
+    await editor.convertTake();
+    stopListening();
+    if (--editor.holders === 0) current.finishingEditors.delete(editor);
+  };
+}
+
+/** Moves a draft aside from a newer version, and converts its recording. If that fails, the draft stays as it is. */
+export function tendDraft(id: string): AppThunk<Promise<void>> {
   return async (dispatch) => {
     const editor = await dispatch(openEditor(id)).catch(() => null);
-    if (editor) dispatch(closeEditor(editor));
+    if (!editor) return;
+    await editor.catchUp();
+    await dispatch(closeEditor(editor));
   };
 }

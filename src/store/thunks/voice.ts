@@ -1,12 +1,18 @@
 import { localDateOf } from "@/src/lib/calendar";
 import type { Draft } from "@/src/lib/journal/draft";
+import type { Editor } from "@/src/lib/journal/editor";
+import { isTooShort, type Take } from "@/src/lib/journal/take";
 import { shareFile } from "@/src/services/shareFile";
+import { exclusively } from "@/src/services/storage/exclusive";
 import { downloadVoice } from "@/src/services/sync/voices";
-import { prepareToPlay } from "@/src/services/voice/playback";
+import { startRecording } from "@/src/services/voice/microphone";
+import type { Recording } from "@/src/services/voice/recording";
+import { holdScreenAwake } from "@/src/services/screenAwake";
 
 import type { AppThunk, OpenAccount } from "../types";
+import { labelRecording, unspoolRecording } from "./unfinishedRecordings";
 
-/** Sync fetches every note in time, but the one that is wanted now can't wait its turn. */
+/** Sync fetches only the latest notes. Any other is fetched when it is wanted. */
 async function ensureOnDevice(
   account: OpenAccount,
   id: string,
@@ -28,7 +34,6 @@ export function openVoiceNote(
 ): AppThunk<Promise<string>> {
   return async (_dispatch, _getState, { account }) => {
     await ensureOnDevice(account, id, name);
-    await prepareToPlay();
     return account.storage.voices.uriOf(name);
   };
 }
@@ -44,5 +49,32 @@ export function shareVoiceNote(
       mimeType: "audio/mp4",
       bytes: await account.storage.voices.read(name),
     });
+  };
+}
+
+/** Starts a recording for an editor. It has ended once the editor has it. */
+export function recordVoiceNote(editor: Editor): AppThunk<Promise<Recording>> {
+  return async (dispatch, _getState, { account }) => {
+    const recording = await startRecording(account.storage.voices);
+    const { name } = recording;
+    const recorded = recording.ended.finally(holdScreenAwake());
+    // Should the app be killed, the next launch finds the text, and what the recording was for.
+    const prepared = Promise.allSettled([
+      editor
+        .save()
+        .then(() => dispatch(labelRecording(name, editor.state.draft))),
+      recorded,
+    ]);
+
+    async function handOver(): Promise<Take> {
+      await prepared;
+      const take = await recorded;
+      if (!isTooShort(take)) await editor.addVoice(take);
+      await dispatch(unspoolRecording(name));
+      if (isTooShort(take))
+        throw new Error("That was too short to keep. Tap Record, then speak.");
+      return take;
+    }
+    return { ...recording, ended: exclusively(name, handOver) };
   };
 }

@@ -1,68 +1,8 @@
-import { randomUUID } from "node:crypto";
 import { setImmediate as settle } from "node:timers/promises";
 
 import fc from "fast-check";
 
-import { reflectionSchema } from "../../schemas/records";
-import { draftOf, draftSchema, newDraft } from "../draft";
-import { Editor } from "../editor";
-
-const take = (byte) => ({ bytes: Uint8Array.of(byte), seconds: 3 });
-
-/** A device in memory. Its "encoder" adds 100 to a recording's one byte. */
-function aDevice() {
-  const rows = new Map();
-  const drafts = new Map();
-  const files = new Map();
-  const faults = { full: false, encoder: async () => {} };
-  async function put(map, key, value) {
-    if (faults.full) throw new Error("Full.");
-    map.set(key, value);
-  }
-  function release(voicePath) {
-    if (![...rows.values()].some((row) => row.voicePath === voicePath))
-      files.delete(voicePath);
-  }
-  const storage = {
-    userId: "member",
-    now: () => new Date(),
-    newId: randomUUID,
-    follow: (version) => version,
-    async saveReflection(base, edit) {
-      await put(rows, edit.id, reflectionSchema.parse(edit));
-      release(base?.voicePath);
-      return rows.get(edit.id);
-    },
-    async deleteReflection(id) {
-      const { voicePath } = rows.get(id);
-      rows.delete(id);
-      release(voicePath);
-    },
-    writeDraft: (draft) => put(drafts, draft.id, draftSchema.parse(draft)),
-    removeDraft: async (id) => void drafts.delete(id),
-    voices: {
-      read: async (name) => files.get(name),
-      write: (name, bytes) => put(files, name, bytes),
-      remove: async (name) => void files.delete(name),
-    },
-    toAac: (bytes) =>
-      faults.encoder().then(() => Uint8Array.of(bytes[0] + 100)),
-  };
-  /** An editor on whatever the device holds, as after a restart. */
-  function open() {
-    const [draft] = drafts.values();
-    const [row] = rows.values();
-    const start =
-      draft ?? (row ? draftOf(row) : newDraft(randomUUID(), new Date()));
-    return new Editor(storage, start, Boolean(draft));
-  }
-  const stored = () => ({
-    rows: [...rows.values()],
-    drafts: [...drafts.values()],
-    files: [...files.values()].map((bytes) => bytes[0]),
-  });
-  return { faults, open, stored };
-}
+import { aDevice, take } from "./device";
 
 const NOTHING = { rows: [], drafts: [], files: [] };
 
@@ -119,7 +59,7 @@ test("a recording outlasts a full disk, a missing encoder and a restart", async 
 });
 
 test.each([
-  ["the connection comes back", (editor) => editor.convertTake(), 101],
+  ["the connection comes back", (editor) => void editor.convertTake(), 101],
   ["another recording is made", (editor) => editor.addVoice(take(2)), 102],
 ])(
   "when %s during a conversion that then fails, it converts again",
@@ -176,7 +116,7 @@ test("after any run of edits and faults, a restart finds just what was last save
           faults.full = false;
           await settle();
           await editor.convertTake();
-          expect(await editor.save()).toBe(true);
+          expect(await editor.confirmClearing()).toBe(true);
           editor.abandon();
           editor = open();
         }
@@ -206,3 +146,58 @@ test("after any run of edits and faults, a restart finds just what was last save
     { numRuns: 500 },
   );
 });
+
+test("whatever is typed, cleared or deleted, a version from elsewhere goes only after it was shown", async () => {
+  const step = fc.oneof(
+    fc.record({ body: fc.constantFrom("", "Mine", "y".repeat(10_001)) }),
+    fc.constantFrom("save", "elsewhere", "catchUp", "remove"),
+  );
+  await fc.assert(
+    fc.asyncProperty(fc.array(step, { maxLength: 12 }), async (steps) => {
+      const { open, rows, stored } = aDevice();
+      const editor = open();
+      editor.write({ body: "First" });
+      await editor.save();
+      const unseen = new Map();
+
+      for (const [index, next] of steps.entries()) {
+        const { id } = editor.state.draft;
+        if (typeof next === "object") editor.write(next);
+        else if (next !== "elsewhere") await editor[next]();
+        else if (rows.has(id)) {
+          unseen.set(id, `Theirs ${index}`);
+          rows.set(id, { ...rows.get(id), body: unseen.get(id) });
+        }
+        if (editor.state.draft.body === unseen.get(id)) unseen.delete(id);
+
+        for (const [theirs, body] of unseen) {
+          expect(rows.get(theirs)).toMatchObject({ body });
+          if (next === "catchUp")
+            expect(stored().drafts.map((draft) => draft.id)).not.toContain(
+              theirs,
+            );
+        }
+      }
+    }),
+    { numRuns: 500 },
+  );
+});
+
+test.each([
+  ["a reflection's text", { body: "Rain" }, { body: " " }, "rows"],
+  ["a draft's text", { body: "y".repeat(10_001) }, { body: "" }, "drafts"],
+  ["a mood that is all there is", { mood: 2 }, { mood: null }, "rows"],
+])(
+  "%s outlasts being cleared until that is confirmed",
+  async (_what, writing, cleared, where) => {
+    const { open, stored } = aDevice();
+    const editor = open();
+    for (const change of [writing, cleared]) {
+      editor.write(change);
+      await editor.save();
+    }
+    expect(stored()[where]).toMatchObject([writing]);
+    await editor.confirmClearing();
+    expect(stored()).toEqual(NOTHING);
+  },
+);

@@ -1,2 +1,0 @@
-/** A browser records into memory. */
-export async function removeUnfinishedRecordings(): Promise<void> {}
