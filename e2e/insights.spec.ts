@@ -1,6 +1,7 @@
+import { aMood, aSession, several } from "../server/__tests__/support/records";
 import { dateOfDay, dayNumber, localDateOf } from "../src/lib/calendar";
 import { expect, expectAccessible, test } from "./support/fixtures";
-import { logMood } from "./support/journal";
+import { logMood, put } from "./support/journal";
 import { button, openSignedIn, tab } from "./support/pages";
 
 const fact = (page, name) => page.getByRole("listitem", { name, exact: true });
@@ -87,4 +88,70 @@ test("a check-in keeps its tags and note, and Back asks before losing the note",
   await expect
     .poll(async () => (await server.call("GET", "/moods", member)).records)
     .toMatchObject([{ mood: 3, tags: ["sleep"], note: "Woke early 🌅" }]);
+});
+
+test("a check-in outlasts a reload unfinished, and is then read, corrected and deleted", async ({
+  page,
+  server,
+  member,
+}) => {
+  const note = page.getByLabel("Note (optional)");
+  await button(page, "Rough").tap();
+  await note.fill("Long day");
+  await page.getByRole("checkbox", { name: "Work" }).tap();
+  await expectAccessible(page);
+  page.once("dialog", (dialog) => dialog.accept());
+  await page.goto(server.url);
+  await button(page, "Great").tap();
+  await expect(
+    page.getByText("unfinished: Rough, Work, “Long day”"),
+  ).toBeInViewport();
+  await expect(note).toHaveValue("");
+  await button(page, "Continue it").tap();
+  await button(page, "Save").tap();
+
+  await tab(page, "Insights").tap();
+  await button(page, /^Check-in, Rough, .*Work, Long day$/).tap();
+  await page.getByRole("radio", { name: "Good" }).tap();
+  await note.fill("Better by evening");
+  await button(page, "Save").tap();
+  await expect(note).toBeHidden();
+  await expect(page.getByText("Better by evening")).toBeInViewport();
+  await expectAccessible(page);
+
+  await button(page, /^Check-in, Good/).tap();
+  await button(page, "Delete check-in").tap();
+  await button(page, "Delete").tap();
+  await expect(fact(page, "Check-ins: 0")).toBeVisible();
+  await expect(fact(page, "Current streak: 1 day")).toBeVisible();
+  await expect
+    .poll(async () => (await server.call("GET", "/moods", member)).records)
+    .toMatchObject([{ deleted: true }]);
+});
+
+test("a long month scrolls to its first entry, with only part of it drawn", async ({
+  page,
+  server,
+}) => {
+  const member = await server.signIn();
+  const localDate = localDateOf(new Date());
+  await put(
+    server,
+    member,
+    "moods",
+    several(100, () => aMood({ localDate })),
+  );
+  await put(server, member, "sessions", [
+    aSession({ localDate, startedAt: "2026-01-01T00:00:00Z" }),
+  ]);
+  await openSignedIn(page, server, member);
+  await tab(page, "Insights").tap();
+  await fact(page, "Check-ins: 100").hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 800);
+    await expect(page.getByLabel(/^Breathing.*1 min 16 s$/)).toBeInViewport({
+      timeout: 100,
+    });
+  }).toPass({ intervals: [20] });
+  expect(await button(page, /^Check-in, /).count()).toBeLessThan(70);
 });

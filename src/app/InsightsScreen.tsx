@@ -1,68 +1,122 @@
 import { useMemo, useState, type ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
-import { ActivityIndicator } from "react-native-paper";
+import { FlatList, StyleSheet, View } from "react-native";
+import { shallowEqual } from "react-redux";
 
-import Page from "@/src/components/common/Page";
+import MutedText from "@/src/components/common/MutedText";
 import Section from "@/src/components/common/Section";
-import BadgeGrid from "@/src/components/insights/BadgeGrid";
-import Facts from "@/src/components/insights/Facts";
+import AllTime from "@/src/components/insights/AllTime";
+import CheckInRow from "@/src/components/insights/CheckInRow";
 import MonthPicker from "@/src/components/insights/MonthPicker";
 import MonthView from "@/src/components/insights/MonthView";
+import SessionRow from "@/src/components/insights/SessionRow";
+import LoadNotice from "@/src/components/shell/LoadNotice";
 import { useNow } from "@/src/hooks/useNow";
 import { useAppSelector } from "@/src/hooks/useStore";
 import { localDateOf, monthOf } from "@/src/lib/calendar";
-import { countedMinutes } from "@/src/lib/progress/activity";
-import { monthSpan } from "@/src/lib/progress/months";
-import { streakShown } from "@/src/lib/progress/streak";
-import { countOf } from "@/src/lib/words";
-import { selectMoods, selectSessions } from "@/src/store/selectors/records";
+import { dateInWords } from "@/src/lib/journal/dates";
+import { byDay, type Happening } from "@/src/lib/progress/history";
+import { monthName, monthSpan } from "@/src/lib/progress/months";
+import {
+  selectMonthMoods,
+  selectMonthSessions,
+} from "@/src/store/selectors/journal";
+import {
+  selectMonthLoadState,
+  selectTotals,
+} from "@/src/store/selectors/records";
 import { layout } from "@/src/ui/styles/layout";
+
+type Line = string | Happening;
+
+const keyOf = (line: Line): string =>
+  typeof line === "string" ? line : line.id;
+
+function renderLine({ item }: { item: Line }): ReactElement {
+  if (typeof item === "string")
+    return (
+      <MutedText
+        role="heading"
+        aria-level={3}
+        variant="labelLarge"
+        style={styles.day}
+      >
+        {dateInWords(item)}
+      </MutedText>
+    );
+  return "mood" in item ? (
+    <CheckInRow checkIn={item} />
+  ) : (
+    <SessionRow session={item} />
+  );
+}
 
 export default function InsightsScreen(): ReactElement {
   const today = localDateOf(useNow());
-  const loaded = useAppSelector((state) => state.records.loaded);
-  const streak = useAppSelector((state) => state.progress.streak);
-  const moods = useAppSelector(selectMoods);
-  const sessions = useAppSelector(selectSessions);
-  const span = useMemo(
-    () => monthSpan(today, [...moods, ...sessions]),
-    [today, moods, sessions],
-  );
-  const minutes = useMemo(() => countedMinutes(sessions), [sessions]);
-
   // Null follows the calendar into a new month.
   const [opened, setOpened] = useState<string | null>(null);
   const thisMonth = monthOf(today);
   const month = opened ?? thisMonth;
 
-  if (!loaded)
-    return (
-      <ActivityIndicator aria-label="Loading insights" style={layout.fill} />
-    );
-  return (
-    <Page>
+  const load = useAppSelector((state) => selectMonthLoadState(state, month));
+  const { firstDate, lastDate } = useAppSelector(selectTotals);
+  const moods = useAppSelector(
+    (state) => selectMonthMoods(state, month),
+    shallowEqual,
+  );
+  const sessions = useAppSelector(
+    (state) => selectMonthSessions(state, month),
+    shallowEqual,
+  );
+  const lines = useMemo(
+    () => byDay([...moods, ...sessions]),
+    [moods, sessions],
+  );
+
+  const figures = (
+    <View style={styles.figures}>
       <View style={styles.month}>
         <MonthPicker
           month={month}
-          {...span}
+          {...monthSpan(today, firstDate, lastDate)}
           onChange={(next) => setOpened(next === thisMonth ? null : next)}
         />
-        <MonthView month={month} current={month === thisMonth} />
+        {load === "ready" ? (
+          <MonthView
+            month={month}
+            current={month === thisMonth}
+            moods={moods}
+            sessions={sessions}
+          />
+        ) : (
+          <LoadNotice state={load} what="insights" />
+        )}
       </View>
-      <Section title="All time">
-        <Facts
-          facts={{
-            "Total mindful minutes": minutes,
-            "Current streak": countOf(streakShown(streak, today), "day"),
-            "Best streak": countOf(streak.best, "day"),
-          }}
-        />
-      </Section>
-      <Section title="Badges">
-        <BadgeGrid />
-      </Section>
-    </Page>
+      {load === "ready" && <AllTime today={today} />}
+      {lines.length > 0 && (
+        <Section title={`${monthName(month)}, day by day`}>
+          {moods.length > 0 && (
+            <MutedText>Tap a check-in to edit or delete it.</MutedText>
+          )}
+        </Section>
+      )}
+    </View>
+  );
+  return (
+    <FlatList
+      data={lines}
+      keyExtractor={keyOf}
+      renderItem={renderLine}
+      initialNumToRender={6}
+      windowSize={3}
+      ListHeaderComponent={figures}
+      contentContainerStyle={[layout.column, styles.page]}
+    />
   );
 }
 
-const styles = StyleSheet.create({ month: { gap: 8 } });
+const styles = StyleSheet.create({
+  page: { padding: 20, paddingTop: 8 },
+  figures: { gap: 20 },
+  month: { gap: 8 },
+  day: { paddingTop: 14, paddingBottom: 8 },
+});

@@ -1,13 +1,14 @@
 import { useNavigation } from "@react-navigation/native";
-import { useMemo, type ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
-import { useAppSelector } from "@/src/hooks/useStore";
 import { tagName } from "@/src/lib/journal/moods";
 import { hasSummary, monthlyInsight } from "@/src/lib/progress/insight";
+import { minutesByKind } from "@/src/lib/progress/minutes";
 import { dailyMoods, weekdayName } from "@/src/lib/progress/months";
+import { totalsOf } from "@/src/lib/records/totals";
 import type { MonthlyInsight } from "@/src/lib/schemas/progress";
-import { selectMoods, selectSessions } from "@/src/store/selectors/records";
+import type { MoodEntry, Session } from "@/src/lib/schemas/records";
 import { layout } from "@/src/ui/styles/layout";
 
 import Button from "../common/Button";
@@ -32,17 +33,15 @@ interface Props {
   month: string;
   /** A check-in made now would count in this month. */
   current: boolean;
+  moods: MoodEntry[];
+  sessions: Session[];
 }
 
-export default function MonthView({ month, current }: Props): ReactElement {
+function MonthView({ month, current, moods, sessions }: Props): ReactElement {
   const navigation = useNavigation();
-  const moods = useAppSelector(selectMoods);
-  const sessions = useAppSelector(selectSessions);
-  const days = useMemo(() => dailyMoods(month, moods), [month, moods]);
-  const insight = useMemo(
-    () => monthlyInsight(month, moods, sessions),
-    [month, moods, sessions],
-  );
+  const days = dailyMoods(month, moods);
+  const insight = monthlyInsight(month, moods, sessions);
+  const minutes = minutesByKind(totalsOf(sessions));
 
   return (
     <>
@@ -70,11 +69,15 @@ export default function MonthView({ month, current }: Props): ReactElement {
         facts={{
           ...summaryOf(insight),
           "Check-ins": insight.checkIns,
-          "Mindful minutes": insight.minutes,
+          "Mindful minutes": minutes.total,
+          "Breathing minutes": minutes.breathing,
+          "Listening minutes": minutes.listening,
         }}
       />
     </>
   );
 }
+
+export default memo(MonthView);
 
 const styles = StyleSheet.create({ invitation: { paddingVertical: 24 } });

@@ -38,15 +38,12 @@ export function weekdayName(weekday: number): string {
 /** The months that can be opened: this one, and all that have a record or lie between. */
 export function monthSpan(
   today: string,
-  records: readonly { localDate: string }[],
+  ...recorded: (string | null)[]
 ): { first: string; last: string } {
-  let first = today;
-  let last = today;
-  for (const { localDate } of records) {
-    if (localDate < first) first = localDate;
-    if (localDate > last) last = localDate;
-  }
-  return { first: monthOf(first), last: monthOf(last) };
+  const months = [today, ...recorded]
+    .map((date) => monthOf(date ?? today))
+    .sort();
+  return { first: months[0]!, last: months.at(-1)! };
 }
 
 export interface DailyMood {

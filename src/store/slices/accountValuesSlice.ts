@@ -12,8 +12,6 @@ import { accountClosed } from "./accountSlice";
 export const ACCOUNT_VALUES = {
   entitlement: z.nullable(entitlementSchema),
   lastSoundId: z.nullable(z.string()),
-  /** The note of a check-in that was neither saved nor discarded. */
-  checkInNote: z.string(),
   health: z.object({
     on: z.boolean(),
     /** The sessions begun here while it was on, and not yet written. */
@@ -42,7 +40,6 @@ const initialState: AccountValues & {
 } = {
   entitlement: null,
   lastSoundId: null,
-  checkInNote: "",
   health: HEALTH_OFF,
   reminder: null,
   loaded: false,

@@ -180,11 +180,9 @@ test("months step over a year's end and know their lengths", () => {
 });
 
 test("the months on offer reach every record, even one made east of here", () => {
-  expect(monthSpan(on(31), [])).toEqual({ first: MONTH, last: MONTH });
-  expect(
-    monthSpan(on(31), [
-      { localDate: "2027-04-01" },
-      { localDate: "2025-11-30" },
-    ]),
-  ).toEqual({ first: "2025-11", last: "2027-04" });
+  expect(monthSpan(on(31), null, null)).toEqual({ first: MONTH, last: MONTH });
+  expect(monthSpan(on(31), "2025-11-30", "2027-04-01")).toEqual({
+    first: "2025-11",
+    last: "2027-04",
+  });
 });

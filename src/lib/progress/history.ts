@@ -1,0 +1,39 @@
+import type { MoodEntry, Session } from "../schemas/records";
+
+export type Happening = MoodEntry | Session;
+
+export function timeOf(happening: Happening): Date {
+  return new Date(
+    "mood" in happening ? happening.createdAt : happening.startedAt,
+  );
+}
+
+/** Check-ins and sessions, newest first, with each local date ahead of its own. */
+export function byDay(
+  happenings: readonly Happening[],
+): (string | Happening)[] {
+  const sorted = happenings
+    .map((happening) => ({
+      happening,
+      day: Date.parse(happening.localDate),
+      time: timeOf(happening).getTime(),
+    }))
+    .sort((a, b) => b.day - a.day || b.time - a.time);
+  return sorted.flatMap(({ happening, day }, index) =>
+    day === sorted[index - 1]?.day
+      ? [happening]
+      : [happening.localDate, happening],
+  );
+}
+
+/** "45 s", "1 min 16 s" or "8 h 5 min". */
+export function lengthInWords(seconds: number): string {
+  const hours = Math.floor(seconds / 3600);
+  const units = {
+    h: hours,
+    min: Math.floor(seconds / 60) % 60,
+    s: hours > 0 ? 0 : seconds % 60,
+  };
+  const parts = Object.entries(units).filter(([, count]) => count > 0);
+  return parts.map(([unit, count]) => `${count} ${unit}`).join(" ") || "0 s";
+}
