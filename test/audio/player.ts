@@ -38,6 +38,8 @@ export class Player {
   /** The system paused it and will resume it, whatever JavaScript does meanwhile. */
   resumesAfter: "call" | "return" | null = null;
   private phase: "idle" | "loading" | "ready" | "ended" = "idle";
+  /** On iOS a player learns only a moment later that another has taken the lock screen. */
+  private claims = false;
   private going = false;
   private stalled = false;
   private anchor = { positionS: 0, at: 0 };
@@ -131,6 +133,10 @@ export class Player {
     for (const player of players) player.lockScreen = null;
     if (!active) return;
     this.lockScreen = { ...metadata, ...options };
+    this.claims = true;
+    queueMicrotask(() => {
+      for (const player of players) player.claims &&= !!player.lockScreen;
+    });
     remoteHandlers.count += 1;
   }
   updateLockScreenMetadata(metadata: AudioMetadata) {
@@ -139,10 +145,12 @@ export class Player {
   clearLockScreenControls() {
     this.assertLive();
     this.lockScreen = null;
+    this.claims = false;
   }
   remove() {}
   release() {
     clearTimeout(this.timer);
+    if (IOS && this.claims) this.setActiveForLockScreen(false);
     players.delete(this);
     this.assertLive = () => {
       throw new Error("Cannot use shared object that was already released");

@@ -8,9 +8,8 @@ import type { AudioMode, AudioUse } from "./types";
 type Activity = "new" | "playing" | "paused" | "interrupted";
 
 export interface LockScreenControls {
-  /** Takes the lock screen, from another player if need be. */
   show(): void;
-  hide(): void;
+  hide(forAnother: boolean): void;
 }
 
 export interface AudioHold {
@@ -86,14 +85,14 @@ async function settle(): Promise<void> {
   await changing;
 }
 
-/** It passes straight from one player to the next, so Android's service stays in the foreground. */
+/** A locked guide comes before a sound. Neither has it until it has played. */
 function assignLockScreen(): void {
   const next = [...holding("sound"), ...holding("lockedGuide")]
     .filter(({ activity }) => activity !== "new")
     .pop();
   if (next === onLockScreen) return;
-  if (next) next.controls?.show();
-  else onLockScreen?.controls?.hide();
+  onLockScreen?.controls?.hide(next !== undefined);
+  next?.controls?.show();
   onLockScreen = next;
 }
 

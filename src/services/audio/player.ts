@@ -8,7 +8,7 @@ import {
 import { APP_NAME } from "@/src/lib/product";
 
 import { holdAudio, type AudioHold } from "./owner";
-import { claimLockScreen, regainFocus } from "./quirks";
+import { claimLockScreen, leaveLockScreen, regainFocus } from "./quirks";
 import type {
   Failure,
   Player,
@@ -59,7 +59,7 @@ class PhonePlayer implements Player {
         claimLockScreen(() =>
           native.setActiveForLockScreen(true, this.metadata, options),
         ),
-      hide: () => native.clearLockScreenControls(),
+      hide: (forAnother) => leaveLockScreen(native, forAnother),
     });
     this.ready = this.hold.settled().catch(() => undefined);
   }

@@ -11,3 +11,11 @@ export function regainFocus(player: AudioPlayer): void {
 export function claimLockScreen(claim: () => void): void {
   claim();
 }
+
+/** Clearing takes the service out of the foreground, where a locked phone may not let it return. */
+export function leaveLockScreen(
+  player: AudioPlayer,
+  forAnother: boolean,
+): void {
+  if (!forAnother) player.clearLockScreenControls();
+}

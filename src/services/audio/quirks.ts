@@ -19,3 +19,11 @@ export function claimLockScreen(claim: () => void): void {
   claim();
   hasClaimed = true;
 }
+
+/** Also for another player, whose claim takes effect later: releasing this one meanwhile would undo it. */
+export function leaveLockScreen(
+  player: AudioPlayer,
+  _forAnother: boolean,
+): void {
+  player.clearLockScreenControls();
+}
