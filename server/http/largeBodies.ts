@@ -6,14 +6,21 @@ import { errorCodes, type FastifyRequest } from "fastify";
 import { createSerialQueue } from "../../src/lib/serialQueue";
 import type { Context } from "../context";
 import { openScratchFile } from "../files";
-import { createCapacity, createSerialQueues } from "../sharing";
+import { type Capacity, createCapacity, createSerialQueues } from "../sharing";
 import { voiceRoot } from "../voice/files";
 import type { Api } from "./api";
 
 /** More than any batch that the app sends. */
 const LARGE_BYTES = 768 * 1024;
 const UPLOADS_PER_MEMBER = 4;
-const WAITING_PER_ROUTE = 16;
+const UPLOADS_PER_ROUTE = 12;
+
+declare module "fastify" {
+  interface FastifyContextConfig {
+    /** How many large bodies, of all members together, may be arriving or waiting at this route. */
+    uploadsAtOnce?: number;
+  }
+}
 
 const chunkQueue = createSerialQueue();
 
@@ -46,7 +53,7 @@ async function discardSlowly(body: Readable): Promise<void> {
  */
 export function spoolLargeBodies(api: Api, { config }: Context): void {
   const takeUpload = createCapacity(UPLOADS_PER_MEMBER);
-  const joinLine = createCapacity(WAITING_PER_ROUTE);
+  const routeCapacities = new Map<string, Capacity>();
   const inTurn = createSerialQueues();
   const takeTurn = (key: string): Promise<() => void> =>
     new Promise(
@@ -65,13 +72,18 @@ export function spoolLargeBodies(api: Api, { config }: Context): void {
 
     const releases: (() => unknown)[] = [takeUpload(member.id)];
     releasesOf.set(request, releases);
+    const { url: route, uploadsAtOnce = UPLOADS_PER_ROUTE } =
+      routeOptions.config;
+    const takePlace =
+      routeCapacities.get(route) ?? createCapacity(uploadsAtOnce);
+    routeCapacities.set(route, takePlace);
+    releases.push(takePlace());
+
     const file = await openScratchFile(voiceRoot(config));
     const spooled = file.createReadStream({ start: 0 });
     releases.push(() => spooled.destroy());
     await copyTo(file, body, limit);
     releases.push(await takeTurn(member.id));
-    const route = routeOptions.url!;
-    releases.push(joinLine(route));
     releases.push(await takeTurn(route));
     return spooled;
   });

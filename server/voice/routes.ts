@@ -26,6 +26,8 @@ export function voiceRoutes(api: Api, context: Context): void {
       PATH,
       {
         bodyLimit: LIMITS.voiceBytes,
+        // On a weak connection, one takes minutes to arrive.
+        config: { uploadsAtOnce: 200 },
         schema: {
           summary: "Store a voice note",
           description:
