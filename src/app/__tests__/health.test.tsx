@@ -70,12 +70,15 @@ test("acceptance check 9: a finished 3 minute session shows as 3 mindful minutes
   expect(health.writes).toBe(1);
 });
 
-test("earlier, uncounted and sound sessions aren't written", async () => {
+test("earlier, uncounted, abandoned and sound sessions aren't written", async () => {
   const { store } = await launchSignedIn();
   await reset(80);
   expect(health.asked).toEqual([]);
   await turnOn();
   await reset(20);
+  await tap("Breathe", "tab");
+  await tap("Start");
+  await tap("End");
   await tap("Sounds", "tab");
   await tap(/^Gentle rain,/);
   await see("Saved offline");

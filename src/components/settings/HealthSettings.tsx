@@ -9,7 +9,7 @@ import { turnHealthOff, turnHealthOn } from "@/src/store/thunks/health";
 import ErrorText from "../common/ErrorText";
 import Section from "../common/Section";
 import SettingRow from "../common/SettingRow";
-import Toggle from "../common/Toggle";
+import ToggleRow from "../common/ToggleRow";
 import HealthBanner from "./HealthBanner";
 
 export default function HealthSettings(): ReactElement {
@@ -30,6 +30,7 @@ export default function HealthSettings(): ReactElement {
     return on ? `Writes mindful minutes to ${healthStore.name}` : "Off";
   }
 
+  const row = { icon: mdiHeartPulse, title: "Health sync", state: describe() };
   return (
     <Section
       title="Health"
@@ -39,19 +40,19 @@ export default function HealthSettings(): ReactElement {
           : undefined
       }
     >
-      <SettingRow icon={mdiHeartPulse} title="Health sync" state={describe()}>
-        {store && (
-          <Toggle
-            label="Health sync"
-            value={on}
-            onChange={(wanted) =>
-              void task.run(() =>
-                dispatch(wanted ? turnHealthOn(store) : turnHealthOff()),
-              )
-            }
-          />
-        )}
-      </SettingRow>
+      {store ? (
+        <ToggleRow
+          {...row}
+          value={on}
+          onChange={(wanted) =>
+            void task.run(() =>
+              dispatch(wanted ? turnHealthOn(store) : turnHealthOff()),
+            )
+          }
+        />
+      ) : (
+        <SettingRow {...row} />
+      )}
       <ErrorText>{task.error}</ErrorText>
       <HealthBanner />
     </Section>

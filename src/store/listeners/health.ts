@@ -2,10 +2,11 @@ import { isAnyOf } from "@reduxjs/toolkit";
 
 import { healthStore } from "@/src/services/health/healthStore";
 
-import { sessionBegun } from "../slices/breathingSlice";
+import { paced, sessionBegun } from "../slices/breathingSlice";
 import { accountValuesLoaded } from "../slices/accountValuesSlice";
 import { appReturned, notify } from "../slices/statusSlice";
-import { queueForHealth, syncHealth } from "../thunks/health";
+import { sessionOf } from "../thunks/breathing";
+import { queueForHealth, syncHealth, unqueueForHealth } from "../thunks/health";
 import type { Listen } from "../types";
 
 const permissionMayHaveChanged = isAnyOf(accountValuesLoaded, appReturned);
@@ -21,12 +22,22 @@ export function listenForHealth(listen: Listen): void {
   });
 
   listen({
+    actionCreator: paced,
+    async effect({ payload: pace }, { dispatch, getState }) {
+      const { setup } = getState().breathing;
+      if (setup && pace.status === "finished" && !sessionOf(setup, pace))
+        await dispatch(unqueueForHealth(setup.record.id));
+    },
+  });
+
+  listen({
     predicate: (action, { accountValues: { health }, records }, before) =>
       health.on &&
       (permissionMayHaveChanged(action) ||
         (health.due.length > 0 &&
           records.sessions !== before.records.sessions)),
-    async effect(_action, { dispatch, getState }) {
+    async effect(_action, { extra }) {
+      const { dispatch, getState } = extra.account;
       await dispatch(syncHealth()).catch(() => {
         if (getState().accountValues.health.due.length > 0)
           dispatch(

@@ -11,7 +11,7 @@ import { changeAccountValue } from "./accountValues";
 import { saveSession } from "./records";
 
 export function turnHealthOn(store: HealthStore): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { account }) => {
+  return async (dispatch) => {
     await duringOwnPrompt(store.askPermission);
     if (!(await store.isAllowed()))
       throw new Error(
@@ -40,13 +40,19 @@ export function queueForHealth(id: string): AppThunk<Promise<void>> {
   );
 }
 
+export function unqueueForHealth(id: string): AppThunk<Promise<void>> {
+  return changeAccountValue("health", (health) => ({
+    ...health,
+    due: health.due.filter((other) => other !== id),
+  }));
+}
+
 /** Checks the permission, and writes the sessions that are due and have ended. A failure leaves them due. */
 export function syncHealth(): AppThunk<Promise<void>> {
   return (dispatch, getState, { account }) =>
     exclusively("health", async () => {
       await whenNotPacing();
-      const isOn = (): boolean =>
-        !account.closed.aborted && getState().accountValues.health.on;
+      const isOn = (): boolean => getState().accountValues.health.on;
       const stop = async (
         why: AccountValues["health"]["stopped"],
       ): Promise<void> => {
@@ -64,16 +70,10 @@ export function syncHealth(): AppThunk<Promise<void>> {
           const end = new Date(start.getTime() + session.durationS * 1000);
           if ((await healthStore.write(id, start, end)) === "unsupported")
             return stop("unsupported");
-          if (account.closed.aborted) return;
           await dispatch(saveSession({ ...session, healthSynced: true }));
         }
         if (!isOn()) return;
-        await dispatch(
-          changeAccountValue("health", (health) => ({
-            ...health,
-            due: health.due.filter((other) => other !== id),
-          })),
-        );
+        await dispatch(unqueueForHealth(id));
       }
     });
 }
