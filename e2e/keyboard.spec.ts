@@ -3,6 +3,7 @@ import { entry } from "./support/journal";
 import { newEmail } from "./support/server";
 
 test.use({
+  actionTimeout: 30_000,
   hasTouch: false,
   isMobile: false,
   viewport: { width: 1280, height: 800 },
@@ -49,9 +50,27 @@ test("a new member gets through the app by keyboard, and sees where the focus is
   await press("Breathe", "tab");
   await press("5 min", "radio");
   await press(/^Box/);
+  await press("Guidance");
+  await press("Sparse", "radio");
+  await press("Keep going when locked", "switch");
+  await expect(
+    page.getByRole("switch", { name: "Keep going when locked" }),
+  ).toBeChecked();
+  await press("Close");
+  await press(/^My pace/);
+  await press(/^Buy/);
+  await write("Inhale seconds", "4,4");
   await press("Start");
+  await page
+    .getByText("Exhale", { exact: true })
+    .filter({ visible: true })
+    .waitFor();
+  await press("Guidance");
+  await press("Full", "radio");
+  await page.keyboard.press("Escape");
   await press("End");
-  await press("Check in");
+  await press("End and save");
+  await press("Okay");
   await press("Good", "radio");
   await press("Sleep", "checkbox");
   await press("Save");
@@ -71,6 +90,8 @@ test("a new member gets through the app by keyboard, and sees where the focus is
 
   await press("Settings");
   await press("Moss", "radio");
+  await press("Privacy");
+  await press("Close");
   await press("Delete account");
   await write("Type DELETE", "DELETE\n");
   await expect(page.getByText(/have been deleted/)).toBeVisible();

@@ -20,6 +20,8 @@ export default function Page({ intro, children, footer }: Props): ReactElement {
   return (
     <AboveKeyboard>
       <ScrollView
+        // So that a keyboard can scroll a page that has only text.
+        tabIndex={0}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[
           layout.column,
