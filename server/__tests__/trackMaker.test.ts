@@ -1,3 +1,4 @@
+import Sqlite from "better-sqlite3";
 import assert from "node:assert/strict";
 import { readdirSync, readFileSync, rmSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
@@ -5,12 +6,24 @@ import { describe, it } from "node:test";
 import { pathToFileURL } from "node:url";
 
 import { readSounds } from "../catalogue/soundStore";
+import { openSqlite } from "../db/sqlite";
 import { createTrackMaker } from "../synthesis/maker";
+import { RECIPES } from "../synthesis/tracks";
 import { tempFolder } from "./support/folders";
 import { serverFor } from "./support/testServer";
 
 describe("the track maker", () => {
   const server = serverFor("sqlite");
+
+  it("finds today's tracks listed in a database from the first release", async () => {
+    const file = join(tempFolder(), "database.sqlite");
+    const sample = join(__dirname, "samples", "database-1.sql");
+    new Sqlite(file).exec(readFileSync(sample, "utf8")).close();
+    const db = await openSqlite(file);
+    const keys = (await readSounds(db)).map(({ storageKey }) => storageKey);
+    await db.close();
+    assert.deepEqual(keys, [...RECIPES.keys()]);
+  });
 
   it("asks for the missing tracks, free ones first, and stops waiting when that fails", async () => {
     const { config, db } = server.context;

@@ -17,6 +17,7 @@ import {
   envelopeOf,
   loudnessOf,
   mean,
+  speakerLossOf,
 } from "./support/acoustics";
 import { startCommand } from "./support/command";
 import { decodeFlac } from "./support/flacDecoder";
@@ -95,6 +96,14 @@ describe("the built-in tracks", () => {
           samples.every((value) => Math.abs(value) < 0.9),
           id,
         );
+    }
+  });
+
+  it("carry on a phone's speaker, all but brown noise, which is low by definition", () => {
+    for (const [id, { rate, channels }] of tracks) {
+      if (id === "brown-noise") continue;
+      const loss = speakerLossOf(channels, rate);
+      assert.ok(loss <= 6, `${id} loses ${loss} dB`);
     }
   });
 

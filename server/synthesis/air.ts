@@ -30,8 +30,8 @@ export function summerNight(random: Random): Stereo {
   const mix = silence();
   addBed(
     mix,
-    filter(brownNoise(random), lowPass(700, 0.5)),
-    0.05,
+    filter(brownNoise(random), bandPass(650, 0.6)),
+    0.028,
     sway(2, 0.8, 1.1),
   );
   addBed(

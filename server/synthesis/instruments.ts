@@ -17,8 +17,8 @@ type Body = [ratio: number, gain: number, decayS: number][];
 
 const WOODEN_BAR: Body = [
   [1, 1, 0.55],
-  [4, 0.16, 0.12],
-  [9.9, 0.03, 0.04],
+  [4, 0.1, 0.1],
+  [9.9, 0.015, 0.04],
 ];
 const METAL_TUBE: Body = [
   [1, 1, 1.3],
@@ -30,10 +30,10 @@ const METAL_TUBE: Body = [
 const BOWL: Body = [
   [1, 1, 4.5],
   [1.005, 0.5, 4.5],
-  [2.71, 0.45, 3],
+  [2.71, 0.4, 3],
   [2.722, 0.25, 3],
-  [5.15, 0.16, 1.6],
-  [8.2, 0.05, 0.8],
+  [5.15, 0.08, 1.2],
+  [8.2, 0.02, 0.6],
 ];
 
 /** Gives the sound of each note, and works each out once. */
@@ -56,11 +56,13 @@ function addRoom(mix: Stereo, random: Random, level: number): void {
   addBed(mix, filter(brownNoise(random), lowPass(600)), level);
 }
 
+// A phone's speaker plays little below 450 Hz (note 69), so each piece has much of its power above that.
+
 const CHORDS = [
-  [48, 55, 64, 67, 71],
-  [45, 52, 60, 64, 71],
-  [53, 57, 60, 64, 69],
-  [43, 55, 62, 64, 69],
+  [60, 67, 71, 76, 79],
+  [57, 64, 71, 72, 76],
+  [53, 69, 72, 76, 81],
+  [55, 67, 74, 76, 81],
 ];
 const FIGURE = [0, 2, 3, 1, 4, 2, 3, 2];
 
@@ -86,13 +88,13 @@ export function softMallets(random: Random): Stereo {
 
 export function steadyDrone(random: Random): Stereo {
   const mix = silence();
-  for (const [index, note] of [45, 52, 57, 61, 64, 71, 76].entries()) {
-    const level = 0.06 / (1 + index / 2);
+  for (const [index, note] of [45, 57, 64, 69, 73, 76, 83].entries()) {
+    const level = [0.025, 0.03, 0.03, 0.05, 0.06, 0.05, 0.02][index]!;
     // Each ear's tone is a little apart from the other's, so the chord turns slowly.
     for (const channel of mix) {
       const swell = sway(
         1 + (index % 4),
-        level * (index < 3 ? 0.7 : 0.15),
+        level * (index < 3 ? 0.7 : 0.4),
         level,
         random.next(),
       );
@@ -106,7 +108,7 @@ export function steadyDrone(random: Random): Stereo {
 export function singingBowls(random: Random): Stereo {
   const mix = silence();
   const bowl = instrument(BOWL, 0.02);
-  const notes = [50, 57, 62, 55, 50, 64, 57, 55];
+  const notes = [62, 69, 74, 67, 57, 76, 69, 74];
   for (const [index, note] of notes.entries()) {
     const atS = ((index + random.between(0.05, 0.25)) * SECONDS) / notes.length;
     place(
