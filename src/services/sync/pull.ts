@@ -1,5 +1,4 @@
-import Constants from "expo-constants";
-
+import { appVersion } from "@/src/constants/version";
 import type { ChangesPage } from "@/src/lib/schemas/records";
 import type { RecordKind } from "@/src/lib/vocabulary";
 
@@ -11,8 +10,6 @@ import type { SyncLink } from "./link";
 import { mergePage } from "./mergePage";
 import { readCursor, readGaps, type Gaps } from "./pullState";
 import { requeue } from "./requeue";
-
-const thisRelease = (): string => Constants.expoConfig?.version ?? "";
 
 /** One pull's view of the stored cursor. */
 interface Bookmark {
@@ -37,7 +34,7 @@ async function applyPage<K extends RecordKind>(
     const row = ROW_SCHEMAS[kind].safeParse(unsent(record)).data;
     return row ? [row.record] : [];
   });
-  if (records.length < page.records.length) gaps.passedOverBy = thisRelease();
+  if (records.length < page.records.length) gaps.passedOverBy = appVersion();
   gaps.unfinished &&= page.more;
 
   // The cursor is written with the rows that it covers, so it can never be ahead of them.
@@ -103,7 +100,7 @@ export async function pull<K extends RecordKind>(
       hasCode(error, "cursor_unknown") ? afresh() : Promise.reject(error),
     );
     // This release may read what an earlier one passed over.
-    if (fromStart || ![null, thisRelease()].includes(gaps.passedOverBy))
+    if (fromStart || ![null, appVersion()].includes(gaps.passedOverBy))
       await pullFrom(link, table, null, bookmark);
   });
   if (gaps.passedOverBy !== null) link.events?.passedOver();

@@ -79,19 +79,8 @@ export function saveReflection(
 }
 
 /** Resolves to false, and deletes nothing, if it has changed since the member has `seen` it. */
-export function deleteReflection(seen: Reflection): AppThunk<Promise<boolean>>;
-export function deleteReflection(id: string): AppThunk<Promise<void>>;
-export function deleteReflection(
-  seen: Reflection | string,
-): AppThunk<Promise<unknown>> {
-  return save((storage) =>
-    writeReflectionDeletion(
-      storage,
-      typeof seen === "string"
-        ? (storage.tables.reflections.get(seen)!.record as Reflection)
-        : seen,
-    ),
-  );
+export function deleteReflection(seen: Reflection): AppThunk<Promise<boolean>> {
+  return save((storage) => writeReflectionDeletion(storage, seen));
 }
 
 /** Sends and fetches the records now, and resolves to whether the server's changes came. */
