@@ -10,7 +10,7 @@ export default function WelcomeScreen(): ReactElement {
     <EntryLayout
       title="Calmer in about a minute, with your eyes closed."
       words="Gentle pulses pace your breath. A private journal and quiet sounds are here when you want them."
-      reservedHeight={520}
+      reservedHeight={580}
     >
       <ClosedNotice />
       <EmailSignIn />

@@ -39,13 +39,13 @@ export default function DeleteAccountDialog({
   return (
     <Confirm
       title="Delete your account?"
-      message={`Every session, check-in, reflection and voice note of ${email} is removed from the server and from this device. This cannot be undone, so export what you want to have first.`}
+      message={`Every session, check-in, reflection and voice note of ${email} is removed from the server and from this device. This cannot be undone, so you may want a copy first.`}
       action="Delete for good"
       busy={task.busy}
       onConfirm={submit}
       onCancel={onDismiss}
     >
-      <ExportButtons exporter={exporter} />
+      <ExportButtons exporter={exporter} onlyWhole />
       <Field
         label={`Type ${WORD}`}
         value={typed}

@@ -11,36 +11,44 @@ import Button from "../common/Button";
 import ErrorText from "../common/ErrorText";
 import MutedText from "../common/MutedText";
 
+interface Props {
+  exporter: Exporter;
+  /** Offers only the export that holds everything. */
+  onlyWhole?: boolean;
+}
+
 export default function ExportButtons({
   exporter,
-}: {
-  exporter: Exporter;
-}): ReactElement {
+  onlyWhole,
+}: Props): ReactElement {
   const { running, progress, missing } = exporter;
-  const hasRecordings = useHasRecordings();
+  const offerZip = useHasRecordings();
+  const offerJson = !(offerZip && onlyWhole);
   return (
     <>
-      <Button
-        icon={mdiTrayArrowDown}
-        busy={running === "json"}
-        onPress={() => exporter.start("json")}
-      >
-        Export my data
-      </Button>
-      {hasRecordings && (
-        <>
-          <Button
-            icon={mdiFolderZipOutline}
-            busy={running === "zip"}
-            onPress={() => exporter.start("zip")}
-          >
-            Export with voice notes
-          </Button>
-          <MutedText variant="bodySmall">
-            The first is one JSON file, with no audio. The second is a ZIP of
-            that file and your recordings.
-          </MutedText>
-        </>
+      {offerJson && (
+        <Button
+          icon={mdiTrayArrowDown}
+          busy={running === "json"}
+          onPress={() => exporter.start("json")}
+        >
+          Export my data
+        </Button>
+      )}
+      {offerZip && (
+        <Button
+          icon={mdiFolderZipOutline}
+          busy={running === "zip"}
+          onPress={() => exporter.start("zip")}
+        >
+          Export with voice notes
+        </Button>
+      )}
+      {offerJson && offerZip && (
+        <MutedText variant="bodySmall">
+          The first is one JSON file, with no audio. The second is a ZIP of that
+          file and your recordings.
+        </MutedText>
       )}
       {progress && (
         <View style={layout.row}>

@@ -2,6 +2,7 @@ import { wait } from "@/src/services/wait";
 
 import type { AppThunk } from "../types";
 import { closeAccount } from "./account";
+import { stopSound } from "./sounds";
 
 const LAST_SYNC_MS = 5000;
 
@@ -12,12 +13,8 @@ const LAST_SYNC_MS = 5000;
 export function signOut({ leaveUnsent = false } = {}): AppThunk<
   Promise<number>
 > {
-  return async (
-    dispatch,
-    _getState,
-    { account: { outbox, storage, playback } },
-  ) => {
-    playback?.close();
+  return async (dispatch, _getState, { account: { outbox, storage } }) => {
+    await dispatch(stopSound());
     const confirmed = await Promise.race([
       outbox.confirmSynced(),
       wait(LAST_SYNC_MS).then(() => false),
