@@ -89,6 +89,7 @@ function connect(
     playback: null,
     liveSessionIds: new Set(),
     finishingEditors: new Set(),
+    editors: new Set(),
     closed: open.signal,
     close,
     doubtDeletion() {
