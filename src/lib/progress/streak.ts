@@ -36,10 +36,11 @@ export function mergeStreak(
   today: string,
 ): Streak {
   const stored = streaks.map((streak) => streakSoFar(streak, today));
+  const lastDate = dateOfDay(lastCountedDay(today));
   const runs = [
     ...stored,
     ...dates
-      .filter((date) => hasCome(date, today))
+      .filter((date) => date <= lastDate)
       .map((lastActiveDate) => ({ current: 1, lastActiveDate })),
   ]
     .flatMap(({ current, lastActiveDate }) => {

@@ -61,8 +61,11 @@ export function selectMonthLoadState(
 }
 
 const selectTotalsOfRows = createSelector(
-  [selectSessions, selectMoods],
-  (sessions, moods) => addTotals(totalsOf(sessions), totalsOf(moods)),
+  [
+    createSelector([selectSessions], totalsOf),
+    createSelector([selectMoods], totalsOf),
+  ],
+  (sessions, moods) => addTotals(sessions, moods),
 );
 
 /** Right as soon as any month is ready. */
