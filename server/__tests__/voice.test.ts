@@ -139,10 +139,13 @@ onEachEngine("voice notes", (engine) => {
         415,
         "not_aac",
       ]);
-    assert.deepEqual(refusal(await member.put(path, await aRecording(305))), [
-      413,
-      "voice_too_long",
-    ]);
+    for (const container of ["mp4", "adts"])
+      assert.deepEqual(
+        refusal(
+          await member.put(path, await aRecording(305, "aac", container)),
+        ),
+        [413, "voice_too_long"],
+      );
     assert.deepEqual(refusal(await member.put(`${path}?name=b2.m4a`, audio)), [
       409,
       "voice_superseded",
@@ -224,6 +227,7 @@ onEachEngine("voice notes", (engine) => {
     rmSync(voiceFolder(server.context.config, member.user.id), {
       recursive: true,
     });
+    assert.deepEqual((await member.get("/voice-notes")).body.records, []);
     assert.deepEqual(refusal(await member.get(path)), [404, "voice_missing"]);
     assert.deepEqual((await member.pull("reflections", cursor)).records, [
       { ...records[0], voiceStored: false },

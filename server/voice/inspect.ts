@@ -1,10 +1,14 @@
-import type { Input } from "mediabunny";
+import { setImmediate as letOthersRun } from "node:timers/promises";
+import type { Input, InputAudioTrack } from "mediabunny";
 
 import { LIMITS } from "../../src/lib/limits";
 import { ApiError } from "../errors";
 
 /** Encoders add frames at both ends, and recorders stop a moment late. */
 const SLACK_SECONDS = 2;
+
+/** A few milliseconds of work. Five minutes of audio have 14,000. */
+const PACKETS_AT_ONCE = 100;
 
 /** Loaded at first use, to keep it out of the server's start-up. */
 const mediabunny = () => import("mediabunny");
@@ -16,12 +20,7 @@ const notAac = (): ApiError =>
     "A voice note must be AAC audio, such as an .m4a file.",
   );
 
-async function secondsOf(input: Input): Promise<number> {
-  const [track, ...others] = await input.getTracks();
-  if (!track || others.length > 0 || (await track.getCodec()) !== "aac")
-    throw notAac();
-
-  const seconds = await track.computeDuration();
+function requireShortEnough(seconds: number): void {
   if (seconds > LIMITS.voiceSeconds + SLACK_SECONDS) {
     throw new ApiError(
       413,
@@ -29,17 +28,42 @@ async function secondsOf(input: Input): Promise<number> {
       `A voice note can last at most ${LIMITS.voiceSeconds / 60} minutes.`,
     );
   }
-  if (!(seconds > 0)) throw notAac();
-  return seconds;
+}
+
+async function onlyTrackOf(input: Input): Promise<InputAudioTrack> {
+  const [track, ...others] = await input.getTracks();
+  if (
+    !track?.isAudioTrack() ||
+    others.length > 0 ||
+    (await track.getCodec()) !== "aac"
+  )
+    throw notAac();
+  return track;
 }
 
 /** The same packets in the container that a `voicePath` promises. Nothing is encoded again. */
-async function repackaged(input: Input): Promise<Uint8Array> {
-  const { BufferTarget, Conversion, Mp4OutputFormat, Output } =
-    await mediabunny();
+async function repackaged(track: InputAudioTrack): Promise<Uint8Array> {
+  const {
+    BufferTarget,
+    EncodedAudioPacketSource,
+    EncodedPacketSink,
+    Mp4OutputFormat,
+    Output,
+  } = await mediabunny();
   const target = new BufferTarget();
   const output = new Output({ format: new Mp4OutputFormat(), target });
-  await (await Conversion.init({ input, output })).execute();
+  const copy = new EncodedAudioPacketSource("aac");
+  output.addAudioTrack(copy);
+  await output.start();
+
+  const decoderConfig = (await track.getDecoderConfig()) ?? undefined;
+  let count = 0;
+  for await (const packet of new EncodedPacketSink(track).packets()) {
+    requireShortEnough(packet.timestamp);
+    await copy.add(packet, { decoderConfig });
+    if (++count % PACKETS_AT_ONCE === 0) await letOthersRun();
+  }
+  await output.finalize();
   return new Uint8Array(target.buffer!);
 }
 
@@ -53,9 +77,15 @@ export async function acceptRecording(
     formats: [MP4, QTFF, ADTS],
   });
   try {
-    const seconds = await secondsOf(input);
+    const track = await onlyTrackOf(input);
+    // First, since a bare stream's length is known only once all of it has been read.
+    const m4a =
+      (await input.getFormat()) === ADTS ? await repackaged(track) : bytes;
+    const seconds = await track.computeDuration();
+    requireShortEnough(seconds);
+    if (!(seconds > 0)) throw notAac();
     return {
-      m4a: (await input.getFormat()) === ADTS ? await repackaged(input) : bytes,
+      m4a,
       voiceDurationS: Math.min(Math.round(seconds), LIMITS.voiceSeconds),
     };
   } catch (error) {
