@@ -9,6 +9,7 @@ import { createSounds } from "./migrations/004-sounds";
 import { addTokenExpiryAndDeletedAccounts } from "./migrations/005-closing-accounts";
 import { makeTextErasable } from "./migrations/006-erasable-text";
 import { createUsage } from "./migrations/007-usage";
+import { renameRemadeTracks } from "./migrations/008-brighter-tracks";
 import type { Engine } from "./migrations/ddl";
 
 /** Append only: a released migration is never edited, and imports no value that the app may change. */
@@ -20,6 +21,7 @@ const MIGRATIONS = {
   "005-closing-accounts": addTokenExpiryAndDeletedAccounts,
   "006-erasable-text": makeTextErasable,
   "007-usage": createUsage,
+  "008-brighter-tracks": renameRemadeTracks,
 };
 
 export async function migrate(db: Queries, engine: Engine): Promise<void> {
