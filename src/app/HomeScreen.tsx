@@ -10,8 +10,13 @@ import HealthBanner from "@/src/components/settings/HealthBanner";
 import DataBanners from "@/src/components/shell/DataBanners";
 import LastSound from "@/src/components/sounds/LastSound";
 import { useNow } from "@/src/hooks/useNow";
+import { useAppSelector } from "@/src/hooks/useStore";
 import { localDateOf } from "@/src/lib/calendar";
 import { layout } from "@/src/ui/styles/layout";
+
+import { lazyScreen } from "./navigation/lazyScreen";
+
+const StrandedOffers = lazyScreen("StrandedOffers");
 
 function greeting(hour: number): string {
   if (hour < 5 || hour >= 18) return "Good evening";
@@ -20,9 +25,11 @@ function greeting(hour: number): string {
 
 export default function HomeScreen(): ReactElement {
   const now = useNow();
+  const stranded = useAppSelector((state) => state.account.stranded.length > 0);
   return (
     <ScrollView contentContainerStyle={[layout.column, styles.page]}>
       <DataBanners />
+      {stranded && <StrandedOffers />}
       <HealthBanner />
       <View style={[layout.centred, styles.calm]}>
         <Text variant="headlineSmall" style={layout.centredText}>
