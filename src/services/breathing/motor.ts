@@ -1,4 +1,5 @@
 import type { Cue } from "@/src/lib/breathing/pacer";
+import type { Pulse } from "@/src/lib/breathing/pulses";
 import { impactFor, type HapticStrength } from "@/src/lib/breathing/strength";
 import { vibrationPattern, WIDEST_MS } from "@/src/lib/breathing/vibration";
 
@@ -19,9 +20,13 @@ export class Motor {
   private leftAt: number | null = null;
   /** The time of the last pulse that was played or handed over. */
   private doneMs = -Infinity;
-  /** The pacer's origin when the motor was given its pattern. Null while it has none. */
-  private patternOrigin: number | null = null;
-  private stale = false;
+  /** What the motor was last given, with the pacer's origin at the time. A `doubted` one is sent again. */
+  private pattern: {
+    pulses: Pulse[];
+    origin: number;
+    doubted?: boolean;
+  } | null = null;
+  private restyled = false;
 
   setAway(away: boolean): void {
     this.leftAt = away ? monotonicClock.now() : null;
@@ -29,7 +34,7 @@ export class Motor {
 
   /** The pulses have changed, so a pattern under way is wrong. */
   restyle(): void {
-    this.stale = true;
+    this.restyled = true;
   }
 
   stop(): void {
@@ -37,18 +42,24 @@ export class Motor {
   }
 
   play(cue: Cue): void {
-    const { leftAt, patternOrigin } = this;
+    const { leftAt, pattern } = this;
+    const { positionMs } = cue;
     const now = monotonicClock.now();
-    const origin = now - cue.positionMs;
+    const origin = now - positionMs;
     const byPattern =
       (leftAt !== null || this.strength === "strong") && vibrator;
-    if (
-      this.stale ||
-      !byPattern ||
-      (leftAt !== null && now - leftAt < SCREEN_OFF_MS) ||
-      Math.abs(origin - (patternOrigin ?? origin)) > STRAYED_MS
-    )
-      this.takeBack(cue.positionMs);
+    if (pattern) {
+      pattern.doubted ||=
+        !byPattern ||
+        (leftAt !== null && now - leftAt < SCREEN_OFF_MS) ||
+        Math.abs(origin - pattern.origin) > STRAYED_MS;
+      const isBuzzing = pattern.pulses.some(
+        ({ atMs }) => atMs <= positionMs && positionMs < atMs + WIDEST_MS,
+      );
+      if (this.restyled || (pattern.doubted && !isBuzzing))
+        this.takeBack(positionMs);
+    }
+    this.restyled = false;
 
     if (byPattern) this.handOver(byPattern, cue, origin);
     else if (cue.due && cue.due.atMs > this.doneMs && leftAt === null) {
@@ -58,9 +69,8 @@ export class Motor {
   }
 
   private takeBack(positionMs: number): void {
-    if (this.patternOrigin !== null) vibrator?.cancel();
-    this.patternOrigin = null;
-    this.stale = false;
+    if (this.pattern) vibrator?.cancel();
+    this.pattern = null;
     this.doneMs = Math.min(this.doneMs, positionMs);
   }
 
@@ -70,8 +80,7 @@ export class Motor {
     { due, upcoming, positionMs }: Cue,
     origin: number,
   ): void {
-    if (this.patternOrigin !== null && positionMs < this.doneMs + WIDEST_MS)
-      return;
+    if (this.pattern && positionMs < this.doneMs + WIDEST_MS) return;
     const fresh = (due ? [due, ...upcoming] : upcoming).filter(
       ({ atMs }) => atMs > this.doneMs,
     );
@@ -79,7 +88,7 @@ export class Motor {
     if (!first || first.atMs - positionMs > LEAD_MS) return;
     const pulses = fresh.filter(({ phase }) => phase === first.phase);
     this.doneMs = pulses.at(-1)!.atMs;
-    this.patternOrigin = origin;
+    this.pattern = { pulses, origin };
     motor.vibrate(vibrationPattern(pulses, positionMs));
   }
 }
