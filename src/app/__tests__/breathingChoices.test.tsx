@@ -3,7 +3,7 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 import { DAY_MS } from "@/src/lib/calendar";
 import { catalogueFetched } from "@/src/store/slices/catalogueSlice";
 import { closeAccount } from "@/src/store/thunks/account";
-import { deleteAccount } from "@/src/store/thunks/dataControls";
+import { deleteAccount } from "@/src/store/thunks/deleteAccount";
 import { disk } from "@/test/__mocks__/@react-native-async-storage/async-storage";
 import { setConnected } from "@/test/__mocks__/@react-native-community/netinfo";
 import { impacts } from "@/test/__mocks__/expo-haptics";
@@ -84,7 +84,7 @@ describe("the Breathe list", () => {
     expect(screen.queryByRole("radio", { name: "50%" })).toBeNull();
     expect(screen.getByRole("radio", { name: "100%" })).toBeChecked();
     await tap("Home", "tab");
-    await see("1 min of breathing 2-3.5-4");
+    await see("Breathe 1 min 2-3.5-4");
     await tap("Reset");
     await pass(70_000);
     expect(feltPhases().slice(0, 4)).toEqual([
@@ -229,10 +229,10 @@ test.each([
     expect(savedSessions(store)).toMatchObject([
       { ritualId: "long-exhale", durationS: 60 },
     ]);
-    await see("1 min of breathing 4-8");
+    await see("Breathe 1 min 4-8");
     await act(async () => setConnected(false));
     await act(async () => lose(store));
-    await see("1 min of breathing 4-7-8");
+    await see("Breathe 1 min 4-7-8");
   },
 );
 

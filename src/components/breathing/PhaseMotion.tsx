@@ -49,7 +49,7 @@ export default function PhaseMotion({
   const style = {
     opacity: { opacity: value },
     scale: { transform: [{ scale: value }] },
-    scaleX: { transform: [{ scaleX: value }] },
+    scaleX: { transform: [{ scaleX: value }], transformOrigin: "left" },
   }[property];
   return (
     <Animated.View testID={testID} style={style}>

@@ -54,6 +54,7 @@ export default function PhaseMotion({
       data-testid={testID}
       style={{
         display: "flex",
+        transformOrigin: property === "scaleX" ? "left" : "center",
         willChange: "transform, opacity",
         ...look(property, from),
       }}

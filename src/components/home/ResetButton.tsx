@@ -50,7 +50,7 @@ export default function ResetButton(): ReactElement {
           variant={small ? "labelMedium" : "labelLarge"}
           maxFontSizeMultiplier={1.15}
           style={[layout.centredText, { color: colors.onPrimary }]}
-        >{`1 min of breathing\n${describeBreath(breath)}`}</Text>
+        >{`Breathe 1 min\n${describeBreath(breath)}`}</Text>
       </View>
     </Pressable>
   );

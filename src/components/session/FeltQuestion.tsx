@@ -1,8 +1,10 @@
 import { useEffect, useState, type ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
 
 import { useLeadingCue } from "@/src/hooks/useLeadingCue";
 import { useAppDispatch, useAppSelector } from "@/src/hooks/useStore";
 import { deviceSettingsChanged } from "@/src/store/slices/deviceSettingsSlice";
+import { layout } from "@/src/ui/styles/layout";
 
 import Button from "../common/Button";
 import Callout from "../common/Callout";
@@ -33,13 +35,21 @@ export default function FeltQuestion({
 
   if (!open) return null;
   return (
-    <Callout message="Did you feel the pulses?">
-      <Button mode="text" onPress={() => answer(true)}>
-        Yes
-      </Button>
-      <Button mode="text" onPress={() => answer(false)}>
-        No
-      </Button>
-    </Callout>
+    <View style={layout.column}>
+      <Callout message="Did you feel the pulses?">
+        <View style={styles.answers}>
+          <Button mode="text" onPress={() => answer(true)}>
+            Yes
+          </Button>
+          <Button mode="text" onPress={() => answer(false)}>
+            No
+          </Button>
+        </View>
+      </Callout>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  answers: { flexDirection: "row", marginStart: -8 },
+});

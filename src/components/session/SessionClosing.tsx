@@ -84,10 +84,7 @@ export default function SessionClosing({
     </Panel>
   );
   return (
-    <Stage
-      top={session && <FeltQuestion onNo={onNotFelt} />}
-      controls={controls}
-    >
+    <Stage controls={controls}>
       <Emblem size={useEmblemSize(500) - 180} color={colors.primary} />
       <View
         ref={useTakesFocus()}
@@ -108,6 +105,7 @@ export default function SessionClosing({
       </MutedText>
       <StreakCount today={localDateOf(useNow())} />
       <NewBadges before={setup.badgesBefore} />
+      {session && <FeltQuestion onNo={onNotFelt} />}
     </Stage>
   );
 }
