@@ -139,19 +139,19 @@ test("a long month scrolls to its first entry, with only part of it drawn", asyn
     server,
     member,
     "moods",
-    several(100, () => aMood({ localDate })),
+    several(200, () => aMood({ localDate })),
   );
   await put(server, member, "sessions", [
     aSession({ localDate, startedAt: "2026-01-01T00:00:00Z" }),
   ]);
   await openSignedIn(page, server, member);
   await tab(page, "Insights").tap();
-  await fact(page, "Check-ins: 100").hover();
+  await fact(page, "Check-ins: 200").hover();
   await expect(async () => {
-    await page.mouse.wheel(0, 800);
+    await page.mouse.wheel(0, 1500);
     await expect(page.getByLabel(/^Breathing.*1 min 16 s$/)).toBeInViewport({
       timeout: 100,
     });
   }).toPass({ intervals: [20] });
-  expect(await button(page, /^Check-in, /).count()).toBeLessThan(70);
+  expect(await button(page, /^Check-in, /).count()).toBeLessThan(150);
 });

@@ -1,7 +1,8 @@
 import { useMemo, useState, type ReactElement } from "react";
-import { FlatList, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { shallowEqual } from "react-redux";
 
+import LongList from "@/src/components/common/LongList";
 import MutedText from "@/src/components/common/MutedText";
 import Section from "@/src/components/common/Section";
 import AllTime from "@/src/components/insights/AllTime";
@@ -28,8 +29,9 @@ import { layout } from "@/src/ui/styles/layout";
 
 type Line = string | Happening;
 
-const keyOf = (line: Line): string =>
-  typeof line === "string" ? line : line.id;
+/** A browser measures a row that has moved only if it is a new one. */
+const keyOf = (line: Line, index: number): string =>
+  `${index} ${typeof line === "string" ? line : line.id}`;
 
 function renderLine({ item }: { item: Line }): ReactElement {
   if (typeof item === "string")
@@ -68,8 +70,8 @@ export default function InsightsScreen(): ReactElement {
     shallowEqual,
   );
   const lines = useMemo(
-    () => byDay([...moods, ...sessions]),
-    [moods, sessions],
+    () => (load === "ready" ? byDay([...moods, ...sessions]) : []),
+    [load, moods, sessions],
   );
 
   const figures = (
@@ -102,12 +104,13 @@ export default function InsightsScreen(): ReactElement {
     </View>
   );
   return (
-    <FlatList
+    <LongList
       data={lines}
       keyExtractor={keyOf}
       renderItem={renderLine}
       initialNumToRender={6}
-      windowSize={3}
+      // Wide enough for the figures' height, which the list's estimates of a row's place leave out.
+      windowSize={9}
       ListHeaderComponent={figures}
       contentContainerStyle={[layout.column, styles.page]}
     />

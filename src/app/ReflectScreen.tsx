@@ -1,9 +1,10 @@
 import { mdiMagnify, mdiNotebookOutline, mdiPlus } from "@mdi/js";
 import { useNavigation } from "@react-navigation/native";
 import { useCallback, useRef, useState, type ReactElement } from "react";
-import { FlatList, Keyboard, StyleSheet, View } from "react-native";
+import { Keyboard, StyleSheet, View, type FlatList } from "react-native";
 
 import Button from "@/src/components/common/Button";
+import LongList from "@/src/components/common/LongList";
 import EmptyState from "@/src/components/reflect/EmptyState";
 import EntryRow from "@/src/components/reflect/EntryRow";
 import { NewButton, SearchField } from "@/src/components/reflect/ListControls";
@@ -79,7 +80,7 @@ export default function ReflectScreen(): ReactElement {
           <SearchField value={query} onChangeText={searchFor} />
         )}
       </View>
-      <FlatList
+      <LongList
         ref={list}
         data={found}
         renderItem={renderEntry}

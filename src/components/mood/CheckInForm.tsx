@@ -1,6 +1,7 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useEffect, useEffectEvent, useState, type ReactElement } from "react";
 import { useForm, useWatch } from "react-hook-form";
+import { View } from "react-native";
 
 import { useCheckInDrafts } from "@/src/hooks/useCheckInDrafts";
 import { useLeaveGuard } from "@/src/hooks/useLeaveGuard";
@@ -13,6 +14,7 @@ import { sameJson } from "@/src/lib/sameJson";
 import { moodFormSchema, type MoodEntry } from "@/src/lib/schemas/records";
 import { notify } from "@/src/store/slices/statusSlice";
 import { deleteMood, editMood, saveMood } from "@/src/store/thunks/records";
+import { layout } from "@/src/ui/styles/layout";
 
 import Button from "../common/Button";
 import Callout from "../common/Callout";
@@ -124,12 +126,14 @@ export default function CheckInForm({
           key={offered.id}
           message={`You left a check-in unfinished: ${checkInInWords(offered)}`}
         >
-          <Button mode="text" onPress={() => drafts.discard(offered)}>
-            Discard it
-          </Button>
-          <Button mode="text" onPress={() => resume(offered)}>
-            Continue it
-          </Button>
+          <View style={layout.row}>
+            <Button mode="text" onPress={() => drafts.discard(offered)}>
+              Discard it
+            </Button>
+            <Button mode="text" onPress={() => resume(offered)}>
+              Continue it
+            </Button>
+          </View>
         </Callout>
       ))}
       <CheckInFields control={control} />

@@ -1,7 +1,9 @@
 import type { ReactElement } from "react";
+import { View } from "react-native";
 
 import { useTask } from "@/src/hooks/useTask";
 import { openSystemSettings } from "@/src/services/systemSettings";
+import { layout } from "@/src/ui/styles/layout";
 
 import Button from "../common/Button";
 import Callout from "../common/Callout";
@@ -21,14 +23,16 @@ export default function MicrophoneRefusal({
         `Recording needs the microphone, and access is turned off. Allow it in ${where}, then tap Record again.`
       }
     >
-      {open && (
-        <Button mode="text" onPress={() => void opening.run(open)}>
-          Open settings
+      <View style={layout.row}>
+        {open && (
+          <Button mode="text" onPress={() => void opening.run(open)}>
+            Open settings
+          </Button>
+        )}
+        <Button mode="text" onPress={onDismiss}>
+          Dismiss
         </Button>
-      )}
-      <Button mode="text" onPress={onDismiss}>
-        Dismiss
-      </Button>
+      </View>
     </Callout>
   );
 }

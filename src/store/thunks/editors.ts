@@ -66,7 +66,7 @@ function loadEditor(id?: string): AppThunk<Promise<Editor>> {
 /** The one editor of a reflection or its draft, or one for a new reflection. Hand it to `closeEditor` afterwards. */
 export function openEditor(id?: string): AppThunk<Promise<Editor>> {
   return async (dispatch, _getState, { account }) => {
-    const editors = account.finishingEditors;
+    const { editors } = account;
     const inUse = (): Editor | undefined =>
       [...editors].find(
         ({ state, abandoned }) => state.draft.id === id && !abandoned,
@@ -88,7 +88,7 @@ export function closeEditor(editor: Editor): AppThunk<Promise<void>> {
     );
     await editor.convertTake();
     stopListening();
-    if (--editor.holders === 0) current.finishingEditors.delete(editor);
+    if (--editor.holders === 0) current.editors.delete(editor);
   };
 }
 
