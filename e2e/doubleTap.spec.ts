@@ -40,7 +40,7 @@ async function doubleTap(control) {
 const stored = (server, member, path) =>
   expect.poll(async () => (await server.call("GET", path, member)).records);
 
-test("a double tap on Start, End or Done is one action", async ({
+test("a double tap on Start, Pause, End or Done is one action", async ({
   page,
   server,
   member,
@@ -48,6 +48,8 @@ test("a double tap on Start, End or Done is one action", async ({
   await tab(page, "Breathe").tap();
   await doubleTap(button(page, "Start"));
   await expect(page.getByText("Hold", { exact: true })).toBeVisible();
+  await doubleTap(button(page, "Pause"));
+  await expect(button(page, "Resume")).toBeVisible();
   await doubleTap(button(page, "End"));
   await doubleTap(button(page, "End and save"));
   await doubleTap(button(page, "Done"));
@@ -102,6 +104,16 @@ test("a second tap reaches neither a dialog nor what it covered", async ({
   await doubleTap(button(page, "Delete account"));
   await doubleTap(button(page, "Cancel"));
   await expect(page.getByRole("dialog")).toBeHidden();
+});
+
+test("quick taps on a stepper all count", async ({ page, member: _ }) => {
+  await tab(page, "Breathe").tap();
+  await button(page, /^My pace/).tap();
+  await button(page, /^Buy/).tap();
+  await tapQuickly(button(page, /inhale/i).last(), 4);
+  await expect(page.getByLabel("Inhale seconds", { exact: true })).toHaveValue(
+    "4.4",
+  );
 });
 
 test("quick taps on a month's arrow all count", async ({

@@ -40,7 +40,7 @@ export default function Button({
   ref,
 }: Props): ReactElement {
   const { colors } = useTheme();
-  const press = usePress(onPress);
+  const press = usePress(label ?? children, onPress);
   const [accent, onAccent] = disabled
     ? [
         mode === "contained"

@@ -18,7 +18,7 @@ export default function IconButton({
   onPress,
 }: Props): ReactElement {
   const { colors } = useTheme();
-  const press = usePress(onPress);
+  const press = usePress(label, onPress);
   return (
     <TouchableRipple
       role="button"
