@@ -28,7 +28,7 @@ export default function Callout({
       >
         {message}
       </Text>
-      {children}
+      {children && <View style={[layout.row, styles.actions]}>{children}</View>}
     </View>
   );
 }
@@ -42,5 +42,6 @@ const styles = StyleSheet.create({
     justifyContent: "flex-end",
     rowGap: 0,
   },
+  actions: { flexShrink: 1, justifyContent: "flex-end", rowGap: 0 },
   message: { flexGrow: 1, flexShrink: 1, flexBasis: 160, paddingVertical: 8 },
 });

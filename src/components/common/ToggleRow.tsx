@@ -48,5 +48,5 @@ export default function ToggleRow({
 const styles = StyleSheet.create({
   item: { paddingVertical: 0, paddingRight: 0, borderRadius: 8 },
   row: { minHeight: TARGET, marginVertical: 0, alignItems: "center" },
-  words: { paddingEnd: 8 },
+  words: { flexBasis: 0, paddingEnd: 8 },
 });
