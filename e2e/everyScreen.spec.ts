@@ -159,6 +159,12 @@ for (const [width, height, colorScheme] of SIZES) {
         "insights",
         page.getByRole("img", { name: /Average mood by day/ }),
       );
+      const checkIn = button(page, /^Check-in, /).first();
+      await checkIn.scrollIntoViewIfNeeded();
+      await check("month-list", checkIn);
+      await checkIn.click();
+      await check("edit-check-in", button(page, "Delete check-in"));
+      await button(page, "Close").click();
       await button(page, "Settings").click();
       await check("settings", button(page, "Sign out"));
       await button(page, "Sign out").scrollIntoViewIfNeeded();

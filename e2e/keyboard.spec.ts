@@ -87,6 +87,10 @@ test("a new member gets through the app by keyboard, and sees where the focus is
   await press("Close");
   await press("Insights", "tab");
   await expect(page.getByLabel("Current streak: 1 day")).toBeVisible();
+  await press(/^Check-in, Good/);
+  await press("Great", "radio");
+  await press("Save");
+  await expect(page.getByLabel(/^Check-in, Great/)).toBeVisible();
 
   await press("Settings");
   await press("Moss", "radio");
