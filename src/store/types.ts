@@ -34,8 +34,6 @@ export interface OpenAccount extends StoreAccess {
   playback: Playback | null;
   /** The sessions that this run of the app has checkpointed, and so isn't to recover. */
   liveSessionIds: Set<string>;
-  /** Editors that are still converting a recording after their screens have gone. A reflection never has two. */
-  finishingEditors: Set<Editor>;
   /** The editors that a screen or a conversion is using. A reflection never has two. */
   editors: Set<Editor>;
   /** Aborts when the account closes. For effects beyond the store, such as a sound or a share sheet. */

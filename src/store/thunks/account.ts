@@ -88,7 +88,6 @@ function connect(
     breathing: null,
     playback: null,
     liveSessionIds: new Set(),
-    finishingEditors: new Set(),
     editors: new Set(),
     closed: open.signal,
     close,
