@@ -2,7 +2,16 @@ import type { ViewProps } from "react-native";
 
 import { DOUBLE_TAP_MS, DOUBLE_TAP_REACH } from "@/src/constants/doubleTap";
 
+const STEPS = 5;
+
 let lastTap: { x: number; y: number } | null = null;
+
+/** A busy page gets its touches late. Each step starts at a frame, so a long task uses up only one. */
+async function removeLater(patch: HTMLElement): Promise<void> {
+  for (let step = 0; step < STEPS; step++)
+    await patch.animate(null, DOUBLE_TAP_MS / STEPS).finished;
+  patch.remove();
+}
 
 /** A browser aims a click at whatever is there when the finger lifts, so a clear patch covers that place for a moment. */
 export function absorbSecondTap(): void {
@@ -20,8 +29,7 @@ export function absorbSecondTap(): void {
   for (const type of ["touchend", "mousedown"])
     patch.addEventListener(type, (event) => event.preventDefault());
   document.body.append(patch);
-  // Unlike a timer, an animation counts from the frame that shows the new controls.
-  patch.animate(null, DOUBLE_TAP_MS).onfinish = () => patch.remove();
+  void removeLater(patch);
 }
 
 export const doubleTapHandlers: ViewProps = {

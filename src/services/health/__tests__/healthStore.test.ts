@@ -1,8 +1,8 @@
 import { health } from "@/test/health";
 
 import { healthStore } from "../healthStore";
-import { healthStore as healthConnect } from "../healthStore.android";
 
+const healthConnect = require("../healthStore.android").healthStore;
 const write = (store = healthStore) =>
   store.write("id", new Date(0), new Date(60_000));
 
