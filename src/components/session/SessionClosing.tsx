@@ -36,7 +36,7 @@ interface Props {
 }
 
 function outcomeOf(session: ReturnType<typeof sessionOf>): string {
-  if (!session) return "Too short to save.";
+  if (!session) return "There was nothing to save.";
   return isCounted(session)
     ? "Saved."
     : "Saved. A minute or more counts toward your streak.";

@@ -28,12 +28,12 @@ import {
 import type { AppThunk, RootState } from "../types";
 import { checkpointSession, finishSession } from "./checkpoints";
 
-/** Null while there isn't a second to save. */
+/** Null until the first breath has begun. */
 export function sessionOf(
   { record, ritual }: SessionSetup,
   pace: Pace,
 ): Omit<Session, "userId"> | null {
-  if (pace.furthestMs < 1000) return null;
+  if (pace.furthestMs === 0) return null;
   return {
     ...record,
     kind: "breathe",
