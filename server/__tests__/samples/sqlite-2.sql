@@ -1,13 +1,14 @@
 PRAGMA foreign_keys=OFF;
 BEGIN TRANSACTION;
 CREATE TABLE IF NOT EXISTS "kysely_migration" ("name" varchar(255) not null primary key, "timestamp" varchar(255) not null);
-INSERT INTO kysely_migration VALUES('001-accounts','2027-01-06T22:09:36.997Z');
-INSERT INTO kysely_migration VALUES('002-member-data','2027-01-06T22:09:36.998Z');
-INSERT INTO kysely_migration VALUES('003-rituals','2027-01-06T22:09:37.000Z');
-INSERT INTO kysely_migration VALUES('004-sounds','2027-01-06T22:09:37.005Z');
-INSERT INTO kysely_migration VALUES('005-closing-accounts','2027-01-06T22:09:37.006Z');
-INSERT INTO kysely_migration VALUES('006-erasable-text','2027-01-06T22:09:37.007Z');
-INSERT INTO kysely_migration VALUES('007-usage','2027-01-06T22:09:37.008Z');
+INSERT INTO kysely_migration VALUES('001-accounts','2027-01-06T22:33:06.092Z');
+INSERT INTO kysely_migration VALUES('002-member-data','2027-01-06T22:33:06.098Z');
+INSERT INTO kysely_migration VALUES('003-rituals','2027-01-06T22:33:06.099Z');
+INSERT INTO kysely_migration VALUES('004-sounds','2027-01-06T22:33:06.100Z');
+INSERT INTO kysely_migration VALUES('005-closing-accounts','2027-01-06T22:33:06.103Z');
+INSERT INTO kysely_migration VALUES('006-erasable-text','2027-01-06T22:33:06.109Z');
+INSERT INTO kysely_migration VALUES('007-usage','2027-01-06T22:33:06.110Z');
+INSERT INTO kysely_migration VALUES('008-brighter-tracks','2027-01-06T22:33:06.111Z');
 CREATE TABLE IF NOT EXISTS "kysely_migration_lock" ("id" varchar(255) not null primary key, "is_locked" integer default 0 not null);
 INSERT INTO kysely_migration_lock VALUES('migration_lock',0);
 CREATE TABLE users (
@@ -18,13 +19,13 @@ CREATE TABLE users (
       reminder_time text,
       deleted_requested_at text
     );
-INSERT INTO users VALUES('e4d6035a-3949-49bc-8fa4-9e3a220d4336','member@example.com','2027-03-01T12:00:00.000Z','Europe/Paris',NULL,NULL);
+INSERT INTO users VALUES('a4cb5650-e8fe-4354-aa6e-06bf9fe0838f','member@example.com','2027-03-01T12:00:00.000Z','Europe/Paris',NULL,NULL);
 CREATE TABLE tokens (
       hash text primary key,
       user_id text references users on delete set null
     , expires_at text);
-INSERT INTO tokens VALUES('44dc21dee07978dc0586dee8018063fcfdb121476e0360e4f762b1781c1c00c2',NULL,NULL);
-INSERT INTO tokens VALUES('3832e8c4dce540c1fb0c0dcfec6d0482b6a73357ff286e86b9c6b8f626b09cc3','e4d6035a-3949-49bc-8fa4-9e3a220d4336','2027-05-30T12:00:00.000Z');
+INSERT INTO tokens VALUES('334b5963d0bbabca31e2e39c083bf4763b3114c881233e5436a225fa25d8150f',NULL,NULL);
+INSERT INTO tokens VALUES('6c6ae715cfbfd16292ebc94d9e77addf644b68ade5b49f31af9df06336c6ac7e','a4cb5650-e8fe-4354-aa6e-06bf9fe0838f','2027-05-30T12:00:00.000Z');
 CREATE TABLE sign_in_codes (
       address_hash text primary key,
       code_hash text not null,
@@ -48,7 +49,7 @@ CREATE TABLE discarded_files (
       primary key (user_id, name)
     );
 CREATE TABLE secrets (name text primary key, value text not null);
-INSERT INTO secrets VALUES('links','d-zvG3x8ybI1NLui68nU43LXA4yFkfKBPOAr975O4us');
+INSERT INTO secrets VALUES('links','EFuOa15gkcclV42vWLs6rhg4diIkMNWEdMyCrccWZTc');
 CREATE TABLE writes (
       user_id text not null references users on delete cascade,
       kind text not null,
@@ -56,25 +57,25 @@ CREATE TABLE writes (
       stamp text not null,
       primary key (user_id, kind, seq)
     );
-INSERT INTO writes VALUES('e4d6035a-3949-49bc-8fa4-9e3a220d4336','sessions',1,'e504ba19dcce');
-INSERT INTO writes VALUES('e4d6035a-3949-49bc-8fa4-9e3a220d4336','moods',1,'242c73eaf161');
-INSERT INTO writes VALUES('e4d6035a-3949-49bc-8fa4-9e3a220d4336','moods',2,'1ea9db3e8fad');
-INSERT INTO writes VALUES('e4d6035a-3949-49bc-8fa4-9e3a220d4336','reflections',2,'c100a7d978ce');
-INSERT INTO writes VALUES('e4d6035a-3949-49bc-8fa4-9e3a220d4336','reflections',3,'c2f4fa5c78c1');
+INSERT INTO writes VALUES('a4cb5650-e8fe-4354-aa6e-06bf9fe0838f','sessions',1,'e468bf5b9044');
+INSERT INTO writes VALUES('a4cb5650-e8fe-4354-aa6e-06bf9fe0838f','moods',1,'06dd0483e91d');
+INSERT INTO writes VALUES('a4cb5650-e8fe-4354-aa6e-06bf9fe0838f','moods',2,'e7ccaaf06635');
+INSERT INTO writes VALUES('a4cb5650-e8fe-4354-aa6e-06bf9fe0838f','reflections',2,'71be8bac6224');
+INSERT INTO writes VALUES('a4cb5650-e8fe-4354-aa6e-06bf9fe0838f','reflections',3,'ecd2fe413763');
 CREATE TABLE streaks (
       user_id text not null references users on delete cascade,
       best integer not null,
       runs text not null,
       primary key (user_id)
     );
-INSERT INTO streaks VALUES('e4d6035a-3949-49bc-8fa4-9e3a220d4336',2,'[]');
+INSERT INTO streaks VALUES('a4cb5650-e8fe-4354-aa6e-06bf9fe0838f',2,'[]');
 CREATE TABLE badges (
       user_id text not null references users on delete cascade,
       code text not null,
       earned_at text not null,
       primary key (user_id, code)
     );
-INSERT INTO badges VALUES('e4d6035a-3949-49bc-8fa4-9e3a220d4336','first_breath','2027-03-01T12:00:00.000Z');
+INSERT INTO badges VALUES('a4cb5650-e8fe-4354-aa6e-06bf9fe0838f','first_breath','2027-03-01T12:00:00.000Z');
 CREATE TABLE insights (
       user_id text not null references users on delete cascade,
       month text not null,
@@ -82,14 +83,14 @@ CREATE TABLE insights (
       data text not null,
       primary key (user_id, month)
     );
-INSERT INTO insights VALUES('e4d6035a-3949-49bc-8fa4-9e3a220d4336','2027-03','1ea9db3e8fad.e504ba19dcce','{"userId":"e4d6035a-3949-49bc-8fa4-9e3a220d4336","month":"2027-03","avgMood":4,"minutes":1,"topTag":"work","bestWeekday":null,"checkIns":1}');
+INSERT INTO insights VALUES('a4cb5650-e8fe-4354-aa6e-06bf9fe0838f','2027-03','e7ccaaf06635.e468bf5b9044','{"userId":"a4cb5650-e8fe-4354-aa6e-06bf9fe0838f","month":"2027-03","avgMood":4,"minutes":1,"topTag":"work","bestWeekday":null,"checkIns":1}');
 CREATE TABLE entitlements (
       user_id text not null references users on delete cascade,
       product_id text not null,
       expires_at text not null,
       primary key (user_id)
     );
-INSERT INTO entitlements VALUES('e4d6035a-3949-49bc-8fa4-9e3a220d4336','premium_monthly','2027-03-31T00:00:00.000Z');
+INSERT INTO entitlements VALUES('a4cb5650-e8fe-4354-aa6e-06bf9fe0838f','premium_monthly','2027-03-31T00:00:00.000Z');
 CREATE TABLE passkeys (
       user_id text not null references users on delete cascade,
       id text not null,
@@ -98,7 +99,7 @@ CREATE TABLE passkeys (
       created_at text not null,
       primary key (user_id, id)
     );
-INSERT INTO passkeys VALUES('e4d6035a-3949-49bc-8fa4-9e3a220d4336','W6xTnQXiPGWHPFm7b-2ljOTzbp9qyoWrVV51059u6RM','pQECAyYgASFYIIdWp-ymP--1f97Qag4fmEqIoGhPZ3vOe1zEYA8RXF3rIlggVEzdDGYNYkYec54u47ud1NFueO4B_GQIxKdubNLjbdE',1,'2027-03-01T12:00:00.000Z');
+INSERT INTO passkeys VALUES('a4cb5650-e8fe-4354-aa6e-06bf9fe0838f','GhYlWIxxucp5WR2domnGqWxOnqx19rD8ZKeNCmwafdM','pQECAyYgASFYIFyBLtEAmxd6DEpl3HUYN5EIyHzP3Ye3YGgxV7699pc0IlggqMvieJp_cS-tCw_QAOi6VYfsUj6emq8nzrG7fek0aY8',1,'2027-03-01T12:00:00.000Z');
 CREATE TABLE rituals (
       id text not null primary key check (length(id) between 1 and 64),
       name text not null check (name <> ''),
@@ -140,14 +141,14 @@ INSERT INTO sounds VALUES('ocean-waves','Ocean waves','nature',60,'ocean-waves.f
 INSERT INTO sounds VALUES('forest-stream','Forest stream','nature',60,'forest-stream.flac',1,4);
 INSERT INTO sounds VALUES('white-noise','White noise','white_noise',60,'white-noise.flac',0,5);
 INSERT INTO sounds VALUES('pink-noise','Pink noise','white_noise',60,'pink-noise.flac',1,6);
-INSERT INTO sounds VALUES('soft-mallets','Soft mallets','focus',60,'soft-mallets.flac',0,7);
-INSERT INTO sounds VALUES('steady-drone','Steady drone','focus',60,'steady-drone.flac',1,8);
-INSERT INTO sounds VALUES('singing-bowls','Singing bowls','soundscapes',60,'singing-bowls.flac',0,9);
+INSERT INTO sounds VALUES('soft-mallets','Soft mallets','focus',60,'soft-mallets-2.flac',0,7);
+INSERT INTO sounds VALUES('steady-drone','Steady drone','focus',60,'steady-drone-2.flac',1,8);
+INSERT INTO sounds VALUES('singing-bowls','Singing bowls','soundscapes',60,'singing-bowls-2.flac',0,9);
 INSERT INTO sounds VALUES('wind-chimes','Wind chimes','soundscapes',60,'wind-chimes.flac',1,10);
 INSERT INTO sounds VALUES('brown-noise','Brown noise','sleep',60,'brown-noise.flac',0,11);
-INSERT INTO sounds VALUES('summer-night','Summer night','sleep',60,'summer-night.flac',1,12);
+INSERT INTO sounds VALUES('summer-night','Summer night','sleep',60,'summer-night-2.flac',1,12);
 CREATE TABLE deleted_accounts (id_hash text not null primary key);
-INSERT INTO deleted_accounts VALUES('1c24dcc8b95b32877da1fe5ac634f65a2f9b084f1c64d8c6c0bced8c7de2fcc0');
+INSERT INTO deleted_accounts VALUES('400055842bb3ffcf2d3f06fcd2feb179213a1e93c2c4a491d188ab0624c5affc');
 CREATE TABLE records (
       user_id text not null references users on delete cascade,
       kind text not null,
@@ -162,18 +163,18 @@ CREATE TABLE records (
       data text not null,
       primary key (user_id, kind, id)
     );
-INSERT INTO records VALUES('e4d6035a-3949-49bc-8fa4-9e3a220d4336','sessions','65f1656b-64fd-457e-882d-d349304fbae3',1,'2027-03-01',1,'{"id":"65f1656b-64fd-457e-882d-d349304fbae3","userId":"e4d6035a-3949-49bc-8fa4-9e3a220d4336","ritualId":"4-7-8","soundId":null,"kind":"breathe","startedAt":"2027-03-01T08:30:00.000Z","localDate":"2027-03-01","durationS":76,"completed":true,"healthSynced":false}');
-INSERT INTO records VALUES('e4d6035a-3949-49bc-8fa4-9e3a220d4336','moods','e8352868-179a-4c03-9669-2dc7793b4ccb',1,'2027-03-01',1,'{"mood":4,"tags":["work"],"note":"Café 😀\u0000","id":"e8352868-179a-4c03-9669-2dc7793b4ccb","userId":"e4d6035a-3949-49bc-8fa4-9e3a220d4336","createdAt":"2027-03-01T08:30:00.000Z","localDate":"2027-03-01","otherNotes":["Tired."],"revision":{"phone":1}}');
-INSERT INTO records VALUES('e4d6035a-3949-49bc-8fa4-9e3a220d4336','moods','b7a59a52-d0ab-49d2-bb76-e2458a7feb27',2,'2027-02-28',0,'{"id":"b7a59a52-d0ab-49d2-bb76-e2458a7feb27","userId":"e4d6035a-3949-49bc-8fa4-9e3a220d4336","revision":{"phone":2},"deleted":true,"localDate":"2027-02-28"}');
-INSERT INTO records VALUES('e4d6035a-3949-49bc-8fa4-9e3a220d4336','reflections','fae30723-8d40-4bd5-a6e8-5c4d26427d2e',3,NULL,1,'{"title":"Morning","body":"Slept well.","mood":null,"id":"fae30723-8d40-4bd5-a6e8-5c4d26427d2e","userId":"e4d6035a-3949-49bc-8fa4-9e3a220d4336","voicePath":"a1.m4a","voiceDurationS":0,"voiceStored":true,"copyOf":null,"createdAt":"2027-03-01T08:30:00.000Z","updatedAt":"2027-03-01T08:30:00.000Z","revision":{"phone":1}}');
-INSERT INTO records VALUES('e4d6035a-3949-49bc-8fa4-9e3a220d4336','reflections','79a977d2-a7fa-42c7-b61a-24adfaff2c9f',2,NULL,0,'{"id":"79a977d2-a7fa-42c7-b61a-24adfaff2c9f","userId":"e4d6035a-3949-49bc-8fa4-9e3a220d4336","revision":{"phone":2},"deleted":true}');
+INSERT INTO records VALUES('a4cb5650-e8fe-4354-aa6e-06bf9fe0838f','sessions','450ee7dd-2bd2-4d74-9012-c563d381ea31',1,'2027-03-01',1,'{"id":"450ee7dd-2bd2-4d74-9012-c563d381ea31","userId":"a4cb5650-e8fe-4354-aa6e-06bf9fe0838f","ritualId":"4-7-8","soundId":null,"kind":"breathe","startedAt":"2027-03-01T08:30:00.000Z","localDate":"2027-03-01","durationS":76,"completed":true,"healthSynced":false}');
+INSERT INTO records VALUES('a4cb5650-e8fe-4354-aa6e-06bf9fe0838f','moods','86877168-fd3a-4e7c-9a26-162a95b1e046',1,'2027-03-01',1,'{"mood":4,"tags":["work"],"note":"Café 😀\u0000","id":"86877168-fd3a-4e7c-9a26-162a95b1e046","userId":"a4cb5650-e8fe-4354-aa6e-06bf9fe0838f","createdAt":"2027-03-01T08:30:00.000Z","localDate":"2027-03-01","otherNotes":["Tired."],"revision":{"phone":1}}');
+INSERT INTO records VALUES('a4cb5650-e8fe-4354-aa6e-06bf9fe0838f','moods','091dd0f3-e2a2-4530-9132-95cd832a2c9d',2,'2027-02-28',0,'{"id":"091dd0f3-e2a2-4530-9132-95cd832a2c9d","userId":"a4cb5650-e8fe-4354-aa6e-06bf9fe0838f","revision":{"phone":2},"deleted":true,"localDate":"2027-02-28"}');
+INSERT INTO records VALUES('a4cb5650-e8fe-4354-aa6e-06bf9fe0838f','reflections','0e4da30a-1b07-4e3c-93d2-d062de391cb6',3,NULL,1,'{"title":"Morning","body":"Slept well.","mood":null,"id":"0e4da30a-1b07-4e3c-93d2-d062de391cb6","userId":"a4cb5650-e8fe-4354-aa6e-06bf9fe0838f","voicePath":"a1.m4a","voiceDurationS":0,"voiceStored":true,"copyOf":null,"createdAt":"2027-03-01T08:30:00.000Z","updatedAt":"2027-03-01T08:30:00.000Z","revision":{"phone":1}}');
+INSERT INTO records VALUES('a4cb5650-e8fe-4354-aa6e-06bf9fe0838f','reflections','06300d2b-be67-4a85-854c-cf4b19034295',2,NULL,0,'{"id":"06300d2b-be67-4a85-854c-cf4b19034295","userId":"a4cb5650-e8fe-4354-aa6e-06bf9fe0838f","revision":{"phone":2},"deleted":true}');
 CREATE TABLE usage (
       user_id text not null primary key references users on delete cascade,
       records integer not null default 0,
       record_bytes bigint not null default 0,
       voice_bytes bigint
     );
-INSERT INTO usage VALUES('e4d6035a-3949-49bc-8fa4-9e3a220d4336',5,1121,734);
+INSERT INTO usage VALUES('a4cb5650-e8fe-4354-aa6e-06bf9fe0838f',5,1121,734);
 CREATE INDEX tokens_by_user on tokens (user_id);
 CREATE INDEX users_being_deleted on users (deleted_requested_at)
       where deleted_requested_at is not null;
