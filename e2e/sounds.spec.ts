@@ -183,6 +183,67 @@ test("a sound asks Safari to go on when locked, wakes a suspended context, and o
   await expectSound(page);
 });
 
+test("a download that gets a 503 is tried again", async ({
+  page,
+  member: _,
+}) => {
+  let downloads = 0;
+  await page.route(/\/audio\?/, (route) =>
+    route.request().resourceType() === "media" || downloads++ > 0
+      ? route.continue()
+      : route.fulfill({ status: 503 }),
+  );
+  await button(page, /^Ocean waves,/).click();
+  await expect(saved(page)).toBeVisible({ timeout: 20_000 });
+  expect(downloads).toBe(2);
+});
+
+test("a timer repeats a track with Loop off, and one that ran out overnight doesn't silence the next", async ({
+  page,
+  member: _,
+}) => {
+  await button(page, /^White noise,/).click();
+  await expect(saved(page)).toBeVisible();
+  await page.getByRole("switch", { name: "Loop" }).click();
+  await page.getByRole("radio", { name: "15 min" }).click();
+  await skipTo(page, 59);
+  await expect.poll(() => position(page)).toBeLessThan(30);
+  await expectSound(page);
+
+  await button(page, "Pause").click();
+  await button(page, "Close").click();
+  await page.evaluate(() => {
+    const { now } = Date;
+    Date.now = () => now() + 8 * 3_600_000;
+  });
+  await button(page, /^Gentle rain,/).click();
+  await expect(page.getByRole("radio", { name: "Off" })).toBeChecked();
+  await expectSound(page);
+});
+
+test("the rain gives way to a voice note's recording and playing", async ({
+  page,
+  context,
+  member: _,
+}) => {
+  await context.grantPermissions(["microphone"]);
+  const rainStops = () => expect.poll(() => level(page)).toBeLessThan(0.0001);
+  const rainFalls = () => expect.poll(() => level(page)).toBeGreaterThan(0.005);
+  await button(page, /^Gentle rain,/).click();
+  await rainFalls();
+  await button(page, "Close").click();
+  await tab(page, "Reflect").click();
+  await button(page, "New").click();
+  await button(page, "Record").click();
+  await rainStops();
+  await expect(page.getByRole("timer")).toContainText(/0:0[5-9]/);
+  await button(page, "Stop recording").click();
+  await rainFalls();
+  await button(page, "Play voice note").click();
+  await rainStops();
+  await rainFalls();
+});
+
 test("a loop has no gap at its seam", async ({ page, member: _ }) => {
   await button(page, /^White noise,/).click();
   await expect.poll(() => page.evaluate("ear.element?.src")).toMatch(/^blob:/);
@@ -260,4 +321,31 @@ test("a premium track plays after a purchase, and Close returns to the list", as
   await expectSound(page);
   await button(page, "Close").click();
   await expect(button(page, "Pink noise, 1:00 loop, Premium")).toBeVisible();
+});
+
+test("the paywall goes on when another device buys, and opens again if the server refuses a track", async ({
+  page,
+  server,
+  member,
+}) => {
+  await button(page, /^Rain on the roof,/).click();
+  await expect(button(page, "Buy")).toBeEnabled();
+  await page.request.put(`${server.url}/entitlement`, {
+    headers: { authorization: `Bearer ${member.token}` },
+    data: { productId: "premium_monthly" },
+  });
+  await expect(button(page, "Pause")).toBeVisible({ timeout: 20_000 });
+  await button(page, "Close").click();
+
+  await page.route(/\/entitlement$/, (route) =>
+    route.fulfill({ contentType: "application/json", body: "null" }),
+  );
+  await page.route(/\/url$/, (route) =>
+    route.fulfill({
+      status: 403,
+      json: { code: "premium_required", message: "This sound needs Premium." },
+    }),
+  );
+  await button(page, "Pink noise, 1:00 loop, Premium").click();
+  await expect(page.getByText("Unlock Pink noise")).toBeVisible();
 });

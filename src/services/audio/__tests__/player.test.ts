@@ -1,3 +1,5 @@
+import fc from "fast-check";
+
 import { files } from "@/test/__mocks__/expo-file-system";
 import { audioSession, IOS, othersSilenced } from "@/test/audio/mode";
 import { lockScreenPlayer, players, remoteHandlers } from "@/test/audio/player";
@@ -28,9 +30,12 @@ beforeEach(() => {
   wav.writeUInt32LE(160_000, 40);
   files.set(URI, wav);
 });
-afterEach(async () => {
+async function closeAll() {
   for (const player of opened.splice(0)) player.close();
   await pass();
+}
+afterEach(async () => {
+  await closeAll();
   jest.useRealTimers();
 });
 
@@ -277,4 +282,39 @@ test("recording is allowed only while the recorder holds the audio", async () =>
     allowsRecording: false,
     interruptionMode: "doNotMix",
   });
+});
+
+test("after any calls, however they overlap, each player does as last told and other apps are treated fairly", async () => {
+  const step = fc.record({
+    use: fc.constantFrom("sound", "voice", "mixingGuide", "lockedGuide"),
+    call: fc.constantFrom("play", "play", "pause", "seekTo", "load", "close"),
+    turns: fc.nat(6),
+  });
+  const property = fc.asyncProperty(
+    fc.array(step, { size: "medium" }),
+    async (steps) => {
+      const open = new Map();
+      for (const { use, call, turns } of steps) {
+        if (!open.has(use)) {
+          const player = createPlayer({ use }, () => {});
+          opened.push(player);
+          player.load(URI);
+          open.set(use, { player, native: [...players].at(-1), told: false });
+        }
+        const one = open.get(use);
+        one.player[call](call === "load" ? URI : 1);
+        if (call === "play" || call === "pause") one.told = call === "play";
+        if (call === "close") open.delete(use);
+        for (let left = turns; left > 0; left--) await Promise.resolve();
+      }
+      await pass();
+      for (const [use, { native, told }] of open) {
+        expect(native.playing).toBe(told);
+        if (told && use !== "mixingGuide") expect(othersSilenced()).toBe(true);
+      }
+      await closeAll();
+      expect(othersSilenced()).toBe(false);
+    },
+  );
+  await fc.assert(property.afterEach(closeAll), { numRuns: 300 });
 });
