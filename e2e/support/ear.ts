@@ -7,7 +7,7 @@ const EAR = `(() => {
 
   const { connect } = AudioNode.prototype;
   AudioNode.prototype.connect = function (to, ...rest) {
-    if (to instanceof AudioDestinationNode)
+    if (to instanceof AudioDestinationNode && this.context instanceof AudioContext)
       connect.call(this, (ear.analyser = new AnalyserNode(this.context, { fftSize: 32768 })));
     return connect.call(this, to, ...rest);
   };
