@@ -14,6 +14,7 @@ import {
 } from "@/test/app";
 
 import sample from "./samples/device-1.json";
+import settingsSample from "./samples/settings-2.json";
 import { enterPin, expectOpen, PIN } from "./support/lock";
 
 withApp();
@@ -155,4 +156,23 @@ test("what the first release stored still opens", async () => {
     },
   });
   expect(screen.queryByText(/couldn't be read/)).toBeNull();
+});
+
+test("the settings that 0.2.0 stored for a device and an account still open", async () => {
+  const { user } = await launchSignedIn();
+  await pass(100);
+  disk.rows("device").set(KEY, settingsSample.device[KEY]);
+  disk
+    .rows(`account-${user.id}`)
+    .set("breathing", settingsSample.account.breathing);
+
+  expect((await launchApp()).getState()).toMatchObject({
+    status: { unreadableSettings: false },
+    deviceSettings: {
+      themeMode: "dark",
+      palette: "Dusk",
+      askedAboutPulses: true,
+    },
+    breathingSettings: JSON.parse(settingsSample.account.breathing).value,
+  });
 });
