@@ -89,6 +89,16 @@ test("a month lists its check-ins and sessions by day, with breathing and listen
   }
 });
 
+test("a session at My pace, which is in no catalogue, is listed by that name", async () => {
+  await openInsights(
+    [aMood(on(9))],
+    [aSession({ ...on(9), ritualId: "my-pace" })],
+  );
+  await until(() =>
+    expect(rows()).toContainEqual(expect.stringMatching(/^Breathing: My pace/)),
+  );
+});
+
 test("only part of a long month is drawn", async () => {
   await openInsights(several(200, () => aMood(on(9))));
   expect(rows().length).toBeGreaterThan(0);

@@ -8,6 +8,7 @@ import { isCounted } from "@/src/lib/progress/activity";
 import { lengthInWords, timeOf } from "@/src/lib/progress/history";
 import type { Session } from "@/src/lib/schemas/records";
 import { timeInWords } from "@/src/lib/timeOfDay";
+import { selectRituals } from "@/src/store/selectors/breathing";
 import Icon from "@/src/ui/Icon";
 import { layout } from "@/src/ui/styles/layout";
 
@@ -23,9 +24,9 @@ function SessionRow({ session }: { session: Session }): ReactElement {
   const { colors } = useTheme();
   const { name, icon } = KINDS[session.kind];
   const subject = useAppSelector(
-    ({ catalogue }) =>
-      catalogue.rituals.find(({ id }) => id === session.ritualId)?.name ??
-      catalogue.sounds.find(({ id }) => id === session.soundId)?.title,
+    (state) =>
+      selectRituals(state).find(({ id }) => id === session.ritualId)?.name ??
+      state.catalogue.sounds.find(({ id }) => id === session.soundId)?.title,
   );
   const title = subject ? `${name}: ${subject}` : name;
   const details = [
