@@ -71,6 +71,7 @@ describe("the closing screen", () => {
     await finishReset();
     await see("Streak: 1 day");
     await see("New badge: First breath");
+    expect(screen.queryByText(/Badge earned/)).toBeNull();
     await tap("Good");
     await until(() =>
       expect(screen.getByRole("radio", { name: "Good" })).toBeChecked(),

@@ -48,6 +48,8 @@ export function listenForProgress(listen: Listen): void {
       };
       const badges = newBadges(state.progress.badges, practice, new Date());
       dispatch(progressLearned({ streak, badges }));
+      // A session's closing screen shows them itself.
+      if (state.breathing.setup) return;
       for (const { code } of badges)
         dispatch(notify(`Badge earned: ${BADGES[code].name}`));
     },
