@@ -110,7 +110,7 @@ for (const [width, height, colorScheme] of SIZES) {
       );
       await button(page, "Can't feel it?").click();
       await check("cant-feel-it", button(page, "Try Strong"));
-      await button(page, "Done").click();
+      await button(page, "Close").click();
       await button(page, "Screen dim").click();
       await check("dim", button(page, "Show controls"));
       await button(page, "Show controls").press("Enter");

@@ -69,7 +69,7 @@ describe("without haptics", () => {
     await tap("Try Strong");
     await pass(10_000);
     expect(feltPhases()).toEqual(["inhale 0", "exhale 1.5"]);
-    await tap("Done");
+    await tap("Close");
     expect(store.getState()).toMatchObject({
       breathing: { pace: { status: "countIn" } },
       breathingSettings: { hapticStrength: "strong" },

@@ -41,15 +41,7 @@ export default function CantFeelIt({
   }
 
   return (
-    <Dialog
-      title="If you feel no pulses"
-      onDismiss={close}
-      actions={
-        <Button mode="text" onPress={close}>
-          Done
-        </Button>
-      }
-    >
+    <Dialog sheet title="If you feel no pulses" onDismiss={close}>
       <Button mode="contained" icon={mdiVibrate} onPress={tryStrong}>
         Try Strong
       </Button>
