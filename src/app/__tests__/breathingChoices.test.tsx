@@ -16,7 +16,6 @@ import {
   signInAs,
   tap,
   type,
-  until,
   withApp,
 } from "@/test/app";
 import { feltPhases, savedSessions, setBreathing } from "@/test/breathing";

@@ -31,7 +31,7 @@ const TIMEOUTS = LOCK_TIMEOUTS.map((value) => ({
   label: `${value} min`,
 }));
 
-interface Dialog {
+interface OpenDialog {
   title: string;
   form: ReactNode;
 }
@@ -40,7 +40,7 @@ export default function LockSettings(): ReactElement {
   const dispatch = useAppDispatch();
   const settings = useAppSelector((state) => state.lock.settings);
   const task = useTask();
-  const [dialog, setDialog] = useState<Dialog | null>(null);
+  const [dialog, setDialog] = useState<OpenDialog | null>(null);
   const close = (): void => setDialog(null);
 
   function askFirst(onPassed: () => void): void {
