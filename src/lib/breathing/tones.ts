@@ -7,8 +7,8 @@ export const SAMPLES_A_MS = SAMPLE_RATE / 1000;
 
 export type ToneKind = PhaseKind | "end" | "silence";
 
-/** A G major chord, as low as a phone's speaker can carry. */
-const [G4, B4, D5, G5] = [392, 493.9, 587.3, 784];
+/** An A flat major chord, as low as a phone's speaker can carry. */
+const [ROOT, THIRD, FIFTH, OCTAVE] = [415.3, 523.3, 622.3, 830.6];
 
 /** A note's pitch and loudness at each point, from 0 to 1, of its length. */
 interface Note {
@@ -17,7 +17,7 @@ interface Note {
 }
 
 const glide = (fullness: (progress: number) => number): Note => ({
-  hz: (progress) => G4 * (D5 / G4) ** fullness(progress),
+  hz: (progress) => ROOT * (FIFTH / ROOT) ** fullness(progress),
   loudness: (progress) => 0.3 + 0.7 * fullness(progress),
 });
 const chime = (hz: number, loudness: number): Note => ({
@@ -29,10 +29,10 @@ const CHIME_MS = 900;
 /** Each tone's notes, one after another. A chime has its own length, and a glide lasts its phase. */
 const NOTES: Record<ToneKind, [Note, ms?: number][]> = {
   inhale: [[glide(breathEasing)]],
-  holdFull: [[chime(G5, 0.45), CHIME_MS]],
+  holdFull: [[chime(OCTAVE, 0.45), CHIME_MS]],
   exhale: [[glide((progress) => breathEasing(1 - progress))]],
-  holdEmpty: [[chime(G4, 0.6), CHIME_MS]],
-  end: [D5, B4, G4].map((hz) => [chime(hz, 0.7), CHIME_MS]),
+  holdEmpty: [[chime(ROOT, 0.6), CHIME_MS]],
+  end: [FIFTH, THIRD, ROOT].map((hz) => [chime(hz, 0.7), CHIME_MS]),
   silence: [],
 };
 
