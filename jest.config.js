@@ -38,5 +38,6 @@ const project = (platform, testPathIgnorePatterns) => ({
 module.exports = {
   // The pure rules need only one run.
   projects: [project("ios", []), project("android", ["<rootDir>/src/lib/"])],
-  testTimeout: 60_000,
+  // A file's first test also compiles the app.
+  testTimeout: 120_000,
 };

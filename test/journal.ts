@@ -26,14 +26,16 @@ export async function newReflection(body?) {
 /** Taps Done or Back, and waits for the editor to go. */
 export async function leaveBy(name) {
   await tap(name);
-  await until(() => expect(screen.queryByLabelText(BODY) === null).toBe(true));
+  await until(() =>
+    expect(screen.queryByLabelText(BODY)).not.toBeOnTheScreen(),
+  );
 }
 
 /** Two taps from Home. */
 export async function logMood(face) {
   await tap(face);
   await tap("Save");
-  await until(() => expect(screen.queryByText("Save") === null).toBe(true));
+  await until(() => expect(screen.queryByText("Save")).not.toBeOnTheScreen());
 }
 
 const live = (records) => records.filter(({ deleted }) => !deleted);

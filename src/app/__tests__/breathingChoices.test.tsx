@@ -80,7 +80,7 @@ describe("the Breathe list", () => {
     await tap("Breathe", "tab");
     await tap("50%", "radio");
     await tap(/^Even, 5-5/);
-    expect(screen.queryByRole("radio", { name: "50%" })).toBeNull();
+    expect(screen.queryByRole("radio", { name: "50%" })).not.toBeOnTheScreen();
     expect(screen.getByRole("radio", { name: "100%" })).toBeChecked();
     await tap("Home", "tab");
     await see("Breathe 1 min 2-3.5-4");
@@ -200,7 +200,7 @@ test("long holds for more than a few minutes get a gentle line", async () => {
   await tap("10 min", "radio");
   await see(/an even pace/);
   await tap(/^Even/);
-  expect(screen.queryByText(/an even pace/)).toBeNull();
+  expect(screen.queryByText(/an even pace/)).not.toBeOnTheScreen();
 });
 
 test.each([

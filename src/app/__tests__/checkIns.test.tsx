@@ -52,7 +52,9 @@ const expectChosen = (role, name) =>
 
 async function closeBy(...names) {
   for (const name of names) await tap(name);
-  await until(() => expect(screen.queryByLabelText(NOTE) === null).toBe(true));
+  await until(() =>
+    expect(screen.queryByLabelText(NOTE)).not.toBeOnTheScreen(),
+  );
 }
 
 test("a month lists its check-ins and sessions by day, with breathing and listening apart", async () => {
@@ -204,7 +206,7 @@ test("an unfinished check-in is offered whole, and stays out of a new one", asyn
   await tap("Continue it");
   await expectChosen("radio", "Rough");
   await expectChosen("checkbox", "Sleep");
-  expect(screen.queryByText(OFFER)).toBeNull();
+  expect(screen.queryByText(OFFER)).not.toBeOnTheScreen();
   await closeBy("Save");
   await until(async () =>
     expect((await onServer(app)).sort((a, b) => a.mood - b.mood)).toMatchObject(

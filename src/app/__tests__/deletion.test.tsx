@@ -201,11 +201,13 @@ describe("a deletion that the server doesn't answer", () => {
 
   test("takes no more writing, even after a restart, and is finished once the server answers", async () => {
     const { user } = await dropDuringDeletion("lose-reply");
-    expect(screen.queryByText(/nothing was deleted/i)).toBeNull();
+    expect(screen.queryByText(/nothing was deleted/i)).not.toBeOnTheScreen();
     await launchApp();
     await tap("Check again");
     await see(/can't be reached/);
-    expect(screen.queryByRole("tab", { name: "Reflect" })).toBeNull();
+    expect(
+      screen.queryByRole("tab", { name: "Reflect" }),
+    ).not.toBeOnTheScreen();
 
     await goOnline(true);
     await see(/have been deleted/);

@@ -107,7 +107,7 @@ describe("Export my data", () => {
     await until(() => expect(sheet.shared).toHaveLength(1));
     await leaveFor(10_000);
     await act(async () => close());
-    expect(screen.queryByText("Locked")).toBeNull();
+    expect(screen.queryByText("Locked")).not.toBeOnTheScreen();
 
     const [{ name, mimeType, bytes }] = sheet.shared;
     expect([name, mimeType]).toEqual([
@@ -173,7 +173,7 @@ describe(ZIP, () => {
     await launchSignedIn();
     await tap("Settings");
     await see(/^None yet/);
-    await until(() => expect(screen.queryByText(ZIP) === null).toBe(true));
+    await until(() => expect(screen.queryByText(ZIP)).not.toBeOnTheScreen());
   });
 
   test("holds every recording under its listed name: synced, only on the server, unsent and in a draft", async () => {

@@ -135,7 +135,7 @@ test("a revoked permission turns the toggle off, with a banner that stays until 
   await launchApp();
   await tap("Dismiss");
   await until(() =>
-    expect(screen.queryByText(/^Health sync is off/)).toBeNull(),
+    expect(screen.queryByText(/^Health sync is off/)).not.toBeOnTheScreen(),
   );
   await tap("Settings");
   await until(() => expect(toggle()).not.toBeChecked());
@@ -161,5 +161,7 @@ test("one account's choice isn't another's, and a device with no store says so",
   await launchApp();
   await tap("Settings");
   await see(/isn't available on this device$/);
-  expect(screen.queryByRole("switch", { name: "Health sync" })).toBeNull();
+  expect(
+    screen.queryByRole("switch", { name: "Health sync" }),
+  ).not.toBeOnTheScreen();
 });

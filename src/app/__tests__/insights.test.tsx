@@ -29,7 +29,9 @@ test("acceptance check 1: a new account is empty", async () => {
   await tap("Insights", "tab");
   await see("Check in a few times to see patterns.");
   expect(screen.getAllByLabelText(/not earned yet/)).toHaveLength(7);
-  expect(screen.queryByLabelText(/^(Previous|Next) month/)).toBeNull();
+  expect(
+    screen.queryByLabelText(/^(Previous|Next) month/),
+  ).not.toBeOnTheScreen();
 });
 
 test("acceptance check 3: a mood after a gap restarts the streak and keeps the best", async () => {
@@ -57,14 +59,14 @@ test("acceptance check 10: moods of 2, 4, 4 and 5 average 3.8, even offline", as
   for (const face of ["Low", "Good"]) await logMood(face);
   await tap("Insights", "tab");
   await see("Check in a few times to see patterns.");
-  expect(screen.queryByText("Average mood")).toBeNull();
+  expect(screen.queryByText("Average mood")).not.toBeOnTheScreen();
 
   await tap("Home", "tab");
   for (const face of ["Good", "Great"]) await logMood(face);
   await tap("Insights", "tab");
   await labelled("Average mood: 3.8");
   await labelled("Average mood by day, from 1 to 5. March 10: 3.8.");
-  expect(screen.queryByText(/Check in a few times/)).toBeNull();
+  expect(screen.queryByText(/Check in a few times/)).not.toBeOnTheScreen();
 });
 
 test("earlier months open, each with its own summary", async () => {
@@ -97,7 +99,7 @@ test("earlier months open, each with its own summary", async () => {
     "Mindful minutes: 2",
   ])
     await labelled(fact);
-  expect(screen.queryByLabelText("Previous month")).toBeNull();
+  expect(screen.queryByLabelText("Previous month")).not.toBeOnTheScreen();
   await tap("Next month");
   await see("February 2026");
 });
@@ -164,7 +166,9 @@ test("closing a check-in asks before its note is lost", async () => {
   expect(await valueOf(NOTE)).toBe("Long day");
   await tap("Close");
   await tap("Discard");
-  await until(() => expect(screen.queryByLabelText(NOTE) === null).toBe(true));
+  await until(() =>
+    expect(screen.queryByLabelText(NOTE)).not.toBeOnTheScreen(),
+  );
   expect(moodsOf(app)).toEqual([]);
 });
 

@@ -181,7 +181,7 @@ describe("leaving", () => {
     await goTo("background");
     expect(screen.getByTestId("away-cover")).toBeOnTheScreen();
     await goTo("active");
-    expect(screen.queryByTestId("away-cover")).toBeNull();
+    expect(screen.queryByTestId("away-cover")).not.toBeOnTheScreen();
   });
 });
 
@@ -194,12 +194,12 @@ describe("behind the lock", () => {
     await pass(8000);
     await leaveFor(1000);
     await expectLocked();
-    expect(screen.queryByRole("button", { name: "End" })).toBeNull();
+    expect(screen.queryByRole("button", { name: "End" })).not.toBeOnTheScreen();
     await see("Your session is paused.");
     await act(async () => store.dispatch(notify("Something private")));
     expect(
       screen.queryByText("Something private", { includeHiddenElements: true }),
-    ).toBeNull();
+    ).not.toBeOnTheScreen();
 
     // The system asks the newest listener first.
     expect(listening.mock.lastCall![1](undefined as never)).toBe(true);
@@ -243,7 +243,7 @@ describe("behind the lock", () => {
       screen.queryByText("Delete your account?", {
         includeHiddenElements: true,
       }),
-    ).toBeNull();
+    ).not.toBeOnTheScreen();
     await enterPin(PIN);
     await until(() =>
       expect(screen.getByLabelText("Type DELETE")).toHaveDisplayValue("DEL"),

@@ -108,7 +108,7 @@ describe("Lock setup", () => {
       sensor.level = SecurityLevel[level];
       await firstSignIn();
       await type("New PIN", PIN);
-      expect(screen.queryByText("Use biometrics")).toBeNull();
+      expect(screen.queryByText("Use biometrics")).not.toBeOnTheScreen();
     },
   );
 });
@@ -169,7 +169,7 @@ describe("biometrics", () => {
     await see(/biometrics have changed/);
     await launchApp();
     await expectLocked();
-    expect(screen.queryByText("Use biometrics")).toBeNull();
+    expect(screen.queryByText("Use biometrics")).not.toBeOnTheScreen();
 
     await enterPin(PIN);
     await tap("Settings");
@@ -199,7 +199,7 @@ describe("in Settings", () => {
     await see("Locks after 5 minutes away");
 
     await tap("Change PIN");
-    expect(screen.queryByLabelText("New PIN")).toBeNull();
+    expect(screen.queryByLabelText("New PIN")).not.toBeOnTheScreen();
     await enterPin(PIN, "Continue");
     await choosePin("99887", "99887", "Save PIN");
     await see("Your PIN is changed.");

@@ -107,7 +107,7 @@ onAndroid(
     await see("Export and deletion");
     await tap("Close");
     await open("https://example.com/privacy");
-    expect(screen.queryByText("Export and deletion")).toBeNull();
+    expect(screen.queryByText("Export and deletion")).not.toBeOnTheScreen();
     await open(PRIVACY.url);
     await see("Export and deletion");
   },

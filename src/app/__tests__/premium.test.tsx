@@ -96,7 +96,7 @@ test("a slow purchase shows as busy, and starts nothing once the paywall is clos
   await pass(SLOW_MS);
   await see("Premium is unlocked.");
   expect(store.getState().breathing.setup).toBeNull();
-  expect(screen.queryByRole("button", { name: LOCKED })).toBeNull();
+  expect(screen.queryByRole("button", { name: LOCKED })).not.toBeOnTheScreen();
 });
 
 test("a plan that isn't offered is refused", async () => {

@@ -46,7 +46,7 @@ test("an untouched editor shows the new version, and drops a question about the 
   await editElsewhere({ voicePath: "a1.m4a", voiceDurationS: 12 });
   await expectBody("Theirs");
   await see("0:12");
-  expect(screen.queryByText("Delete this reflection?")).toBeNull();
+  expect(screen.queryByText("Delete this reflection?")).not.toBeOnTheScreen();
 
   await type(BODY, "Theirs, and mine");
   await leaveBy("Done");
@@ -133,7 +133,7 @@ test("the copy of an offline edit is marked and told of, until its original goes
   await tap("Delete reflection");
   await leaveBy("Delete");
   await labelled(entry("Morning"));
-  expect(screen.queryByLabelText(COPY)).toBeNull();
+  expect(screen.queryByLabelText(COPY)).not.toBeOnTheScreen();
 });
 
 test.each(["before", "after"])(

@@ -69,7 +69,7 @@ test("a search finds words in any order from the top, and gives way to a new ref
 test("a synced row says so only in its name", async () => {
   await launchWith([aReflection()]);
   await labelled(entry("Morning", "Synced"));
-  expect(screen.queryByText("Synced")).toBeNull();
+  expect(screen.queryByText("Synced")).not.toBeOnTheScreen();
 });
 
 test("opening Reflect and pulling it bring what another device wrote", async () => {
@@ -114,14 +114,16 @@ test.each([
       screen.queryByText(
         /Your first reflection|Check in a few times|Current streak/,
       ),
-    ).toBeNull();
+    ).not.toBeOnTheScreen();
     if (name === "Reflect") await seeButton("New");
 
     await standIn.fault({ mode: "none" });
     await tap("Retry");
     await labelled(loaded);
     await until(() =>
-      expect(screen.queryByText(/couldn't be loaded yet/) === null).toBe(true),
+      expect(
+        screen.queryByText(/couldn't be loaded yet/),
+      ).not.toBeOnTheScreen(),
     );
   },
 );

@@ -100,7 +100,9 @@ test("a refusal is explained, and the reminder starts once the system allows it"
   await act(async () => setAppState("active"));
   await scheduledAre([20, 0]);
   await until(() =>
-    expect(screen.queryByText(/notifications aren't allowed/)).toBeNull(),
+    expect(
+      screen.queryByText(/notifications aren't allowed/),
+    ).not.toBeOnTheScreen(),
   );
 });
 

@@ -154,7 +154,9 @@ test.each(["Done", "Keep going", "Good"])(
     await see("4 breaths, 1:16");
     await tap(name);
     await tap("Don't save");
-    await until(() => expect(screen.queryByText("4 breaths, 1:16")).toBeNull());
+    await until(() =>
+      expect(screen.queryByText("4 breaths, 1:16")).not.toBeOnTheScreen(),
+    );
     expect(savedSessions(store)).toEqual([]);
   },
 );

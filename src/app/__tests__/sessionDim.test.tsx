@@ -34,12 +34,12 @@ test("Screen dim is black with nothing moving, and a stray touch does nothing", 
   await dim();
   expect(cover()).toHaveStyle({ backgroundColor: "#000000" });
   expect(screen.getByText("Press and hold to show controls")).toBeOnTheScreen();
-  expect(screen.queryByTestId("breath")).toBeNull();
-  expect(screen.queryByRole("timer")).toBeNull();
+  expect(screen.queryByTestId("breath")).not.toBeOnTheScreen();
+  expect(screen.queryByRole("timer")).not.toBeOnTheScreen();
   await act(async () =>
     fireEvent.press(cover(), { nativeEvent: { pageX: 1, pageY: 1 } }),
   );
-  expect(screen.queryByRole("button", { name: "End" })).toBeNull();
+  expect(screen.queryByRole("button", { name: "End" })).not.toBeOnTheScreen();
 });
 
 test.each(["longPress", "accessibilityAction"])(
@@ -68,7 +68,7 @@ test.each([
     await pass(10);
     expect(cover()).toHaveStyle({ backgroundColor: "#000000" });
     expect(cover()).toHaveTextContent(new RegExp(news));
-    expect(screen.queryByText(/Badge/)).toBeNull();
+    expect(screen.queryByText(/Badge/)).not.toBeOnTheScreen();
     expect(wakeLocks.size).toBe(0);
     await act(async () => fireEvent(cover(), "longPress"));
     expect(display).toEqual({ system: 0.7, window: null });
@@ -147,7 +147,7 @@ test("For sleep starts dimmed, fades its cues, and ends with no pattern, chime o
   expect(savedSessions(store)).toMatchObject([{ completed: true }]);
   await act(async () => fireEvent(cover(), "longPress"));
   await see("4 breaths, 1:16");
-  expect(screen.queryByText("How do you feel now?")).toBeNull();
+  expect(screen.queryByText("How do you feel now?")).not.toBeOnTheScreen();
 });
 
 test("Reset ignores For sleep", async () => {

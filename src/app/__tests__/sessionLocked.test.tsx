@@ -355,7 +355,7 @@ test("behind the app lock it goes on and can be paused without the PIN, and neit
   await pass(30_000);
   await unlockPhone();
   await see("Locked");
-  expect(screen.queryByText(/Unwind|left$/)).toBeNull();
+  expect(screen.queryByText(/Unwind|left$/)).not.toBeOnTheScreen();
   expect(guide().lockScreen).toEqual({
     title: "Breathing",
     artist: "Stress Relief Mindfulness",

@@ -48,7 +48,7 @@ describe("without haptics", () => {
     await launchSignedIn();
     await tap("Reset");
     await pass(12_000);
-    expect(screen.queryByText(/Follow the circle/)).toBeNull();
+    expect(screen.queryByText(/Follow the circle/)).not.toBeOnTheScreen();
     expect(players.size).toBe(0);
     await tap("Can't feel it?");
     await see(/System Haptics/);

@@ -34,7 +34,7 @@ test("a member's first three sessions caption two breaths, and only then say to 
       await pass(ms);
       expect(screen.getByText(instruction)).toBeOnTheScreen();
       expect(screen.getByText(pulses)).toBeOnTheScreen();
-      expect(screen.queryByText(CLOSE_EYES)).toBeNull();
+      expect(screen.queryByText(CLOSE_EYES)).not.toBeOnTheScreen();
     }
     await pass(8000);
     expect(screen.getByText(CLOSE_EYES)).toBeOnTheScreen();
@@ -53,7 +53,7 @@ test.each([
   const { store } = await launchSignedIn();
   await arrange(store);
   await tap("Reset");
-  expect(screen.queryByText(/^Pulses/)).toBeNull();
+  expect(screen.queryByText(/^Pulses/)).not.toBeOnTheScreen();
   await pass(40_000);
   await see("Breathe with the circle.");
   await setBreathing(store, { tones: true });
@@ -71,7 +71,7 @@ describe("the closing screen", () => {
     await finishReset();
     await see("Streak: 1 day");
     await see("New badge: First breath");
-    expect(screen.queryByText(/Badge earned/)).toBeNull();
+    expect(screen.queryByText(/Badge earned/)).not.toBeOnTheScreen();
     await tap("Good");
     await until(() =>
       expect(screen.getByRole("radio", { name: "Good" })).toBeChecked(),
@@ -89,7 +89,7 @@ describe("the closing screen", () => {
       { durationS: 76 },
       { durationS: 76 },
     ]);
-    expect(screen.queryByText(/New badge/)).toBeNull();
+    expect(screen.queryByText(/New badge/)).not.toBeOnTheScreen();
   });
 
   test("asks once on a device whether the pulses were felt, and No leads to help", async () => {
@@ -102,6 +102,8 @@ describe("the closing screen", () => {
     await launchSignedIn();
     await finishReset();
     await seeButton("Done");
-    expect(screen.queryByText("Did you feel the pulses?")).toBeNull();
+    expect(
+      screen.queryByText("Did you feel the pulses?"),
+    ).not.toBeOnTheScreen();
   });
 });

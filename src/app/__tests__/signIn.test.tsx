@@ -148,7 +148,7 @@ describe("the code", () => {
     await launchApp();
     await seeButton("Send code");
     await pass(100);
-    expect(screen.queryByLabelText("Code")).toBeNull();
+    expect(screen.queryByLabelText("Code")).not.toBeOnTheScreen();
   });
 
   test("can be typed when the reply to Send code was lost", async () => {
@@ -196,7 +196,7 @@ test("with a small phone's keyboard open, the form ends at the keyboard, and its
       });
   });
   expect(page.children[0]).toHaveStyle({ paddingBottom: keyboard });
-  expect(screen.queryByText(/^Gentle pulses/)).toBeNull();
+  expect(screen.queryByText(/^Gentle pulses/)).not.toBeOnTheScreen();
 
   await act(async () => DeviceEventEmitter.emit("keyboardDidHide", {}));
   await see(/^Gentle pulses/);
@@ -248,9 +248,9 @@ describe("passkeys", () => {
     await tap("Settings");
     await tap("Retry listing passkeys");
     await see(/^None yet/);
-    expect(screen.queryByText("Add a passkey")).toBeNull();
+    expect(screen.queryByText("Add a passkey")).not.toBeOnTheScreen();
     await tap("Sign out");
     await see(/Calmer in about a minute/);
-    expect(screen.queryByText("Use a passkey")).toBeNull();
+    expect(screen.queryByText("Use a passkey")).not.toBeOnTheScreen();
   });
 });

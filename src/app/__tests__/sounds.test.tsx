@@ -80,7 +80,7 @@ test("it streams before the download ends, then goes on from the file at the sam
     interruptionMode: "doNotMix",
   });
   await pass(20_000);
-  expect(screen.queryByText(/Saved offline/)).toBeNull();
+  expect(screen.queryByText(/Saved offline/)).not.toBeOnTheScreen();
   release();
   await sounding(/^file:/);
   await until(

@@ -42,6 +42,8 @@ test("a track that can't be fetched gives a notice, and the rain and its timer g
   await playRain();
   await tap("15 min", "radio");
   await tap("Close");
+  // The list refreshes on return, and that reply would show the server to be there.
+  await pass(2000);
   await standIn.fault({ mode: "lose-reply", path: "/sounds" });
   await tap(/^Ocean waves,/);
   await see(/^The server can't be reached/);
@@ -63,7 +65,7 @@ test("the labels stay true when only the rituals fail", async () => {
   await tap("Sounds", "tab");
   await seeButton("Ocean waves, 1:00 loop");
   await pass(3000);
-  expect(screen.queryByText(/Available when online/)).toBeNull();
+  expect(screen.queryByText(/Available when online/)).not.toBeOnTheScreen();
 });
 
 test("of two quick choices the later plays, even if the earlier is answered last", async () => {
@@ -100,7 +102,7 @@ test("an expired link is renewed at the same place, without a word", async () =>
   await sounding(/^http/);
   expect(lockScreenPlayer().uri).not.toBe(expired);
   expect(lockScreenPlayer().currentTime).toEqual(about(30));
-  expect(screen.queryByText(TRYING)).toBeNull();
+  expect(screen.queryByText(TRYING)).not.toBeOnTheScreen();
 });
 
 test("a stream that hangs from the start says so, and then recovers", async () => {

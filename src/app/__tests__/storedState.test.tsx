@@ -155,7 +155,7 @@ test("what the first release stored still opens", async () => {
       ],
     },
   });
-  expect(screen.queryByText(/couldn't be read/)).toBeNull();
+  expect(screen.queryByText(/couldn't be read/)).not.toBeOnTheScreen();
 });
 
 test("the settings that 0.2.0 stored for a device and an account still open", async () => {

@@ -46,7 +46,7 @@ test("a new device claims no streak of 0 while the server fails, and keeps tryin
   await launchSignedIn(member);
   await pass(14_000);
   await see("Your streak didn't load");
-  expect(screen.queryByText(/^Streak/)).toBeNull();
+  expect(screen.queryByText(/^Streak/)).not.toBeOnTheScreen();
 
   await standIn.fault({ mode: "none" });
   await pass(8000);
@@ -143,5 +143,5 @@ test("the member is told why the server refuses an entry, until it takes it", as
   await standIn.fault({ mode: "none" });
   await tap("Retry sync");
   await synced(store);
-  expect(screen.queryByText(/account is full/)).toBeNull();
+  expect(screen.queryByText(/account is full/)).not.toBeOnTheScreen();
 });

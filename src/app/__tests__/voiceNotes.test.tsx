@@ -97,7 +97,9 @@ test("the microphone is asked for at the first Record, and a refusal leads to se
   microphone.permission = true;
   await recordFor(2);
   await see("Recording 0:02 of 5:00");
-  expect(screen.queryByText(/Recording needs the microphone/)).toBeNull();
+  expect(
+    screen.queryByText(/Recording needs the microphone/),
+  ).not.toBeOnTheScreen();
   await leaveBy("Done");
 });
 

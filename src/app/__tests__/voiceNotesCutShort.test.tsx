@@ -74,7 +74,7 @@ test.each([
     );
 
     await launchSignedIn(app);
-    expect(screen.queryByText(TOLD)).toBeNull();
+    expect(screen.queryByText(TOLD)).not.toBeOnTheScreen();
   },
 );
 

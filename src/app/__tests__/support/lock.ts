@@ -37,11 +37,11 @@ export async function forgetPin() {
 export const expectLocked = () =>
   until(() => {
     expect(screen.getByText("Locked")).toBeOnTheScreen();
-    expect(screen.queryByText(/^Streak/)).toBeNull();
+    expect(screen.queryByText(/^Streak/)).not.toBeOnTheScreen();
   });
 
 export const expectOpen = () =>
   until(() => {
-    expect(screen.queryByText("Locked")).toBeNull();
+    expect(screen.queryByText("Locked")).not.toBeOnTheScreen();
     expect(screen.getByText(/^Streak/)).toBeOnTheScreen();
   });
