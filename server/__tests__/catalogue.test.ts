@@ -8,7 +8,8 @@ import { before, it } from "node:test";
 
 import { DEFAULT_RITUAL } from "../../src/lib/breathing/defaultRitual";
 import {
-  describePattern,
+  breathOf,
+  describeBreath,
   isValidPattern,
 } from "../../src/lib/breathing/pattern";
 import { ritualSchema, soundSchema } from "../../src/lib/schemas/catalogue";
@@ -40,7 +41,7 @@ onEachEngine("the catalogue", (engine) => {
     assert.deepEqual(
       rituals.map((ritual) => [
         ritual.id,
-        describePattern(ritual),
+        describeBreath(breathOf(ritual)),
         ritual.premium,
       ]),
       [
@@ -179,7 +180,10 @@ onEachEngine("the catalogue", (engine) => {
     });
 
     await inConsole(addRitual + addSound);
-    assert.equal(describePattern(await find("/rituals", "triangle")), "4-4-4");
+    assert.equal(
+      describeBreath(breathOf(await find("/rituals", "triangle"))),
+      "4-4-4",
+    );
     const missing = await premium.get("/sounds/harbour/url");
     assert.deepEqual(refusal(missing), [404, "sound_missing"]);
     assert.match(missing.body.message, /Harbour at dawn/);

@@ -170,7 +170,7 @@ onEachEngine("requests and faults", (engine) => {
       "/moods"
     ];
     const recordOf = ({ content }) =>
-      content["application/json"].schema.properties.records.items;
+      content["application/json"].schema.properties.records.items.oneOf[0];
     for (const part of [put.requestBody, get.responses[200]])
       assert.equal(recordOf(part).properties.mood.maximum, 5);
     assert.deepEqual(put.security, [{ token: [] }]);
