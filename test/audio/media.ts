@@ -3,7 +3,7 @@ import axios from "axios";
 import { files } from "../__mocks__/expo-file-system";
 
 /** The stand-in's tracks are tiny, so this is how long one is taken to last. */
-export const TRACK_S = 60;
+const TRACK_S = 60;
 
 const ADTS_RATES = [96, 88.2, 64, 48, 44.1, 32, 24, 22.05, 16, 12, 11.025, 8];
 

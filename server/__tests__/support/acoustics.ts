@@ -2,7 +2,7 @@ export const decibels = (power) => 10 * Math.log10(power);
 export const mean = (values) =>
   values.reduce((sum, value) => sum + value, 0) / values.length;
 
-export function powerOf(samples) {
+function powerOf(samples) {
   let sum = 0;
   for (let i = 0; i < samples.length; i++) sum += samples[i] * samples[i];
   return sum / samples.length;

@@ -5,7 +5,7 @@ import { renderTone, SAMPLE_RATE, SAMPLES_A_MS, type ToneKind } from "./tones";
 type Bytes = Uint8Array<ArrayBuffer>;
 
 /** The chime, or silence. A locked iPhone lets the app run only while audio plays, and the session is saved in this time. */
-export const ENDING_MS = 3000;
+const ENDING_MS = 3000;
 
 function wavHeader(dataBytes: number): Bytes {
   const header = new Uint32Array(11);

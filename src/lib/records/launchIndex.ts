@@ -5,7 +5,7 @@ import { isLive } from "./content";
 import { addTotals, totalsOf, totalsSchema } from "./totals";
 
 /** A few screens of the Reflect list. */
-export const RECENT_REFLECTIONS = 30;
+const RECENT_REFLECTIONS = 30;
 
 /** What the first screens need of one kind of record, so that they don't wait for years of rows. It holds no text. */
 export const launchIndexSchema = z.object({

@@ -14,7 +14,7 @@ export const selectSessions = createSelector(
 );
 
 /** Without the deleted ones, in no particular order. */
-export const selectMoodRows = createSelector(
+const selectMoodRows = createSelector(
   [(state: RootState) => state.records.moods],
   (rows) => rows.filter((row): row is Row<MoodEntry> => !row.record.deleted),
 );

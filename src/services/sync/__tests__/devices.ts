@@ -18,7 +18,7 @@ import { standIn, withStandIn } from "@/test/standIn";
 
 import { Outbox } from "../outbox";
 
-export const SILENCE = new Uint8Array(
+const SILENCE = new Uint8Array(
   readFileSync(`${__dirname}/samples/silence.m4a`),
 );
 
