@@ -210,14 +210,15 @@ test("Screen dim is black and still, ignores a tap, and lifts on a long press or
     y: 0,
     ...page.viewportSize(),
   });
-  expect(
-    await page.evaluate(
-      () =>
-        document
-          .getAnimations()
-          .filter(({ playState }) => playState === "running").length,
-    ),
-  ).toBe(0);
+  // A pressed button's tint takes a moment to fade.
+  await page.waitForFunction(
+    () =>
+      document
+        .getAnimations()
+        .every(({ playState }) => playState !== "running"),
+    null,
+    { timeout: 1500 },
+  );
   await cover.tap();
   await expect(page.getByRole("alert")).toHaveText("Hold, 7 seconds");
   await expect(cover).toBeVisible();
