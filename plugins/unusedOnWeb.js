@@ -1,30 +1,18 @@
 /** Files that a library always imports, for features that the app doesn't use. Metro can't tell. */
 const UNUSED = {
-  "@react-navigation/bottom-tabs": ["BottomTabItem"],
   "@react-navigation/core": [
+    "StaticNavigation",
     "getActionFromState",
     "getPathFromState",
     "getStateFromPath",
     "validatePathConfig",
-  ],
-  "@react-navigation/elements": [
-    "Badge",
-    "Button",
-    "Header",
-    "HeaderBackButton",
-    "HeaderBackground",
-    "HeaderButton",
-    "HeaderTitle",
-    "Label",
-    "MissingIcon",
-    "PlatformPressable",
-    "ResourceSavingView",
   ],
   "@react-navigation/native": [
     "Link",
     "ServerContainer",
     "createStandardNavigationFactories",
     "createStaticNavigation",
+    "useLinkBuilder",
     "useLinkProps",
     "useLinkTo",
     "useRoutePath",
@@ -58,7 +46,6 @@ const UNUSED = {
     "v2/LightTheme",
     "v2/StyledText",
   ],
-  "react-native-screens": ["ScreenStackHeaderConfig.web", "ScreenStackItem", "flags"],
   "react-native-svg": [
     "deprecated",
     "xml",
@@ -88,10 +75,14 @@ const UNUSED = {
 };
 
 module.exports = function isUnusedOnWeb(filePath) {
-  const path = filePath.replaceAll("\\", "/").split("/node_modules/").pop();
+  const path = filePath
+    .replaceAll("\\", "/")
+    .split("/node_modules/")
+    .pop()
+    .replace(/\.[jt]s$/, "");
   return Object.entries(UNUSED).some(
     ([library, files]) =>
       path.startsWith(`${library}/`) &&
-      files.some((file) => path.endsWith(`/${file}.js`)),
+      files.some((file) => path.endsWith(`/${file}`)),
   );
 };

@@ -6,21 +6,17 @@ import {
   mdiNotebookOutline,
   mdiWeatherWindy,
 } from "@mdi/js";
-import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import type { ComponentType, ReactElement } from "react";
-import { enableScreens, screensEnabled } from "react-native-screens";
 
 import Header from "@/src/components/common/Header";
 import IconButton from "@/src/components/common/IconButton";
 import TabBar from "@/src/components/shell/TabBar";
 import Icon from "@/src/ui/Icon";
+import { createBottomTabNavigator } from "@/src/ui/navigators";
 
 import HomeScreen from "../HomeScreen";
 import { lazyScreen } from "./lazyScreen";
 import type { ScreenProps, TabParams } from "./routes";
-
-// It is off in a browser, where the keyboard would then walk through the tabs that are out of sight.
-if (!screensEnabled()) enableScreens();
 
 const Tab = createBottomTabNavigator<TabParams>();
 

@@ -1,0 +1,6 @@
+export {
+  BottomTabBarHeightContext,
+  createBottomTabNavigator,
+} from "@react-navigation/bottom-tabs";
+export { HeaderHeightContext } from "@react-navigation/elements";
+export { createNativeStackNavigator } from "@react-navigation/native-stack";
