@@ -22,6 +22,8 @@ config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
 });
 
+config.transformer.minifierPath = require.resolve("./plugins/minify");
+
 const sourceFile = (filePath) => ({ type: "sourceFile", filePath });
 
 // Paper looks for an icon font by this name. It gets our paths instead.

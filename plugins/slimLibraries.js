@@ -8,7 +8,8 @@ const namedImports = (library) =>
 
 /** Libraries that only `src` imports, and how to find the names that it takes from each. */
 const NAMES_IN_USE = {
-  "zod/mini": /(?<=\bz\s*\.)\w+/g,
+  // A name before "<" is a type.
+  "zod/mini": /(?<=\bz\s*\.)\w+\b(?!<)/g,
   "@reduxjs/toolkit": namedImports("@reduxjs/toolkit"),
   "react-redux": namedImports("react-redux"),
   "redux-persist": namedImports("redux-persist"),
