@@ -224,19 +224,27 @@ test("Screen dim is black and still, ignores a tap, and lifts on a long press or
   await expect(cover).toBeVisible();
   await expectAccessible(page);
 
-  // A finger held where End is.
+  // A finger held where End is, until well after the controls are back.
   const finger = await page.context().newCDPSession(page);
   await finger.send("Input.dispatchTouchEvent", {
     type: "touchStart",
     touchPoints: [{ x: end.x + end.width / 2, y: end.y + end.height / 2 }],
   });
   await expect(button(page, "End")).toBeVisible();
+  await page.waitForTimeout(1000);
   await finger.send("Input.dispatchTouchEvent", {
     type: "touchEnd",
     touchPoints: [],
   });
   await expect(cover).toHaveCount(0);
   await expect(page.getByRole("dialog")).toHaveCount(0);
+
+  await button(page, "Screen dim").click();
+  await page.mouse.move(end.x + end.width / 2, end.y + end.height / 2);
+  await page.waitForTimeout(500);
+  await page.mouse.down();
+  await expect(cover).toHaveCount(0);
+  await page.mouse.up();
   await button(page, "Screen dim").tap();
   await cover.press("Enter");
   await expect(button(page, "Pause")).toBeFocused();

@@ -57,6 +57,17 @@ test.each(["longPress", "accessibilityAction"])(
   },
 );
 
+test("the lifted cover shields the controls for as long as the finger stays", async () => {
+  await dim();
+  for (const event of ["touchStart", "longPress", "pressOut"])
+    await act(async () => fireEvent(cover(), event));
+  await pass(2000);
+  expect(cover()).not.toHaveStyle({ backgroundColor: "#000000" });
+  await act(async () => fireEvent(cover(), "touchEnd"));
+  await pass(300);
+  expect(screen.queryByLabelText("Show controls")).not.toBeOnTheScreen();
+});
+
 test.each([
   ["Session complete", () => jest.advanceTimersByTimeAsync(80_000)],
   ["Paused", (store) => store.dispatch(pauseBreathing("frozen"))],

@@ -57,11 +57,11 @@ export default function DimCover(): ReactElement | null {
       onAccessibilityAction={lift}
       onAccessibilityTap={lift}
       onPress={(event) => isAssisted(event) && lift()}
-      onLongPress={() => {
-        setFinger("down");
-        lift();
-      }}
-      onPressOut={() => setFinger((was) => (was === "down" ? "lifting" : was))}
+      onLongPress={lift}
+      // Not the press's events: a browser ends a press when the focus moves, with the finger still down.
+      onTouchStart={() => setFinger("down")}
+      onTouchEnd={() => setFinger("lifting")}
+      onTouchCancel={() => setFinger("lifting")}
       delayLongPress={HOLD_MS}
       style={[StyleSheet.absoluteFill, dimmed && styles.cover]}
     >
