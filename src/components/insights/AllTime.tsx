@@ -1,4 +1,5 @@
 import { memo, type ReactElement } from "react";
+import { shallowEqual } from "react-redux";
 
 import { useAppSelector } from "@/src/hooks/useStore";
 import { minutesByKind } from "@/src/lib/progress/minutes";
@@ -12,7 +13,7 @@ import Facts from "./Facts";
 
 function AllTime({ today }: { today: string }): ReactElement {
   const streak = useAppSelector((state) => state.progress.streak);
-  const minutes = minutesByKind(useAppSelector(selectTotals));
+  const minutes = minutesByKind(useAppSelector(selectTotals, shallowEqual));
   return (
     <>
       <Section title="All time">

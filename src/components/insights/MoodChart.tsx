@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from "react";
+import { memo, useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { useTheme } from "react-native-paper";
 import Svg, { Circle, G, Line, Polyline, Text } from "react-native-svg";
@@ -9,6 +9,7 @@ import {
   monthName,
   type DailyMood,
 } from "@/src/lib/progress/months";
+import { sameJson } from "@/src/lib/sameJson";
 
 const HEIGHT = 190;
 const PLOT = { left: 58, right: 10, top: 10, bottom: 32 };
@@ -26,7 +27,7 @@ function inWords({ month, days }: Props): string {
   return `Average mood by day, from 1 to 5. ${points.join("; ")}.`;
 }
 
-export default function MoodChart({ month, days }: Props): ReactElement {
+function MoodChart({ month, days }: Props): ReactElement {
   const { colors, fonts } = useTheme();
   const [width, setWidth] = useState(280);
   const lastDay = daysInMonth(month);
@@ -99,5 +100,7 @@ export default function MoodChart({ month, days }: Props): ReactElement {
     </View>
   );
 }
+
+export default memo(MoodChart, sameJson);
 
 const styles = StyleSheet.create({ chart: { overflow: "hidden" } });

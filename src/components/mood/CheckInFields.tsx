@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { useController, type Control } from "react-hook-form";
 import { StyleSheet } from "react-native";
 import type * as z from "zod/mini";
@@ -18,7 +18,7 @@ const TAGS = MOOD_TAGS.map((value) => ({ value, label: tagName(value) }));
 
 type Form = typeof moodFormSchema;
 
-export default function CheckInFields({
+function CheckInFields({
   control,
 }: {
   control: Control<z.input<Form>, unknown, z.output<Form>>;
@@ -66,5 +66,7 @@ export default function CheckInFields({
     </>
   );
 }
+
+export default memo(CheckInFields);
 
 const styles = StyleSheet.create({ note: { minHeight: 96 } });

@@ -1,4 +1,5 @@
 import { createSelector, isAnyOf } from "@reduxjs/toolkit";
+import { shallowEqual } from "react-redux";
 
 import { BADGES } from "@/src/constants/badges";
 import { localDateOf } from "@/src/lib/calendar";
@@ -17,18 +18,24 @@ import { appReturned, notify } from "../slices/statusSlice";
 import { storeProgress } from "../thunks/progress";
 import type { Listen, RootState } from "../types";
 
-/** Remembered, so that saving a reflection doesn't walk years of dates. */
+const selectActiveDates = createSelector(
+  [selectSessions, (state: RootState) => state.records.moods],
+  (sessions, moodRows) =>
+    activeDates(
+      sessions,
+      moodRows.map(({ record }) => record),
+    ),
+  { memoizeOptions: { resultEqualityCheck: shallowEqual } },
+);
+
+/** Remembered, so that a save that adds no day doesn't walk years of them. */
 const selectStreakWithRecords = createSelector(
   [
     (state: RootState) => state.progress.streak,
-    selectSessions,
-    (state: RootState) => state.records.moods,
+    selectActiveDates,
     (_state: RootState, today: string) => today,
   ],
-  (stored, sessions, moodRows, today) => {
-    const moods = moodRows.map(({ record }) => record);
-    return mergeStreak([stored], activeDates(sessions, moods), today);
-  },
+  (stored, dates, today) => mergeStreak([stored], dates, today),
 );
 
 /** The streak and badges follow the records, wherever those came from. */
