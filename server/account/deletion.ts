@@ -12,11 +12,11 @@ import { removeVoiceFolder } from "../voice/files";
 /** How long a request, or a round of housekeeping, works on deletions. The next round goes on. */
 const WORK_MS = 3000;
 
-/** Rows in one transaction: a few megabytes at most. */
+/** Rows in one transaction. Each dirties pages of several indexes, and on SQLite everyone waits for their flush. */
 const ROWS_AT_ONCE: Record<RecordKind, number> = {
-  sessions: 500,
-  moods: 500,
-  reflections: 50,
+  sessions: 150,
+  moods: 150,
+  reflections: 40,
 };
 
 /** Deletes the next rows after `after`, and returns the `seq` of the last, if there were any. */
