@@ -23,6 +23,8 @@ config.transformer.getTransformOptions = async () => ({
 });
 
 config.transformer.minifierPath = require.resolve("./plugins/minify");
+// Terser then names each module's own parameters too.
+config.transformer.unstable_disableNormalizePseudoGlobals = true;
 
 const sourceFile = (filePath) => ({ type: "sourceFile", filePath });
 

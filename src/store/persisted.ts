@@ -53,7 +53,7 @@ export function persisted<S>(
       writeFailHandler: onWriteFailed,
       storage: {
         getItem: (name: string) => deviceStorage.getItem(name),
-        removeItem: (name: string) => deviceStorage.removeItem(name),
+        removeItem: (name: string) => deviceStorage.removeMany([name]),
         setItem: async (name: string, value: string) =>
           writable ? deviceStorage.setItem(name, value) : undefined,
       },

@@ -37,9 +37,9 @@ export async function rememberAccount(user: User): Promise<void> {
 /** One that can't be read just now is left out. */
 export async function listKnownAccounts(): Promise<KnownAccount[]> {
   const accounts = await Promise.all(
-    (await deviceStorage.getAllKeys())
-      .filter((key) => key.startsWith(PREFIX))
-      .map((key) => documents.read(key, knownAccountSchema).catch(() => null)),
+    (await deviceStorage.keys(PREFIX)).map((key) =>
+      documents.read(key, knownAccountSchema).catch(() => null),
+    ),
   );
   return accounts.filter((account) => account !== null);
 }

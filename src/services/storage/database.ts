@@ -3,7 +3,7 @@ import {
   type AsyncStorage,
 } from "@react-native-async-storage/async-storage";
 
-/** One account's texts by key. A `setMany` is stored whole or not at all. */
+/** Texts by key. A `setMany` is stored whole or not at all. */
 export interface Database extends Pick<
   AsyncStorage,
   "getMany" | "setMany" | "removeMany"
