@@ -42,7 +42,6 @@ function StackHeader({
       left={
         <IconButton icon={icon} label={label} onPress={navigation.goBack} />
       }
-      right={options.headerRight?.({ canGoBack: true })}
     />
   );
 }
