@@ -8,7 +8,9 @@ import { expect, expectAccessible, test } from "./support/fixtures";
 import { logMood } from "./support/journal";
 import { button } from "./support/pages";
 
-const VOICE = readFileSync("src/services/sync/__tests__/samples/silence.m4a");
+const VOICE = readFileSync(
+  "src/services/records/__tests__/samples/silence.m4a",
+);
 
 async function recordElsewhere(server, { token, user }) {
   const [id, voicePath, now] = [

@@ -1,6 +1,6 @@
 import { act } from "@testing-library/react-native";
 
-import { selectSessions } from "@/src/store/selectors/records";
+import { selectSessions } from "@/src/store/records/selectors";
 import { breathingSettingsChanged } from "@/src/store/slices/breathingSettingsSlice";
 
 import { impacts } from "./__mocks__/expo-haptics";

@@ -1,6 +1,6 @@
 import { act, screen } from "@testing-library/react-native";
 
-import { refreshRecords } from "@/src/store/thunks/records";
+import { refreshRecords } from "@/src/store/records/thunks";
 
 import { launchSignedIn, pass, tap, type, until } from "./app";
 import { standIn } from "./standIn";

@@ -1,5 +1,8 @@
 import { DAY_MS } from "../../src/lib/calendar";
-import { entitlementStatus, PLAN_DAYS } from "../../src/lib/entitlement";
+import {
+  entitlementStatus,
+  PLAN_DAYS,
+} from "../../src/lib/premium/entitlement";
 import type { Entitlement } from "../../src/lib/schemas/account";
 import type { Scope } from "../db/member";
 

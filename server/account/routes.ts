@@ -1,6 +1,6 @@
 import * as z from "zod/mini";
 
-import { PLAN_DAYS } from "../../src/lib/entitlement";
+import { PLAN_DAYS } from "../../src/lib/premium/entitlement";
 import {
   entitlementSchema,
   reminderTimeSchema,

@@ -1,7 +1,7 @@
 import { extname } from "node:path";
 import * as z from "zod/mini";
 
-import { unlocksPremium } from "../../src/lib/entitlement";
+import { unlocksPremium } from "../../src/lib/premium/entitlement";
 import { soundSchema } from "../../src/lib/schemas/catalogue";
 import { catalogueId, timestamp } from "../../src/lib/schemas/fields";
 import { readEntitlement } from "../account/entitlements";

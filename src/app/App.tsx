@@ -10,17 +10,17 @@ import WindowColour from "@/src/components/shell/WindowColour";
 import { useChosenTheme } from "@/src/hooks/useChosenTheme";
 import { useAppSelector } from "@/src/hooks/useStore";
 import { whenNotPacing } from "@/src/services/backgroundWork";
-import { cacheAppForOffline } from "@/src/services/offlineApp";
+import { cacheAppForOffline } from "@/src/services/device/offlineApp";
 import { hideSplash, useFontsReady } from "@/src/ui/launch";
 import type { AppStore } from "@/src/store/store";
 import { doubleTapHandlers } from "@/src/ui/doubleTap";
 import Icon from "@/src/ui/Icon";
 import { layout } from "@/src/ui/styles/layout";
 
-import LockGate from "./LockGate";
+import LockGate from "./lock/LockGate";
 import { fetchScreens } from "./navigation/lazyScreen";
 import Navigator from "./navigation/Navigator";
-import WelcomeScreen from "./WelcomeScreen";
+import WelcomeScreen from "./account/WelcomeScreen";
 
 const PAPER_SETTINGS = { icon: Icon };
 // Named here, the navigation libraries load while storage is being read, and not after.

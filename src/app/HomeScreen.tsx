@@ -3,11 +3,11 @@ import { ScrollView, StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
 
 import Panel from "@/src/components/common/Panel";
-import ResetButton from "@/src/components/home/ResetButton";
-import StreakCount from "@/src/components/home/StreakCount";
-import CheckInCard from "@/src/components/mood/CheckInCard";
-import HealthBanner from "@/src/components/settings/HealthBanner";
-import DataBanners from "@/src/components/shell/DataBanners";
+import ResetButton from "@/src/components/breathing/ResetButton";
+import StreakCount from "@/src/components/progress/StreakCount";
+import CheckInCard from "@/src/components/journal/CheckInCard";
+import HealthBanner from "@/src/components/health/HealthBanner";
+import DataBanners from "@/src/components/records/DataBanners";
 import LastSound from "@/src/components/sounds/LastSound";
 import { useNow } from "@/src/hooks/useNow";
 import { useAppSelector } from "@/src/hooks/useStore";

@@ -1,4 +1,4 @@
-import { graceEnd, unlocksPremium } from "@/src/lib/entitlement";
+import { graceEnd, unlocksPremium } from "@/src/lib/premium/entitlement";
 
 import { useNow } from "./useNow";
 import { useAppSelector } from "./useStore";

@@ -7,12 +7,12 @@ import { persistStore } from "redux-persist";
 
 import { messageOf } from "@/src/lib/errors";
 
-import { bindThunksToAccount, contextFor } from "./accountGuard";
+import { bindThunksToAccount, contextFor } from "./account/accountGuard";
 import { LISTENERS } from "./listeners";
 import { SETTINGS_NOT_SAVED } from "./persisted";
 import { createRootReducer } from "./rootReducer";
 import { notify } from "./slices/statusSlice";
-import { openStoredAccount } from "./thunks/account";
+import { openStoredAccount } from "./account/lifecycle";
 import type { AccountSlot, AppDispatch, Listen, RootState } from "./types";
 
 export type AppStore = Store<RootState> & { dispatch: AppDispatch };

@@ -10,7 +10,7 @@ import type { Api } from "@/src/services/api/client";
 import type { LiveSession } from "@/src/services/breathing/liveSession";
 import type { Playback } from "@/src/services/sounds/playback";
 import type { AccountStorage } from "@/src/services/storage/accountStorage";
-import type { Outbox } from "@/src/services/sync/outbox";
+import type { Outbox } from "@/src/services/records/outbox";
 
 import type { createRootReducer } from "./rootReducer";
 import type { CloseReason } from "./slices/accountSlice";

@@ -15,7 +15,7 @@ import {
 
 import sample from "./samples/device-1.json";
 import settingsSample from "./samples/settings-2.json";
-import { enterPin, expectOpen, PIN } from "./support/lock";
+import { enterPin, expectOpen, PIN } from "@/test/lock";
 
 withApp();
 

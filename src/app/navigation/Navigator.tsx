@@ -10,7 +10,7 @@ import { APP_NAME } from "@/src/lib/product";
 import { absorbSecondTap } from "@/src/ui/doubleTap";
 import { createNativeStackNavigator } from "@/src/ui/navigators";
 
-import SessionScreen from "../SessionScreen";
+import SessionScreen from "../breathing/SessionScreen";
 import { lazyScreen } from "./lazyScreen";
 import { linking } from "./linking";
 import type { StackParams } from "./routes";

@@ -2,12 +2,12 @@ import { useState, type ReactElement } from "react";
 import { View } from "react-native";
 
 import { useAutoSubmit } from "@/src/hooks/useAutoSubmit";
-import type { CodeRequest, Delivery } from "@/src/hooks/useCodeRequest";
+import type { CodeRequest, Delivery } from "./useCodeRequest";
 import { useAppDispatch } from "@/src/hooks/useStore";
 import { useTask } from "@/src/hooks/useTask";
 import { codeSchema } from "@/src/lib/schemas/account";
 import { hasCode } from "@/src/services/api/client";
-import { signIn } from "@/src/store/thunks/signIn";
+import { signIn } from "@/src/store/account/signIn";
 import { layout } from "@/src/ui/styles/layout";
 
 import Button from "../common/Button";

@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from "react";
 
-import type { Exporter } from "@/src/hooks/useExport";
+import type { Exporter } from "./useExport";
 import { useAppDispatch } from "@/src/hooks/useStore";
 import { useTask } from "@/src/hooks/useTask";
 import { plain } from "@/src/lib/typed";
-import { deleteAccount } from "@/src/store/thunks/deleteAccount";
+import { deleteAccount } from "@/src/store/account/deleteAccount";
 
 import Confirm from "../common/Confirm";
 import Field from "../common/Field";

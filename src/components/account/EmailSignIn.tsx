@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from "react";
 
-import { useCodeRequest } from "@/src/hooks/useCodeRequest";
+import { useCodeRequest } from "./useCodeRequest";
 import { emailSchema } from "@/src/lib/schemas/account";
 
 import Button from "../common/Button";

@@ -3,7 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { Text, useTheme } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { useKeyboardOpen } from "@/src/hooks/useKeyboardOpen";
+import { useKeyboardOpen } from "./useKeyboardOpen";
 import { APP_NAME } from "@/src/lib/product";
 import { HeaderHeightContext } from "@/src/ui/navigators";
 import { layout } from "@/src/ui/styles/layout";

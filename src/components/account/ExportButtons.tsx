@@ -2,8 +2,8 @@ import { mdiFolderZipOutline, mdiTrayArrowDown } from "@mdi/js";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
-import type { Exporter } from "@/src/hooks/useExport";
-import { useHasRecordings } from "@/src/hooks/useHasRecordings";
+import type { Exporter } from "./useExport";
+import { useHasRecordings } from "./useHasRecordings";
 import { countOf } from "@/src/lib/words";
 import { layout } from "@/src/ui/styles/layout";
 

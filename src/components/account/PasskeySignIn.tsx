@@ -3,8 +3,8 @@ import type { ReactElement } from "react";
 
 import { useAppDispatch } from "@/src/hooks/useStore";
 import { useTask } from "@/src/hooks/useTask";
-import { passkeysSupported } from "@/src/services/passkeys";
-import { signInWithPasskey } from "@/src/store/thunks/passkeys";
+import { passkeysSupported } from "@/src/services/account/passkeys";
+import { signInWithPasskey } from "@/src/store/account/passkeys";
 
 import Button from "../common/Button";
 import Callout from "../common/Callout";

@@ -4,7 +4,7 @@ import { useState, type ReactElement } from "react";
 import { useAppDispatch } from "@/src/hooks/useStore";
 import { useTask } from "@/src/hooks/useTask";
 import { countOf } from "@/src/lib/words";
-import { signOut } from "@/src/store/thunks/signOut";
+import { signOut } from "@/src/store/account/signOut";
 
 import Button from "../common/Button";
 import Confirm from "../common/Confirm";

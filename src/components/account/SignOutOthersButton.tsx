@@ -3,7 +3,7 @@ import { useState, type ReactElement } from "react";
 
 import { useAppDispatch } from "@/src/hooks/useStore";
 import { useTask } from "@/src/hooks/useTask";
-import { signOutOtherDevices } from "@/src/store/thunks/signOut";
+import { signOutOtherDevices } from "@/src/store/account/signOut";
 
 import Button from "../common/Button";
 import Callout from "../common/Callout";

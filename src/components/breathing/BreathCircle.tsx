@@ -3,9 +3,9 @@ import { StyleSheet, View, type ViewStyle } from "react-native";
 import { useTheme } from "react-native-paper";
 
 import { CIRCLE_OPACITY } from "@/src/constants/breathing";
-import { useReducedMotion } from "@/src/hooks/useReducedMotion";
+import { useReducedMotion } from "./useReducedMotion";
 import { FULLNESS } from "@/src/lib/breathing/motion";
-import type { LivePhase } from "@/src/lib/breathing/pace";
+import type { LivePhase } from "@/src/lib/breathing/pacerState";
 import { isHold } from "@/src/lib/breathing/pattern";
 import { layout } from "@/src/ui/styles/layout";
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 
-import { useBreathingSettings } from "@/src/hooks/useBreathingSettings";
+import { useBreathingSettings } from "./useBreathingSettings";
 import { useHapticsProblem } from "@/src/services/breathing/hapticSupport";
 
 import Button from "../common/Button";

@@ -8,7 +8,7 @@ import {
 } from "react-native-paper";
 import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 
-import { usePress } from "@/src/hooks/usePress";
+import { usePress } from "./usePress";
 import { layout, TARGET } from "@/src/ui/styles/layout";
 
 interface Props {

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { useBottomInset } from "@/src/hooks/useBottomInset";
+import { useBottomInset } from "./useBottomInset";
 import { layout } from "@/src/ui/styles/layout";
 
 import Panel from "./Panel";

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { Icon, TouchableRipple, useTheme } from "react-native-paper";
 
-import { usePress } from "@/src/hooks/usePress";
+import { usePress } from "./usePress";
 import { layout, TARGET } from "@/src/ui/styles/layout";
 
 interface Props {

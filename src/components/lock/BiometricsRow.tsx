@@ -1,7 +1,7 @@
 import { mdiFingerprint } from "@mdi/js";
 import type { ReactElement } from "react";
 
-import { useBiometricsSupport } from "@/src/hooks/useBiometricsSupport";
+import { useBiometricsSupport } from "./useBiometricsSupport";
 import type { LockSettings } from "@/src/lib/lock/settings";
 
 import ToggleRow from "../common/ToggleRow";

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from "react";
 
 import { useAppDispatch, useAppSelector } from "@/src/hooks/useStore";
-import { closeAccount } from "@/src/store/thunks/account";
+import { closeAccount } from "@/src/store/account/lifecycle";
 
 import Button from "../common/Button";
 import Confirm from "../common/Confirm";

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from "react";
 
 import { useAppDispatch } from "@/src/hooks/useStore";
 import type { LockSettings } from "@/src/lib/lock/settings";
-import { turnLockOn } from "@/src/store/thunks/lock";
+import { turnLockOn } from "@/src/store/lock/thunks";
 
 import BiometricsRow from "./BiometricsRow";
 import NewPinForm from "./NewPinForm";

@@ -3,13 +3,13 @@ import { useEffect, useEffectEvent, useState, type ReactElement } from "react";
 import { AppState } from "react-native";
 
 import { useAutoSubmit } from "@/src/hooks/useAutoSubmit";
-import { usePinWait } from "@/src/hooks/usePinWait";
+import { usePinWait } from "./usePinWait";
 import { useAppDispatch, useAppSelector } from "@/src/hooks/useStore";
 import { useTask } from "@/src/hooks/useTask";
 import { isCompletePin, pinSchema } from "@/src/lib/lock/pin";
 import { countOf } from "@/src/lib/words";
-import { isOwnPromptOpen } from "@/src/services/ownPrompt";
-import { checkBiometrics, checkPin } from "@/src/store/thunks/lock";
+import { isOwnPromptOpen } from "@/src/services/device/ownPrompt";
+import { checkBiometrics, checkPin } from "@/src/store/lock/thunks";
 
 import Button from "../common/Button";
 import ErrorText from "../common/ErrorText";

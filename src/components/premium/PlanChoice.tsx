@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { Icon, Text, useTheme } from "react-native-paper";
 
-import type { Plan } from "@/src/services/billing/billingService";
+import type { Plan } from "@/src/services/premium/billingService";
 import { layout } from "@/src/ui/styles/layout";
 import Checkable from "../common/Checkable";
 

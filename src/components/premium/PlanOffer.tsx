@@ -4,12 +4,12 @@ import { StyleSheet, View } from "react-native";
 import { useAppDispatch } from "@/src/hooks/useStore";
 import { useTask } from "@/src/hooks/useTask";
 import { messageOf } from "@/src/lib/errors";
-import type { Plan } from "@/src/services/billing/billingService";
+import type { Plan } from "@/src/services/premium/billingService";
 import {
   buyPlan,
   fetchPlans,
   restorePurchase,
-} from "@/src/store/thunks/premium";
+} from "@/src/store/premium/thunks";
 import type { AppThunk } from "@/src/store/types";
 import { layout } from "@/src/ui/styles/layout";
 

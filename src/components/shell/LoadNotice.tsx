@@ -4,7 +4,7 @@ import { ActivityIndicator } from "react-native-paper";
 
 import { useAppDispatch } from "@/src/hooks/useStore";
 import { useTask } from "@/src/hooks/useTask";
-import { refreshRecords } from "@/src/store/thunks/records";
+import { refreshRecords } from "@/src/store/records/thunks";
 
 import Button from "../common/Button";
 import Callout from "../common/Callout";

@@ -3,7 +3,7 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 
 import { useAppSelector } from "@/src/hooks/useStore";
-import { selectCurrentSound } from "@/src/store/selectors/sounds";
+import { selectCurrentSound } from "@/src/store/sounds/selectors";
 
 import SoundBar from "./SoundBar";
 import SoundLine from "./SoundLine";

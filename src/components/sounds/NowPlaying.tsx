@@ -5,7 +5,7 @@ import { Icon, Text, TouchableRipple, useTheme } from "react-native-paper";
 
 import { CATEGORIES } from "@/src/constants/sounds";
 import { useEmblemSize } from "@/src/hooks/useEmblemSize";
-import { useSound } from "@/src/hooks/useSound";
+import { useSound } from "./useSound";
 import { useAppSelector } from "@/src/hooks/useStore";
 import type { Sound } from "@/src/lib/schemas/catalogue";
 import { layout } from "@/src/ui/styles/layout";

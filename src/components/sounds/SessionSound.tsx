@@ -7,8 +7,8 @@ import { useAppDispatch, useAppSelector } from "@/src/hooks/useStore";
 import {
   selectHasOpenSound,
   selectIsPlaying,
-} from "@/src/store/selectors/sounds";
-import { pauseSound, playSound } from "@/src/store/thunks/sounds";
+} from "@/src/store/sounds/selectors";
+import { pauseSound, playSound } from "@/src/store/sounds/thunks";
 import { layout } from "@/src/ui/styles/layout";
 
 import IconButton from "../common/IconButton";

@@ -4,7 +4,7 @@ import type { ReactElement } from "react";
 import { useAppDispatch, useAppSelector } from "@/src/hooks/useStore";
 import { SLEEP_MINUTES } from "@/src/lib/sounds/sleepTimer";
 import { timeInWords } from "@/src/lib/timeOfDay";
-import { setSleepTimer } from "@/src/store/thunks/sounds";
+import { setSleepTimer } from "@/src/store/sounds/thunks";
 
 import Choice from "../common/Choice";
 import SettingRow from "../common/SettingRow";

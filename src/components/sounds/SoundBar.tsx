@@ -3,7 +3,7 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { useSound } from "@/src/hooks/useSound";
+import { useSound } from "./useSound";
 import { useAppSelector } from "@/src/hooks/useStore";
 import type { Sound } from "@/src/lib/schemas/catalogue";
 import { timeInWords } from "@/src/lib/timeOfDay";

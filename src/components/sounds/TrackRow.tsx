@@ -7,7 +7,7 @@ import {
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 
-import { useSound } from "@/src/hooks/useSound";
+import { useSound } from "./useSound";
 import type { Sound } from "@/src/lib/schemas/catalogue";
 
 import { lengthLabel, WAIT_LABELS } from "./labels";

@@ -4,7 +4,7 @@ import {
   type Pace,
   type PauseCause,
   type Stage,
-} from "./pace";
+} from "./pacerState";
 import { breathStartAt, phaseIndexAt, type Plan } from "./plan";
 import { PulseQueue } from "./pulseQueue";
 import type { Pulse, PulseStyle } from "./pulses";

@@ -1,6 +1,6 @@
 import { resetLock } from "../lock/lockStore";
 import { offerSetupAgain } from "../lock/setupOffer";
-import { removeSharedFiles } from "../shareFile";
+import { removeSharedFiles } from "../device/shareFile";
 import type { AccountStorage } from "../storage/accountStorage";
 import { readCredentials, removeCredentials } from "../storage/credentials";
 import { eraseDeletedAccount } from "./knownAccounts";

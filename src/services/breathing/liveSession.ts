@@ -6,7 +6,7 @@ import {
   LONGEST_PAUSE_MS,
   type Pace,
   type PauseCause,
-} from "@/src/lib/breathing/pace";
+} from "@/src/lib/breathing/pacerState";
 import { Pacer } from "@/src/lib/breathing/pacer";
 import type { Plan } from "@/src/lib/breathing/plan";
 import { CLOSING_MS } from "@/src/lib/breathing/pulses";
@@ -14,10 +14,10 @@ import type { CueSettings } from "@/src/lib/breathing/settings";
 import { msBetween, type Moment } from "@/src/lib/moment";
 
 import { holdBackgroundWork } from "../backgroundWork";
-import { holdScreenAwake } from "../screenAwake";
+import { holdScreenAwake } from "../device/screenAwake";
 import { monotonicClock, thisMoment } from "./clock";
-import type { Guide } from "./guide";
-import { guideCode } from "./guideCode";
+import type { Guide } from "./tonePlayer";
+import { guideCode } from "./toneCode";
 import { Motor } from "./motor";
 import { vibrator } from "./vibrator";
 

@@ -4,7 +4,7 @@ import {
 } from "expo-local-authentication";
 import * as SecureStore from "expo-secure-store";
 
-import { duringOwnPrompt } from "../ownPrompt";
+import { duringOwnPrompt } from "../device/ownPrompt";
 import { askBeforeEnrolling } from "./enrolment";
 
 export interface Biometrics {

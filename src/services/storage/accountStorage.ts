@@ -10,8 +10,8 @@ import { Documents } from "./documents";
 import { exclusively } from "./exclusive";
 import { openFolder, type Folder } from "./folder";
 import { BOOKKEEPING_KEYS, WRITER_KEY } from "./keys";
-import type { RowOf } from "./row";
-import { Table, type TableEvents } from "./table";
+import type { RowOf } from "../records/row";
+import { Table, type TableEvents } from "../records/table";
 import { WriteGate } from "./writeGate";
 
 export const DRAFT_PREFIX = "draft:";

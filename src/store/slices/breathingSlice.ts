@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 
-import { isUnderWay, type Pace } from "@/src/lib/breathing/pace";
+import { isUnderWay, type Pace } from "@/src/lib/breathing/pacerState";
 import type { Plan } from "@/src/lib/breathing/plan";
 import type { Ritual } from "@/src/lib/schemas/catalogue";
 import type { Session } from "@/src/lib/schemas/records";

@@ -2,7 +2,7 @@ import { createAction, type UnknownAction } from "@reduxjs/toolkit";
 
 import type { Totals } from "@/src/lib/records/totals";
 import type { RecordKind } from "@/src/lib/vocabulary";
-import type { RowOf } from "@/src/services/storage/row";
+import type { RowOf } from "@/src/services/records/row";
 
 import { accountClosed } from "./accountSlice";
 

@@ -1,6 +1,6 @@
 import fc from "fast-check";
 
-import { COUNT_IN_MS } from "../pace";
+import { COUNT_IN_MS } from "../pacerState";
 import { Pacer } from "../pacer";
 import { allPulses, PULSE_STYLES } from "../pulses";
 import { anyPlan, planOf } from "./arbitraries";

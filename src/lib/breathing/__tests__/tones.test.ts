@@ -6,8 +6,8 @@ import {
 } from "@/server/__tests__/support/acoustics";
 import { decodeTones, readWav } from "@/test/toneDecoder";
 
-import { guideWav } from "../guideWav";
-import { COUNT_IN_MS } from "../pace";
+import { guideWav } from "../toneWav";
+import { COUNT_IN_MS } from "../pacerState";
 import { isHold } from "../pattern";
 import { anyPlan, planOf } from "./arbitraries";
 

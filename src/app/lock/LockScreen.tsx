@@ -1,0 +1,44 @@
+import type { ReactElement } from "react";
+
+import EntryLayout from "@/src/components/account/EntryLayout";
+import Button from "@/src/components/common/Button";
+import ErrorText from "@/src/components/common/ErrorText";
+import Panel from "@/src/components/common/Panel";
+import ForgotPinButton from "@/src/components/lock/ForgotPinButton";
+import UnlockForm from "@/src/components/lock/UnlockForm";
+import SessionBehindLock from "@/src/components/breathing/SessionBehindLock";
+import { useAppDispatch, useAppSelector } from "@/src/hooks/useStore";
+import { lockOpened } from "@/src/store/slices/lockSlice";
+import { reloadLock } from "@/src/store/lock/loadLock";
+
+export default function LockScreen(): ReactElement {
+  const dispatch = useAppDispatch();
+  const unreadable = useAppSelector((state) => state.lock.unreadable);
+
+  return (
+    <EntryLayout title="Locked" reservedHeight={460}>
+      <SessionBehindLock />
+      <Panel>
+        {unreadable ? (
+          <>
+            <ErrorText>
+              {"The lock's settings couldn't be read, so the app stays locked."}
+            </ErrorText>
+            <Button
+              mode="contained"
+              onPress={() => void dispatch(reloadLock())}
+            >
+              Try again
+            </Button>
+          </>
+        ) : (
+          <UnlockForm
+            submitLabel="Unlock"
+            onPassed={() => dispatch(lockOpened())}
+          />
+        )}
+      </Panel>
+      <ForgotPinButton />
+    </EntryLayout>
+  );
+}

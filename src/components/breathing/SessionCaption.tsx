@@ -1,0 +1,76 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { Text } from "react-native-paper";
+import { shallowEqual } from "react-redux";
+
+import { useLeadingCue } from "./useLeadingCue";
+import { useAppSelector } from "@/src/hooks/useStore";
+import type { Pace, PauseCause } from "@/src/lib/breathing/pacerState";
+import {
+  CUE_MEANINGS,
+  instructionFor,
+  LESSON_BREATHS,
+  techniqueOf,
+} from "@/src/lib/breathing/teaching";
+import { clockTime } from "@/src/lib/words";
+import type { SessionSetup } from "@/src/store/slices/breathingSlice";
+import { layout } from "@/src/ui/styles/layout";
+
+import MutedText from "../common/MutedText";
+
+const WHY_PAUSED: Record<PauseCause, string> = {
+  member: "Take your time.",
+  away: "The app left the screen.",
+  frozen: "The app was interrupted.",
+  outside: "A call, your headphones or the lock screen paused it.",
+  silenced: "The tones stopped.",
+};
+
+/** An instruction, and a quieter line under it. */
+function captionOf(
+  { ritual, teaches }: SessionSetup,
+  pace: Pace | null,
+  cue: ReturnType<typeof useLeadingCue>,
+): [string | null, string | null] {
+  if (pace?.status === "paused")
+    return [
+      null,
+      `Stopped at ${clockTime(pace.positionMs / 1000)}. ${WHY_PAUSED[pace.cause]}`,
+    ];
+  if (pace?.status !== "running")
+    return ["Settle in, and breathe out.", techniqueOf(ritual)];
+  const { phase } = pace;
+  if (teaches && phase.breath < LESSON_BREATHS)
+    return [
+      instructionFor(phase, ritual),
+      cue && CUE_MEANINGS[cue][phase.kind],
+    ];
+  return [null, cue ? "You can close your eyes." : "Breathe with the circle."];
+}
+
+export default function SessionCaption({
+  setup,
+}: {
+  setup: SessionSetup;
+}): ReactElement {
+  const cue = useLeadingCue();
+  const [instruction, detail] = useAppSelector(
+    (state) => captionOf(setup, state.breathing.pace, cue),
+    shallowEqual,
+  );
+  return (
+    <View style={styles.caption}>
+      {instruction && (
+        <Text variant="titleMedium" style={layout.centredText}>
+          {instruction}
+        </Text>
+      )}
+      {detail && <MutedText style={layout.centredText}>{detail}</MutedText>}
+    </View>
+  );
+}
+
+// It keeps its room, so that the circle stays where it is.
+const styles = StyleSheet.create({
+  caption: { minHeight: 68, gap: 2, justifyContent: "center" },
+});

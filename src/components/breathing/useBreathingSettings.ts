@@ -1,0 +1,15 @@
+import type { BreathingSettings } from "@/src/lib/breathing/settings";
+import { breathingSettingsChanged } from "@/src/store/slices/breathingSettingsSlice";
+
+import { useAppDispatch, useAppSelector } from "@/src/hooks/useStore";
+
+export function useBreathingSettings(): [
+  BreathingSettings,
+  (change: Partial<BreathingSettings>) => void,
+] {
+  const dispatch = useAppDispatch();
+  return [
+    useAppSelector((state) => state.breathingSettings),
+    (change) => dispatch(breathingSettingsChanged(change)),
+  ];
+}

@@ -1,0 +1,52 @@
+import type { ComponentProps, ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import type { Recorder } from "./useRecorder";
+import { writtenOn } from "@/src/lib/journal/dates";
+import { layout } from "@/src/ui/styles/layout";
+
+import Button from "../common/Button";
+import ErrorText from "../common/ErrorText";
+import MutedText from "../common/MutedText";
+import MicrophoneRefusal from "./MicrophoneRefusal";
+import SyncStatus from "../records/SyncStatus";
+
+interface Props {
+  createdAt: string;
+  status?: ComponentProps<typeof SyncStatus>["status"];
+  error: string | null;
+  recorder: Recorder;
+  onDone(): void;
+}
+
+/** Whatever went wrong is told here, where it is in view however the page is scrolled. */
+export default function EditorFooter({
+  createdAt,
+  status,
+  error,
+  recorder,
+  onDone,
+}: Props): ReactElement {
+  return (
+    <>
+      {recorder.refused && (
+        <MicrophoneRefusal onDismiss={recorder.dismissRefusal} />
+      )}
+      <ErrorText>{error ?? recorder.error}</ErrorText>
+      <View style={layout.row}>
+        <View style={styles.status}>
+          <MutedText>{writtenOn(new Date(createdAt))}</MutedText>
+          {status && <SyncStatus status={status} />}
+        </View>
+        <Button mode="contained" style={styles.done} onPress={onDone}>
+          Done
+        </Button>
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  status: { flexGrow: 3, flexShrink: 1, flexBasis: 130 },
+  done: { flexGrow: 1, minWidth: 96 },
+});

@@ -1,0 +1,98 @@
+import { mdiCloudCheckOutline, mdiMicrophoneOutline } from "@mdi/js";
+import { memo, type ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { Text, TouchableRipple, useTheme } from "react-native-paper";
+
+import { useAppSelector } from "@/src/hooks/useStore";
+import { writtenOn } from "@/src/lib/journal/dates";
+import { excerpt, headingOf } from "@/src/lib/journal/draft";
+import { moodName } from "@/src/lib/journal/moods";
+import {
+  selectIsConflictCopy,
+  type Entry,
+} from "@/src/store/journal/selectors";
+import Icon from "@/src/ui/Icon";
+import { layout } from "@/src/ui/styles/layout";
+
+import MutedText from "../common/MutedText";
+import MoodFace from "./MoodFace";
+import SyncStatus, { STATUS_WORDS } from "../records/SyncStatus";
+
+const COPY = "Conflict copy";
+
+interface Props {
+  entry: Entry;
+  onOpen(id: string): void;
+}
+
+function EntryRow({ entry, onOpen }: Props): ReactElement {
+  const { colors } = useTheme();
+  const { id, title, body, mood, hasVoice, status } = entry;
+  const isCopy = useAppSelector((state) => selectIsConflictCopy(state, entry));
+  const heading = headingOf(entry);
+  const preview = title.trim() && excerpt(body);
+  const date = writtenOn(new Date(entry.createdMs));
+  const label = [
+    heading,
+    isCopy && COPY,
+    date,
+    mood !== null && `mood ${moodName(mood)}`,
+    hasVoice && "voice note",
+    STATUS_WORDS[status],
+  ].filter(Boolean);
+
+  return (
+    <TouchableRipple
+      role="button"
+      aria-label={label.join(", ")}
+      borderless
+      onPress={() => onOpen(id)}
+      style={[styles.row, { backgroundColor: colors.elevation.level2 }]}
+    >
+      <View style={styles.content}>
+        <View style={styles.top}>
+          <Text variant="titleMedium" numberOfLines={2} style={layout.fill}>
+            {heading}
+          </Text>
+          {hasVoice && (
+            <Icon
+              name={mdiMicrophoneOutline}
+              size={22}
+              color={colors.primary}
+            />
+          )}
+          {mood !== null && (
+            <MoodFace mood={mood} size={24} color={colors.primary} />
+          )}
+        </View>
+        {isCopy && (
+          <Text variant="labelLarge" style={{ color: colors.primary }}>
+            {COPY}
+          </Text>
+        )}
+        {preview !== "" && <MutedText numberOfLines={1}>{preview}</MutedText>}
+        <View style={[layout.row, styles.bottom]}>
+          <MutedText variant="bodySmall">{date}</MutedText>
+          {status === "synced" ? (
+            <Icon
+              name={mdiCloudCheckOutline}
+              size={16}
+              color={colors.onSurfaceVariant}
+            />
+          ) : (
+            <SyncStatus status={status} />
+          )}
+        </View>
+      </View>
+    </TouchableRipple>
+  );
+}
+
+export default memo(EntryRow);
+
+const styles = StyleSheet.create({
+  row: { borderRadius: 12, marginBottom: 8 },
+  content: { paddingHorizontal: 16, paddingVertical: 12, gap: 4 },
+  top: { flexDirection: "row", gap: 8 },
+  bottom: { justifyContent: "space-between", rowGap: 0 },
+});

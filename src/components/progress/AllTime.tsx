@@ -1,0 +1,37 @@
+import { memo, type ReactElement } from "react";
+import { shallowEqual } from "react-redux";
+
+import { useAppSelector } from "@/src/hooks/useStore";
+import { minutesByKind } from "@/src/lib/progress/minutes";
+import { streakShown } from "@/src/lib/progress/streak";
+import { countOf } from "@/src/lib/words";
+import { selectTotals } from "@/src/store/records/selectors";
+
+import Section from "../common/Section";
+import BadgeGrid from "./BadgeGrid";
+import Facts from "./Facts";
+
+function AllTime({ today }: { today: string }): ReactElement {
+  const streak = useAppSelector((state) => state.progress.streak);
+  const minutes = minutesByKind(useAppSelector(selectTotals, shallowEqual));
+  return (
+    <>
+      <Section title="All time">
+        <Facts
+          facts={{
+            "Total mindful minutes": minutes.total,
+            "Total breathing minutes": minutes.breathing,
+            "Total listening minutes": minutes.listening,
+            "Current streak": countOf(streakShown(streak, today), "day"),
+            "Best streak": countOf(streak.best, "day"),
+          }}
+        />
+      </Section>
+      <Section title="Badges">
+        <BadgeGrid />
+      </Section>
+    </>
+  );
+}
+
+export default memo(AllTime);

@@ -1,0 +1,148 @@
+import { localDateOf } from "@/src/lib/calendar";
+import {
+  exportFileName,
+  withUnsent,
+  type ExportedRecords,
+} from "@/src/lib/records/export";
+import { ApiError } from "@/src/services/api/client";
+import { shareFile, type FileToShare } from "@/src/services/device/shareFile";
+import { fetchVoice } from "@/src/services/records/voices";
+import { wait } from "@/src/services/wait";
+
+import type { AppThunk, OpenAccount } from "../types";
+import { readDrafts } from "../journal/drafts";
+import { exchangeProgress } from "../progress/thunks";
+
+interface Export {
+  file: FileToShare;
+  /** The id of a reflection that has each recording, by the recording's name in the file. */
+  recordings: Map<string, string>;
+}
+
+export interface ExportProgress {
+  done: number;
+  total: number;
+}
+
+/** Years of entries are megabytes, which a weak connection can't fetch in the usual 15 s. */
+const TIMEOUT_MS = 5 * 60_000;
+
+function buildExport(signal: AbortSignal): AppThunk<Promise<Export>> {
+  return async (dispatch, _getState, { account: { api, storage, outbox } }) => {
+    await storage.load();
+    // Taken before the server's, so that a record which syncs meanwhile is in one or the other.
+    const unsent = {
+      sessions: storage.tables.sessions.unsent(),
+      moods: storage.tables.moods.unsent(),
+      reflections: storage.tables.reflections.unsent(),
+    };
+    const drafts = (await dispatch(readDrafts())).map(
+      ({ id, createdAt, title, body, mood, voicePath, take }) => ({
+        id,
+        createdAt,
+        title,
+        body,
+        mood,
+        voicePath: take?.name ?? voicePath,
+      }),
+    );
+    await dispatch(exchangeProgress(outbox.link));
+    const records = withUnsent(
+      await api<ExportedRecords>("POST", "/account/export", {
+        signal,
+        timeout: TIMEOUT_MS,
+      }),
+      unsent,
+      await storage.author(),
+    );
+
+    const recordings = new Map<string, string>();
+    for (const { id, voicePath } of [...drafts, ...records.reflections])
+      if (voicePath) recordings.set(voicePath, id);
+    // A copy shares its note with the original, and the server may hold it for only one of them.
+    for (const { id, voicePath, voiceStored } of records.reflections)
+      if (voicePath && voiceStored) recordings.set(voicePath, id);
+    const text = JSON.stringify({ ...records, drafts }, null, 2);
+    const file = {
+      name: exportFileName(localDateOf(new Date())),
+      mimeType: "application/json",
+      bytes: new TextEncoder().encode(text),
+    };
+    return { file, recordings };
+  };
+}
+
+/** Null when neither this device nor the server has it. */
+async function readRecording(
+  { api, storage }: OpenAccount,
+  [name, reflectionId]: [string, string],
+  signal: AbortSignal,
+): Promise<Uint8Array | null> {
+  if ((await storage.voices.sizeOf(name)) !== null)
+    return storage.voices.read(name);
+  return fetchVoice(api, reflectionId, name, signal).catch((error) =>
+    error instanceof ApiError && error.status === 404
+      ? null
+      : Promise.reject(error),
+  );
+}
+
+function stopIfCancelled(signal: AbortSignal): AppThunk {
+  return (_dispatch, _getState, { account: { closed } }) => {
+    if (signal.aborted || closed.aborted)
+      throw new Error("The export was cancelled.");
+  };
+}
+
+const LOOK_AGAIN_MS = 500;
+
+/** A share sheet would open above the lock screen, so a finished export waits for its member. */
+function untilMemberIsBack(signal: AbortSignal): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    for (;;) {
+      dispatch(stopIfCancelled(signal));
+      const { locked, away } = getState().lock;
+      if (!locked && !away) return;
+      await wait(LOOK_AGAIN_MS);
+    }
+  };
+}
+
+export function exportData(signal: AbortSignal): AppThunk<Promise<void>> {
+  return async (dispatch) => {
+    const { file } = await dispatch(buildExport(signal));
+    await dispatch(untilMemberIsBack(signal));
+    await shareFile(file);
+  };
+}
+
+/** Shares a ZIP of the export and its recordings, holding one at a time. Resolves to how many couldn't be found. */
+export function exportWithRecordings(
+  signal: AbortSignal,
+  onProgress: (progress: ExportProgress) => void,
+): AppThunk<Promise<number>> {
+  return async (dispatch, _getState, { account }) => {
+    const { file, recordings } = await dispatch(buildExport(signal));
+    const { createZip } = await import("@/src/services/account/zip");
+    const zip = await createZip(file.name.replace(/json$/, "zip"));
+    let done = 0;
+    let missing = 0;
+    try {
+      await zip.add(file.name, file.bytes);
+      for (const recording of recordings) {
+        onProgress({ done: done++, total: recordings.size });
+        dispatch(stopIfCancelled(signal));
+        const bytes = await readRecording(account, recording, signal);
+        if (bytes) await zip.add(recording[0], bytes);
+        else missing += 1;
+      }
+      await zip.finish();
+      await dispatch(untilMemberIsBack(signal));
+    } catch (error) {
+      await zip.discard();
+      throw error;
+    }
+    await zip.share();
+    return missing;
+  };
+}

@@ -1,0 +1,51 @@
+import { isAnyOf } from "@reduxjs/toolkit";
+import { AppState } from "react-native";
+
+import { removeLeftoverArchives } from "@/src/services/account/leftovers";
+import { watchConnection } from "@/src/services/device/connection";
+import { removeSharedFiles } from "@/src/services/device/shareFile";
+
+import { accountClosed, accountOpened } from "../slices/accountSlice";
+import { appReturned, connectionChanged } from "../slices/statusSlice";
+import { reviewClosedAccounts } from "./closedAccounts";
+import { recoverRecordings } from "../journal/unfinishedRecordings";
+import type { Listen } from "../types";
+
+/** Looks after the accounts that are closed, and finishes what a stopped app left undone. */
+export function listenForAccount(listen: Listen): void {
+  listen({
+    actionCreator: accountClosed,
+    async effect(_action, { dispatch, take }) {
+      const review = (): void => void dispatch(reviewClosedAccounts());
+      const stopWatching = watchConnection((online) => online && review());
+      const appState = AppState.addEventListener(
+        "change",
+        (state) => state === "active" && review(),
+      );
+      await take(accountOpened.match);
+      stopWatching();
+      appState.remove();
+    },
+  });
+
+  listen({
+    matcher: isAnyOf(connectionChanged, appReturned),
+    async effect(_action, { dispatch, getState }) {
+      if (getState().status.online) await dispatch(reviewClosedAccounts());
+    },
+  });
+
+  listen({
+    predicate: (_action, state, before) =>
+      before.account.status === "opening" && state.account.status !== "opening",
+    async effect() {
+      removeSharedFiles();
+      await removeLeftoverArchives();
+    },
+  });
+
+  listen({
+    actionCreator: accountOpened,
+    effect: (_action, { extra }) => extra.account.dispatch(recoverRecordings()),
+  });
+}

@@ -1,0 +1,24 @@
+import type { Listen } from "./types";
+import { listenForAccount } from "./account/listeners";
+import { listenForBreathing } from "./breathing/listeners";
+import { listenForBreathingSettings } from "./breathing/settingsListeners";
+import { listenForHealth } from "./health/listeners";
+import { listenForAccountValues } from "./premium/listeners";
+import { listenForLock } from "./lock/listeners";
+import { listenForProgress } from "./progress/listeners";
+import { listenForReminder } from "./reminder/listeners";
+import { listenForSounds } from "./sounds/listeners";
+import { listenForSync } from "./records/listeners";
+
+export const LISTENERS: ((listen: Listen) => void)[] = [
+  listenForSync,
+  listenForProgress,
+  listenForBreathing,
+  listenForBreathingSettings,
+  listenForLock,
+  listenForAccount,
+  listenForAccountValues,
+  listenForSounds,
+  listenForHealth,
+  listenForReminder,
+];

@@ -1,0 +1,91 @@
+import { AppState } from "react-native";
+
+import { watchConnection } from "@/src/services/device/connection";
+import type { Conflict, SyncEvents } from "@/src/services/records/link";
+
+import { accountOpened } from "../slices/accountSlice";
+import {
+  firstFetchChanged,
+  rowsChanged,
+  rowsLoaded,
+} from "../slices/recordsSlice";
+import {
+  appReturned,
+  connectionChanged,
+  notify,
+  recordsPassedOverChanged,
+  syncRefusalChanged,
+} from "../slices/statusSlice";
+import { refreshCatalogue } from "../catalogue/thunks";
+import { recoverSessions } from "./checkpoints";
+import { showOverview, showRecentRecords } from "./recentRecords";
+import type { AppDispatch, Listen } from "../types";
+
+/** Lets Home appear and take a tap before years of rows are read. */
+const SETTLE_MS = 150;
+
+const CONFLICT_NOTICES: Record<Conflict, string> = {
+  copied:
+    "A reflection was changed on two devices. Both versions are in Reflect, one marked as a copy.",
+  combined:
+    "A check-in was changed on two devices. It has the notes and tags of both.",
+  notDeleted:
+    "An entry that you deleted had been changed on another device, so it is back.",
+};
+
+function eventsFor(dispatch: AppDispatch): SyncEvents {
+  let toldOfPassedOver = false;
+  return {
+    fetching: (state) => dispatch(firstFetchChanged(state)),
+    conflict: (outcome) => dispatch(notify(CONFLICT_NOTICES[outcome])),
+    refused: (message) => dispatch(syncRefusalChanged(message)),
+    passedOver() {
+      if (!toldOfPassedOver) dispatch(recordsPassedOverChanged(true));
+      toldOfPassedOver = true;
+    },
+  };
+}
+
+/** Loads an opened account's rows, then syncs whenever the connection or the app comes back. */
+export function listenForSync(listen: Listen): void {
+  listen({
+    actionCreator: accountOpened,
+    async effect(_action, { delay, extra }) {
+      const { dispatch, outbox, storage, closed } = extra.account;
+      const appState = AppState.addEventListener(
+        "change",
+        (state) => state === "active" && dispatch(appReturned()),
+      );
+      closed.addEventListener("abort", () => appState.remove());
+      outbox.reportTo(eventsFor(dispatch));
+      await Promise.all([dispatch(showRecentRecords()), delay(SETTLE_MS)]);
+      if (closed.aborted) return;
+
+      const stopWatching = watchConnection((online) => {
+        dispatch(connectionChanged(online));
+        outbox.setOnline(online);
+        if (online) void dispatch(refreshCatalogue());
+      });
+      closed.addEventListener("abort", stopWatching);
+
+      await storage.load();
+      if (closed.aborted) return;
+      dispatch(rowsLoaded());
+      await dispatch(recoverSessions());
+    },
+  });
+
+  listen({
+    predicate: (action, { records }) =>
+      rowsChanged.match(action) && !records.loaded && records.overview !== null,
+    effect: (_action, { dispatch }) => dispatch(showOverview()),
+  });
+
+  listen({
+    actionCreator: appReturned,
+    effect(_action, { dispatch, extra }) {
+      void extra.account.outbox.syncNow();
+      void dispatch(refreshCatalogue());
+    },
+  });
+}

@@ -1,0 +1,39 @@
+import { isAnyOf } from "@reduxjs/toolkit";
+
+import { reminders } from "@/src/services/reminder/reminders";
+
+import { accountClosing } from "../slices/accountSlice";
+import { accountValuesLoaded } from "../slices/accountValuesSlice";
+import { appReturned } from "../slices/statusSlice";
+import {
+  exchangeReminder,
+  scheduleReminder,
+  selectReminderTime,
+} from "./thunks";
+import type { Listen } from "../types";
+import { onChanceToRefresh } from "../premium/listeners";
+
+/** The time zone and the permission can change while the app is away. */
+const appArrived = isAnyOf(accountValuesLoaded, appReturned);
+
+export function listenForReminder(listen: Listen): void {
+  if (!reminders) return;
+  const { schedule } = reminders;
+
+  listen({
+    predicate: (action, state, before) =>
+      state.accountValues.loaded &&
+      (appArrived(action) ||
+        selectReminderTime(state) !== selectReminderTime(before)),
+    effect: (_action, { dispatch }) => dispatch(scheduleReminder()),
+  });
+
+  onChanceToRefresh(listen, exchangeReminder);
+
+  listen({
+    actionCreator: accountClosing,
+    async effect({ payload: { reason } }) {
+      if (reason === "signedOut" || reason === "deleted") await schedule(null);
+    },
+  });
+}

@@ -1,0 +1,56 @@
+import { isAnyOf } from "@reduxjs/toolkit";
+import { AppState } from "react-native";
+
+import { accountClosing } from "../slices/accountSlice";
+import { loopChosen, volumeChosen } from "../slices/soundsSlice";
+import { appReturned, connectionChanged } from "../slices/statusSlice";
+import { refreshSounds } from "../catalogue/thunks";
+import { clearSoundCache, readSoundCache } from "./thunks";
+import type { Listen, RootState } from "../types";
+
+const ASK_AGAIN_MS = 10_000;
+
+/** Tracks are labelled "Available when online" although the device is online. */
+const awaitsServer = ({ sounds, status }: RootState): boolean =>
+  status.online && !sounds.reachable && sounds.saved !== null;
+
+export function listenForSounds(listen: Listen): void {
+  listen({
+    matcher: isAnyOf(loopChosen, volumeChosen),
+    effect: (_action, { extra }) => extra.current?.playback?.applySettings(),
+  });
+
+  listen({
+    actionCreator: appReturned,
+    effect: (_action, { extra }) => extra.current?.playback?.sleepTimer.check(),
+  });
+
+  listen({
+    predicate: (_action, state, before) =>
+      awaitsServer(state) !== awaitsServer(before),
+    async effect(_action, { cancelActiveListeners, delay, getState, extra }) {
+      cancelActiveListeners();
+      while (awaitsServer(getState())) {
+        await delay(ASK_AGAIN_MS);
+        if (AppState.currentState !== "background")
+          await extra.current?.dispatch(refreshSounds());
+      }
+    },
+  });
+
+  listen({
+    actionCreator: connectionChanged,
+    async effect({ payload: online }, { dispatch, extra }) {
+      if (online) extra.current?.playback?.saveOffline();
+      else await dispatch(readSoundCache());
+    },
+  });
+
+  listen({
+    actionCreator: accountClosing,
+    async effect({ payload: { reason } }, { dispatch, extra }) {
+      void extra.current?.playback?.close();
+      if (reason === "deleted") await dispatch(clearSoundCache());
+    },
+  });
+}
