@@ -74,12 +74,20 @@ module.exports = defineConfig([
       "no-restricted-properties": [
         "error",
         {
+          object: "AppState",
+          message: "Ask src/services/device/presence.ts.",
+        },
+        {
           object: "Platform",
           message:
             "Put what differs in a .web.ts, .ios.ts or .android.ts sibling.",
         },
       ],
     },
+  },
+  {
+    files: ["src/services/device/presence.ts"],
+    rules: { "no-restricted-properties": "off" },
   },
   {
     files: ["src/lib/**"],

@@ -1,7 +1,7 @@
 import { useEffect, useState } from "react";
-import { AppState } from "react-native";
 
 import { HOUR_MS } from "@/src/lib/calendar";
+import { onReturn } from "@/src/services/device/presence";
 
 /** The time, refreshed on each local hour, on return and at `deadlineMs`, so that an open screen keeps up with the clock. */
 export function useNow(deadlineMs = 0): Date {
@@ -14,13 +14,10 @@ export function useNow(deadlineMs = 0): Date {
     const toDeadline =
       deadlineMs > now.getTime() ? deadlineMs - Date.now() : Infinity;
     const timer = setTimeout(refresh, Math.min(HOUR_MS - intoHour, toDeadline));
-    const appState = AppState.addEventListener(
-      "change",
-      (state) => state === "active" && refresh(),
-    );
+    const unwatchPresence = onReturn(refresh);
     return () => {
       clearTimeout(timer);
-      appState.remove();
+      unwatchPresence();
     };
   }, [now, deadlineMs]);
 

@@ -4,9 +4,7 @@ import { useNow } from "./useNow";
 import { useAppSelector } from "./useStore";
 
 export function usePremium(): boolean {
-  const entitlement = useAppSelector(
-    (state) => state.accountValues.entitlement,
-  );
+  const entitlement = useAppSelector((state) => state.entitlement.value);
   const now = useNow(entitlement ? graceEnd(entitlement.expiresAt) : undefined);
   return unlocksPremium(entitlement, now);
 }

@@ -4,11 +4,11 @@ import { useEffect } from "react";
 export function useUnloadGuard(unsaved: boolean, save?: () => void): void {
   useEffect(() => {
     if (!unsaved) return;
-    function hold(event: BeforeUnloadEvent): void {
+    function ask(event: BeforeUnloadEvent): void {
       event.preventDefault();
       save?.();
     }
-    addEventListener("beforeunload", hold);
-    return () => removeEventListener("beforeunload", hold);
+    addEventListener("beforeunload", ask);
+    return () => removeEventListener("beforeunload", ask);
   }, [unsaved, save]);
 }

@@ -3,7 +3,7 @@ import { listenForAccount } from "./account/listeners";
 import { listenForBreathing } from "./breathing/listeners";
 import { listenForBreathingSettings } from "./breathing/settingsListeners";
 import { listenForHealth } from "./health/listeners";
-import { listenForAccountValues } from "./premium/listeners";
+import { listenForPremium } from "./premium/listeners";
 import { listenForLock } from "./lock/listeners";
 import { listenForProgress } from "./progress/listeners";
 import { listenForReminder } from "./reminder/listeners";
@@ -17,7 +17,7 @@ export const LISTENERS: ((listen: Listen) => void)[] = [
   listenForBreathingSettings,
   listenForLock,
   listenForAccount,
-  listenForAccountValues,
+  listenForPremium,
   listenForSounds,
   listenForHealth,
   listenForReminder,

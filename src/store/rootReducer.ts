@@ -3,7 +3,10 @@ import { combineReducers } from "@reduxjs/toolkit";
 import { accountSlice } from "./slices/accountSlice";
 import { breathingSettingsSlice } from "./slices/breathingSettingsSlice";
 import { breathingSlice } from "./slices/breathingSlice";
-import { accountValuesSlice } from "./slices/accountValuesSlice";
+import { entitlementSlice } from "./slices/entitlementSlice";
+import { healthSlice } from "./slices/healthSlice";
+import { lastSoundSlice } from "./slices/lastSoundSlice";
+import { reminderSlice } from "./slices/reminderSlice";
 import { lockSlice } from "./slices/lockSlice";
 import { catalogueSchema, catalogueSlice } from "./slices/catalogueSlice";
 import {
@@ -28,7 +31,10 @@ export function createRootReducer(onWriteFailed: () => void) {
     breathing: breathingSlice.reducer,
     breathingSettings: breathingSettingsSlice.reducer,
     lock: lockSlice.reducer,
-    accountValues: accountValuesSlice.reducer,
+    entitlement: entitlementSlice.reducer,
+    health: healthSlice.reducer,
+    reminder: reminderSlice.reducer,
+    lastSoundId: lastSoundSlice.reducer,
     sounds: persisted(
       soundsSlice.reducer,
       { key: "sounds", schema: soundSettingsSchema },

@@ -36,7 +36,7 @@ export default function BreatheScreen(): ReactElement {
   const [validPace, setValidPace] = useState(true);
   const [guiding, setGuiding] = useState(false);
 
-  const isLocked = (ritual: Ritual): boolean => ritual.premium && !premium;
+  const isGated = (ritual: Ritual): boolean => ritual.premium && !premium;
 
   function summary(): string {
     if (!validMinutes) return "Choose a duration";
@@ -49,7 +49,7 @@ export default function BreatheScreen(): ReactElement {
     const ritualId = ritual.id;
     // My pace is set before it is played.
     const start = validMinutes && ritualId !== MY_PACE.id;
-    if (isLocked(ritual))
+    if (isGated(ritual))
       return navigation.navigate("Paywall", { ritualId, start });
     // One card closes and another opens, so something else is now under the finger.
     absorbSecondTap();
@@ -65,7 +65,8 @@ export default function BreatheScreen(): ReactElement {
     <>
       {hasTiringHolds(breath, settings.minutes) && (
         <MutedText variant="bodySmall">
-          Long holds can tire you. For this long, an even pace may feel easier.
+          Long holds can tire you. For this long, an even pacing may feel
+          easier.
         </MutedText>
       )}
       <View style={layout.row}>
@@ -112,7 +113,7 @@ export default function BreatheScreen(): ReactElement {
             key={ritual.id}
             ritual={ritual}
             chosen={ritual.id === chosen.id}
-            locked={isLocked(ritual)}
+            gated={isGated(ritual)}
             onPress={() => choose(ritual)}
           >
             <RitualOptions ritual={ritual} onValid={setValidPace} />

@@ -12,7 +12,7 @@ import { useEmblemSize } from "@/src/hooks/useEmblemSize";
 import { useLeadingCue } from "@/src/components/breathing/useLeadingCue";
 import { useRitual } from "@/src/components/breathing/useRitual";
 import { useSample } from "@/src/components/breathing/useSample";
-import { phaseOf } from "@/src/lib/breathing/pacerState";
+import { phaseOf } from "@/src/lib/breathing/pacing";
 import { describeBreath } from "@/src/lib/breathing/pattern";
 import { planSample } from "@/src/lib/breathing/plan";
 import { CUE_MEANINGS } from "@/src/lib/breathing/teaching";
@@ -20,11 +20,11 @@ import { CUE_MEANINGS } from "@/src/lib/breathing/teaching";
 export default function FeelPatternScreen(): ReactElement {
   const { colors } = useTheme();
   const { ritual, breath } = useRitual("ritualId");
-  const { pace, play } = useSample();
+  const { pacing, play } = useSample();
   const cue = useLeadingCue();
   const size = useEmblemSize(540);
-  const phase = phaseOf(pace);
-  const reached = pace?.status === "finished" ? "end" : phase?.kind;
+  const phase = phaseOf(pacing);
+  const reached = pacing?.status === "finished" ? "end" : phase?.kind;
 
   const footer = (
     <Button
@@ -62,7 +62,7 @@ export default function FeelPatternScreen(): ReactElement {
         </View>
       ) : (
         <MutedText style={styles.feel}>
-          With no pulses and no tones, the circle is your guide.
+          With no pulses and no tones, the circle is your tonePlayer.
         </MutedText>
       )}
     </Page>

@@ -26,14 +26,14 @@ export default function SessionScreen({
 }: ScreenProps<"Session">): ReactElement | null {
   const dispatch = useAppDispatch();
   const setup = useAppSelector((state) => state.breathing.setup);
-  const finish = useAppSelector(({ breathing: { pace } }) =>
-    pace?.status === "finished" ? pace : null,
+  const finish = useAppSelector(({ breathing: { pacing } }) =>
+    pacing?.status === "finished" ? pacing : null,
   );
   const nothingToLose = useAppSelector(
-    ({ breathing: { pace, saving } }) =>
-      !pace ||
+    ({ breathing: { pacing, saving } }) =>
+      !pacing ||
       saving.status === "saved" ||
-      (pace.status !== "running" && pace.furthestMs === 0),
+      (pacing.status !== "running" && pacing.furthestMs === 0),
   );
   const dimmed = useAppSelector((state) => state.breathing.dimmed);
   const [sheet, setSheet] = useState<SheetName | null>(null);
@@ -82,7 +82,7 @@ export default function SessionScreen({
       {finish && !dimmed && (
         <SessionClosing
           setup={setup}
-          pace={finish}
+          pacing={finish}
           onNotFelt={() => setSheet("cantFeelIt")}
           onCheckIn={(mood) => navigation.replace("MoodCheckIn", { mood })}
           onKeepGoing={() => void afterSaving(again)}

@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { AppState, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { Text, useTheme } from "react-native-paper";
 
 import Emblem from "@/src/components/common/Emblem";
@@ -14,6 +14,7 @@ import { notify } from "@/src/store/slices/statusSlice";
 import { startRitual } from "@/src/store/breathing/session";
 import { playSound } from "@/src/store/sounds/thunks";
 import { layout } from "@/src/ui/styles/layout";
+import { isAway } from "@/src/services/device/presence";
 
 import type { ScreenProps } from "../navigation/routes";
 
@@ -34,7 +35,7 @@ export default function PaywallScreen({
   /** A slow purchase can end after the member has left. Then nothing starts by itself. */
   async function goOn(): Promise<void> {
     const here = navigation.isFocused();
-    const watching = here && AppState.currentState !== "background";
+    const watching = here && !isAway();
     if (here && ritual)
       dispatch(breathingSettingsChanged({ ritualId: ritual.id }));
     if (watching && ritual && params?.start) {

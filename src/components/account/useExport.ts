@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState } from "react";
 
-import { holdScreenAwake } from "@/src/services/device/screenAwake";
+import { keepScreenAwake } from "@/src/services/device/screenAwake";
 import {
   exportData,
   exportWithRecordings,
@@ -37,7 +37,7 @@ export function useExport(): Exporter {
     setRunning(format);
     setMissing(0);
     // A phone that goes to sleep would cut the downloads off.
-    const letSleep = holdScreenAwake();
+    const letSleep = keepScreenAwake();
     try {
       if (format === "json") await dispatch(exportData(signal));
       else

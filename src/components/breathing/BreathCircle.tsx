@@ -5,7 +5,7 @@ import { useTheme } from "react-native-paper";
 import { CIRCLE_OPACITY } from "@/src/constants/breathing";
 import { useReducedMotion } from "./useReducedMotion";
 import { FULLNESS } from "@/src/lib/breathing/motion";
-import type { LivePhase } from "@/src/lib/breathing/pacerState";
+import type { LivePhase } from "@/src/lib/breathing/pacing";
 import { isHold } from "@/src/lib/breathing/pattern";
 import { layout } from "@/src/ui/styles/layout";
 

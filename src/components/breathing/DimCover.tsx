@@ -12,7 +12,7 @@ import { useTakesFocus } from "./useTakesFocus";
 import { dimChanged } from "@/src/store/slices/breathingSlice";
 import type { RootState } from "@/src/store/types";
 
-const HOLD_MS = 800;
+const LONG_PRESS_MS = 800;
 /** A browser sends a touch's click just after the finger lifts, to whatever is then under it. */
 const CLICK_MS = 200;
 
@@ -21,11 +21,11 @@ const isAssisted = ({ nativeEvent }: GestureResponderEvent): boolean =>
   "detail" in nativeEvent && nativeEvent.detail === 0;
 
 function selectNews({ breathing }: RootState): string {
-  const { pace, saving, tonesFailed } = breathing;
+  const { pacing, saving, tonesFailed } = breathing;
   if (saving.status === "failed") return "The session couldn't be saved";
-  if (pace?.status === "finished")
-    return pace.completed ? "Session complete" : "Session ended";
-  if (pace?.status === "paused") return "Paused";
+  if (pacing?.status === "finished")
+    return pacing.completed ? "Session complete" : "Session ended";
+  if (pacing?.status === "paused") return "Paused";
   return tonesFailed ? "The tones have stopped" : "";
 }
 
@@ -62,7 +62,7 @@ export default function DimCover(): ReactElement | null {
       onTouchStart={() => setFinger("down")}
       onTouchEnd={() => setFinger("lifting")}
       onTouchCancel={() => setFinger("lifting")}
-      delayLongPress={HOLD_MS}
+      delayLongPress={LONG_PRESS_MS}
       style={[StyleSheet.absoluteFill, dimmed && styles.cover]}
     >
       {dimmed && (

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { useTheme } from "react-native-paper";
 
-import type { LivePhase } from "@/src/lib/breathing/pacerState";
+import type { LivePhase } from "@/src/lib/breathing/pacing";
 
 import PhaseMotion from "./PhaseMotion";
 

@@ -6,12 +6,12 @@ import {
   editPace,
   paceFormOf,
   stepPace,
-  type PaceField,
+  type MyPaceField,
 } from "@/src/lib/breathing/myPaceForm";
 
 import Stepper from "./Stepper";
 
-const LABELS: [PaceField, string][] = [
+const LABELS: [MyPaceField, string][] = [
   ["inhaleS", "Inhale seconds"],
   ["hold1S", "Hold seconds"],
   ["exhaleS", "Exhale seconds"],
@@ -37,13 +37,13 @@ export default function MyPaceEditor({
     return () => onValid(true);
   }, [valid, onValid]);
 
-  function type(field: PaceField, text: string): void {
+  function type(field: MyPaceField, text: string): void {
     const next = editPace(form, field, text);
     setForm(next);
     setting.typed(form.texts[field], text, next.pattern);
   }
 
-  function step(field: PaceField, direction: 1 | -1): void {
+  function step(field: MyPaceField, direction: 1 | -1): void {
     const next = stepPace(form, field, direction);
     setForm(next);
     if (next.pattern) setting.settle(next.pattern);

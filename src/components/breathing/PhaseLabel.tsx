@@ -4,7 +4,7 @@ import { Text, useTheme } from "react-native-paper";
 
 import { PHASE_LABELS } from "@/src/constants/breathing";
 import { useAppSelector } from "@/src/hooks/useStore";
-import type { LivePhase } from "@/src/lib/breathing/pacerState";
+import type { LivePhase } from "@/src/lib/breathing/pacing";
 import { spokenLength } from "@/src/lib/breathing/teaching";
 import { LIVE_TEXT } from "@/src/ui/announce";
 

@@ -20,7 +20,7 @@ import RhythmCurve from "./RhythmCurve";
 interface Props {
   ritual: Ritual;
   chosen: boolean;
-  locked: boolean;
+  gated: boolean;
   onPress(): void;
   /** What the card opens to show while it is chosen. */
   children: ReactNode;
@@ -29,7 +29,7 @@ interface Props {
 export default function RitualRow({
   ritual,
   chosen,
-  locked,
+  gated,
   onPress,
   children,
 }: Props): ReactElement {
@@ -38,7 +38,7 @@ export default function RitualRow({
   const breath = breathOf(ritual, percent);
   const pattern = describeBreath(breath);
   const rate = `${countOf(breathsAMinute(breath), "breath")} a minute`;
-  const state = locked ? ", premium" : chosen ? ", chosen" : "";
+  const state = gated ? ", premium" : chosen ? ", chosen" : "";
 
   return (
     <View
@@ -56,12 +56,12 @@ export default function RitualRow({
         <View style={styles.row}>
           <RhythmCurve
             breath={breath}
-            color={locked ? colors.outline : colors.primary}
+            color={gated ? colors.outline : colors.primary}
           />
           <View style={layout.fill}>
             <View style={[layout.row, styles.names]}>
               <Text variant="titleMedium">{ritual.name}</Text>
-              {locked && (
+              {gated && (
                 <Icon
                   source={mdiLockOutline}
                   size={16}

@@ -39,12 +39,12 @@ export default function RunningSession({
 }: Props): ReactElement {
   const dispatch = useAppDispatch();
   const phase = useAppSelector(selectPhase);
-  const label = useAppSelector(({ breathing: { pace } }) =>
-    pace?.status === "countIn" ? String(pace.secondsToGo) : "Paused",
+  const label = useAppSelector(({ breathing: { pacing } }) =>
+    pacing?.status === "countIn" ? String(pacing.secondsToGo) : "Paused",
   );
   const pausedByLeaving = useAppSelector(
-    ({ breathing: { pace } }) =>
-      pace?.status === "paused" && pace.cause === "away",
+    ({ breathing: { pacing } }) =>
+      pacing?.status === "paused" && pacing.cause === "away",
   );
   const dimmed = useAppSelector((state) => state.breathing.dimmed);
   const inView = useAppSelector((state) => state.breathing.inView);

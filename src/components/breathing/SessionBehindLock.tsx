@@ -9,7 +9,7 @@ import PauseButton from "./PauseButton";
 
 /** For the app's lock screen: an open session can be paused without the PIN. It names no ritual and no time. */
 export default function SessionBehindLock(): ReactElement | null {
-  const status = useAppSelector((state) => state.breathing.pace?.status);
+  const status = useAppSelector((state) => state.breathing.pacing?.status);
   if (!status || status === "finished") return null;
   return (
     <Panel style={layout.row}>

@@ -5,7 +5,7 @@ import { shallowEqual } from "react-redux";
 
 import { useLeadingCue } from "./useLeadingCue";
 import { useAppSelector } from "@/src/hooks/useStore";
-import type { Pace, PauseCause } from "@/src/lib/breathing/pacerState";
+import type { Pacing, PauseCause } from "@/src/lib/breathing/pacing";
 import {
   CUE_MEANINGS,
   instructionFor,
@@ -29,17 +29,17 @@ const WHY_PAUSED: Record<PauseCause, string> = {
 /** An instruction, and a quieter line under it. */
 function captionOf(
   { ritual, teaches }: SessionSetup,
-  pace: Pace | null,
+  pacing: Pacing | null,
   cue: ReturnType<typeof useLeadingCue>,
 ): [string | null, string | null] {
-  if (pace?.status === "paused")
+  if (pacing?.status === "paused")
     return [
       null,
-      `Stopped at ${clockTime(pace.positionMs / 1000)}. ${WHY_PAUSED[pace.cause]}`,
+      `Stopped at ${clockTime(pacing.positionMs / 1000)}. ${WHY_PAUSED[pacing.cause]}`,
     ];
-  if (pace?.status !== "running")
+  if (pacing?.status !== "running")
     return ["Settle in, and breathe out.", techniqueOf(ritual)];
-  const { phase } = pace;
+  const { phase } = pacing;
   if (teaches && phase.breath < LESSON_BREATHS)
     return [
       instructionFor(phase, ritual),
@@ -55,7 +55,7 @@ export default function SessionCaption({
 }): ReactElement {
   const cue = useLeadingCue();
   const [instruction, detail] = useAppSelector(
-    (state) => captionOf(setup, state.breathing.pace, cue),
+    (state) => captionOf(setup, state.breathing.pacing, cue),
     shallowEqual,
   );
   return (

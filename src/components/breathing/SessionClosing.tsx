@@ -6,7 +6,7 @@ import { useEmblemSize } from "@/src/hooks/useEmblemSize";
 import { useNow } from "@/src/hooks/useNow";
 import { useAppDispatch, useAppSelector } from "@/src/hooks/useStore";
 import { useTakesFocus } from "./useTakesFocus";
-import type { Pace } from "@/src/lib/breathing/pacerState";
+import type { Pacing } from "@/src/lib/breathing/pacing";
 import { breathsBefore } from "@/src/lib/breathing/plan";
 import { localDateOf } from "@/src/lib/calendar";
 import { isCounted } from "@/src/lib/progress/activity";
@@ -28,7 +28,7 @@ import Stage from "./Stage";
 
 interface Props {
   setup: SessionSetup;
-  pace: Pace;
+  pacing: Pacing;
   onNotFelt(): void;
   onCheckIn(mood: number): void;
   onKeepGoing(): void;
@@ -44,7 +44,7 @@ function outcomeOf(session: ReturnType<typeof sessionOf>): string {
 
 export default function SessionClosing({
   setup,
-  pace,
+  pacing,
   onNotFelt,
   onCheckIn,
   onKeepGoing,
@@ -53,8 +53,8 @@ export default function SessionClosing({
   const dispatch = useAppDispatch();
   const { colors } = useTheme();
   const saving = useAppSelector((state) => state.breathing.saving);
-  const session = sessionOf(setup, pace);
-  const breaths = breathsBefore(setup.plan, pace.furthestMs);
+  const session = sessionOf(setup, pacing);
+  const breaths = breathsBefore(setup.plan, pacing.furthestMs);
 
   const controls = (
     <Panel>

@@ -9,8 +9,8 @@ import MutedText from "../common/MutedText";
 
 /** The only part of a session that is drawn every second. */
 export default function TimeLeft(): ReactElement {
-  const seconds = useAppSelector(({ breathing: { setup, pace } }) =>
-    setup ? secondsLeft(setup.plan, pace?.positionMs) : 0,
+  const seconds = useAppSelector(({ breathing: { setup, pacing } }) =>
+    setup ? secondsLeft(setup.plan, pacing?.positionMs) : 0,
   );
   return (
     <MutedText

@@ -6,7 +6,7 @@ import { vibrator } from "@/src/services/breathing/vibrator";
 
 import ToggleRow from "../common/ToggleRow";
 
-const GUIDES = vibrator
+const TONE_FILES = vibrator
   ? "Tones and pulses go on"
   : "Tones go on, without pulses";
 
@@ -16,7 +16,7 @@ export default function WhenLockedSetting(): ReactElement {
     <ToggleRow
       icon={mdiCellphoneLock}
       title="Keep going when locked"
-      state={`${whenLocked ? GUIDES : "Turns tones on"}. Other apps' music will stop.`}
+      state={`${whenLocked ? TONE_FILES : "Turns tones on"}. Other apps' music will stop.`}
       value={whenLocked}
       onChange={(on) => change({ whenLocked: on })}
     />

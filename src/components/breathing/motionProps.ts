@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 
-import type { LivePhase } from "@/src/lib/breathing/pacerState";
+import type { LivePhase } from "@/src/lib/breathing/pacing";
 
 export interface MotionProps {
   /** With no phase, it settles at `to`. */

@@ -1,7 +1,7 @@
 import { useEffect, useRef, useState } from "react";
 import { useStore } from "react-redux";
 
-import { isUnderWay, type Pace } from "@/src/lib/breathing/pacerState";
+import { isUnderWay, type Pacing } from "@/src/lib/breathing/pacing";
 import { breathOf } from "@/src/lib/breathing/pattern";
 import { planSample, type Plan } from "@/src/lib/breathing/plan";
 import { LiveSession } from "@/src/services/breathing/liveSession";
@@ -18,14 +18,14 @@ const SHORT = { inhaleS: 1.5, hold1S: 0, exhaleS: 1.5, hold2S: 0 };
  * is left. A session under way is its own sample.
  */
 export function useSample(): {
-  pace: Pace | null;
+  pacing: Pacing | null;
   play(plan?: Plan): void;
   playIfIdle(): void;
 } {
   const store = useStore<RootState>();
   const settings = useAppSelector((state) => state.breathingSettings);
   const sample = useRef<LiveSession>(null);
-  const [pace, setPace] = useState<Pace | null>(null);
+  const [pacing, setPace] = useState<Pacing | null>(null);
 
   useEffect(() => () => sample.current?.dispose(), []);
   useEffect(
@@ -38,7 +38,7 @@ export function useSample(): {
     const cues = { ...store.getState().breathingSettings, whenLocked: false };
     sample.current?.dispose();
     sample.current = new LiveSession(plan, cues, {
-      paced: setPace,
+      pacingChanged: setPace,
       tonesFailed: (failed) =>
         failed && store.dispatch(notify("The tones couldn't be played.")),
     });
@@ -46,7 +46,7 @@ export function useSample(): {
   }
 
   return {
-    pace,
+    pacing,
     play,
     playIfIdle: () => isUnderWay(sample.current?.latest ?? null) || play(),
   };

@@ -11,9 +11,7 @@ import Callout from "../common/Callout";
 /** Says why health sync turned itself off. */
 export default function HealthBanner(): ReactElement | null {
   const dispatch = useAppDispatch();
-  const stopped = useAppSelector(
-    ({ accountValues }) => accountValues.health.stopped,
-  );
+  const stopped = useAppSelector(({ health }) => health.value.stopped);
   const task = useTask();
   if (!stopped || !healthStore) return null;
 

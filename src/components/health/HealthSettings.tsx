@@ -14,7 +14,7 @@ import HealthBanner from "./HealthBanner";
 
 export default function HealthSettings(): ReactElement {
   const dispatch = useAppDispatch();
-  const on = useAppSelector(({ accountValues }) => accountValues.health.on);
+  const on = useAppSelector(({ health }) => health.value.on);
   const [available, setAvailable] = useState<boolean | null>(null);
   const task = useTask();
   useEffect(() => {

@@ -1,10 +1,10 @@
 import { useEffect, useEffectEvent } from "react";
-import { AppState } from "react-native";
 
 import type { Editor } from "@/src/lib/journal/editor";
 import { whenAccountCloses } from "@/src/store/onAction";
 
 import { useAppDispatch, useAppSelector } from "@/src/hooks/useStore";
+import { watchPresence } from "@/src/services/device/presence";
 
 const AUTOSAVE_MS = 10_000;
 
@@ -18,9 +18,8 @@ export function useAutosave(editor: Editor): void {
 
   useEffect(() => {
     const timer = setInterval(() => void save(), AUTOSAVE_MS);
-    const appState = AppState.addEventListener(
-      "change",
-      (state) => state !== "active" && void editor.save(),
+    const unwatchPresence = watchPresence(
+      (presence) => presence !== "inView" && void editor.save(),
     );
     const stopListening = dispatch(
       whenAccountCloses((erased) =>
@@ -29,7 +28,7 @@ export function useAutosave(editor: Editor): void {
     );
     return () => {
       clearInterval(timer);
-      appState.remove();
+      unwatchPresence();
       stopListening();
       void editor.save();
     };

@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent } from "react";
-import { AppState } from "react-native";
 
 import { useCovered } from "@/src/hooks/useCovered";
+import { watchPresence } from "@/src/services/device/presence";
 
 /** Calls back when the app goes to the background, the lock covers it, or the caller unmounts. */
 export function useWhenAway(callback: () => void): void {
@@ -13,12 +13,11 @@ export function useWhenAway(callback: () => void): void {
   }, [covered]);
 
   useEffect(() => {
-    const appState = AppState.addEventListener(
-      "change",
-      (state) => state === "background" && away(),
+    const unwatchPresence = watchPresence(
+      (presence) => presence === "away" && away(),
     );
     return () => {
-      appState.remove();
+      unwatchPresence();
       away();
     };
   }, []);

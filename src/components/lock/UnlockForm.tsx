@@ -1,6 +1,5 @@
 import { mdiFingerprint } from "@mdi/js";
 import { useEffect, useEffectEvent, useState, type ReactElement } from "react";
-import { AppState } from "react-native";
 
 import { useAutoSubmit } from "@/src/hooks/useAutoSubmit";
 import { usePinWait } from "./usePinWait";
@@ -10,6 +9,11 @@ import { isCompletePin, pinSchema } from "@/src/lib/lock/pin";
 import { countOf } from "@/src/lib/words";
 import { isOwnPromptOpen } from "@/src/services/device/ownPrompt";
 import { checkBiometrics, checkPin } from "@/src/store/lock/thunks";
+import {
+  currentPresence,
+  watchPresence,
+  type Presence,
+} from "@/src/services/device/presence";
 
 import Button from "../common/Button";
 import ErrorText from "../common/ErrorText";
@@ -62,15 +66,15 @@ export default function UnlockForm({
   const offerBiometrics = useEffectEvent(() => biometric && tryBiometrics());
   useEffect(() => {
     let due = true;
-    function onState(state: string): void {
-      if (state === "background" && !isOwnPromptOpen()) due = true;
-      if (state !== "active" || !due) return;
+    function onState(presence: Presence): void {
+      if (presence === "away" && !isOwnPromptOpen()) due = true;
+      if (presence !== "inView" || !due) return;
       due = false;
       offerBiometrics();
     }
-    onState(AppState.currentState);
-    const appState = AppState.addEventListener("change", onState);
-    return () => appState.remove();
+    onState(currentPresence());
+    const unwatchPresence = watchPresence(onState);
+    return unwatchPresence;
   }, []);
 
   return (

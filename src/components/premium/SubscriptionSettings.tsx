@@ -13,9 +13,7 @@ import SettingRow from "../common/SettingRow";
 
 export default function SubscriptionSettings(): ReactElement {
   const navigation = useNavigation();
-  const end = useAppSelector(
-    ({ accountValues }) => accountValues.entitlement?.expiresAt,
-  );
+  const end = useAppSelector(({ entitlement }) => entitlement.value?.expiresAt);
   const now = useNow(end ? Date.parse(end) : undefined);
   const premium = usePremium();
   const active = premium && end && entitlementStatus(end, now) === "active";

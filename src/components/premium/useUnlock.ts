@@ -1,11 +1,11 @@
 import { useEffect, useEffectEvent, useRef, useState } from "react";
-import { AppState } from "react-native";
 
 import { refreshEntitlement } from "@/src/store/premium/thunks";
 
 import { useCovered } from "@/src/hooks/useCovered";
 import { usePremium } from "@/src/hooks/usePremium";
 import { useAppDispatch } from "@/src/hooks/useStore";
+import { isAway } from "@/src/services/device/presence";
 
 const ASK_EVERY_MS = 5000;
 
@@ -31,8 +31,7 @@ export function useUnlock(onUnlocked: () => void): () => void {
     if (covered) return;
     if (premium) return hadPremium ? undefined : unlockFromElsewhere();
     function ask(): void {
-      if (AppState.currentState !== "background")
-        dispatch(refreshEntitlement()).catch(() => undefined);
+      if (!isAway()) dispatch(refreshEntitlement()).catch(() => undefined);
     }
     ask();
     const timer = setInterval(ask, ASK_EVERY_MS);

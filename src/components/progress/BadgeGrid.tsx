@@ -28,12 +28,12 @@ const ICONS: Record<BadgeCode, string> = {
 
 function BadgeGrid(): ReactElement {
   const { colors } = useTheme();
-  const held = useAppSelector((state) => state.progress.badges);
+  const awarded = useAppSelector((state) => state.progress.badges);
   return (
     <View role="list" style={styles.grid}>
       {BADGE_CODES.map((code) => {
         const { name, howToEarn } = BADGES[code];
-        const earned = held.some((badge) => badge.code === code);
+        const earned = awarded.some((badge) => badge.code === code);
         const color = earned
           ? colors.onPrimaryContainer
           : colors.onSurfaceVariant;

@@ -29,9 +29,7 @@ const CLOCK_WIDTH = 344;
 export default function ReminderSettings(): ReactElement {
   const dispatch = useAppDispatch();
   const time = useAppSelector(selectReminderTime);
-  const blocked = useAppSelector(
-    ({ accountValues }) => accountValues.reminderBlocked,
-  );
+  const blocked = useAppSelector(({ status }) => status.reminderBlocked);
   const [picking, setPicking] = useState(false);
   const covered = useCovered();
   const { width } = useWindowDimensions();

@@ -15,13 +15,13 @@ import SoundLine from "./SoundLine";
 
 export default function TrackRow({ sound }: { sound: Sound }): ReactElement {
   const navigation = useNavigation();
-  const { state, playing, locked, saved, note, play } = useSound(sound);
+  const { state, playing, gated, saved, note, play } = useSound(sound);
   const facts = [
     lengthLabel(sound),
     sound.premium && "Premium",
     WAIT_LABELS[state] ?? note,
   ].filter(Boolean);
-  const idle = locked
+  const idle = gated
     ? mdiLockOutline
     : note && !saved
       ? mdiCloudOffOutline
@@ -36,7 +36,7 @@ export default function TrackRow({ sound }: { sound: Sound }): ReactElement {
       icon={playing ? mdiVolumeHigh : idle}
       title={sound.title}
       detail={facts.join(" · ")}
-      label={[sound.title, ...facts, locked && "locked", playing && "playing"]
+      label={[sound.title, ...facts, gated && "locked", playing && "playing"]
         .filter(Boolean)
         .join(", ")}
       active={playing}

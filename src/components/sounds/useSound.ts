@@ -17,7 +17,7 @@ import { useAppDispatch, useAppSelector } from "@/src/hooks/useStore";
 interface SoundControl {
   state: PlayState;
   playing: boolean;
-  locked: boolean;
+  gated: boolean;
   saved: boolean;
   /** "Saved offline", "Available when online", or null. */
   note: string | null;
@@ -34,7 +34,7 @@ const NOTES = {
 };
 
 const TOGGLES = {
-  locked: { icon: mdiLockOutline, label: "Unlock" },
+  gated: { icon: mdiLockOutline, label: "Unlock" },
   playing: { icon: mdiPause, label: "Pause" },
   silent: { icon: mdiPlay, label: "Play" },
 };
@@ -52,14 +52,14 @@ export function useSound(sound: Sound): SoundControl {
     ({ status }) => !status.online && availability === "unavailable",
   );
   // Expiry doesn't cut off what is playing.
-  const locked = !usePremium() && sound.premium && !playing;
+  const gated = !usePremium() && sound.premium && !playing;
 
   async function play(): Promise<boolean> {
-    if (outOfReach && !playing && !locked) {
+    if (outOfReach && !playing && !gated) {
       dispatch(notify(`Connect to play "${sound.title}" and save it.`));
       return false;
     }
-    const outcome = locked ? "needsPremium" : await dispatch(playSound(sound));
+    const outcome = gated ? "needsPremium" : await dispatch(playSound(sound));
     if (outcome === "needsPremium" && navigation.isFocused())
       navigation.navigate("Paywall", { soundId: sound.id });
     return outcome === "opened";
@@ -68,12 +68,12 @@ export function useSound(sound: Sound): SoundControl {
   return {
     state: playState,
     playing,
-    locked,
+    gated,
     saved: availability === "saved",
     note: NOTES[availability],
     play,
     toggle: {
-      ...TOGGLES[locked ? "locked" : playing ? "playing" : "silent"],
+      ...TOGGLES[gated ? "gated" : playing ? "playing" : "silent"],
       onPress: () => void (playing ? dispatch(pauseSound()) : play()),
     },
   };

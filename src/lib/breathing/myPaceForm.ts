@@ -12,14 +12,14 @@ import {
   type Pattern,
 } from "./pattern";
 
-export type PaceField = keyof Pattern | "rate";
+export type MyPaceField = keyof Pattern | "rate";
 
 /** My pace while it is being edited. */
-export interface PaceForm {
-  texts: Record<PaceField, string>;
+export interface MyPaceForm {
+  texts: Record<MyPaceField, string>;
   /** Null while there is a problem. */
   pattern: Pattern | null;
-  problem: { field: PaceField; message: string } | null;
+  problem: { field: MyPaceField; message: string } | null;
   /** The last pattern set phase by phase. Each rate scales this one, so that rounding never adds up. */
   shape: Pattern;
 }
@@ -39,7 +39,7 @@ export function parseTenths(typed: string): number {
   return whole || tenth ? Number(`${sign}0${whole}.${tenth}0`) : NaN;
 }
 
-export function paceFormOf(pattern: Pattern): PaceForm {
+export function paceFormOf(pattern: Pattern): MyPaceForm {
   const texts = {
     ...mapPhases((field) => String(pattern[field])),
     rate: String(breathsAMinute(breathOf(pattern))),
@@ -47,12 +47,16 @@ export function paceFormOf(pattern: Pattern): PaceForm {
   return { texts, pattern, problem: null, shape: pattern };
 }
 
-function refuse(form: PaceForm, field: PaceField, message: string): PaceForm {
+function refuse(
+  form: MyPaceForm,
+  field: MyPaceField,
+  message: string,
+): MyPaceForm {
   return { ...form, pattern: null, problem: { field, message } };
 }
 
 /** Scales the phases together, each to the nearest tenth of a second. */
-function followRate(form: PaceForm): PaceForm {
+function followRate(form: MyPaceForm): MyPaceForm {
   const { shape, texts } = form;
   const rate = parseTenths(texts.rate);
   if (Number.isNaN(rate)) return refuse(form, "rate", NOT_TENTHS);
@@ -66,7 +70,7 @@ function followRate(form: PaceForm): PaceForm {
   return { ...scaled, texts: { ...scaled.texts, rate: texts.rate }, shape };
 }
 
-function followPhases(form: PaceForm, edited: PaceField): PaceForm {
+function followPhases(form: MyPaceForm, edited: MyPaceField): MyPaceForm {
   const pattern = mapPhases((field) => parseTenths(form.texts[field]));
   const broken = brokenLimit(breathOf(pattern));
   if (broken) {
@@ -80,20 +84,20 @@ function followPhases(form: PaceForm, edited: PaceField): PaceForm {
 
 /** The form after one field has been typed in. That field keeps its text as typed. */
 export function editPace(
-  form: PaceForm,
-  field: PaceField,
+  form: MyPaceForm,
+  field: MyPaceField,
   text: string,
-): PaceForm {
+): MyPaceForm {
   const typed = { ...form, texts: { ...form.texts, [field]: text } };
   return field === "rate" ? followRate(typed) : followPhases(typed, field);
 }
 
 /** A tenth more or less, within the field's own limits. A hold steps between 0 and its shortest. */
 export function stepPace(
-  form: PaceForm,
-  field: PaceField,
+  form: MyPaceForm,
+  field: MyPaceField,
   direction: 1 | -1,
-): PaceForm {
+): MyPaceForm {
   const [kind] = PHASE_FIELDS.find(([, name]) => name === field) ?? [];
   const [least, most] = kind
     ? [shortestMs(kind) / 1000, PATTERN_LIMITS_MS.maxPhase / 1000]

@@ -1,10 +1,10 @@
 import {
   isUnderWay,
   phaseOf,
-  type Pace,
+  type Pacing,
   type PauseCause,
   type Stage,
-} from "./pacerState";
+} from "./pacing";
 import { breathStartAt, phaseIndexAt, type Plan } from "./plan";
 import { PulseQueue } from "./pulseQueue";
 import type { Pulse, PulseStyle } from "./pulses";
@@ -33,7 +33,7 @@ export interface PacerOutput {
   /** Each time that the pacer moves on. */
   cue(cue: Cue): void;
   /** Once for each phase, each second, each pause and the finish, and after any pulse due with it. */
-  paced(pace: Pace): void;
+  pacingChanged(pacing: Pacing): void;
 }
 
 /** A timer later than this means that the process was frozen. */
@@ -47,7 +47,7 @@ const ANCHOR_SLACK_MS = 6;
 
 /** Plays a plan. Every moment is an offset from one origin on the clock, so lateness never adds up. */
 export class Pacer {
-  private pace: Pace = {
+  private pacing: Pacing = {
     status: "paused",
     cause: "member",
     positionMs: 0,
@@ -74,8 +74,8 @@ export class Pacer {
   }
 
   /** What was last reported. */
-  get latest(): Pace {
-    return this.pace;
+  get latest(): Pacing {
+    return this.pacing;
   }
 
   /** While under way, the position at this moment. In a count-in it is before the breath's start. */
@@ -87,13 +87,13 @@ export class Pacer {
 
   /** Starts, or after a pause begins the interrupted breath again from its inhale. */
   play(countInMs: number): void {
-    if (this.pace.status !== "paused") return;
-    this.fromMs = breathStartAt(this.plan, this.pace.positionMs);
+    if (this.pacing.status !== "paused") return;
+    this.fromMs = breathStartAt(this.plan, this.pacing.positionMs);
     this.dueMs = this.wokeMs = this.tickMs = this.fromMs - countInMs;
     this.pulses.skipTo(this.fromMs - 1);
     this.origin = this.clock.now() - this.dueMs;
-    this.pace = {
-      ...this.pace,
+    this.pacing = {
+      ...this.pacing,
       status: "countIn",
       secondsToGo: countInMs / 1000,
     };
@@ -106,7 +106,7 @@ export class Pacer {
 
   /** Ends early. If the plan has in fact just run out, the session is complete all the same. */
   end(): void {
-    if (this.halt() || this.pace.status === "paused")
+    if (this.halt() || this.pacing.status === "paused")
       this.report({ status: "finished", completed: false });
   }
 
@@ -136,14 +136,16 @@ export class Pacer {
     if (!this.isMoving() || (agrees && this.cancelTimer)) return;
     if (!agrees) this.origin = origin;
     this.wake();
-    if (atEnd && isUnderWay(this.pace))
+    if (atEnd && isUnderWay(this.pacing))
       this.report({ status: "finished", completed: true }, this.plan.totalMs);
   }
 
   /** A completed session still has its closing pattern to play. */
   private isMoving(): boolean {
-    const { pace } = this;
-    return isUnderWay(pace) || (pace.status === "finished" && pace.completed);
+    const { pacing } = this;
+    return (
+      isUnderWay(pacing) || (pacing.status === "finished" && pacing.completed)
+    );
   }
 
   private isFrozen(): boolean {
@@ -152,7 +154,7 @@ export class Pacer {
 
   /** Stops the timer, and notes the position. False if there was nothing left to stop. */
   private halt(): boolean {
-    if (!isUnderWay(this.pace)) return false;
+    if (!isUnderWay(this.pacing)) return false;
     this.stopTimer();
     this.wokeMs = this.positionMs;
     if (this.wokeMs < this.plan.totalMs) return true;
@@ -188,7 +190,7 @@ export class Pacer {
         this.onTimer,
       );
     }
-    if (this.pace.status !== "finished") this.reportProgress(ticked);
+    if (this.pacing.status !== "finished") this.reportProgress(ticked);
   }
 
   /** The next whole second before the first inhale, or before the end. */
@@ -209,7 +211,7 @@ export class Pacer {
     if (!planned) return this.report({ status: "finished", completed: true });
 
     const startedAt = this.origin + planned.startMs;
-    const phase = phaseOf(this.pace);
+    const phase = phaseOf(this.pacing);
     if (phase?.startedAt !== startedAt)
       this.report({ status: "running", phase: { ...planned, startedAt } });
     else if (ticked) this.report({ status: "running", phase });
@@ -220,11 +222,11 @@ export class Pacer {
       Math.max(Math.floor(atMs), this.fromMs),
       this.plan.totalMs,
     );
-    this.pace = {
+    this.pacing = {
       ...stage,
       positionMs,
-      furthestMs: Math.max(this.pace.furthestMs, positionMs),
+      furthestMs: Math.max(this.pacing.furthestMs, positionMs),
     };
-    this.output.paced(this.pace);
+    this.output.pacingChanged(this.pacing);
   }
 }

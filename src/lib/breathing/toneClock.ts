@@ -8,7 +8,7 @@ const JUMP_MS = 750;
 const STALL_MS = 40;
 
 /** Turns a playing guide's positions into an origin for the pacer. Make a new one after each seek. */
-export class GuideClock {
+export class ToneClock {
   private origins: number[] = [];
 
   constructor(

@@ -1,4 +1,4 @@
-import { COUNT_IN_MS } from "./pacerState";
+import { COUNT_IN_MS } from "./pacing";
 import type { Plan } from "./plan";
 import { renderTone, SAMPLE_RATE, SAMPLES_A_MS, type ToneKind } from "./tones";
 
@@ -23,7 +23,7 @@ function wavHeader(dataBytes: number): Bytes {
  * A whole session as one WAV file, a piece at a time: a silent count-in, each phase, and the ending.
  * A piece that recurs is rendered, and given to `wrap`, only once.
  */
-export function* guideWav<Piece>(
+export function* toneWav<Piece>(
   plan: Plan,
   wrap: (bytes: Bytes) => Piece,
 ): Generator<Piece> {

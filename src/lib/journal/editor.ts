@@ -31,7 +31,7 @@ export interface EditorState {
 export class Editor {
   state: EditorState;
   /** How many screens and jobs have it open. */
-  holders = 0;
+  users = 0;
   abandoned = false;
   private readonly listeners = new Set<() => void>();
   private readonly queue = createSerialQueue();

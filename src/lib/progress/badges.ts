@@ -25,13 +25,14 @@ export const IS_EARNED: Record<BadgeCode, (practice: Practice) => boolean> = {
 
 /** The badges that `practice` earns beyond those already `held`. */
 export function newBadges(
-  held: readonly Badge[],
+  awarded: readonly Badge[],
   practice: Practice,
   now: Date,
 ): Badge[] {
   return BADGE_CODES.filter(
     (code) =>
-      !held.some((badge) => badge.code === code) && IS_EARNED[code](practice),
+      !awarded.some((badge) => badge.code === code) &&
+      IS_EARNED[code](practice),
   ).map((code) => ({ code, earnedAt: now.toISOString() }));
 }
 

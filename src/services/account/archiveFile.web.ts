@@ -5,12 +5,12 @@ import { ARCHIVES } from "./leftovers.web";
 const mimeType = "application/zip";
 
 /** Resolves to the way to let go. */
-function holdArchives(): Promise<() => void> {
-  return new Promise((held) => {
+function reserveArchives(): Promise<() => void> {
+  return new Promise((reserved) => {
     void navigator.locks.request(
       ARCHIVES,
       { mode: "shared" },
-      () => new Promise<void>((release) => held(release)),
+      () => new Promise<void>((release) => reserved(release)),
     );
   });
 }
@@ -19,7 +19,7 @@ async function inPrivateFile(
   root: FileSystemDirectoryHandle,
   name: string,
 ): Promise<ArchiveFile> {
-  const release = await holdArchives();
+  const release = await reserveArchives();
   const id = crypto.randomUUID();
   const folder = await root.getDirectoryHandle(ARCHIVES, { create: true });
   const file = await folder.getFileHandle(id, { create: true });

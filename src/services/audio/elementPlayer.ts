@@ -1,6 +1,6 @@
 import { APP_NAME } from "@/src/lib/product";
 
-import { holdAudio } from "./owner";
+import { claimAudio } from "./owner";
 import type {
   Player,
   PlayerOptions,
@@ -49,7 +49,7 @@ export function createElementPlayer(
 
   const show = (): void =>
     setMediaSession({ title, play, pause: () => element.pause() });
-  const hold = holdAudio(use, { show, hide: () => setMediaSession(null) });
+  const claim = claimAudio(use, { show, hide: () => setMediaSession(null) });
 
   function tell(next = stateOf(element)): void {
     if (!element.seeking && element.readyState > 0) endSeek();
@@ -58,8 +58,9 @@ export function createElementPlayer(
     const repeated =
       state === "failed" || (state === "ended" && next === state);
     if (signal.aborted || (repeated && !going)) return;
-    if (going) hold.set("playing");
-    else if (shouldPlay) hold.set(next === "paused" ? "interrupted" : "paused");
+    if (going) claim.set("playing");
+    else if (shouldPlay)
+      claim.set(next === "paused" ? "interrupted" : "paused");
     shouldPlay = going;
     state = next;
     toldAt = performance.now();
@@ -80,7 +81,7 @@ export function createElementPlayer(
     if (signal.aborted) return;
     shouldPlay = true;
     state = "waiting";
-    hold.set("playing");
+    claim.set("playing");
     if (!element.src) return;
     element.play().catch(({ name }: DOMException) => {
       // A pause or a new source aborts it. A browser that wants a fresh tap refuses without an event.
@@ -96,7 +97,7 @@ export function createElementPlayer(
   element.load();
 
   return {
-    ready: hold.settled().catch(() => undefined),
+    ready: claim.settled().catch(() => undefined),
     load(uri) {
       if (signal.aborted) return;
       endSeek();
@@ -107,7 +108,7 @@ export function createElementPlayer(
     play,
     pause() {
       element.pause();
-      if (shouldPlay) hold.set("paused");
+      if (shouldPlay) claim.set("paused");
       shouldPlay = false;
     },
     seekTo(seconds) {
@@ -124,14 +125,14 @@ export function createElementPlayer(
     setLoop: (loop) => void (element.loop = loop),
     setTitle(next) {
       title = next;
-      if (hold.hasLockScreen()) show();
+      if (claim.hasLockScreen()) show();
     },
     close() {
       open.abort();
       endSeek();
       element.removeAttribute("src");
       element.load();
-      void hold.release();
+      void claim.release();
     },
   };
 }

@@ -12,7 +12,7 @@ export interface LockScreenControls {
   hide(forAnother: boolean): void;
 }
 
-export interface AudioHold {
+export interface AudioClaim {
   set(activity: Activity): void;
   hasLockScreen(): boolean;
   isSettled(): boolean;
@@ -21,7 +21,7 @@ export interface AudioHold {
   release(): Promise<void>;
 }
 
-interface Holder {
+interface Claimant {
   use: AudioUse;
   activity: Activity;
   controls?: LockScreenControls;
@@ -29,31 +29,32 @@ interface Holder {
 
 export type VoiceEvent = "began" | "ended" | "interrupted";
 
-const holders = new Set<Holder>();
+const claimants = new Set<Claimant>();
 const voiceListeners = new Set<(event: VoiceEvent) => void>();
 let changing: Promise<void> | null = null;
 let appliedMode: AudioMode = "idle";
 let yielded = true;
-let onLockScreen: Holder | undefined;
+let onLockScreen: Claimant | undefined;
 
-const holding = (...uses: AudioUse[]): Holder[] =>
-  [...holders].filter(({ use }) => uses.includes(use));
-const isHeld = (...uses: AudioUse[]): boolean => holding(...uses).length > 0;
+const claiming = (...uses: AudioUse[]): Claimant[] =>
+  [...claimants].filter(({ use }) => uses.includes(use));
+const isClaimed = (...uses: AudioUse[]): boolean =>
+  claiming(...uses).length > 0;
 
 function neededMode(): AudioMode {
-  if (isHeld("recording")) return "recording";
-  if (isHeld("lockedGuide", "voice")) return "exclusive";
-  const sounds = holding("sound");
+  if (isClaimed("recording")) return "recording";
+  if (isClaimed("backgroundTones", "voice")) return "exclusive";
+  const sounds = claiming("sound");
   if (sounds.some(({ activity }) => activity === "playing")) return "exclusive";
-  if (isHeld("mixingGuide")) return "mixing";
+  if (isClaimed("mixingTones")) return "mixing";
   // Lock-screen controls work only in this mode.
   return sounds.length > 0 ? "exclusive" : "idle";
 }
 
 /** Yielding would hand the lock screen to another app, so what may be resumed from there doesn't. */
 function shouldYield(): boolean {
-  return [...holders].every(
-    ({ use, activity }) => activity === "paused" && use !== "lockedGuide",
+  return [...claimants].every(
+    ({ use, activity }) => activity === "paused" && use !== "backgroundTones",
   );
 }
 
@@ -87,7 +88,7 @@ async function settle(): Promise<void> {
 
 /** A locked guide comes before a sound. Neither has it until it has played. */
 function assignLockScreen(): void {
-  const next = [...holding("sound"), ...holding("lockedGuide")]
+  const next = [...claiming("sound"), ...claiming("backgroundTones")]
     .filter(({ activity }) => activity !== "new")
     .pop();
   if (next === onLockScreen) return;
@@ -96,11 +97,12 @@ function assignLockScreen(): void {
   onLockScreen = next;
 }
 
-function change(holder: Holder, apply: () => void): Promise<void> {
-  const hadVoice = isHeld("voice", "recording");
+function change(claimant: Claimant, apply: () => void): Promise<void> {
+  const hadVoice = isClaimed("voice", "recording");
   apply();
-  if (hadVoice !== isHeld("voice", "recording")) {
-    const ending = holder.activity === "interrupted" ? "interrupted" : "ended";
+  if (hadVoice !== isClaimed("voice", "recording")) {
+    const ending =
+      claimant.activity === "interrupted" ? "interrupted" : "ended";
     for (const listener of voiceListeners)
       listener(hadVoice ? ending : "began");
   }
@@ -109,21 +111,21 @@ function change(holder: Holder, apply: () => void): Promise<void> {
   return settle().catch(() => undefined);
 }
 
-export function holdAudio(
+export function claimAudio(
   use: AudioUse,
   controls?: LockScreenControls,
-): AudioHold {
-  const holder: Holder = { use, activity: "new", controls };
-  void change(holder, () => holders.add(holder));
+): AudioClaim {
+  const claimant: Claimant = { use, activity: "new", controls };
+  void change(claimant, () => claimants.add(claimant));
   return {
     set(activity) {
-      if (activity !== holder.activity)
-        void change(holder, () => (holder.activity = activity));
+      if (activity !== claimant.activity)
+        void change(claimant, () => (claimant.activity = activity));
     },
-    hasLockScreen: () => onLockScreen === holder,
+    hasLockScreen: () => onLockScreen === claimant,
     isSettled,
     settled: settle,
-    release: () => change(holder, () => holders.delete(holder)),
+    release: () => change(claimant, () => claimants.delete(claimant)),
   };
 }
 

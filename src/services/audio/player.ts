@@ -7,7 +7,7 @@ import {
 
 import { APP_NAME } from "@/src/lib/product";
 
-import { holdAudio, type AudioHold } from "./owner";
+import { claimAudio, type AudioClaim } from "./owner";
 import { claimLockScreen, leaveLockScreen, regainFocus } from "./quirks";
 import type {
   Failure,
@@ -29,7 +29,7 @@ class PhonePlayer implements Player {
   readonly ready: Promise<void>;
   /** Null once closed, since a released player throws at any use. */
   private native: AudioPlayer | null;
-  private readonly hold: AudioHold;
+  private readonly claim: AudioClaim;
   private readonly updates: { remove(): void };
   private metadata: AudioMetadata;
   private state: PlayerState = "paused";
@@ -53,15 +53,15 @@ class PhonePlayer implements Player {
       this.hear(event),
     );
     // A live stream has no scrubber.
-    const options = { isLiveStream: use === "lockedGuide" };
-    this.hold = holdAudio(use, {
+    const options = { isLiveStream: use === "backgroundTones" };
+    this.claim = claimAudio(use, {
       show: () =>
         claimLockScreen(() =>
           native.setActiveForLockScreen(true, this.metadata, options),
         ),
       hide: (forAnother) => leaveLockScreen(native, forAnother),
     });
-    this.ready = this.hold.settled().catch(() => undefined);
+    this.ready = this.claim.settled().catch(() => undefined);
   }
 
   load(uri: string): void {
@@ -80,13 +80,13 @@ class PhonePlayer implements Player {
     if (!this.native) return;
     this.shouldPlay = true;
     this.state = "waiting";
-    this.hold.set("playing");
+    this.claim.set("playing");
     this.start();
   }
 
   pause(): void {
     this.native?.pause();
-    if (this.shouldPlay) this.hold.set("paused");
+    if (this.shouldPlay) this.claim.set("paused");
     this.shouldPlay = false;
   }
 
@@ -109,7 +109,7 @@ class PhonePlayer implements Player {
 
   setTitle(title: string): void {
     this.metadata = { ...this.metadata, title };
-    if (this.hold.hasLockScreen())
+    if (this.claim.hasLockScreen())
       this.native?.updateLockScreenMetadata(this.metadata);
   }
 
@@ -120,7 +120,7 @@ class PhonePlayer implements Player {
     this.endSeek();
     this.updates.remove();
     native.pause();
-    void this.hold.release();
+    void this.claim.release();
     native.remove();
     native.release();
   }
@@ -129,9 +129,9 @@ class PhonePlayer implements Player {
   private start(play = (native: AudioPlayer) => native.play()): void {
     this.starting = false;
     if (!this.shouldPlay || !this.hasSource) return;
-    if (this.hold.isSettled()) return this.attempt("refused", play);
+    if (this.claim.isSettled()) return this.attempt("refused", play);
     this.starting = true;
-    this.hold.settled().then(
+    this.claim.settled().then(
       () => this.start(play),
       () => this.stopAs("failed", "refused"),
     );
@@ -201,7 +201,7 @@ class PhonePlayer implements Player {
   private followSystem(playing: boolean): void {
     if (playing === this.shouldPlay) return;
     this.shouldPlay = playing;
-    this.hold.set(playing ? "playing" : "interrupted");
+    this.claim.set(playing ? "playing" : "interrupted");
   }
 
   private stopAs(state: "ended" | "failed", failure?: Failure): void {

@@ -1,5 +1,5 @@
 /** A mixing guide plays beside other apps' music. A locked guide stops it, and takes the lock screen. */
-export type PlayerUse = "sound" | "voice" | "mixingGuide" | "lockedGuide";
+export type PlayerUse = "sound" | "voice" | "mixingTones" | "backgroundTones";
 export type AudioUse = PlayerUse | "recording";
 
 /** How the app shares the device's audio with other apps. */

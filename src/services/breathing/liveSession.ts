@@ -1,28 +1,27 @@
-import { AppState, type AppStateStatus } from "react-native";
-
 import {
   COUNT_IN_MS,
   isUnderWay,
   LONGEST_PAUSE_MS,
-  type Pace,
+  type Pacing,
   type PauseCause,
-} from "@/src/lib/breathing/pacerState";
+} from "@/src/lib/breathing/pacing";
 import { Pacer } from "@/src/lib/breathing/pacer";
 import type { Plan } from "@/src/lib/breathing/plan";
 import { CLOSING_MS } from "@/src/lib/breathing/pulses";
 import type { CueSettings } from "@/src/lib/breathing/settings";
 import { msBetween, type Moment } from "@/src/lib/moment";
+import { watchPresence, type Presence } from "@/src/services/device/presence";
 
-import { holdBackgroundWork } from "../backgroundWork";
-import { holdScreenAwake } from "../device/screenAwake";
+import { deferBackgroundWork } from "../backgroundWork";
+import { keepScreenAwake } from "../device/screenAwake";
 import { monotonicClock, thisMoment } from "./clock";
-import type { Guide } from "./tonePlayer";
-import { guideCode } from "./toneCode";
+import type { TonePlayer } from "./tonePlayer";
+import { toneCode } from "./toneCode";
 import { Motor } from "./motor";
 import { vibrator } from "./vibrator";
 
 export interface SessionOwner {
-  paced(pace: Pace): void;
+  pacingChanged(pacing: Pacing): void;
   /** The tones couldn't be written or played, or were stopped. Resuming or changing them tries again. */
   tonesFailed(failed: boolean): void;
 }
@@ -34,15 +33,15 @@ const QUIETEST_WHEN_LOCKED = vibrator ? 0 : 0.05;
 export class LiveSession {
   private readonly pacer: Pacer;
   private readonly motor = new Motor();
-  private readonly appState = AppState.addEventListener("change", (state) =>
-    this.follow(state),
+  private readonly unwatchPresence = watchPresence((presence) =>
+    this.follow(presence),
   );
-  private guide: Guide | null = null;
+  private tonePlayer: TonePlayer | null = null;
   private tonesFailed = false;
   private away = false;
   private disposed = false;
   private pausedAt: Moment | null = null;
-  private holds: (() => void)[] = [];
+  private releases: (() => void)[] = [];
   /** Ends a long pause, or lets go of the device after the closing pattern. */
   private cancelTimer = (): void => {};
 
@@ -53,12 +52,12 @@ export class LiveSession {
   ) {
     this.pacer = new Pacer(plan, monotonicClock, {
       cue: (cue) => this.motor.play(cue),
-      paced: (pace) => this.onPace(pace),
+      pacingChanged: (pacing) => this.onPacing(pacing),
     });
     this.setSettings(settings);
   }
 
-  get latest(): Pace {
+  get latest(): Pacing {
     return this.pacer.latest;
   }
 
@@ -69,10 +68,10 @@ export class LiveSession {
     this.cancelTimer();
     this.pausedAt = null;
     this.pacer.play(countInMs);
-    this.holdDevice(true);
+    this.occupyDevice(true);
     this.setTonesFailed(false);
-    this.guide?.play();
-    this.matchGuide();
+    this.tonePlayer?.play();
+    this.matchTones();
   }
 
   pause(cause: PauseCause): void {
@@ -90,47 +89,47 @@ export class LiveSession {
     if (settings.pulses !== before.pulses) this.motor.restyle();
     this.pacer.setStyle(settings.pulses);
     if (settings.tones !== before.tones) this.setTonesFailed(false);
-    this.matchGuide();
+    this.matchTones();
   }
 
   /** Goes silent for good, and reports nothing more. */
   dispose(): void {
     this.disposed = true;
-    this.appState.remove();
-    this.guide?.close();
-    this.guide = null;
+    this.unwatchPresence();
+    this.tonePlayer?.close();
+    this.tonePlayer = null;
     this.pacer.stopTimer();
     this.motor.stop();
     this.rest();
   }
 
-  private onPace(pace: Pace): void {
-    if (pace.status === "paused") {
+  private onPacing(pacing: Pacing): void {
+    if (pacing.status === "paused") {
       this.motor.stop();
-      this.guide?.pause();
+      this.tonePlayer?.pause();
       this.rest();
       this.pausedAt = thisMoment();
       this.cancelTimer = monotonicClock.after(LONGEST_PAUSE_MS + 1, () =>
         this.end(),
       );
-    } else if (pace.status === "finished" && !pace.completed) {
+    } else if (pacing.status === "finished" && !pacing.completed) {
       this.dispose();
-    } else if (pace.status === "finished") {
+    } else if (pacing.status === "finished") {
       // The closing pattern is paced like any other pulse.
       this.cancelTimer = monotonicClock.after(CLOSING_MS, () => this.rest());
     }
-    this.owner.paced(pace);
+    this.owner.pacingChanged(pacing);
   }
 
   private rest(): void {
     this.cancelTimer();
-    this.holdDevice(false);
+    this.occupyDevice(false);
   }
 
   /** Pacing needs the screen awake and the thread free. */
-  private holdDevice(held: boolean): void {
-    const old = this.holds;
-    this.holds = held ? [holdScreenAwake(), holdBackgroundWork()] : [];
+  private occupyDevice(occupied: boolean): void {
+    const old = this.releases;
+    this.releases = occupied ? [keepScreenAwake(), deferBackgroundWork()] : [];
     for (const release of old) release();
   }
 
@@ -141,68 +140,70 @@ export class LiveSession {
       this.end();
   }
 
-  private follow(state: AppStateStatus): void {
+  private follow(presence: Presence): void {
     this.endIfAbandoned();
-    if (state !== "active" && !this.guide?.locked)
+    if (presence !== "inView" && !this.tonePlayer?.inBackground)
       this.pause(this.settings.whenLocked ? "silenced" : "away");
-    // "inactive" is iOS's Control Centre or a call's banner, where timers and haptics still run.
-    this.away = state === "background";
+    this.away = presence === "away";
     // A browser drops its wake lock when the page is hidden.
-    if (state === "active") this.holdDevice(this.holds.length > 0);
+    if (presence === "inView") this.occupyDevice(this.releases.length > 0);
     this.motor.setAway(this.away);
-    this.guide?.setAway(this.away);
+    this.tonePlayer?.setAway(this.away);
     this.matchTimekeeper();
   }
 
   private matchTimekeeper(): void {
-    const locked = this.guide?.locked;
-    this.pacer.setTimekeeper(!locked ? "timer" : this.away ? "guide" : "both");
+    const inBackground = this.tonePlayer?.inBackground;
+    this.pacer.setTimekeeper(
+      !inBackground ? "timer" : this.away ? "guide" : "both",
+    );
   }
 
   /** Opens, replaces or closes the guide, as the settings ask. */
-  private matchGuide(): void {
+  private matchTones(): void {
     const { tones, whenLocked, toneVolume } = this.settings;
     if (this.disposed) return;
     const wanted = tones && !this.tonesFailed;
-    const old = this.guide;
-    if (!wanted || old?.locked !== whenLocked) {
-      this.guide = wanted && isUnderWay(this.latest) ? this.openGuide() : null;
+    const old = this.tonePlayer;
+    if (!wanted || old?.inBackground !== whenLocked) {
+      this.tonePlayer =
+        wanted && isUnderWay(this.latest) ? this.openTones() : null;
       old?.close();
-      this.guide?.play();
+      this.tonePlayer?.play();
       this.matchTimekeeper();
     }
-    this.guide?.setVolume(
+    this.tonePlayer?.setVolume(
       Math.max(toneVolume, whenLocked ? QUIETEST_WHEN_LOCKED : 0),
     );
   }
 
-  private openGuide(): Guide | null {
-    if (!guideCode.Guide) {
-      guideCode.load().then(
-        () => this.matchGuide(),
-        () => this.loseGuide(),
+  private openTones(): TonePlayer | null {
+    if (!toneCode.TonePlayer) {
+      toneCode.load().then(
+        () => this.matchTones(),
+        () => this.loseTones(),
       );
       return null;
     }
-    return new guideCode.Guide(this.plan, this.settings.whenLocked, {
+    return new toneCode.TonePlayer(this.plan, this.settings.whenLocked, {
       positionMs: () => this.pacer.positionMs,
       heard: (origin, atEnd) => this.pacer.anchor(origin, atEnd),
       pausedOutside: () =>
         isUnderWay(this.latest) ? this.pause("outside") : this.dispose(),
       // Only a guide that holds the lock screen may start the session from outside the app.
       resumedOutside: () =>
-        this.guide?.locked ? this.play() : this.guide?.pause(),
-      stopped: () => this.loseGuide(),
+        this.tonePlayer?.inBackground ? this.play() : this.tonePlayer?.pause(),
+      stopped: () => this.loseTones(),
     });
   }
 
   /** In view, the session carries on by touch. Out of it, nothing is left to keep time. */
-  private loseGuide(): void {
+  private loseTones(): void {
     if (this.disposed || this.latest.status === "finished")
       return this.dispose();
     if (this.away) this.pause("silenced");
     this.setTonesFailed(true);
-    this.matchGuide();
+    this.matchTones();
   }
 
   private setTonesFailed(failed: boolean): void {

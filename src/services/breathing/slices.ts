@@ -1,4 +1,4 @@
-import { AppState } from "react-native";
+import { isAway, watchPresence } from "@/src/services/device/presence";
 
 import { monotonicClock } from "./clock";
 
@@ -7,15 +7,15 @@ const SLICE_MS = 10;
 
 /** Android's background runs no timers, and has nothing to draw, so there the work goes straight on. */
 function letOthersRun(): Promise<void> | undefined {
-  if (AppState.currentState === "background") return undefined;
+  if (isAway()) return undefined;
   return new Promise((resolve) => {
     const goOn = (): void => {
       cancel();
-      appState.remove();
+      unwatchPresence();
       resolve();
     };
     const cancel = monotonicClock.after(0, goOn);
-    const appState = AppState.addEventListener("change", goOn);
+    const unwatchPresence = watchPresence(goOn);
   });
 }
 

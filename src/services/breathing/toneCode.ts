@@ -1,10 +1,10 @@
-import type { Guide } from "./tonePlayer";
+import type { TonePlayer } from "./tonePlayer";
 
 /** The renderer and its player, which on web are fetched apart, and only for members who use tones. */
-export const guideCode = {
+export const toneCode = {
   /** Once it is here, a guide can be made within the tap, which is when a browser allows sound. */
-  Guide: null as typeof Guide | null,
+  TonePlayer: null as typeof TonePlayer | null,
   async load(): Promise<void> {
-    guideCode.Guide = (await import("./tonePlayer")).Guide;
+    toneCode.TonePlayer = (await import("./tonePlayer")).TonePlayer;
   },
 };

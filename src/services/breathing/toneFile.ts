@@ -1,28 +1,28 @@
 import { randomUUID } from "expo-crypto";
 import { File } from "expo-file-system";
 
-import { guideWav } from "@/src/lib/breathing/toneWav";
+import { toneWav } from "@/src/lib/breathing/toneWav";
 import type { Plan } from "@/src/lib/breathing/plan";
 
-import { guideFolder, removeQuietly } from "./toneFolder";
+import { toneFolder, removeQuietly } from "./toneFolder";
 import { inSlices } from "./slices";
 
-export interface GuideFile {
+export interface ToneFile {
   uri: string;
   remove(): void;
 }
 
-export async function writeGuideFile(
+export async function writeToneFile(
   plan: Plan,
   signal: AbortSignal,
-): Promise<GuideFile> {
-  const file = new File(guideFolder(), `${randomUUID()}.wav`);
+): Promise<ToneFile> {
+  const file = new File(toneFolder(), `${randomUUID()}.wav`);
   const remove = (): void => removeQuietly(file);
   try {
     file.create({ intermediates: true });
     const handle = file.open();
     await inSlices(
-      guideWav(plan, (bytes) => bytes),
+      toneWav(plan, (bytes) => bytes),
       signal,
       (bytes) => handle.writeBytes(bytes),
     ).finally(() => handle.close());

@@ -1,21 +1,21 @@
-import { guideWav } from "@/src/lib/breathing/toneWav";
+import { toneWav } from "@/src/lib/breathing/toneWav";
 import type { Plan } from "@/src/lib/breathing/plan";
 
-import type { GuideFile } from "./toneFile";
+import type { ToneFile } from "./toneFile";
 import { inSlices } from "./slices";
 
 /** Joining an hour's parts at once would hold a slow phone up for over 100 ms. */
 const PARTS_AT_ONCE = 40;
 
 /** A Blob that is repeated shares its bytes, so an hour takes no more memory than its distinct breaths. */
-export async function writeGuideFile(
+export async function writeToneFile(
   plan: Plan,
   signal: AbortSignal,
-): Promise<GuideFile> {
+): Promise<ToneFile> {
   const joined: Blob[] = [];
   const parts: Blob[] = [];
   await inSlices(
-    guideWav(plan, (bytes) => new Blob([bytes])),
+    toneWav(plan, (bytes) => new Blob([bytes])),
     signal,
     (part) => {
       if (parts.push(part) === PARTS_AT_ONCE)

@@ -1,6 +1,6 @@
 import { Directory, Paths, type File } from "expo-file-system";
 
-export const guideFolder = (): Directory => new Directory(Paths.cache, "guide");
+export const toneFolder = (): Directory => new Directory(Paths.cache, "guide");
 
 /** What can't be removed now goes at the next launch, or when the system empties the cache. */
 export function removeQuietly(entry: Directory | File): void {
@@ -10,6 +10,6 @@ export function removeQuietly(entry: Directory | File): void {
 }
 
 /** Removes the file that a killed app left. */
-export function removeOldGuides(): void {
-  removeQuietly(guideFolder());
+export function removeOldToneFiles(): void {
+  removeQuietly(toneFolder());
 }

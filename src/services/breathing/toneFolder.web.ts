@@ -1,2 +1,2 @@
 /** A browser's guide is in memory, and goes with its page. */
-export function removeOldGuides(): void {}
+export function removeOldToneFiles(): void {}

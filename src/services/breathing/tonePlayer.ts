@@ -1,13 +1,13 @@
-import { GuideClock } from "@/src/lib/breathing/toneClock";
-import { COUNT_IN_MS } from "@/src/lib/breathing/pacerState";
+import { ToneClock } from "@/src/lib/breathing/toneClock";
+import { COUNT_IN_MS } from "@/src/lib/breathing/pacing";
 import type { Plan } from "@/src/lib/breathing/plan";
 
 import { createPlayer } from "../audio/player";
 import type { Player, PlayerState } from "../audio/types";
 import { monotonicClock, thisMoment } from "./clock";
-import { writeGuideFile, type GuideFile } from "./toneFile";
+import { writeToneFile, type ToneFile } from "./toneFile";
 
-export interface GuideOwner {
+export interface TonePlayerOwner {
   /** Where the session is, for the guide to join it. */
   positionMs(): number;
   /** It is playing, and was at position 0 when the monotonic clock read `origin`. */
@@ -26,14 +26,14 @@ const WATCH_STEP_MS = 500;
 const STEPS_ALLOWED = { joining: 12, playing: 4 };
 
 /** A session's tones as one file in a native player, which keeps time where JavaScript's timers don't. */
-export class Guide {
+export class TonePlayer {
   private readonly player: Player;
   private readonly closed = new AbortController();
-  private file: GuideFile | null = null;
+  private file: ToneFile | null = null;
   private wanted = false;
   private loaded = false;
   /** Null until the player has been told to play from the session's position. */
-  private clock: GuideClock | null = null;
+  private clock: ToneClock | null = null;
   private joins = 0;
   private away = false;
   private stepsLeft = 0;
@@ -42,12 +42,12 @@ export class Guide {
   /** A `locked` guide takes the lock screen and stops other apps' audio. The other kind mixes with it. */
   constructor(
     private readonly plan: Plan,
-    readonly locked: boolean,
-    private readonly owner: GuideOwner,
+    readonly inBackground: boolean,
+    private readonly owner: TonePlayerOwner,
   ) {
     this.player = createPlayer(
       {
-        use: locked ? "lockedGuide" : "mixingGuide",
+        use: inBackground ? "backgroundTones" : "mixingTones",
         title: "Breathing",
         statusIntervalMs: REPORT_MS,
       },
@@ -88,7 +88,7 @@ export class Guide {
   }
 
   private async prepare(): Promise<void> {
-    const file = await writeGuideFile(this.plan, this.closed.signal);
+    const file = await writeToneFile(this.plan, this.closed.signal);
     if (this.closed.signal.aborted) return file.remove();
     this.file = file;
     this.player.load(file.uri);
@@ -107,7 +107,7 @@ export class Guide {
     const positionMs = this.owner.positionMs();
     await this.player.seekTo((positionMs + COUNT_IN_MS) / 1000);
     if (!this.wanted || join !== this.joins) return;
-    this.clock = new GuideClock(positionMs, thisMoment());
+    this.clock = new ToneClock(positionMs, thisMoment());
     this.player.play();
   }
 

@@ -1,12 +1,12 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
 
-let holds = 0;
+let requests = 0;
 
 /** A screen that times out sends the app to the background, which ends work such as a recording. Returns the way to let go. */
-export function holdScreenAwake(): () => void {
-  const tag = `hold-${++holds}`;
+export function keepScreenAwake(): () => void {
+  const tag = `awake-${++requests}`;
   // A browser may refuse, and Android fails without an activity.
-  const held = activateKeepAwakeAsync(tag).catch(() => undefined);
+  const granted = activateKeepAwakeAsync(tag).catch(() => undefined);
   return () =>
-    void held.then(() => deactivateKeepAwake(tag)).catch(() => undefined);
+    void granted.then(() => deactivateKeepAwake(tag)).catch(() => undefined);
 }

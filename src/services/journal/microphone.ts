@@ -8,7 +8,7 @@ import { File } from "expo-file-system";
 import type { Take } from "@/src/lib/journal/take";
 import { LIMITS } from "@/src/lib/limits";
 
-import { holdAudio, type AudioHold } from "../audio/owner";
+import { claimAudio, type AudioClaim } from "../audio/owner";
 import { duringOwnPrompt } from "../device/ownPrompt";
 import type { Folder } from "../storage/folder";
 import { ADTS_FORMAT } from "./format";
@@ -21,7 +21,7 @@ import {
 
 const WATCH_MS = 250;
 
-function follow(recorder: AudioRecorder, hold: AudioHold): Recording {
+function follow(recorder: AudioRecorder, claim: AudioClaim): Recording {
   const file = new File(recorder.uri ?? "");
   let elapsedMs = 0;
   let stop = (): void => {};
@@ -33,7 +33,7 @@ function follow(recorder: AudioRecorder, hold: AudioHold): Recording {
     elapsedMs = Math.max(elapsedMs, durationMillis);
     // On iOS the status says only what was last asked for. This is the system's own word.
     if (recorder.isRecording) return;
-    if (durationMillis > 0) hold.set("interrupted");
+    if (durationMillis > 0) claim.set("interrupted");
     stop();
   }
   const timer = setInterval(watch, WATCH_MS);
@@ -46,7 +46,7 @@ function follow(recorder: AudioRecorder, hold: AudioHold): Recording {
     // What reached the file is kept, even if the recorder has failed.
     await recorder.stop().catch(() => undefined);
     recorder.release();
-    await hold.release();
+    await claim.release();
     const bytes = file.exists ? await file.bytes() : new Uint8Array();
     return { name: file.name, bytes, seconds: elapsedMs / 1000 };
   }
@@ -63,10 +63,10 @@ export async function startRecording(_voices: Folder): Promise<Recording> {
   const { granted } = await duringOwnPrompt(requestRecordingPermissionsAsync);
   if (!granted) throw new MicrophoneRefused();
 
-  const hold = holdAudio("recording");
+  const claim = claimAudio("recording");
   let recorder: AudioRecorder | undefined;
   try {
-    await hold.settled();
+    await claim.settled();
     // Not `useAudioRecorder`, which would drop a recording when its screen goes.
     recorder = new AudioModule.AudioRecorder({
       // Unlike MP4, ADTS has no index to write at the end, so a file that is cut short still plays.
@@ -81,11 +81,11 @@ export async function startRecording(_voices: Folder): Promise<Recording> {
     recorder.record({ forDuration: LIMITS.voiceSeconds });
     // On iOS a start that fails throws nothing.
     if (!recorder.isRecording) throw new Error("The recorder didn't start.");
-    return follow(recorder, hold);
+    return follow(recorder, claim);
   } catch (cause) {
     const file = recorder?.uri ? new File(recorder.uri) : null;
     recorder?.release();
-    await hold.release();
+    await claim.release();
     if (file?.exists) file.delete();
     throw microphoneFailed(cause);
   }

@@ -3,7 +3,7 @@ import { randomUUID } from "expo-crypto";
 import type { Take } from "@/src/lib/journal/take";
 import { LIMITS } from "@/src/lib/limits";
 
-import { holdAudio } from "../audio/owner";
+import { claimAudio } from "../audio/owner";
 import { duringOwnPrompt } from "../device/ownPrompt";
 import type { Folder } from "../storage/folder";
 import {
@@ -53,18 +53,18 @@ function record(stream: MediaStream, voices: Folder): Recording {
 
 /** expo-audio's web recorder loses the audio when the microphone goes away, so this uses the browser's own. */
 export async function startRecording(voices: Folder): Promise<Recording> {
-  const hold = holdAudio("recording");
+  const claim = claimAudio("recording");
   let stream: MediaStream | undefined;
   try {
-    await hold.settled();
+    await claim.settled();
     stream = await duringOwnPrompt(() =>
       navigator.mediaDevices.getUserMedia({ audio: true }),
     );
     const recording = record(stream, voices);
-    return { ...recording, ended: recording.ended.finally(hold.release) };
+    return { ...recording, ended: recording.ended.finally(claim.release) };
   } catch (cause) {
     closeAll(stream);
-    await hold.release();
+    await claim.release();
     throw cause instanceof DOMException && cause.name === "NotAllowedError"
       ? new MicrophoneRefused()
       : microphoneFailed(cause);

@@ -1,5 +1,5 @@
 import { createPlayer } from "../audio/player";
-import { holdScreenAwake } from "../device/screenAwake";
+import { keepScreenAwake } from "../device/screenAwake";
 import { revokeUri } from "../storage/folder";
 
 interface PlaybackEvents {
@@ -18,7 +18,7 @@ export function playVoice(uri: string, events: PlaybackEvents): () => void {
       else events.ended(state === "failed");
     },
   );
-  const letScreenSleep = holdScreenAwake();
+  const letScreenSleep = keepScreenAwake();
   player.load(uri);
   player.play();
   return () => {

@@ -16,7 +16,7 @@ interface Bookmark {
   stored: string | null | undefined;
   gaps: Gaps;
   /** A row couldn't be read just now, so the next pull must bring its change again. */
-  held: boolean;
+  stalled: boolean;
   /** Another tab has pulled or signed out meanwhile, so the page in hand may leave a gap. */
   overtaken: boolean;
 }
@@ -45,9 +45,9 @@ async function applyPage<K extends RecordKind>(
     async ({ missed }) => {
       bookmark.overtaken =
         (await readCursor(link.storage, kind)) !== bookmark.stored;
-      bookmark.held ||= missed;
+      bookmark.stalled ||= missed;
       if (bookmark.overtaken) return null;
-      if (bookmark.held) return {};
+      if (bookmark.stalled) return {};
       bookmark.stored = page.cursor;
       return { [cursorKey(kind)]: page.cursor, [pullKey(kind)]: gaps };
     },
@@ -84,12 +84,12 @@ export async function pull<K extends RecordKind>(
   const stored = await readCursor(link.storage, table.kind);
   const gaps = await readGaps(link.storage, table.kind);
   gaps.unfinished ||= stored === null;
-  const bookmark: Bookmark = { stored, gaps, held: false, overtaken: false };
+  const bookmark: Bookmark = { stored, gaps, stalled: false, overtaken: false };
 
   // The server went back to a backup, or may have. Whatever a full pull doesn't confirm is sent again.
   async function afresh(): Promise<void> {
     // A row that wasn't read can't be sent again, so the old cursor stays to bring the next launch here too.
-    bookmark.held ||= stored !== null && !table.isWhole;
+    bookmark.stalled ||= stored !== null && !table.isWhole;
     await requeue(table, "synced");
     await pullFrom(link, table, null, bookmark);
   }

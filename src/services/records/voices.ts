@@ -79,10 +79,10 @@ export async function downloadVoice(
   cancelled?: AbortSignal,
 ): Promise<void> {
   // A copy shares its note with the original, which may be the only one that has it on the server.
-  const holder = spokenReflections(storage).find(
+  const reflection = spokenReflections(storage).find(
     ({ voicePath, voiceStored }) => voiceStored && voicePath === name,
   );
-  const bytes = await fetchVoice(api, holder?.id ?? id, name, cancelled);
+  const bytes = await fetchVoice(api, reflection?.id ?? id, name, cancelled);
   await storage.voices.write(name, bytes);
   // It may have been deleted while it was on its way.
   await storage.releaseVoices([name]);

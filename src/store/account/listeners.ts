@@ -1,30 +1,34 @@
 import { isAnyOf } from "@reduxjs/toolkit";
-import { AppState } from "react-native";
 
 import { removeLeftoverArchives } from "@/src/services/account/leftovers";
 import { watchConnection } from "@/src/services/device/connection";
 import { removeSharedFiles } from "@/src/services/device/shareFile";
+import { onReturn } from "@/src/services/device/presence";
 
 import { accountClosed, accountOpened } from "../slices/accountSlice";
 import { appReturned, connectionChanged } from "../slices/statusSlice";
 import { reviewClosedAccounts } from "./closedAccounts";
 import { recoverRecordings } from "../journal/unfinishedRecordings";
+import { loadDocuments } from "../documents";
 import type { Listen } from "../types";
 
 /** Looks after the accounts that are closed, and finishes what a stopped app left undone. */
 export function listenForAccount(listen: Listen): void {
   listen({
+    actionCreator: accountOpened,
+    effect: async (_action, { dispatch }) =>
+      void (await dispatch(loadDocuments())),
+  });
+
+  listen({
     actionCreator: accountClosed,
     async effect(_action, { dispatch, take }) {
       const review = (): void => void dispatch(reviewClosedAccounts());
       const stopWatching = watchConnection((online) => online && review());
-      const appState = AppState.addEventListener(
-        "change",
-        (state) => state === "active" && review(),
-      );
+      const unwatchPresence = onReturn(review);
       await take(accountOpened.match);
       stopWatching();
-      appState.remove();
+      unwatchPresence();
     },
   });
 

@@ -1,17 +1,17 @@
 import { isAnyOf } from "@reduxjs/toolkit";
-import { AppState } from "react-native";
 
 import { PHASE_LABELS } from "@/src/constants/breathing";
 import { spokenLength } from "@/src/lib/breathing/teaching";
-import { removeOldGuides } from "@/src/services/breathing/toneFolder";
+import { removeOldToneFiles } from "@/src/services/breathing/toneFolder";
 import { setDim } from "@/src/services/breathing/dim";
 import { announce } from "@/src/ui/announce";
+import { watchPresence } from "@/src/services/device/presence";
 
 import { selectIsBreathing, selectPhase } from "./selectors";
 import { accountClosing, accountOpened } from "../slices/accountSlice";
 import {
   dimChanged,
-  paced,
+  pacingChanged,
   sessionBegun,
   sessionLeft,
   viewChanged,
@@ -25,11 +25,11 @@ export function listenForBreathing(listen: Listen): void {
   listen({
     actionCreator: sessionBegun,
     async effect(_action, { dispatch, take }) {
-      const appState = AppState.addEventListener("change", (state) =>
-        dispatch(viewChanged(state === "active")),
+      const unwatchPresence = watchPresence((presence) =>
+        dispatch(viewChanged(presence === "inView")),
       );
       await take(isAnyOf(sessionBegun, sessionLeft));
-      appState.remove();
+      unwatchPresence();
     },
   });
 
@@ -38,7 +38,7 @@ export function listenForBreathing(listen: Listen): void {
     matcher: isAnyOf(dimChanged, viewChanged),
     effect(_action, { dispatch, extra }) {
       const session = extra.current?.breathing;
-      if (session) dispatch(paced(session.latest));
+      if (session) dispatch(pacingChanged(session.latest));
     },
   });
 
@@ -75,15 +75,15 @@ export function listenForBreathing(listen: Listen): void {
     predicate: (_action, state, before) =>
       selectIsBreathing(state) !== selectIsBreathing(before),
     effect(_action, { dispatch, getState, getOriginalState }) {
-      const { pace } = getState().breathing;
-      if (pace?.status === "paused" && pace.cause === "outside")
+      const { pacing } = getState().breathing;
+      if (pacing?.status === "paused" && pacing.cause === "outside")
         dispatch(suspendSound());
-      else if (getOriginalState().breathing.pace?.status === "paused")
+      else if (getOriginalState().breathing.pacing?.status === "paused")
         dispatch(resumeSuspendedSound());
     },
   });
 
-  listen({ actionCreator: accountOpened, effect: removeOldGuides });
+  listen({ actionCreator: accountOpened, effect: removeOldToneFiles });
 
   listen({
     actionCreator: accountClosing,

@@ -6,7 +6,7 @@ import {
   isUnderWay,
   phaseOf,
   type LivePhase,
-} from "@/src/lib/breathing/pacerState";
+} from "@/src/lib/breathing/pacing";
 import { isValidPattern, type BreathLength } from "@/src/lib/breathing/pattern";
 import type { Ritual } from "@/src/lib/schemas/catalogue";
 
@@ -61,9 +61,9 @@ export function selectBreathLength(
 
 /** True while a session is counting in or pacing. */
 export function selectIsBreathing(state: RootState): boolean {
-  return isUnderWay(state.breathing.pace);
+  return isUnderWay(state.breathing.pacing);
 }
 
 export function selectPhase(state: RootState): LivePhase | null {
-  return phaseOf(state.breathing.pace);
+  return phaseOf(state.breathing.pacing);
 }

@@ -3,9 +3,9 @@ import { randomUUID } from "expo-crypto";
 import {
   COUNT_IN_MS,
   phaseOf,
-  type Pace,
+  type Pacing,
   type PauseCause,
-} from "@/src/lib/breathing/pacerState";
+} from "@/src/lib/breathing/pacing";
 import { breathOf, describeBreath } from "@/src/lib/breathing/pattern";
 import { breathsBefore, planSession } from "@/src/lib/breathing/plan";
 import { localDateOf } from "@/src/lib/calendar";
@@ -17,7 +17,7 @@ import { LiveSession } from "@/src/services/breathing/liveSession";
 import { selectBreathLength, selectIsBreathing } from "./selectors";
 import { lessonGiven } from "../slices/breathingSettingsSlice";
 import {
-  paced,
+  pacingChanged,
   savingChanged,
   sessionBegun,
   sessionLeft,
@@ -31,16 +31,16 @@ import { checkpointSession, finishSession } from "../records/checkpoints";
 /** Null until the first breath has begun. */
 export function sessionOf(
   { record, ritual }: SessionSetup,
-  pace: Pace,
+  pacing: Pacing,
 ): Omit<Session, "userId"> | null {
-  if (pace.furthestMs === 0) return null;
+  if (pacing.furthestMs === 0) return null;
   return {
     ...record,
     kind: "breathe",
     ritualId: ritual.id,
     soundId: null,
-    durationS: Math.floor(pace.furthestMs / 1000),
-    completed: pace.status === "finished" && pace.completed,
+    durationS: Math.floor(pacing.furthestMs / 1000),
+    completed: pacing.status === "finished" && pacing.completed,
     healthSynced: false,
   };
 }
@@ -48,10 +48,10 @@ export function sessionOf(
 /** Resolves to whether the finished session is safe. Saving it again, after a failure, can't make a second one. */
 export function saveBreathing(): AppThunk<Promise<boolean>> {
   return async (dispatch, getState) => {
-    const { setup, pace } = getState().breathing;
-    if (!setup || !pace) return true;
+    const { setup, pacing } = getState().breathing;
+    if (!setup || !pacing) return true;
     const { id } = setup.record;
-    const session = sessionOf(setup, pace);
+    const session = sessionOf(setup, pacing);
     try {
       if (session) await dispatch(finishSession(session));
       dispatch(savingChanged({ id, status: "saved" }));
@@ -65,18 +65,18 @@ export function saveBreathing(): AppThunk<Promise<boolean>> {
   };
 }
 
-function followPace(setup: SessionSetup, pace: Pace): AppThunk {
+function followPacing(setup: SessionSetup, pacing: Pacing): AppThunk {
   return (dispatch, getState) => {
-    const { pace: before, dimmed, inView } = getState().breathing;
-    const samePhase = phaseOf(pace)?.startMs === phaseOf(before)?.startMs;
-    const isTick = pace.status === "running" && samePhase;
+    const { pacing: before, dimmed, inView } = getState().breathing;
+    const samePhase = phaseOf(pacing)?.startMs === phaseOf(before)?.startMs;
+    const isTick = pacing.status === "running" && samePhase;
     // A screen that nobody sees shows no seconds.
     if (isTick && (dimmed || !inView)) return;
-    dispatch(paced(pace));
+    dispatch(pacingChanged(pacing));
 
-    const session = sessionOf(setup, pace);
-    if (pace.status === "finished") {
-      if (setup.teaches && breathsBefore(setup.plan, pace.furthestMs) > 0)
+    const session = sessionOf(setup, pacing);
+    if (pacing.status === "finished") {
+      if (setup.teaches && breathsBefore(setup.plan, pacing.furthestMs) > 0)
         dispatch(lessonGiven());
       void dispatch(saveBreathing());
     } else if (session && !isTick) dispatch(checkpointSession(session));
@@ -105,7 +105,7 @@ function begin(programme: Programme, countInMs: number): AppThunk {
     dispatch(sessionBegun(setup));
     account.breathing?.dispose();
     account.breathing = new LiveSession(setup.plan, breathingSettings, {
-      paced: (pace) => dispatch(followPace(setup, pace)),
+      pacingChanged: (pacing) => dispatch(followPacing(setup, pacing)),
       tonesFailed: (failed) => dispatch(tonesFailedChanged(failed)),
     });
     account.breathing.play(countInMs);
@@ -150,8 +150,8 @@ export function startRitual(ritual: Ritual): AppThunk {
 /** The same again, at once, as a session of its own. */
 export function keepGoing(): AppThunk {
   return (dispatch, getState) => {
-    const { setup, pace } = getState().breathing;
-    if (setup && pace?.status === "finished") dispatch(begin(setup, 0));
+    const { setup, pacing } = getState().breathing;
+    if (setup && pacing?.status === "finished") dispatch(begin(setup, 0));
   };
 }
 

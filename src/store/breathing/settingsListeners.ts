@@ -1,6 +1,6 @@
 import { isAnyOf } from "@reduxjs/toolkit";
 
-import { guideCode } from "@/src/services/breathing/toneCode";
+import { toneCode } from "@/src/services/breathing/toneCode";
 
 import { unreadableStateReplaced } from "../persisted";
 import {
@@ -29,7 +29,7 @@ export function listenForBreathingSettings(listen: Listen): void {
       const settings = getState().breathingSettings;
       extra.current?.breathing?.setSettings(settings);
       // If this fails, a session tries again, and says so.
-      if (settings.tones) guideCode.load().catch(() => undefined);
+      if (settings.tones) toneCode.load().catch(() => undefined);
     },
   });
 }

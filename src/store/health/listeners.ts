@@ -2,14 +2,14 @@ import { isAnyOf } from "@reduxjs/toolkit";
 
 import { healthStore } from "@/src/services/health/healthStore";
 
-import { paced, sessionBegun } from "../slices/breathingSlice";
-import { accountValuesLoaded } from "../slices/accountValuesSlice";
+import { pacingChanged, sessionBegun } from "../slices/breathingSlice";
+import { healthSlice } from "../slices/healthSlice";
 import { appReturned, notify } from "../slices/statusSlice";
 import { sessionOf } from "../breathing/session";
 import { queueForHealth, syncHealth, unqueueForHealth } from "./thunks";
 import type { Listen } from "../types";
 
-const permissionMayHaveChanged = isAnyOf(accountValuesLoaded, appReturned);
+const permissionMayHaveChanged = isAnyOf(healthSlice.loaded, appReturned);
 
 export function listenForHealth(listen: Listen): void {
   if (!healthStore) return;
@@ -22,16 +22,16 @@ export function listenForHealth(listen: Listen): void {
   });
 
   listen({
-    actionCreator: paced,
-    async effect({ payload: pace }, { dispatch, getState }) {
+    actionCreator: pacingChanged,
+    async effect({ payload: pacing }, { dispatch, getState }) {
       const { setup } = getState().breathing;
-      if (setup && pace.status === "finished" && !sessionOf(setup, pace))
+      if (setup && pacing.status === "finished" && !sessionOf(setup, pacing))
         await dispatch(unqueueForHealth(setup.record.id));
     },
   });
 
   listen({
-    predicate: (action, { accountValues: { health }, records }, before) =>
+    predicate: (action, { health: { value: health }, records }, before) =>
       health.on &&
       (permissionMayHaveChanged(action) ||
         (health.due.length > 0 &&
@@ -39,7 +39,7 @@ export function listenForHealth(listen: Listen): void {
     async effect(_action, { extra }) {
       const { dispatch, getState } = extra.account;
       await dispatch(syncHealth()).catch(() => {
-        if (getState().accountValues.health.due.length > 0)
+        if (getState().health.value.due.length > 0)
           dispatch(
             notify(
               `Your minutes didn't reach ${name}. The app will try again.`,

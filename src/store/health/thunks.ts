@@ -5,9 +5,13 @@ import type { HealthStore } from "@/src/services/health/types";
 import { duringOwnPrompt } from "@/src/services/device/ownPrompt";
 import { exclusively } from "@/src/services/storage/exclusive";
 
-import { HEALTH_OFF, type AccountValues } from "../slices/accountValuesSlice";
 import type { AppThunk } from "../types";
-import { changeAccountValue } from "../account/accountValues";
+import { changeDocument } from "../documents";
+import {
+  HEALTH_OFF,
+  healthSlice,
+  type HealthSync,
+} from "../slices/healthSlice";
 import { saveSession } from "../records/thunks";
 
 export function turnHealthOn(store: HealthStore): AppThunk<Promise<void>> {
@@ -18,7 +22,7 @@ export function turnHealthOn(store: HealthStore): AppThunk<Promise<void>> {
         `${store.name} didn't give permission. ${store.howToAllow}`,
       );
     await dispatch(
-      changeAccountValue("health", ({ due }) => ({
+      changeDocument(healthSlice, ({ due }) => ({
         on: true,
         due,
         stopped: null,
@@ -28,20 +32,20 @@ export function turnHealthOn(store: HealthStore): AppThunk<Promise<void>> {
 }
 
 export function turnHealthOff(
-  stopped: AccountValues["health"]["stopped"] = null,
+  stopped: HealthSync["stopped"] = null,
 ): AppThunk<Promise<void>> {
-  return changeAccountValue("health", () => ({ ...HEALTH_OFF, stopped }));
+  return changeDocument(healthSlice, () => ({ ...HEALTH_OFF, stopped }));
 }
 
 /** Only the device on which a session begins writes it, so a second device never does. */
 export function queueForHealth(id: string): AppThunk<Promise<void>> {
-  return changeAccountValue("health", (health) =>
+  return changeDocument(healthSlice, (health) =>
     health.on ? { ...health, due: [...health.due, id] } : health,
   );
 }
 
 export function unqueueForHealth(id: string): AppThunk<Promise<void>> {
-  return changeAccountValue("health", (health) => ({
+  return changeDocument(healthSlice, (health) => ({
     ...health,
     due: health.due.filter((other) => other !== id),
   }));
@@ -52,17 +56,15 @@ export function syncHealth(): AppThunk<Promise<void>> {
   return (dispatch, getState, { account }) =>
     exclusively("health", async () => {
       await whenNotPacing();
-      const isOn = (): boolean => getState().accountValues.health.on;
-      const stop = async (
-        why: AccountValues["health"]["stopped"],
-      ): Promise<void> => {
+      const isOn = (): boolean => getState().health.value.on;
+      const stop = async (why: HealthSync["stopped"]): Promise<void> => {
         if (isOn()) await dispatch(turnHealthOff(why));
       };
       if (!healthStore || !isOn()) return;
       if (!(await healthStore.isAvailable())) return stop("unsupported");
       if (!(await healthStore.isAllowed())) return stop("revoked");
 
-      for (const id of getState().accountValues.health.due) {
+      for (const id of getState().health.value.due) {
         const session = account.storage.tables.sessions.get(id)?.record;
         if (!session || !isOn()) continue;
         if (isCounted(session) && !session.healthSynced) {

@@ -73,7 +73,7 @@ export function openEditor(id?: string): AppThunk<Promise<Editor>> {
       );
     const loaded = inUse() ?? (await dispatch(loadEditor(id)));
     const editor = inUse() ?? loaded;
-    editor.holders += 1;
+    editor.users += 1;
     editors.add(editor);
     return editor;
   };
@@ -88,7 +88,7 @@ export function closeEditor(editor: Editor): AppThunk<Promise<void>> {
     );
     await editor.convertTake();
     stopListening();
-    if (--editor.holders === 0) current.editors.delete(editor);
+    if (--editor.users === 0) current.editors.delete(editor);
   };
 }
 

@@ -7,7 +7,7 @@ import { exclusively } from "@/src/services/storage/exclusive";
 import { downloadVoice } from "@/src/services/records/voices";
 import { startRecording } from "@/src/services/journal/microphone";
 import type { Recording } from "@/src/services/journal/recording";
-import { holdScreenAwake } from "@/src/services/device/screenAwake";
+import { keepScreenAwake } from "@/src/services/device/screenAwake";
 
 import type { AppThunk, OpenAccount } from "../types";
 import { labelRecording, unspoolRecording } from "./unfinishedRecordings";
@@ -57,7 +57,7 @@ export function recordVoiceNote(editor: Editor): AppThunk<Promise<Recording>> {
   return async (dispatch, _getState, { account }) => {
     const recording = await startRecording(account.storage.voices);
     const { name } = recording;
-    const recorded = recording.ended.finally(holdScreenAwake());
+    const recorded = recording.ended.finally(keepScreenAwake());
     // Should the app be killed, the next launch finds the text, and what the recording was for.
     const prepared = Promise.allSettled([
       editor

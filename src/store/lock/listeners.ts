@@ -1,9 +1,10 @@
-import { AppState, Keyboard } from "react-native";
+import { Keyboard } from "react-native";
 
 import { locksAfter, type Departure } from "@/src/lib/lock/absence";
 import type { Moment } from "@/src/lib/moment";
 import { thisMoment } from "@/src/services/breathing/clock";
 import { isOwnPromptOpen } from "@/src/services/device/ownPrompt";
+import { isAway, watchPresence } from "@/src/services/device/presence";
 
 import { accountOpened } from "../slices/accountSlice";
 import { awayChanged, lockEngaged } from "../slices/lockSlice";
@@ -43,13 +44,12 @@ export function listenForLock(listen: Listen): void {
           lockIfDue(left, now);
       }
 
-      // "inactive" isn't leaving: iOS reports it for Face ID, a call's banner or Control Centre.
-      const appState = AppState.addEventListener("change", (state) => {
-        if (state === "background") leave();
-        else if (state === "active" && departure) void comeBack(departure);
+      const unwatchPresence = watchPresence((presence) => {
+        if (presence === "away") leave();
+        else if (presence === "inView" && departure) void comeBack(departure);
       });
-      if (AppState.currentState === "background") leave();
-      closed.addEventListener("abort", () => appState.remove());
+      if (isAway()) leave();
+      closed.addEventListener("abort", unwatchPresence);
     },
   });
 }

@@ -6,7 +6,8 @@ import type {
 } from "@/src/services/premium/billingService";
 
 import type { AppThunk, OpenAccount } from "../types";
-import { changeAccountValue } from "../account/accountValues";
+import { changeDocument } from "../documents";
+import { entitlementSlice } from "../slices/entitlementSlice";
 
 /** Store billing takes the local version's place here. */
 async function billingFor({ api }: OpenAccount): Promise<BillingService> {
@@ -27,13 +28,13 @@ function obtain(
   ask: (billing: BillingService) => Promise<Entitlement | "cancelled" | null>,
 ): AppThunk<Promise<boolean>> {
   return async (dispatch, getState, { account }) => {
-    const before = getState().accountValues.entitlement;
+    const before = getState().entitlement.value;
     const answer = await ask(await billingFor(account));
     if (answer === "cancelled") return false;
     const unlocks = unlocksPremium(answer, new Date());
     // A slow "none" mustn't undo a purchase made meanwhile.
     await dispatch(
-      changeAccountValue("entitlement", (now) =>
+      changeDocument(entitlementSlice, (now) =>
         unlocks || now === before ? answer : now,
       ),
     );
@@ -47,9 +48,9 @@ function obtain(
 
 /** The server has refused what the device took to be unlocked. */
 export const expirePremium = (): AppThunk<Promise<unknown>> =>
-  changeAccountValue(
-    "entitlement",
-    (now) => now && { ...now, status: "expired" },
+  changeDocument(
+    entitlementSlice,
+    (now) => now && { ...now, status: "expired" as const },
   );
 
 export const buyPlan = (planId: string): AppThunk<Promise<boolean>> =>

@@ -1,7 +1,7 @@
 import { moveEntries } from "@/src/services/records/strandedAccount";
 
 import type { AppThunk } from "../types";
-import { loadAccountValues } from "../account/accountValues";
+import { loadDocuments } from "../documents";
 import { loadBreathingSettings } from "../breathing/settings";
 import { draftsChanged } from "../journal/drafts";
 
@@ -12,7 +12,7 @@ export function adoptEntries(userId: string): AppThunk<Promise<void>> {
       await moveEntries(userId, account.storage);
     } finally {
       dispatch(draftsChanged());
-      await dispatch(loadAccountValues());
+      await dispatch(loadDocuments());
       await dispatch(loadBreathingSettings(Promise.resolve()));
       void account.outbox.syncNow();
     }

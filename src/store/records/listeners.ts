@@ -1,7 +1,6 @@
-import { AppState } from "react-native";
-
 import { watchConnection } from "@/src/services/device/connection";
 import type { Conflict, SyncEvents } from "@/src/services/records/link";
+import { onReturn } from "@/src/services/device/presence";
 
 import { accountOpened } from "../slices/accountSlice";
 import {
@@ -52,11 +51,8 @@ export function listenForSync(listen: Listen): void {
     actionCreator: accountOpened,
     async effect(_action, { delay, extra }) {
       const { dispatch, outbox, storage, closed } = extra.account;
-      const appState = AppState.addEventListener(
-        "change",
-        (state) => state === "active" && dispatch(appReturned()),
-      );
-      closed.addEventListener("abort", () => appState.remove());
+      const unwatchPresence = onReturn(() => dispatch(appReturned()));
+      closed.addEventListener("abort", unwatchPresence);
       outbox.reportTo(eventsFor(dispatch));
       await Promise.all([dispatch(showRecentRecords()), delay(SETTLE_MS)]);
       if (closed.aborted) return;

@@ -3,7 +3,7 @@ import { isAnyOf } from "@reduxjs/toolkit";
 import { reminders } from "@/src/services/reminder/reminders";
 
 import { accountClosing } from "../slices/accountSlice";
-import { accountValuesLoaded } from "../slices/accountValuesSlice";
+import { reminderSlice } from "../slices/reminderSlice";
 import { appReturned } from "../slices/statusSlice";
 import {
   exchangeReminder,
@@ -11,10 +11,10 @@ import {
   selectReminderTime,
 } from "./thunks";
 import type { Listen } from "../types";
-import { onChanceToRefresh } from "../premium/listeners";
+import { onChanceToRefresh } from "../refresh";
 
 /** The time zone and the permission can change while the app is away. */
-const appArrived = isAnyOf(accountValuesLoaded, appReturned);
+const appArrived = isAnyOf(reminderSlice.loaded, appReturned);
 
 export function listenForReminder(listen: Listen): void {
   if (!reminders) return;
@@ -22,13 +22,13 @@ export function listenForReminder(listen: Listen): void {
 
   listen({
     predicate: (action, state, before) =>
-      state.accountValues.loaded &&
+      state.reminder.loaded &&
       (appArrived(action) ||
         selectReminderTime(state) !== selectReminderTime(before)),
     effect: (_action, { dispatch }) => dispatch(scheduleReminder()),
   });
 
-  onChanceToRefresh(listen, exchangeReminder);
+  onChanceToRefresh(listen, "reminder", exchangeReminder);
 
   listen({
     actionCreator: accountClosing,

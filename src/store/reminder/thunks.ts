@@ -4,17 +4,18 @@ import { reminders } from "@/src/services/reminder/reminders";
 import { exclusively } from "@/src/services/storage/exclusive";
 
 import { userChanged } from "../slices/accountSlice";
-import { reminderBlocked } from "../slices/accountValuesSlice";
+import { reminderBlocked } from "../slices/statusSlice";
 import type { AppThunk, RootState } from "../types";
-import { changeAccountValue } from "../account/accountValues";
+import { changeDocument } from "../documents";
+import { reminderSlice } from "../slices/reminderSlice";
 
 /** The user stored with the sign-in is as old as the sign-in, so what the device has stored since comes first. */
 export function selectReminderTime({
-  accountValues,
+  reminder,
   account,
 }: RootState): string | null {
-  return accountValues.reminder
-    ? accountValues.reminder.time
+  return reminder.value
+    ? reminder.value.time
     : (account.user?.reminderTime ?? null);
 }
 
@@ -30,7 +31,7 @@ export function scheduleReminder(): AppThunk<Promise<void>> {
 export function exchangeReminder(): AppThunk<Promise<void>> {
   return (dispatch, getState, { account }) =>
     exclusively(`reminder-${account.userId}`, async () => {
-      const before = getState().accountValues.reminder;
+      const before = getState().reminder.value;
       const user = userSchema.parse(
         await (before?.unsent
           ? account.api("PUT", "/account", {
@@ -40,9 +41,7 @@ export function exchangeReminder(): AppThunk<Promise<void>> {
       );
       const agreed = { time: user.reminderTime, unsent: false };
       await dispatch(
-        changeAccountValue("reminder", (now) =>
-          now === before ? agreed : now,
-        ),
+        changeDocument(reminderSlice, (now) => (now === before ? agreed : now)),
       );
       dispatch(userChanged(user));
     }).catch(() => undefined);
@@ -65,7 +64,7 @@ export function setReminder(time: string | null): AppThunk<Promise<void>> {
       time === null ? null : reminderTimeSchema.safeParse(time).error;
     if (invalid) throw new Error(invalid.issues[0]?.message);
     await dispatch(
-      changeAccountValue("reminder", () => ({ time, unsent: true })),
+      changeDocument(reminderSlice, () => ({ time, unsent: true })),
     );
     void dispatch(exchangeReminder());
     if (time !== null) await dispatch(allowReminder());

@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 
-import { isUnderWay, type Pace } from "@/src/lib/breathing/pacerState";
+import { isUnderWay, type Pacing } from "@/src/lib/breathing/pacing";
 import type { Plan } from "@/src/lib/breathing/plan";
 import type { Ritual } from "@/src/lib/schemas/catalogue";
 import type { Session } from "@/src/lib/schemas/records";
@@ -23,7 +23,7 @@ export interface SessionSetup extends Programme {
 
 interface BreathingState {
   setup: SessionSetup | null;
-  pace: Pace | null;
+  pacing: Pacing | null;
   /** Black until the member lifts it, through a pause and the end too. */
   dimmed: boolean;
   /** False while the app isn't the active one. */
@@ -35,7 +35,7 @@ interface BreathingState {
 
 const initialState: BreathingState = {
   setup: null,
-  pace: null,
+  pacing: null,
   dimmed: false,
   inView: true,
   tonesFailed: false,
@@ -52,11 +52,11 @@ export const breathingSlice = createSlice({
       setup: Object.freeze(payload),
       dimmed: payload.forSleep,
     }),
-    paced(state, { payload }: PayloadAction<Pace>) {
-      state.pace = payload;
+    pacingChanged(state, { payload }: PayloadAction<Pacing>) {
+      state.pacing = payload;
     },
     dimChanged(state, { payload }: PayloadAction<boolean>) {
-      state.dimmed = payload && isUnderWay(state.pace);
+      state.dimmed = payload && isUnderWay(state.pacing);
     },
     viewChanged(state, { payload }: PayloadAction<boolean>) {
       state.inView = payload;
@@ -76,7 +76,7 @@ export const breathingSlice = createSlice({
 
 export const {
   sessionBegun,
-  paced,
+  pacingChanged,
   dimChanged,
   viewChanged,
   tonesFailedChanged,

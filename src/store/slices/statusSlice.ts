@@ -18,6 +18,8 @@ interface StatusState {
   recordsPassedOver: boolean;
   /** Why the server isn't taking records, in its own words. */
   syncRefusal: string | null;
+  /** Whether the system forbids the daily reminder's notification. */
+  reminderBlocked: boolean;
 }
 
 const initialState: StatusState = {
@@ -27,6 +29,7 @@ const initialState: StatusState = {
   unreadableSettings: false,
   recordsPassedOver: false,
   syncRefusal: null,
+  reminderBlocked: false,
 };
 
 /** The app came back to the front, with an account open. */
@@ -51,6 +54,9 @@ export const statusSlice = createSlice({
     recordsPassedOverChanged(state, { payload }: PayloadAction<boolean>) {
       state.recordsPassedOver = payload;
     },
+    reminderBlocked(state, { payload }: PayloadAction<boolean>) {
+      state.reminderBlocked = payload;
+    },
     syncRefusalChanged(state, { payload }: PayloadAction<string | null>) {
       state.syncRefusal = payload;
     },
@@ -63,6 +69,7 @@ export const statusSlice = createSlice({
         unreadableRows: false,
         recordsPassedOver: false,
         syncRefusal: null,
+        reminderBlocked: false,
       }))
       .addCase(unreadableStateReplaced, (state) => ({
         ...state,
@@ -81,6 +88,7 @@ export const {
   notify,
   noticeDismissed,
   recordsPassedOverChanged,
+  reminderBlocked,
   syncRefusalChanged,
   unreadableRowsChanged,
 } = statusSlice.actions;

@@ -1,5 +1,6 @@
 import { isAnyOf } from "@reduxjs/toolkit";
-import { AppState } from "react-native";
+
+import { isAway } from "@/src/services/device/presence";
 
 import { accountClosing } from "../slices/accountSlice";
 import { loopChosen, volumeChosen } from "../slices/soundsSlice";
@@ -32,8 +33,7 @@ export function listenForSounds(listen: Listen): void {
       cancelActiveListeners();
       while (awaitsServer(getState())) {
         await delay(ASK_AGAIN_MS);
-        if (AppState.currentState !== "background")
-          await extra.current?.dispatch(refreshSounds());
+        if (!isAway()) await extra.current?.dispatch(refreshSounds());
       }
     },
   });

@@ -21,7 +21,8 @@ import {
 } from "../slices/soundsSlice";
 import { notify } from "../slices/statusSlice";
 import type { AppThunk, StoreAccess } from "../types";
-import { changeAccountValue } from "../account/accountValues";
+import { changeDocument } from "../documents";
+import { lastSoundSlice } from "../slices/lastSoundSlice";
 import { checkpointSession, finishSession } from "../records/checkpoints";
 import { expirePremium } from "../premium/thunks";
 
@@ -73,7 +74,7 @@ function playbackOwner({ dispatch, getState }: StoreAccess): PlaybackOwner {
       dispatch(playStateChanged(state));
       const id = getState().sounds.track?.id;
       if (state === "playing" && id)
-        dispatch(changeAccountValue("lastSoundId", () => id)).catch(show);
+        dispatch(changeDocument(lastSoundSlice, () => id)).catch(show);
       if (state === "reconnecting")
         dispatch(notify("The sound isn't coming through. Trying again."));
     },

@@ -7,11 +7,10 @@ import type { RootState } from "../types";
 export function selectCurrentSound({
   sounds,
   catalogue,
-  accountValues,
+  lastSoundId,
 }: RootState): Sound | undefined {
   return (
-    sounds.track ??
-    catalogue.sounds.find(({ id }) => id === accountValues.lastSoundId)
+    sounds.track ?? catalogue.sounds.find(({ id }) => id === lastSoundId.value)
   );
 }
 

@@ -40,10 +40,11 @@ import { enterPin, launchWithLock, PIN } from "@/test/lock";
 
 withApp();
 
-const guide = () => [...players].find(({ uri }) => uri?.includes("/guide/"));
-const rain = () => [...players].find((player) => player !== guide());
+const tonePlayer = () =>
+  [...players].find(({ uri }) => uri?.includes("/guide/"));
+const rain = () => [...players].find((player) => player !== tonePlayer());
 const guideFiles = () => [...files].filter(([uri]) => uri.includes("/guide/"));
-const paceIn = (store) => store.getState().breathing.pace;
+const paceIn = (store) => store.getState().breathing.pacing;
 const breathed = (store) =>
   savedSessions(store).filter(({ kind }) => kind === "breathe");
 
@@ -83,7 +84,7 @@ test("leaving pauses a session whose tones mix, and that pause offers the switch
   const { store } = await launchSignedIn();
   await start(store, 1, { whenLocked: false, tones: true });
   await pass(22_500);
-  expect([guide().playing, othersSilenced(), lockScreenPlayer()]).toEqual([
+  expect([tonePlayer().playing, othersSilenced(), lockScreenPlayer()]).toEqual([
     true,
     false,
     undefined,
@@ -92,7 +93,7 @@ test("leaving pauses a session whose tones mix, and that pause offers the switch
   await pass(60_000);
   await unlockPhone();
   await see("Stopped at 0:20. The app left the screen.");
-  expect(guide().playing).toBe(false);
+  expect(tonePlayer().playing).toBe(false);
 
   await see(/Other apps' music will stop/);
   await tap("Keep going when locked", "switch");
@@ -119,7 +120,7 @@ test("locked, with no timer running, the guide ends on time, one Session is save
   await passTo(origin + 189_740);
   expect(savedSessions(store)).toEqual([]);
   await passTo(origin + 190_250);
-  expect(guide().playing).toBe(true);
+  expect(tonePlayer().playing).toBe(true);
   expect(savedSessions(store)).toMatchObject([
     { durationS: 190, completed: true },
   ]);
@@ -166,14 +167,14 @@ test.each([
       expect(store.getState().catalogue.rituals).not.toEqual([]),
     );
     await start(store, 3, { toneVolume: 0, ...settings });
-    const origin = performance.now() + 3000 - 1000 * guide().currentTime;
+    const origin = performance.now() + 3000 - 1000 * tonePlayer().currentTime;
     const planned = allPulses(
       store.getState().breathing.setup.plan,
       settings.pulses,
     ).filter(({ atMs }) => !IOS || atMs <= lockMs);
     await passTo(origin + lockMs);
     await lockPhone();
-    expect(guide().volume > 0).toBe(IOS);
+    expect(tonePlayer().volume > 0).toBe(IOS);
     await pass(200_000);
     const errors = feltPulses().map(({ at }, i) =>
       Math.abs(at - origin - planned[i]?.atMs),
@@ -221,7 +222,7 @@ test("back at minute 12, the label, circle and pulses join at the right place, w
       .map(({ atMs }) => atMs)
       .filter(near),
   );
-  expect(guide().currentTime).toBeCloseTo(743);
+  expect(tonePlayer().currentTime).toBeCloseTo(743);
 });
 
 test.each([
@@ -245,7 +246,7 @@ test.each([
     });
 
     await outside(resume);
-    expect(guide()).toMatchObject({ playing: true, currentTime: 19 });
+    expect(tonePlayer()).toMatchObject({ playing: true, currentTime: 19 });
     await pass(2900);
     expect(paceIn(store).status).toBe("countIn");
     expect(feltPulses()).toHaveLength(pulses);
@@ -278,9 +279,9 @@ test("a seek that nobody asked for is undone, and earns nothing", async () => {
   const origin = await start(store, 3);
   await lockPhone();
   await passTo(origin + 20_000);
-  await outside(() => guide().seekTo(180, 0, 0));
+  await outside(() => tonePlayer().seekTo(180, 0, 0));
   await pass(20_000);
-  expect(guide().currentTime).toBeCloseTo(43, 0);
+  expect(tonePlayer().currentTime).toBeCloseTo(43, 0);
   expect(paceIn(store)).toMatchObject({
     status: "running",
     furthestMs: 38_000,
@@ -301,7 +302,7 @@ describe("with rain playing too", () => {
     await tap("Close");
     return { store, origin: await start(store, minutes) };
   }
-  const bothPlaying = () => [guide().playing, rain().playing];
+  const bothPlaying = () => [tonePlayer().playing, rain().playing];
 
   test("the lock screen pauses and resumes both, the rain outlasts the session, and no minute counts twice", async () => {
     const { store } = await startOverRain(3);
@@ -338,7 +339,7 @@ describe("with rain playing too", () => {
     await pass(15 * 60_000 + 5000);
     expect(rain()).toBeUndefined();
     expect(lockScreenPlayer()).toMatchObject({
-      uri: guide().uri,
+      uri: tonePlayer().uri,
       playing: true,
     });
     await passTo(origin + 970_000);
@@ -356,7 +357,7 @@ test("behind the app lock it goes on and can be paused without the PIN, and neit
   await unlockPhone();
   await see("Locked");
   expect(screen.queryByText(/Unwind|left$/)).not.toBeOnTheScreen();
-  expect(guide().lockScreen).toEqual({
+  expect(tonePlayer().lockScreen).toEqual({
     title: "Breathing",
     artist: "Stress Relief Mindfulness",
     isLiveStream: true,
@@ -364,7 +365,7 @@ test("behind the app lock it goes on and can be paused without the PIN, and neit
   await see("Your session goes on.");
   expect(paceIn(store).status).toBe("running");
   await tap("Pause");
-  expect(guide().playing).toBe(false);
+  expect(tonePlayer().playing).toBe(false);
   await enterPin(PIN);
   await see(/^Stopped at 0:2\d/);
 });
@@ -395,9 +396,9 @@ describe("when the guide fails", () => {
     [
       "is refused or unreadable",
       () => (audioSession.refusesToActivate = true),
-      () => guide()?.fail(),
+      () => tonePlayer()?.fail(),
     ],
-    ["stalls", () => {}, () => guide().stall(true)],
+    ["stalls", () => {}, () => tonePlayer().stall(true)],
   ])(
     "in view, and it %s, the session says so and carries on by touch, until it is left",
     async (_, before, after) => {
@@ -423,9 +424,9 @@ describe("when the guide fails", () => {
   );
 
   test.each([
-    ["the system stops it", () => stopBySystem(guide())],
+    ["the system stops it", () => stopBySystem(tonePlayer())],
     ["another app takes the audio", loseAudioForGood],
-    ["it falls silent with no report", () => guide().stall(true)],
+    ["it falls silent with no report", () => tonePlayer().stall(true)],
   ])(
     "locked, and %s, the session pauses there, says why, and can be resumed",
     async (_, stop) => {
@@ -439,7 +440,7 @@ describe("when the guide fails", () => {
       await see(/^Stopped at 1:05\. (?!Take)/);
       await tap("Resume");
       await pass(3000 + 10_000);
-      expect(guide().playing).toBe(true);
+      expect(tonePlayer().playing).toBe(true);
       await endSession();
       await seeButton("Done");
       expect(savedSessions(store)).toMatchObject([

@@ -32,9 +32,9 @@ describe("without haptics", () => {
       await pass(5000);
       await tap("Play soft tones");
       await pass(10_000);
-      const [guide] = players;
-      expect(guide).toMatchObject({ playing: true, volume: 0.8 });
-      expect(guide.currentTime - 3).toBeCloseTo(
+      const [tonePlayer] = players;
+      expect(tonePlayer).toMatchObject({ playing: true, volume: 0.8 });
+      expect(tonePlayer.currentTime - 3).toBeCloseTo(
         (performance.now() - start) / 1000,
       );
       expect(audioSession.mode).toMatchObject({
@@ -71,7 +71,7 @@ describe("without haptics", () => {
     expect(feltPhases()).toEqual(["inhale 0", "exhale 1.5"]);
     await tap("Close");
     expect(store.getState()).toMatchObject({
-      breathing: { pace: { status: "countIn" } },
+      breathing: { pacing: { status: "countIn" } },
       breathingSettings: { hapticStrength: "strong" },
     });
   });

@@ -22,7 +22,7 @@ withApp();
 const toggle = () => screen.getByRole("switch", { name: "Health sync" });
 const returnToApp = () => act(async () => setAppState("active"));
 const nothingDue = (store) =>
-  until(() => expect(store.getState().accountValues.health.due).toEqual([]));
+  until(() => expect(store.getState().health.value.due).toEqual([]));
 
 async function turnOn() {
   await tap("Settings");

@@ -97,7 +97,9 @@ test("a session at My pace, which is in no catalogue, is listed by that name", a
     [aSession({ ...on(9), ritualId: "my-pace" })],
   );
   await until(() =>
-    expect(rows()).toContainEqual(expect.stringMatching(/^Breathing: My pace/)),
+    expect(rows()).toContainEqual(
+      expect.stringMatching(/^Breathing: My pace/),
+    ),
   );
 });
 

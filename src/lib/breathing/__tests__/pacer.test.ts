@@ -1,6 +1,6 @@
 import fc from "fast-check";
 
-import { COUNT_IN_MS } from "../pacerState";
+import { COUNT_IN_MS } from "../pacing";
 import { Pacer } from "../pacer";
 import { allPulses, PULSE_STYLES } from "../pulses";
 import { anyPlan, planOf } from "./arbitraries";
@@ -28,7 +28,7 @@ function rig(plan = planOf(RELAX, 1), lateBy = () => 0, style = "full") {
   };
   const pacer = new Pacer(plan, clock, {
     cue: ({ due }) => due && played.push(elapsed()),
-    paced: (pace) => paces.push({ ...pace, at: elapsed() }),
+    pacingChanged: (pacing) => paces.push({ ...pacing, at: elapsed() }),
   });
   pacer.setStyle(style);
 

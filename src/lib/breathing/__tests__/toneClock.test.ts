@@ -1,13 +1,13 @@
 import fc from "fast-check";
 
-import { GuideClock } from "../toneClock";
+import { ToneClock } from "../toneClock";
 
 const at = (steadyMs, wallMs = steadyMs) => ({ steadyMs, wallMs });
 
 test("reports that come late by turns don't move the origin", () => {
   fc.assert(
     fc.property(fc.array(fc.nat(40), { minLength: 12 }), (delays) => {
-      const clock = new GuideClock(0, at(500));
+      const clock = new ToneClock(0, at(500));
       const origins = delays.map((delay, i) =>
         clock.hear(250 * (i + 1), at(750 + 250 * i + (i % 4 && delay))),
       );
@@ -24,7 +24,7 @@ test.each([
   ["a seek forward", 11_250, at(1250), "jumped"],
   ["a seek back", 0, at(1250), "jumped"],
 ])("%s", (_, positionMs, now, expected) => {
-  const clock = new GuideClock(0, at(0));
+  const clock = new ToneClock(0, at(0));
   clock.hear(1000, at(1000));
   expect(clock.hear(positionMs, now)).toBe(expected);
 });

@@ -6,13 +6,13 @@ import {
 } from "@/server/__tests__/support/acoustics";
 import { decodeTones, readWav } from "@/test/toneDecoder";
 
-import { guideWav } from "../toneWav";
-import { COUNT_IN_MS } from "../pacerState";
+import { toneWav } from "../toneWav";
+import { COUNT_IN_MS } from "../pacing";
 import { isHold } from "../pattern";
 import { anyPlan, planOf } from "./arbitraries";
 
 const audioOf = (plan) =>
-  readWav(Buffer.concat([...guideWav(plan, (bytes) => bytes)]));
+  readWav(Buffer.concat([...toneWav(plan, (bytes) => bytes)]));
 const anyShortPlan = anyPlan(fc.constant(1), fc.boolean());
 
 test("by ear alone every phase is named, each boundary is within 20 ms, and a breath's tone lasts its phase", () => {
@@ -71,7 +71,7 @@ test.each([[[4, 7, 8, 0]], [[4, 4, 4, 4]], [[5, 0, 5, 0]], [[30, 0, 30, 0]]])(
 
 test("an hour renders each distinct breath once", () => {
   const wrap = jest.fn((bytes) => bytes.length);
-  const sizes = [...guideWav(planOf([4, 7, 8, 0], 60), wrap)];
+  const sizes = [...toneWav(planOf([4, 7, 8, 0], 60), wrap)];
   expect(sizes.reduce((a, b) => a + b)).toBe(44 + 16 * 3_616_000);
   // The header, the count-in, three phases and the ending.
   expect(wrap).toHaveBeenCalledTimes(6);

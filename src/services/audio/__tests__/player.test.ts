@@ -14,7 +14,7 @@ import {
 import { setAppState } from "@/test/device";
 import { restartJsTimers, stopJsTimers } from "@/test/jsTimers";
 
-import { holdAudio } from "../owner";
+import { claimAudio } from "../owner";
 import { createPlayer } from "../player";
 
 const URI = "file:///cache/ten-seconds.wav";
@@ -60,7 +60,7 @@ async function start(use, uri = URI) {
 }
 
 test("statuses go on while JavaScript's timers are stopped, and the end comes once with no pause before it", async () => {
-  const { heard, changes } = await start("lockedGuide");
+  const { heard, changes } = await start("backgroundTones");
   const [early, late, cancelled] = [jest.fn(), jest.fn(), jest.fn()];
   setInterval(early, 100);
   stopJsTimers();
@@ -83,7 +83,7 @@ test("statuses go on while JavaScript's timers are stopped, and the end comes on
 });
 
 test("a seek is exact, also when asked before the source has loaded", async () => {
-  const { player, native, heard } = await start("mixingGuide");
+  const { player, native, heard } = await start("mixingTones");
   player.load(URI);
   heard.length = 0;
   await player.seekTo(3.217);
@@ -94,7 +94,7 @@ test("a seek is exact, also when asked before the source has loaded", async () =
 });
 
 test("a status that was overtaken by a later call isn't taken for the system's doing", async () => {
-  const { player, changes } = await start("lockedGuide");
+  const { player, changes } = await start("backgroundTones");
   player.pause();
   player.play();
   await pass(500);
@@ -145,7 +145,7 @@ test("it leaves the audio to an app that has taken it", async () => {
   expect(othersSilenced()).toBe(false);
 });
 
-test.each(["sound", "voice", "mixingGuide", "lockedGuide"])(
+test.each(["sound", "voice", "mixingTones", "backgroundTones"])(
   "when iOS refuses to play a %s, that is a status, and it can be tried again",
   async (use) => {
     audioSession.refusesToActivate = true;
@@ -164,7 +164,7 @@ test("an unreadable source fails once, and a stop by the system is reported", as
     ["failed", 0, "unreadable"],
   ]);
 
-  const { native, changes } = await start("lockedGuide");
+  const { native, changes } = await start("backgroundTones");
   stopBySystem(native);
   await pass();
   expect(changes()).toEqual(["playing", IOS ? "paused" : "failed"]);
@@ -201,23 +201,23 @@ test("a new title claims nothing, and a headset's button works however often the
   ]);
   await expectHeadsetWorks(sound);
 
-  const guide = await start("lockedGuide");
-  await expectHeadsetWorks(guide);
-  guide.player.close();
+  const tonePlayer = await start("backgroundTones");
+  await expectHeadsetWorks(tonePlayer);
+  tonePlayer.player.close();
   await expectHeadsetWorks(sound);
   sound.player.close();
   await expectHeadsetWorks(await start("sound"));
 });
 
 test.each([
-  ["sound", "lockedGuide"],
-  ["lockedGuide", "sound"],
+  ["sound", "backgroundTones"],
+  ["backgroundTones", "sound"],
 ])(
   "the guide holds the lock screen, and closing the %s leaves the %s playing in the background",
   async (first, second) => {
     const [closed, left] = [await start(first), await start(second)];
     expect(lockScreenPlayer().lockScreen).toMatchObject({
-      title: "lockedGuide",
+      title: "backgroundTones",
       isLiveStream: true,
     });
     closed.player.close();
@@ -235,16 +235,16 @@ test("a mixing guide leaves other music alone, even beside a paused sound", asyn
   sound.player.pause();
   await pass();
   expect(othersSilenced()).toBe(false);
-  const guide = await start("mixingGuide");
-  expect(guide.native).toMatchObject({ playing: true, lockScreen: null });
+  const tonePlayer = await start("mixingTones");
+  expect(tonePlayer.native).toMatchObject({ playing: true, lockScreen: null });
   expect(othersSilenced()).toBe(false);
   sound.player.play();
   await pass();
-  expect([othersSilenced(), guide.native.playing]).toEqual([true, true]);
+  expect([othersSilenced(), tonePlayer.native.playing]).toEqual([true, true]);
 });
 
 test("a guide that was paused on leaving stays paused on return", async () => {
-  const { player, native } = await start("mixingGuide");
+  const { player, native } = await start("mixingTones");
   setAppState("background");
   player.pause();
   await pass(1000);
@@ -265,19 +265,19 @@ test("a play straight after a pause isn't undone by the end of the audio session
 });
 
 test("two players that wait for the mode together both start", async () => {
-  const both = await Promise.all([start("sound"), start("lockedGuide")]);
+  const both = await Promise.all([start("sound"), start("backgroundTones")]);
   expect(both.map(({ native }) => native.playing)).toEqual([true, true]);
 });
 
 test("recording is allowed only while the recorder holds the audio", async () => {
   await start("sound");
-  const hold = holdAudio("recording");
-  await hold.settled();
+  const claim = claimAudio("recording");
+  await claim.settled();
   expect(audioSession.mode).toMatchObject({
     allowsRecording: true,
     shouldPlayInBackground: true,
   });
-  await hold.release();
+  await claim.release();
   expect(audioSession.mode).toMatchObject({
     allowsRecording: false,
     interruptionMode: "doNotMix",
@@ -286,7 +286,7 @@ test("recording is allowed only while the recorder holds the audio", async () =>
 
 test("after any calls, however they overlap, each player does as last told and other apps are treated fairly", async () => {
   const step = fc.record({
-    use: fc.constantFrom("sound", "voice", "mixingGuide", "lockedGuide"),
+    use: fc.constantFrom("sound", "voice", "mixingTones", "backgroundTones"),
     call: fc.constantFrom("play", "play", "pause", "seekTo", "load", "close"),
     turns: fc.nat(6),
   });
@@ -310,7 +310,7 @@ test("after any calls, however they overlap, each player does as last told and o
       await pass();
       for (const [use, { native, told }] of open) {
         expect(native.playing).toBe(told);
-        if (told && use !== "mixingGuide") expect(othersSilenced()).toBe(true);
+        if (told && use !== "mixingTones") expect(othersSilenced()).toBe(true);
       }
       await closeAll();
       expect(othersSilenced()).toBe(false);

@@ -13,16 +13,16 @@ export type Stage =
   | { status: "finished"; completed: boolean };
 
 /** `furthestMs` is the furthest point reached in the plan. A breath that is begun again doesn't add to it. */
-export type Pace = Stage & { positionMs: number; furthestMs: number };
+export type Pacing = Stage & { positionMs: number; furthestMs: number };
 
 export const COUNT_IN_MS = 3000;
 /** A longer pause closes the session, so that what follows counts for its own day. */
 export const LONGEST_PAUSE_MS = 30 * 60_000;
 
-export function isUnderWay(pace: Pace | null): boolean {
-  return pace?.status === "running" || pace?.status === "countIn";
+export function isUnderWay(pacing: Pacing | null): boolean {
+  return pacing?.status === "running" || pacing?.status === "countIn";
 }
 
-export function phaseOf(pace: Pace | null): LivePhase | null {
-  return pace?.status === "running" ? pace.phase : null;
+export function phaseOf(pacing: Pacing | null): LivePhase | null {
+  return pacing?.status === "running" ? pacing.phase : null;
 }
