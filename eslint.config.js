@@ -59,18 +59,6 @@ module.exports = defineConfig([
           ],
         },
       ],
-      "no-restricted-syntax": [
-        "error",
-        {
-          selector: [
-            "ImportDeclaration[source.value='zod/mini'][importKind!='type'] > :matches(ImportSpecifier, ImportDefaultSpecifier, ImportNamespaceSpecifier[local.name!='z'])",
-            ":matches(ExportNamedDeclaration, ExportAllDeclaration)[source.value='zod/mini']",
-            "VariableDeclarator[init.name='z']",
-          ].join(),
-          message:
-            "Import * as z, and write z.name: a release bundle has only the parts of zod that are named so.",
-        },
-      ],
       "no-restricted-properties": [
         "error",
         {

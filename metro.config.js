@@ -22,22 +22,20 @@ config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
 });
 
-config.transformer.minifierPath = require.resolve("./plugins/minify");
-// Terser then names each module's own parameters too.
-config.transformer.unstable_disableNormalizePseudoGlobals = true;
-
 const sourceFile = (filePath) => ({ type: "sourceFile", filePath });
 
 // Paper looks for an icon font by this name. It gets our paths instead.
 const PAPER_ICON_FONT = "@react-native-vector-icons/material-design-icons";
 const icons = sourceFile(require.resolve("./src/ui/Icon.tsx"));
-const slim = slimLibraries(__dirname);
+// Written now, since Metro lists the files that it can bundle before it resolves any.
+const slim = slimLibraries();
 const leftOut = sourceFile(require.resolve("./plugins/leftOut"));
 
 config.resolver.resolveRequest = (context, name, platform) => {
   if (name === PAPER_ICON_FONT) return icons;
   // In development, a part that has just come into use must be there without a restart.
-  if (slim.has(name) && !context.dev) return sourceFile(slim.get(name));
+  if (platform === "web" && !context.dev && slim.has(name))
+    return sourceFile(slim.get(name));
   const found = context.resolveRequest(context, name, platform);
   return platform === "web" && isUnusedOnWeb(found.filePath ?? "")
     ? leftOut

@@ -3,45 +3,44 @@ const { join } = require("node:path");
 
 const { buildSync } = require("esbuild");
 
-const namedImports = (library) =>
-  new RegExp(`\\w+(?=[\\w\\s,]*\\} from "${library}")`, "g");
+const namesInUse = require("./namesInUse");
 
-/** Libraries that only `src` imports, and how to find the names that it takes from each. */
-const NAMES_IN_USE = {
-  // A name before "<" is a type.
-  "zod/mini": /(?<=\bz\s*\.)\w+\b(?!<)/g,
-  "@reduxjs/toolkit": namedImports("@reduxjs/toolkit"),
-  "react-redux": namedImports("react-redux"),
-  "redux-persist": namedImports("redux-persist"),
-};
+const ROOT = join(__dirname, "..");
 
-/** Metro keeps all that a module exports. This bundles only the parts that `src` names, and returns each library's file. */
-module.exports = function slimLibraries(root) {
-  const source = readdirSync(join(root, "src"), { recursive: true })
+/** Libraries that only `src` imports. */
+const SLIMMED = [
+  "zod/mini",
+  "@reduxjs/toolkit",
+  "react-redux",
+  "redux-persist",
+];
+
+function bundle(library) {
+  const names = readdirSync(join(ROOT, "src"), { recursive: true })
     .filter((name) => /\.tsx?$/.test(name) && !name.includes("__tests__"))
-    .map((name) => readFileSync(join(root, "src", name), "utf8"))
-    .join("\n");
+    .flatMap((name) => {
+      const source = readFileSync(join(ROOT, "src", name), "utf8");
+      return source.includes(library)
+        ? namesInUse(library, source, join("src", name))
+        : [];
+    });
+  const outfile = join(ROOT, "node_modules/.cache/slim", `${library}.js`);
+  buildSync({
+    stdin: {
+      contents: `export { ${[...new Set(names)].sort()} } from "${library}";`,
+      resolveDir: ROOT,
+    },
+    outfile,
+    bundle: true,
+    format: "cjs",
+    external: ["react", "use-sync-external-store"],
+    define: { "process.env.NODE_ENV": '"production"' },
+    minifySyntax: true,
+  });
+  return outfile;
+}
 
-  return new Map(
-    Object.entries(NAMES_IN_USE).map(([library, pattern]) => {
-      const named = new Set(source.match(pattern));
-      const used = Object.keys(require(library)).filter((name) =>
-        named.has(name),
-      );
-      const outfile = join(root, "node_modules/.cache/slim", `${library}.js`);
-      buildSync({
-        stdin: {
-          contents: `export { ${used} } from "${library}";`,
-          resolveDir: root,
-        },
-        outfile,
-        bundle: true,
-        format: "cjs",
-        external: ["react", "use-sync-external-store"],
-        define: { "process.env.NODE_ENV": '"production"' },
-        minifySyntax: true,
-      });
-      return [library, outfile];
-    }),
-  );
+/** Metro keeps all that a module exports. This gives each library a file with only the parts that `src` names. */
+module.exports = function slimLibraries() {
+  return new Map(SLIMMED.map((library) => [library, bundle(library)]));
 };

@@ -1,7 +1,6 @@
 /** Files that a library always imports, for features that the app doesn't use. Metro can't tell. */
 const UNUSED = {
   "@react-navigation/core": [
-    "StaticNavigation",
     "getActionFromState",
     "getPathFromState",
     "getStateFromPath",
@@ -12,7 +11,6 @@ const UNUSED = {
     "ServerContainer",
     "createStandardNavigationFactories",
     "createStaticNavigation",
-    "useLinkBuilder",
     "useLinkProps",
     "useLinkTo",
     "useRoutePath",

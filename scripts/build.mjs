@@ -102,8 +102,6 @@ await buildIfStale("web", WEB_SOURCES, async (version) => {
         NODE_ENV: "production",
         EXPO_OFFLINE: "1",
         EXPO_NO_TELEMETRY: "1",
-        // Exports become plain values, not getters: 10 KB less in the first bundle.
-        EXPO_UNSTABLE_LIVE_BINDINGS: "0",
       },
     },
   );

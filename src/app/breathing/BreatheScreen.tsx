@@ -65,8 +65,7 @@ export default function BreatheScreen(): ReactElement {
     <>
       {hasTiringHolds(breath, settings.minutes) && (
         <MutedText variant="bodySmall">
-          Long holds can tire you. For this long, an even pacing may feel
-          easier.
+          Long holds can tire you. For this long, an even pace may feel easier.
         </MutedText>
       )}
       <View style={layout.row}>

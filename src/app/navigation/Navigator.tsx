@@ -1,6 +1,9 @@
 import { mdiArrowLeft, mdiClose } from "@mdi/js";
 import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
-import type { NativeStackHeaderProps } from "@react-navigation/native-stack";
+import {
+  createNativeStackNavigator,
+  type NativeStackHeaderProps,
+} from "@react-navigation/native-stack";
 import { useMemo, type ReactElement } from "react";
 import { useTheme } from "react-native-paper";
 
@@ -8,7 +11,6 @@ import Header from "@/src/components/common/Header";
 import IconButton from "@/src/components/common/IconButton";
 import { APP_NAME } from "@/src/lib/product";
 import { absorbSecondTap } from "@/src/ui/doubleTap";
-import { createNativeStackNavigator } from "@/src/ui/navigators";
 
 import SessionScreen from "../breathing/SessionScreen";
 import { lazyScreen } from "./lazyScreen";

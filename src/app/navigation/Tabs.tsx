@@ -6,13 +6,13 @@ import {
   mdiNotebookOutline,
   mdiWeatherWindy,
 } from "@mdi/js";
+import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import type { ComponentType, ReactElement } from "react";
 
 import Header from "@/src/components/common/Header";
 import IconButton from "@/src/components/common/IconButton";
 import TabBar from "@/src/components/shell/TabBar";
 import Icon from "@/src/ui/Icon";
-import { createBottomTabNavigator } from "@/src/ui/navigators";
 
 import HomeScreen from "../HomeScreen";
 import { lazyScreen } from "./lazyScreen";

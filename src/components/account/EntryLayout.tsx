@@ -1,3 +1,4 @@
+import { HeaderHeightContext } from "@react-navigation/elements";
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { Text, useTheme } from "react-native-paper";
@@ -5,7 +6,6 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useKeyboardOpen } from "./useKeyboardOpen";
 import { APP_NAME } from "@/src/lib/product";
-import { HeaderHeightContext } from "@/src/ui/navigators";
 import { layout } from "@/src/ui/styles/layout";
 
 import Emblem from "../common/Emblem";

@@ -1,8 +1,8 @@
+import { HeaderHeightContext } from "@react-navigation/elements";
 import { useContext, type ReactElement, type ReactNode } from "react";
 import { KeyboardAvoidingView, View } from "react-native";
 import { useTheme } from "react-native-paper";
 
-import { HeaderHeightContext } from "@/src/ui/navigators";
 import { layout } from "@/src/ui/styles/layout";
 
 /**

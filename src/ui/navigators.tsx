@@ -1,6 +1,0 @@
-export {
-  BottomTabBarHeightContext,
-  createBottomTabNavigator,
-} from "@react-navigation/bottom-tabs";
-export { HeaderHeightContext } from "@react-navigation/elements";
-export { createNativeStackNavigator } from "@react-navigation/native-stack";
