@@ -23,7 +23,14 @@ function addFaults(app) {
   const losingReply = new WeakSet();
 
   app.post(`${CONTROL}/fault`, async ({ body }, reply) => {
-    const modes = ["delay", "fail", "unauthorized", "lose-reply", "none"];
+    const modes = [
+      "delay",
+      "fail",
+      "unauthorized",
+      "lose-reply",
+      "proxy",
+      "none",
+    ];
     if (!modes.includes(body?.mode))
       throw new ApiError(400, "invalid", `A mode is one of ${modes}.`);
     if (body.mode === "none") faults = [];
@@ -31,7 +38,7 @@ function addFaults(app) {
     return reply.code(204).send();
   });
 
-  app.addHook("onRequest", async (request) => {
+  app.addHook("onRequest", async (request, reply) => {
     if (request.url.startsWith(CONTROL)) return;
     const fault = faults.find(
       ({ method = request.method, path, times }) =>
@@ -43,6 +50,11 @@ function addFaults(app) {
     fault.times -= 1;
     if (fault.mode === "delay") await sleep(fault.ms);
     if (fault.mode === "lose-reply") losingReply.add(request);
+    if (fault.mode === "proxy")
+      reply
+        .hijack()
+        .raw.writeHead(fault.status ?? 200, { "content-type": "text/html" })
+        .end("<h1>A proxy's own page</h1>");
     if (fault.mode === "unauthorized") throw unauthorized();
     if (fault.mode === "fail")
       throw new ApiError(...(fault.refusal ?? UNAVAILABLE));

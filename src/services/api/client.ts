@@ -1,4 +1,6 @@
-import type { AxiosError, AxiosRequestConfig, AxiosResponse } from "axios";
+import type { AxiosRequestConfig, AxiosResponse } from "axios";
+
+import { API_HEADER } from "@/src/lib/product";
 
 import { wait } from "../wait";
 import { serverUrl } from "./serverUrl";
@@ -9,7 +11,7 @@ const SHORT_WAIT_MS = 10_000;
 const BUSY_RETRIES = 5;
 
 export class ApiError extends Error {
-  /** `status` is null when no reply came. */
+  /** When no reply came from the API, `code` is "unreachable" and `status` is null. The call may still have arrived. */
   constructor(
     readonly code: string,
     message: string,
@@ -32,7 +34,12 @@ export function hasCode(error: unknown, code: string): boolean {
   return error instanceof ApiError && error.code === code;
 }
 
-/** A call that asked for bytes gets its refusal as bytes too. */
+/** Whatever else answers, such as a proxy, knows nothing of the member's account or records. */
+function isFromApi(reply: AxiosResponse): boolean {
+  return API_HEADER in reply.headers;
+}
+
+/** The code and message of an error reply. A call that asked for bytes gets them as bytes too. */
 function refusalIn({ data, config, headers }: AxiosResponse): {
   code?: string;
   message?: string;
@@ -43,16 +50,16 @@ function refusalIn({ data, config, headers }: AxiosResponse): {
     : (data ?? {});
 }
 
-function toApiError({ response }: Pick<AxiosError, "response">): ApiError {
-  if (!response)
+function toApiError(reply: AxiosResponse | undefined): ApiError {
+  if (!reply || !isFromApi(reply))
     return new ApiError(
       "unreachable",
       "The server can't be reached. Check your connection and try again.",
       null,
     );
-  const { status, headers } = response;
+  const { status, headers } = reply;
   const seconds = Number(headers["retry-after"] ?? NaN);
-  const { code, message } = refusalIn(response);
+  const { code, message } = refusalIn(reply);
   return new ApiError(
     code ?? "unexpected_reply",
     message ?? `The server answered with error ${status}. Try again soon.`,
@@ -61,40 +68,42 @@ function toApiError({ response }: Pick<AxiosError, "response">): ApiError {
   );
 }
 
+/** Resolves to a whole reply of any status, or to nothing if none came. */
+function send(request: AxiosRequestConfig): Promise<AxiosResponse | undefined> {
+  // axios is loaded at the first call, so that it stays out of start-up.
+  return import("axios")
+    .then(({ default: axios }) =>
+      axios.request({ ...request, validateStatus: null }),
+    )
+    .catch(() => undefined);
+}
+
 /** An API for the holder of `token`, or for signing in when there is none. */
 export function createApi(
   token?: string,
   onUnauthorized?: (error: ApiError) => void,
 ): Api {
   return async (method, url, options) => {
-    const baseURL = serverUrl();
-    const headers = {
-      ...options?.headers,
-      Authorization: token && `Bearer ${token}`,
-      // Without a body there must be no content type, or the server refuses the call.
-      ...(options?.data === undefined && { "Content-Type": false }),
+    const request = {
+      baseURL: serverUrl(),
+      timeout: TIMEOUT_MS,
+      ...options,
+      method,
+      url,
+      headers: {
+        ...options?.headers,
+        Authorization: token && `Bearer ${token}`,
+      },
     };
     for (let retries = token ? BUSY_RETRIES : 0; ; retries--) {
-      try {
-        // No screen waits on the network, so start-up does without axios.
-        const { default: axios } = await import("axios");
-        return (
-          await axios.request({
-            baseURL,
-            timeout: TIMEOUT_MS,
-            ...options,
-            method,
-            url,
-            headers,
-          })
-        ).data;
-      } catch (thrown) {
-        const error = toApiError(thrown as AxiosError);
-        if (error.status === 401) onUnauthorized?.(error);
-        const waitMs = error.retryAfterMs ?? Infinity;
-        if (retries === 0 || waitMs > SHORT_WAIT_MS) throw error;
-        await wait(waitMs);
-      }
+      const reply = await send(request);
+      if (reply && isFromApi(reply) && reply.status < 300) return reply.data;
+
+      const error = toApiError(reply);
+      if (error.status === 401) onUnauthorized?.(error);
+      const waitMs = error.retryAfterMs ?? Infinity;
+      if (retries === 0 || waitMs > SHORT_WAIT_MS) throw error;
+      await wait(waitMs);
     }
   };
 }

@@ -1,6 +1,8 @@
 import { once } from "node:events";
 import { createServer } from "node:http";
 
+import { API_HEADER } from "@/src/lib/product";
+
 import { createApi } from "../client";
 
 let replies: [number, string?][] = [];
@@ -8,6 +10,7 @@ const server = createServer((_request, response) => {
   const [status, wait] = replies.shift() ?? [200];
   response.writeHead(status, {
     "Content-Type": "application/json",
+    [API_HEADER]: "1",
     Connection: "close",
     ...(wait && { "Retry-After": wait }),
   });
