@@ -10,6 +10,7 @@ import WindowColour from "@/src/components/shell/WindowColour";
 import { useChosenTheme } from "@/src/hooks/useChosenTheme";
 import { useAppSelector } from "@/src/hooks/useStore";
 import { whenNotPacing } from "@/src/services/backgroundWork";
+import { showPlace } from "@/src/services/device/backButton";
 import { cacheAppForOffline } from "@/src/services/device/offlineApp";
 import { hideSplash, useFontsReady } from "@/src/ui/launch";
 import type { AppStore } from "@/src/store/store";
@@ -47,6 +48,11 @@ function Shell(): ReactElement | null {
     const timer = setTimeout(() => void prefetch(), PREFETCH_AFTER_MS);
     return () => clearTimeout(timer);
   }, [ready]);
+
+  // Welcome has no address, so a sign-in begins at Home.
+  useEffect(() => {
+    if (ready && !userId) showPlace([]);
+  }, [ready, userId]);
 
   if (!ready) return null;
   return (

@@ -1,20 +1,32 @@
 import { mdiArrowLeft, mdiClose } from "@mdi/js";
-import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from "@react-navigation/native";
 import {
   createNativeStackNavigator,
   type NativeStackHeaderProps,
 } from "@react-navigation/native-stack";
-import { useMemo, type ReactElement } from "react";
+import {
+  useCallback,
+  useEffect,
+  useMemo,
+  useState,
+  type ReactElement,
+} from "react";
 import { useTheme } from "react-native-paper";
 
 import Header from "@/src/components/common/Header";
 import IconButton from "@/src/components/common/IconButton";
+import { useCovered } from "@/src/hooks/useCovered";
 import { APP_NAME } from "@/src/lib/product";
+import { placeInAddress, showPlace } from "@/src/services/device/backButton";
 import { absorbSecondTap } from "@/src/ui/doubleTap";
 
 import SessionScreen from "../breathing/SessionScreen";
 import { lazyScreen } from "./lazyScreen";
-import { linking } from "./linking";
+import { placeOf, stateAt } from "./place";
 import type { StackParams } from "./routes";
 import Tabs from "./Tabs";
 
@@ -29,6 +41,9 @@ const SettingsScreen = lazyScreen("SettingsScreen");
 
 /** iOS would show a true modal above the lock screen, so sheets are cards that slide up. */
 const SHEET = { animation: "slide_from_bottom" } as const;
+
+/** No link can lead past the lock, and `backButton.web.ts` keeps the browser's history. */
+const NO_LINKS = { enabled: false, prefixes: [] };
 
 function StackHeader({
   navigation,
@@ -59,11 +74,30 @@ export default function Navigator(): ReactElement {
     [dark, colors],
   );
 
+  const navigation = useNavigationContainerRef();
+  const covered = useCovered();
+  const [initialState] = useState(() => stateAt(placeInAddress()));
+
+  // Over the lock, Back leaves the app, and not the screen behind.
+  const tellPlace = useCallback(() => {
+    const state = navigation.isReady() && navigation.getRootState();
+    if (!state) return;
+    const canGoBack = !covered && navigation.canGoBack();
+    showPlace(placeOf(state), canGoBack ? navigation.goBack : undefined);
+  }, [navigation, covered]);
+  useEffect(tellPlace, [tellPlace]);
+
   return (
     <NavigationContainer
+      ref={navigation}
       theme={theme}
-      linking={linking}
-      onStateChange={absorbSecondTap}
+      linking={NO_LINKS}
+      initialState={initialState}
+      onReady={tellPlace}
+      onStateChange={() => {
+        absorbSecondTap();
+        tellPlace();
+      }}
       documentTitle={{ formatter: () => APP_NAME }}
     >
       <Stack.Navigator

@@ -11,6 +11,7 @@ import {
 import { Text, useTheme } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { useBackCloses } from "@/src/hooks/useBackCloses";
 import { useCovered } from "@/src/hooks/useCovered";
 import { useAppSelector } from "@/src/hooks/useStore";
 import { absorbSecondTap } from "@/src/ui/doubleTap";
@@ -44,6 +45,7 @@ export default function Dialog({
   const covered = useCovered();
   // A modal is above the cover that hides the app in the app switcher. It stays open, since a share sheet may belong to it.
   const away = useAppSelector((state) => state.lock.away);
+  useBackCloses(!covered, onDismiss);
   useLayoutEffect(() => {
     absorbSecondTap();
     return absorbSecondTap;

@@ -1,0 +1,16 @@
+import { BackHandler } from "react-native";
+
+/** Gives Android's Back to `close`, ahead of the screens. Returns the way to stop. */
+export function onBack(close: () => void): () => void {
+  const listener = BackHandler.addEventListener("hardwareBackPress", () => {
+    close();
+    return true;
+  });
+  return () => listener.remove();
+}
+
+/** A phone has no address bar, and React Navigation takes its Back by itself. */
+export function showPlace(_names: string[], _goBack?: () => void): void {}
+
+/** No link opens a screen. */
+export const placeInAddress = (): string[] => [];
