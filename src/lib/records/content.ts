@@ -33,6 +33,18 @@ function contentOf(version: Versioned): unknown {
       ];
 }
 
+/** Whether two versions of a check-in hold the same thing for the member. */
+export const sameCheckIn: (
+  a: RecordOf["moods"],
+  b: RecordOf["moods"],
+) => boolean = sameContent;
+
+/** Whether two versions of a reflection hold the same thing for the member. */
+export const sameReflection: (
+  a: RecordOf["reflections"],
+  b: RecordOf["reflections"],
+) => boolean = sameContent;
+
 /** Whether two versions of a record hold the same thing for the member. */
 export function sameContent(a: Versioned, b: Versioned): boolean {
   return sameJson(contentOf(a), contentOf(b));

@@ -11,6 +11,10 @@ export interface Author {
   newId(): string;
 }
 
+/** How a change made here ended when it met one from elsewhere. */
+export type Conflict =
+  "copied" | "combined" | "notDeleted" | "restored" | "voiceGone";
+
 /** A record to store on the device, and whether the server already has it as it is. */
 export interface Merged<T> {
   record: T;

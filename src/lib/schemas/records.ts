@@ -29,6 +29,9 @@ const revision = z._default(
   {},
 );
 
+/** How many minutes the member's clock was ahead of UTC when the record was made. */
+const utcOffsetMin = z.optional(wholeNumber(-16 * 60, 16 * 60));
+
 export const sessionSchema = z.object({
   id,
   userId,
@@ -38,6 +41,7 @@ export const sessionSchema = z.object({
   startedAt: timestamp,
   /** The day on which it began, where the member then was. */
   localDate,
+  utcOffsetMin,
   durationS: wholeNumber(0, LIMITS.sessionSeconds),
   completed: z.boolean("Use true or false."),
   healthSynced: z._default(z.boolean(), false),
@@ -66,6 +70,7 @@ export const moodSchema = z.extend(moodFormSchema, {
   userId,
   createdAt: timestamp,
   localDate,
+  utcOffsetMin,
   /** The notes of other edits that met this one. */
   otherNotes: z._default(
     z.array(text(LIMITS.noteCharacters)).check(z.maxLength(MAX_OTHER_NOTES)),
@@ -101,6 +106,7 @@ export const reflectionSchema = z.extend(reflectionFormSchema, {
   /** The reflection that this one was split from when two edits met. */
   copyOf: z._default(z.nullable(id), null),
   createdAt: timestamp,
+  utcOffsetMin,
   updatedAt: timestamp,
   revision,
   deleted: z.optional(z.literal(false)),

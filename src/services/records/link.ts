@@ -1,8 +1,7 @@
+import type { Conflict } from "@/src/lib/records/versions";
+
 import type { Api } from "../api/client";
 import type { AccountStorage } from "../storage/accountStorage";
-
-/** How a change made here ended when it met one from elsewhere. */
-export type Conflict = "copied" | "combined" | "notDeleted";
 
 /** What sync has to tell the member. */
 export interface SyncEvents {

@@ -3,11 +3,11 @@ import { MERGE } from "@/src/lib/records/merge";
 import type { AnyRecord, RecordOf } from "@/src/lib/schemas/records";
 import { sameJson } from "@/src/lib/sameJson";
 import type { RecordKind } from "@/src/lib/vocabulary";
-import type { Merged } from "@/src/lib/records/versions";
+import type { Conflict, Merged } from "@/src/lib/records/versions";
 
 import { unsent, type RowOf } from "./row";
 import type { Alongside, Table } from "./table";
-import type { Conflict, SyncLink } from "./link";
+import type { SyncLink } from "./link";
 import { awaitsUpload } from "./voices";
 
 function conflictIn(

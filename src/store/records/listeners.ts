@@ -1,5 +1,5 @@
 import { watchConnection } from "@/src/services/device/connection";
-import type { Conflict, SyncEvents } from "@/src/services/records/link";
+import type { SyncEvents } from "@/src/services/records/link";
 import { onReturn } from "@/src/services/device/presence";
 
 import { accountOpened } from "../slices/accountSlice";
@@ -17,20 +17,12 @@ import {
 } from "../slices/statusSlice";
 import { refreshCatalogue } from "../catalogue/thunks";
 import { recoverSessions } from "./checkpoints";
+import { CONFLICT_NOTICES } from "./notices";
 import { showOverview, showRecentRecords } from "./recentRecords";
 import type { AppDispatch, Listen } from "../types";
 
 /** Lets Home appear and take a tap before years of rows are read. */
 const SETTLE_MS = 150;
-
-const CONFLICT_NOTICES: Record<Conflict, string> = {
-  copied:
-    "A reflection was changed on two devices. Both versions are in Reflect, one marked as a copy.",
-  combined:
-    "A check-in was changed on two devices. It has the notes and tags of both.",
-  notDeleted:
-    "An entry that you deleted had been changed on another device, so it is back.",
-};
 
 function eventsFor(dispatch: AppDispatch): SyncEvents {
   let toldOfPassedOver = false;

@@ -1,6 +1,7 @@
 import { randomUUID } from "expo-crypto";
 
 import { localDateOf } from "@/src/lib/calendar";
+import type { Conflict } from "@/src/lib/records/versions";
 import type { MoodEntry, Reflection, Session } from "@/src/lib/schemas/records";
 import type { AccountStorage } from "@/src/services/storage/accountStorage";
 import { askToPersist } from "@/src/services/storage/database";
@@ -58,9 +59,9 @@ export function editMood(
     note,
     otherNotes = seen.otherNotes,
   }: CheckIn & { otherNotes?: string[] },
-): AppThunk<Promise<void>> {
+): AppThunk<Promise<Conflict | null>> {
   const edit = { ...seen, mood, tags, note, otherNotes };
-  return save((storage) => writeMood(storage, edit, seen));
+  return save((storage) => writeMood(storage, edit, seen).then(() => null));
 }
 
 /** Resolves to false, and deletes nothing, if it has changed since the member has `seen` it. */
