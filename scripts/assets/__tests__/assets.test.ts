@@ -4,12 +4,11 @@ import { test } from "node:test";
 
 import {
   argbFromHex,
-  argbFromRgb,
   Contrast,
   lstarFromArgb,
+  yFromLstar,
 } from "@material/material-color-utilities";
 
-import { CIRCLE_OPACITY } from "../../../src/constants/breathing";
 import { generateCycleChart } from "../cycleChart";
 import { generatePalettes } from "../palettes";
 
@@ -25,57 +24,70 @@ test("the committed palettes and chart are what their sources make", () => {
   );
 });
 
+const tone = (hex) => lstarFromArgb(argbFromHex(hex));
+const contrast = (one, other) => Contrast.ratioOfTones(tone(one), tone(other));
+const brightness = (hex) => yFromLstar(tone(hex));
+
+const schemes = Object.entries(palettes).flatMap(([name, { light, dark }]) => [
+  { name, dark: false, c: light },
+  { name, dark: true, c: dark },
+]);
+
+function groundsOf(c) {
+  const { level0: _transparent, ...levels } = c.elevation;
+  return [
+    c.background,
+    c.surfaceVariant,
+    c.primaryContainer,
+    c.secondaryContainer,
+    ...Object.values(levels),
+  ];
+}
+
 test("text has a contrast of 4.5 on every ground, in every palette", () => {
-  const tone = (hex) => lstarFromArgb(argbFromHex(hex));
-  for (const [name, { light, dark }] of Object.entries(palettes)) {
-    for (const c of [light, dark]) {
-      const { level0: _transparent, ...levels } = c.elevation;
-      const grounds = [
-        c.background,
-        c.surfaceVariant,
-        c.primaryContainer,
-        c.secondaryContainer,
-        ...Object.values(levels),
-      ];
-      const inks = [
-        c.onSurface,
-        c.onSurfaceVariant,
-        c.primary,
-        c.error,
-        c.onPrimaryContainer,
-        c.onSecondaryContainer,
-      ];
-      const pairs = [
-        ...inks.flatMap((ink) => grounds.map((ground) => [ink, ground])),
-        [c.onPrimary, c.primary],
-        [c.onError, c.error],
-        [c.inverseOnSurface, c.inverseSurface],
-      ];
-      for (const [ink, ground] of pairs)
-        assert.ok(
-          Contrast.ratioOfTones(tone(ink), tone(ground)) >= 4.5,
-          `${name}: ${ink} on ${ground}`,
-        );
-    }
+  for (const { name, c } of schemes) {
+    const inks = [
+      c.onSurface,
+      c.onSurfaceVariant,
+      c.primary,
+      c.error,
+      c.onPrimaryContainer,
+      c.onSecondaryContainer,
+    ];
+    const pairs = [
+      ...inks.flatMap((ink) => groundsOf(c).map((ground) => [ink, ground])),
+      [c.onShape, c.shape],
+      [c.onPrimary, c.primary],
+      [c.onErrorContainer, c.errorContainer],
+      [c.inverseOnSurface, c.inverseSurface],
+      [c.inversePrimary, c.inverseSurface],
+    ];
+    for (const [ink, ground] of pairs)
+      assert.ok(contrast(ink, ground) >= 4.5, `${name}: ${ink} on ${ground}`);
   }
 });
 
-test("the breathing circle has a contrast of 3 with the ground, in every palette", () => {
-  const channels = (hex) =>
-    hex.match(/\w\w/g).map((pair) => parseInt(pair, 16));
-  for (const [name, { light, dark }] of Object.entries(palettes)) {
-    for (const { primary, background } of [light, dark]) {
-      const ground = channels(background);
-      const circle = channels(primary).map((value, i) =>
-        Math.round(ground[i] + CIRCLE_OPACITY * (value - ground[i])),
-      );
-      const tones = [circle, ground].map((rgb) =>
-        lstarFromArgb(argbFromRgb(...rgb)),
-      );
+test("a shape's edge has a contrast of 3 with every ground, in every palette", () => {
+  for (const { name, dark, c } of schemes) {
+    const pairs = [
+      ...groundsOf(c).map((ground) => [c.shapeEdge, ground]),
+      // By day the breathing circle is a solid disc, and by night a ring around a dark one.
+      dark ? [c.shapeEdge, c.halo] : [c.halo, c.background],
+    ];
+    for (const [edge, ground] of pairs)
+      assert.ok(contrast(edge, ground) >= 3, `${name}: ${edge} on ${ground}`);
+  }
+});
+
+test("by night no fill is ten times as bright as the ground, and text outshines every edge", () => {
+  for (const { name, c } of schemes.filter(({ dark }) => dark)) {
+    const fills = [c.shape, c.halo, c.inverseSurface, c.errorContainer];
+    for (const fill of [...fills, ...groundsOf(c)])
       assert.ok(
-        Contrast.ratioOfTones(...tones) >= 3,
-        `${name} on ${background}`,
+        brightness(fill) < 10 * brightness(c.background),
+        `${name}: ${fill}`,
       );
-    }
+    for (const ink of [c.onShape, c.onSurface, c.onSurfaceVariant])
+      assert.ok(brightness(ink) > brightness(c.shapeEdge), `${name}: ${ink}`);
   }
 });

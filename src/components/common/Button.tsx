@@ -4,12 +4,13 @@ import {
   Icon,
   Text,
   TouchableRipple,
-  useTheme,
 } from "react-native-paper";
 import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 
 import { usePress } from "./usePress";
 import { layout, TARGET } from "@/src/ui/styles/layout";
+import { textSize } from "@/src/ui/styles/textSize";
+import { useAppTheme } from "@/src/ui/styles/themes";
 
 interface Props {
   children: string;
@@ -39,19 +40,24 @@ export default function Button({
   style,
   ref,
 }: Props): ReactElement {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const press = usePress(label ?? children, onPress);
-  const [accent, onAccent] = disabled
+  const [fill, edge, onFill, ink] = disabled
     ? [
-        mode === "contained"
-          ? colors.surfaceDisabled
-          : colors.onSurfaceDisabled,
+        colors.surfaceDisabled,
+        colors.surfaceDisabled,
+        colors.onSurfaceDisabled,
         colors.onSurfaceDisabled,
       ]
     : destructive
-      ? [colors.error, colors.onError]
-      : [colors.primary, colors.onPrimary];
-  const color = mode === "contained" ? onAccent : accent;
+      ? [
+          colors.errorContainer,
+          colors.error,
+          colors.onErrorContainer,
+          colors.error,
+        ]
+      : [colors.shape, colors.shapeEdge, colors.onShape, colors.primary];
+  const color = mode === "contained" ? onFill : ink;
 
   return (
     <TouchableRipple
@@ -64,7 +70,11 @@ export default function Button({
       onPress={press}
       style={[
         styles.shape,
-        mode === "contained" && { backgroundColor: accent },
+        mode === "contained" && {
+          backgroundColor: fill,
+          borderWidth: 1,
+          borderColor: edge,
+        },
         mode === "outlined" && { borderWidth: 1, borderColor: colors.outline },
         style,
       ]}
@@ -106,5 +116,5 @@ const styles = StyleSheet.create({
     paddingVertical: 8,
   },
   tight: { paddingHorizontal: 12 },
-  text: { flexShrink: 1, fontSize: 15 },
+  text: { flexShrink: 1, fontSize: textSize(15) },
 });

@@ -1,8 +1,10 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { Text, useTheme } from "react-native-paper";
+import { Text } from "react-native-paper";
 
 import { layout, TARGET } from "@/src/ui/styles/layout";
+import { useAppTheme } from "@/src/ui/styles/themes";
+
 import Checkable from "./Checkable";
 
 interface Props<T> {
@@ -23,7 +25,7 @@ export default function Choice<T extends string | number>({
   onChoose,
   look = "segments",
 }: Props<T>): ReactElement {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const many = Array.isArray(value);
   const segments = look === "segments";
 
@@ -33,11 +35,11 @@ export default function Choice<T extends string | number>({
       aria-label={label}
       style={
         segments
-          ? [styles.segments, { borderColor: colors.outline }]
+          ? [styles.segments, { borderColor: colors.outlineVariant }]
           : [layout.row, look === "grid" && styles.grid]
       }
     >
-      {options.map((option, index) => {
+      {options.map((option) => {
         const chosen = many
           ? value.includes(option.value)
           : value === option.value;
@@ -51,22 +53,25 @@ export default function Choice<T extends string | number>({
             style={[
               layout.target,
               layout.centred,
-              segments
-                ? [styles.segment, index > 0 && styles.divided]
-                : styles.chip,
+              segments ? styles.segment : styles.chip,
               look === "grid" && styles.cell,
-              {
-                borderColor:
-                  chosen && !segments ? colors.primary : colors.outline,
-              },
-              chosen && { backgroundColor: colors.primary },
+              chosen
+                ? {
+                    backgroundColor: colors.shape,
+                    borderColor: colors.shapeEdge,
+                  }
+                : {
+                    borderColor: segments
+                      ? "transparent"
+                      : colors.surfaceVariant,
+                  },
             ]}
           >
             <Text
               variant="labelLarge"
               style={[
                 layout.centredText,
-                { color: chosen ? colors.onPrimary : colors.onSurface },
+                { color: chosen ? colors.onShape : colors.onSurface },
               ]}
             >
               {option.label}
@@ -84,11 +89,14 @@ const styles = StyleSheet.create({
     flexWrap: "wrap",
     borderWidth: 1,
     borderRadius: TARGET / 2,
-    overflow: "hidden",
   },
-  segment: { flexGrow: 1, paddingHorizontal: 6 },
-  divided: { borderStartWidth: 1 },
-  chip: { borderWidth: 1, borderRadius: 8, paddingHorizontal: 14 },
+  segment: {
+    flexGrow: 1,
+    paddingHorizontal: 6,
+    borderWidth: 2,
+    borderRadius: TARGET / 2,
+  },
+  chip: { borderWidth: 2, borderRadius: 8, paddingHorizontal: 14 },
   grid: { columnGap: "2.5%" },
   // A little under a quarter, so that rounding never pushes the fourth down. Large text widens it.
   cell: { minWidth: "23%", paddingHorizontal: 2 },

@@ -1,16 +1,17 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { useTheme } from "react-native-paper";
+
+import { useAppTheme } from "@/src/ui/styles/themes";
 
 /** How a Material 3 switch looks. Paper's is the platform's own control, which is 20 px high in a browser. */
 export default function ToggleTrack({ on }: { on: boolean }): ReactElement {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   return (
     <View
       style={[
         styles.track,
         on
-          ? { backgroundColor: colors.primary, borderColor: colors.primary }
+          ? { backgroundColor: colors.shape, borderColor: colors.shapeEdge }
           : {
               backgroundColor: colors.surfaceVariant,
               borderColor: colors.outline,
@@ -20,7 +21,7 @@ export default function ToggleTrack({ on }: { on: boolean }): ReactElement {
       <View
         style={
           on
-            ? [styles.on, { backgroundColor: colors.onPrimary }]
+            ? [styles.on, { backgroundColor: colors.onShape }]
             : [styles.off, { backgroundColor: colors.outline }]
         }
       />

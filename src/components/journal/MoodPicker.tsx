@@ -1,9 +1,10 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { Text, TouchableRipple, useTheme } from "react-native-paper";
+import { Text, TouchableRipple } from "react-native-paper";
 
 import { moodName, MOODS } from "@/src/lib/journal/moods";
 import { layout } from "@/src/ui/styles/layout";
+import { useAppTheme } from "@/src/ui/styles/themes";
 
 import Checkable from "../common/Checkable";
 import MoodFace from "./MoodFace";
@@ -15,7 +16,7 @@ interface Props {
 }
 
 export default function MoodPicker({ value, onChoose }: Props): ReactElement {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const radio = value !== undefined;
   return (
     <View
@@ -31,18 +32,21 @@ export default function MoodPicker({ value, onChoose }: Props): ReactElement {
           style: [
             layout.target,
             styles.face,
-            chosen && { backgroundColor: colors.primary },
+            chosen && {
+              backgroundColor: colors.shape,
+              borderColor: colors.shapeEdge,
+            },
           ],
           children: (
             <View style={[layout.centred, styles.content]}>
               <MoodFace
                 mood={mood}
                 size={32}
-                color={chosen ? colors.onPrimary : colors.primary}
+                color={chosen ? colors.onShape : colors.primary}
               />
               <Text
                 variant="labelMedium"
-                style={{ color: chosen ? colors.onPrimary : colors.onSurface }}
+                style={{ color: chosen ? colors.onShape : colors.onSurface }}
               >
                 {name}
               </Text>
@@ -67,6 +71,11 @@ export default function MoodPicker({ value, onChoose }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   faces: { flexDirection: "row", flexWrap: "wrap" },
-  face: { flexGrow: 1, borderRadius: 12 },
-  content: { gap: 2, paddingVertical: 6 },
+  face: {
+    flexGrow: 1,
+    borderRadius: 12,
+    borderWidth: 2,
+    borderColor: "transparent",
+  },
+  content: { gap: 2, paddingVertical: 4 },
 });

@@ -43,11 +43,11 @@ function Swatch({ name, chosen, onChoose }: SwatchProps): ReactElement {
           style={[
             layout.centred,
             styles.dot,
-            { backgroundColor: colors.primary },
+            { backgroundColor: colors.shape, borderColor: colors.shapeEdge },
           ]}
         >
           {chosen && (
-            <Icon source={mdiCheck} size={22} color={colors.onPrimary} />
+            <Icon source={mdiCheck} size={22} color={colors.onShape} />
           )}
         </View>
         <Text variant="labelLarge">{name}</Text>
@@ -91,5 +91,5 @@ export default function AppearanceSettings(): ReactElement {
 const styles = StyleSheet.create({
   swatch: { flexGrow: 1, borderRadius: 12 },
   swatchContent: { gap: 4, padding: 8 },
-  dot: { width: 40, height: 40, borderRadius: 20 },
+  dot: { width: 40, height: 40, borderRadius: 20, borderWidth: 3 },
 });

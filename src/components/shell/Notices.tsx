@@ -14,9 +14,10 @@ const MS_PER_CHARACTER = 40;
 export default function Notices(): ReactElement {
   const dispatch = useAppDispatch();
   const covered = useCovered();
-  const notice = useAppSelector((state) =>
+  const first = useAppSelector((state) =>
     covered || state.breathing.dimmed ? undefined : state.status.notices[0],
   );
+  const notice = typeof first === "object" ? first.text : first;
   const { colors } = useTheme();
   const { top } = useSafeAreaInsets();
 

@@ -5,13 +5,18 @@ import {
 } from "@reduxjs/toolkit";
 import { REHYDRATE } from "redux-persist";
 
+import { sameJson } from "@/src/lib/sameJson";
+
 import { settingsUnreadable, unreadableStateReplaced } from "../persisted";
 import { accountClosed } from "./accountSlice";
 
+/** A passing message, which may carry a button that starts Reset. */
+export type Notice = string | { text: string; offer: "reset" };
+
 interface StatusState {
   online: boolean;
-  /** Snackbar messages, oldest first. */
-  notices: string[];
+  /** Oldest first. */
+  notices: Notice[];
   unreadableRows: boolean;
   unreadableSettings: boolean;
   /** Whether the server has records that this release can't read. */
@@ -42,8 +47,9 @@ export const statusSlice = createSlice({
     connectionChanged(state, { payload }: PayloadAction<boolean>) {
       state.online = payload;
     },
-    notify(state, { payload }: PayloadAction<string>) {
-      if (!state.notices.includes(payload)) state.notices.push(payload);
+    notify(state, { payload }: PayloadAction<Notice>) {
+      if (!state.notices.some((each) => sameJson(each, payload)))
+        state.notices.push(payload);
     },
     noticeDismissed(state) {
       state.notices.shift();
