@@ -1,10 +1,12 @@
 import { randomUUID } from "expo-crypto";
 import * as z from "zod/mini";
 
+import { entryIdsOf } from "@/src/lib/journal/unfinished";
 import { voiceOf } from "@/src/lib/records/content";
 import type { Author } from "@/src/lib/records/versions";
 import { RECORD_KINDS, type RecordKind } from "@/src/lib/vocabulary";
 
+import { UnfinishedWork } from "../journal/unfinishedWork";
 import { openDatabase, type Database } from "./database";
 import { Documents } from "./documents";
 import { exclusively } from "./exclusive";
@@ -24,6 +26,7 @@ export class AccountStorage {
   readonly tables: { [K in RecordKind]: Table<K> };
   readonly documents: Documents;
   readonly voices: Folder;
+  readonly unfinished: UnfinishedWork;
   private readonly gate = new WriteGate();
   private loading?: Promise<void>;
   private writer?: Promise<string>;
@@ -43,6 +46,7 @@ export class AccountStorage {
       write: (name, bytes) => this.gate.pass(() => voices.write(name, bytes)),
     };
     this.documents = new Documents(gated);
+    this.unfinished = new UnfinishedWork(this);
     this.tables = {
       sessions: new Table("sessions", gated, userId, events),
       moods: new Table("moods", gated, userId, events),
@@ -94,9 +98,8 @@ export class AccountStorage {
   async countEntries(
     counts: (row: RowOf<RecordKind>) => boolean,
   ): Promise<number> {
-    const drafts = await this.documents.keys(DRAFT_PREFIX);
     return new Set([
-      ...drafts.map((key) => key.slice(DRAFT_PREFIX.length)),
+      ...entryIdsOf(await this.unfinished.read()),
       ...RECORD_KINDS.flatMap<RowOf<RecordKind>>((kind) =>
         this.tables[kind].all(),
       )

@@ -1,5 +1,15 @@
+/** A write hasn't finished. It may still land, as when another tab lets go of the database. */
+export class StorageStalled extends Error {
+  constructor() {
+    super(
+      "This device's storage isn't answering, so this may not be saved. Close the app's other tabs and try again.",
+    );
+  }
+}
+
 /** Turns the storage library's failure into one that a member can act on. */
 export function failedToWrite(cause: unknown): never {
+  if (cause instanceof StorageStalled) throw cause;
   throw new Error(
     "This couldn't be saved. The device's storage may be full: free some space and try again.",
     { cause },
