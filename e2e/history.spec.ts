@@ -175,7 +175,7 @@ test("Forward after Save, Done or Buy makes nothing again", async ({
   await expect(button(page, "New")).toBeVisible();
 
   await button(page, "Settings").tap();
-  await button(page, /^(Subscription|Premium)/).tap();
+  await button(page, "See plans").tap();
   await button(page, /^Buy/).tap();
   await expect(heading(page, "Settings")).toBeVisible();
   await forward(page);
@@ -183,7 +183,7 @@ test("Forward after Save, Done or Buy makes nothing again", async ({
 
   for (const path of ["/moods", "/reflections"])
     await expect
-      .poll(async () => (await server.call("GET", path, member)).items.length)
+      .poll(async () => (await server.call("GET", path, member)).records.length)
       .toBe(1);
 });
 
