@@ -4,6 +4,7 @@ import { listenForBreathing } from "./breathing/listeners";
 import { listenForBreathingSettings } from "./breathing/settingsListeners";
 import { listenForHealth } from "./health/listeners";
 import { listenForPremium } from "./premium/listeners";
+import { listenForJournal } from "./journal/listeners";
 import { listenForLock } from "./lock/listeners";
 import { listenForProgress } from "./progress/listeners";
 import { listenForReminder } from "./reminder/listeners";
@@ -16,6 +17,7 @@ export const LISTENERS: ((listen: Listen) => void)[] = [
   listenForBreathing,
   listenForBreathingSettings,
   listenForLock,
+  listenForJournal,
   listenForAccount,
   listenForPremium,
   listenForSounds,

@@ -18,6 +18,7 @@ import { progressSlice } from "./slices/progressSlice";
 import { recordsReducer } from "./slices/recordsSlice";
 import { soundSettingsSchema, soundsSlice } from "./slices/soundsSlice";
 import { statusSlice } from "./slices/statusSlice";
+import { unfinishedSlice } from "./slices/unfinishedSlice";
 import { persisted } from "./persisted";
 
 // The state's type is inferred from the slices, so it can't be written out here.
@@ -31,6 +32,7 @@ export function createRootReducer(onWriteFailed: () => void) {
     breathing: breathingSlice.reducer,
     breathingSettings: breathingSettingsSlice.reducer,
     lock: lockSlice.reducer,
+    unfinished: unfinishedSlice.reducer,
     entitlement: entitlementSlice.reducer,
     health: healthSlice.reducer,
     reminder: reminderSlice.reducer,
