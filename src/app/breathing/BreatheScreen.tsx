@@ -1,59 +1,44 @@
-import { mdiPlay } from "@mdi/js";
 import { useNavigation } from "@react-navigation/native";
 import { useState, type ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
-import { Text } from "react-native-paper";
+import { ScrollView, StyleSheet, View } from "react-native";
 
-import Button from "@/src/components/common/Button";
-import MutedText from "@/src/components/common/MutedText";
-import Page from "@/src/components/common/Page";
+import AdjustSheet from "@/src/components/breathing/AdjustSheet";
 import GuidanceSheet from "@/src/components/breathing/GuidanceSheet";
-import DurationPicker from "@/src/components/breathing/DurationPicker";
-import RitualOptions from "@/src/components/breathing/RitualOptions";
 import RitualRow from "@/src/components/breathing/RitualRow";
+import StartPanel from "@/src/components/breathing/StartPanel";
 import { useBreathingSettings } from "@/src/components/breathing/useBreathingSettings";
-import { usePremium } from "@/src/hooks/usePremium";
 import { useRitual } from "@/src/components/breathing/useRitual";
+import { useSideBySide } from "@/src/components/breathing/useSideBySide";
+import AboveKeyboard from "@/src/components/common/AboveKeyboard";
+import MutedText from "@/src/components/common/MutedText";
+import { usePremium } from "@/src/hooks/usePremium";
 import { useAppDispatch, useAppSelector } from "@/src/hooks/useStore";
 import { MY_PACE } from "@/src/lib/breathing/myPace";
-import { planSession, secondsLeft } from "@/src/lib/breathing/plan";
-import { hasTiringHolds } from "@/src/lib/breathing/teaching";
 import type { Ritual } from "@/src/lib/schemas/catalogue";
-import { clockTime, countOf } from "@/src/lib/words";
 import { selectRituals } from "@/src/store/breathing/selectors";
 import { startRitual } from "@/src/store/breathing/session";
-import { absorbSecondTap } from "@/src/ui/doubleTap";
 import { layout } from "@/src/ui/styles/layout";
 
 export default function BreatheScreen(): ReactElement {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const premium = usePremium();
+  const beside = useSideBySide();
   const rituals = useAppSelector(selectRituals);
-  const { ritual: chosen, breath } = useRitual("ritualId");
-  const [settings, change] = useBreathingSettings();
+  const { ritual: chosen } = useRitual("ritualId");
+  const [, change] = useBreathingSettings();
   const [validMinutes, setValidMinutes] = useState(true);
-  const [validPace, setValidPace] = useState(true);
-  const [guiding, setGuiding] = useState(false);
+  const [sheet, setSheet] = useState<"adjust" | "guidance" | null>(null);
+  const close = (): void => setSheet(null);
 
   const isGated = (ritual: Ritual): boolean => ritual.premium && !premium;
 
-  function summary(): string {
-    if (!validMinutes) return "Choose a duration";
-    if (!validPace) return "Check your pace";
-    const plan = planSession(breath, settings.minutes, settings);
-    return `${countOf(plan.breaths, "breath")}, ${clockTime(secondsLeft(plan))}`;
-  }
-
   function choose(ritual: Ritual): void {
     const ritualId = ritual.id;
-    // My pace is set before it is played.
+    // A purchase starts the ritual, unless something must be settled first.
     const start = validMinutes && ritualId !== MY_PACE.id;
-    if (isGated(ritual))
-      return navigation.navigate("Paywall", { ritualId, start });
-    // One card closes and another opens, so something else is now under the finger.
-    absorbSecondTap();
-    change({ ritualId });
+    if (isGated(ritual)) navigation.navigate("Paywall", { ritualId, start });
+    else change({ ritualId });
   }
 
   function start(): void {
@@ -61,71 +46,60 @@ export default function BreatheScreen(): ReactElement {
     navigation.navigate("Session");
   }
 
-  const footer = (
-    <>
-      {hasTiringHolds(breath, settings.minutes) && (
-        <MutedText variant="bodySmall">
-          Long holds can tire you. For this long, an even pace may feel easier.
-        </MutedText>
-      )}
-      <View style={layout.row}>
-        <View style={styles.summary}>
-          <Text variant="titleMedium">
-            {settings.forSleep ? `${chosen.name}, for sleep` : chosen.name}
-          </Text>
-          <MutedText aria-live="polite">{summary()}</MutedText>
-        </View>
-        <Button
-          mode="contained"
-          icon={mdiPlay}
-          disabled={!validMinutes || !validPace}
-          onPress={start}
-          style={styles.button}
-        >
-          Start
-        </Button>
-      </View>
-    </>
-  );
+  function feelPattern(): void {
+    close();
+    navigation.navigate("FeelPattern");
+  }
+
   return (
-    <Page footer={footer}>
-      <View style={styles.group}>
-        <DurationPicker onValid={setValidMinutes} />
-        <View style={layout.row}>
-          <Button
-            onPress={() => navigation.navigate("FeelPattern")}
-            style={styles.button}
-          >
-            Feel the pattern
-          </Button>
-          <Button onPress={() => setGuiding(true)} style={styles.button}>
-            Guidance
-          </Button>
-        </View>
-        <MutedText variant="bodySmall" style={layout.centredText}>
-          {"Stop if you feel dizzy, and don't practise while driving."}
-        </MutedText>
+    <AboveKeyboard>
+      <View style={[layout.fill, beside ? styles.beside : layout.column]}>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          style={layout.fill}
+          contentContainerStyle={styles.list}
+        >
+          {rituals.map((ritual) => (
+            <RitualRow
+              key={ritual.id}
+              ritual={ritual}
+              chosen={ritual.id === chosen.id}
+              gated={isGated(ritual)}
+              onPress={() => choose(ritual)}
+            />
+          ))}
+          <MutedText variant="bodySmall" style={styles.caution}>
+            {"Stop if you feel dizzy, and don't practise while driving."}
+          </MutedText>
+        </ScrollView>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          style={beside ? styles.panelBeside : styles.panelBelow}
+          contentContainerStyle={styles.panel}
+        >
+          <StartPanel
+            validMinutes={validMinutes}
+            onValidMinutes={setValidMinutes}
+            onAdjust={() => setSheet("adjust")}
+            onGuidance={() => setSheet("guidance")}
+            onStart={start}
+          />
+        </ScrollView>
       </View>
-      <View style={styles.group}>
-        {rituals.map((ritual) => (
-          <RitualRow
-            key={ritual.id}
-            ritual={ritual}
-            chosen={ritual.id === chosen.id}
-            gated={isGated(ritual)}
-            onPress={() => choose(ritual)}
-          >
-            <RitualOptions ritual={ritual} onValid={setValidPace} />
-          </RitualRow>
-        ))}
-      </View>
-      {guiding && <GuidanceSheet onClose={() => setGuiding(false)} />}
-    </Page>
+      {sheet === "adjust" && (
+        <AdjustSheet onFeelPattern={feelPattern} onClose={close} />
+      )}
+      {sheet === "guidance" && <GuidanceSheet onClose={close} />}
+    </AboveKeyboard>
   );
 }
 
 const styles = StyleSheet.create({
-  group: { gap: 10 },
-  summary: { flexGrow: 3, flexShrink: 1 },
-  button: { flexGrow: 1 },
+  beside: { flexDirection: "row" },
+  list: { paddingHorizontal: 12, gap: 2 },
+  caution: { padding: 12, textAlign: "center" },
+  // With large text the panel scrolls too, and leaves some of the list in view.
+  panelBelow: { flexGrow: 0, maxHeight: "80%" },
+  panelBeside: { flexGrow: 0, width: 380, maxWidth: "56%" },
+  panel: { paddingHorizontal: 12, paddingTop: 4, paddingBottom: 8 },
 });

@@ -62,7 +62,7 @@ export default function FeelPatternScreen(): ReactElement {
         </View>
       ) : (
         <MutedText style={styles.feel}>
-          With no pulses and no tones, the circle is your tonePlayer.
+          With no pulses and no tones, the circle is your guide.
         </MutedText>
       )}
     </Page>

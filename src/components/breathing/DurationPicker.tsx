@@ -1,21 +1,65 @@
 import { useState, type ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { Text } from "react-native-paper";
 
-import { useBreathingSettings } from "./useBreathingSettings";
-import { useTypedSetting } from "./useTypedSetting";
 import {
   BAD_MINUTES,
   parseMinutes,
   QUICK_MINUTES,
 } from "@/src/lib/breathing/duration";
+import { layout } from "@/src/ui/styles/layout";
+import { useAppTheme } from "@/src/ui/styles/themes";
 
-import Choice from "../common/Choice";
+import Checkable from "../common/Checkable";
 import Field from "../common/Field";
+import { useBreathingSettings } from "./useBreathingSettings";
+import { useTypedSetting } from "./useTypedSetting";
 
-const OPTIONS = [
-  ...QUICK_MINUTES.map((value) => ({ value, label: `${value} min` })),
-  { value: "other", label: "Other" } as const,
-];
+/** A narrower screen can't fit the seven choices in one row, and has four to a row. */
+const ONE_ROW_WIDTH = 380;
+
+interface OptionProps {
+  /** Null is "Other". */
+  minutes: number | null;
+  checked: boolean;
+  onPress(): void;
+}
+
+function Option({ minutes, checked, onPress }: OptionProps): ReactElement {
+  const { colors } = useAppTheme();
+  const narrow = useWindowDimensions().width < ONE_ROW_WIDTH;
+  const [ink, quietInk] = checked
+    ? [colors.onShape, colors.onShape]
+    : [colors.onSurface, colors.onSurfaceVariant];
+  return (
+    <Checkable
+      label={minutes ? `${minutes} min` : "Other"}
+      checked={checked}
+      onPress={onPress}
+      style={[
+        layout.target,
+        layout.centred,
+        styles.option,
+        narrow ? styles.quarter : styles.seventh,
+        checked && {
+          backgroundColor: colors.shape,
+          borderColor: colors.shapeEdge,
+        },
+      ]}
+    >
+      <View style={layout.centred}>
+        {minutes && (
+          <Text variant="titleMedium" style={{ color: ink }}>
+            {minutes}
+          </Text>
+        )}
+        <Text variant="labelMedium" style={{ color: quietInk }}>
+          {minutes ? "min" : "Other"}
+        </Text>
+      </View>
+    </Checkable>
+  );
+}
 
 /** `onValid` is told whether what is shown is a duration. */
 export default function DurationPicker({
@@ -37,23 +81,17 @@ export default function DurationPicker({
     onValid(minutes !== null);
   }
 
-  function choose(value: number | "other"): void {
-    setOther(value === "other");
-    if (value === "other") return;
-    setTyped(String(value));
-    setting.settle(value);
+  function choose(minutes: number | null): void {
+    setOther(minutes === null);
+    if (minutes === null) return;
+    setTyped(String(minutes));
+    setting.settle(minutes);
     onValid(true);
   }
 
+  // The panel grows upwards, so with the field first the choices stay under the finger.
   return (
-    <View style={styles.picker}>
-      <Choice
-        look="grid"
-        label="Duration"
-        options={OPTIONS}
-        value={other ? "other" : settings.minutes}
-        onChoose={choose}
-      />
+    <>
       {other && (
         <Field
           label="Minutes"
@@ -66,8 +104,23 @@ export default function DurationPicker({
           error={parseMinutes(typed) === null ? BAD_MINUTES : null}
         />
       )}
-    </View>
+      <View role="radiogroup" aria-label="Duration" style={styles.options}>
+        {[...QUICK_MINUTES, null].map((minutes) => (
+          <Option
+            key={minutes ?? "other"}
+            minutes={minutes}
+            checked={minutes === (other ? null : settings.minutes)}
+            onPress={() => choose(minutes)}
+          />
+        ))}
+      </View>
+    </>
   );
 }
 
-const styles = StyleSheet.create({ picker: { gap: 10 } });
+const styles = StyleSheet.create({
+  options: { flexDirection: "row", flexWrap: "wrap", justifyContent: "center" },
+  option: { borderRadius: 12, borderWidth: 2, borderColor: "transparent" },
+  seventh: { flexGrow: 1, maxWidth: "33%" },
+  quarter: { width: "25%" },
+});

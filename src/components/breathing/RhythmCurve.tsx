@@ -4,24 +4,31 @@ import Svg, { Path } from "react-native-svg";
 import { FULLNESS } from "@/src/lib/breathing/motion";
 import { cycleMsOf, type Breath } from "@/src/lib/breathing/pattern";
 
-const [WIDTH, HEIGHT, MARGIN] = [52, 30, 2];
+const MARGIN = 2;
+
+interface Props {
+  breath: Breath;
+  color: string;
+  width: number;
+  height: number;
+}
 
 /** One breath as the fullness of the lungs over time. */
 export default function RhythmCurve({
   breath,
   color,
-}: {
-  breath: Breath;
-  color: string;
-}): ReactElement {
-  const y = (fullness: number): number => (fullness ? MARGIN : HEIGHT - MARGIN);
+  width,
+  height,
+}: Props): ReactElement {
+  const y = (fullness: number): number =>
+    height - MARGIN - fullness * (height - 2 * MARGIN);
   const curves = breath.map(({ kind, durationMs }) => {
-    const width = ((WIDTH - 2 * MARGIN) * durationMs) / cycleMsOf(breath);
+    const run = ((width - 2 * MARGIN) * durationMs) / cycleMsOf(breath);
     const rise = y(FULLNESS[kind][1]) - y(FULLNESS[kind][0]);
-    return `c${0.4 * width} 0 ${0.6 * width} ${rise} ${width} ${rise}`;
+    return `c${0.4 * run} 0 ${0.6 * run} ${rise} ${run} ${rise}`;
   });
   return (
-    <Svg width={WIDTH} height={HEIGHT} aria-hidden>
+    <Svg width={width} height={height} aria-hidden>
       <Path
         d={`M${MARGIN} ${y(0)}${curves.join("")}`}
         stroke={color}

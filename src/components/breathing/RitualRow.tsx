@@ -1,7 +1,7 @@
 import { mdiLockOutline } from "@mdi/js";
-import type { ReactElement, ReactNode } from "react";
+import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { Icon, Text, TouchableRipple, useTheme } from "react-native-paper";
+import { Icon, Text, TouchableRipple } from "react-native-paper";
 
 import { useAppSelector } from "@/src/hooks/useStore";
 import {
@@ -13,6 +13,7 @@ import type { Ritual } from "@/src/lib/schemas/catalogue";
 import { countOf } from "@/src/lib/words";
 import { selectBreathLength } from "@/src/store/breathing/selectors";
 import { layout } from "@/src/ui/styles/layout";
+import { useAppTheme } from "@/src/ui/styles/themes";
 
 import MutedText from "../common/MutedText";
 import RhythmCurve from "./RhythmCurve";
@@ -22,18 +23,16 @@ interface Props {
   chosen: boolean;
   gated: boolean;
   onPress(): void;
-  /** What the card opens to show while it is chosen. */
-  children: ReactNode;
 }
 
+/** Choosing a row changes only its colours, so that nothing moves under the finger. */
 export default function RitualRow({
   ritual,
   chosen,
   gated,
   onPress,
-  children,
 }: Props): ReactElement {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const percent = useAppSelector((state) => selectBreathLength(state, ritual));
   const breath = breathOf(ritual, percent);
   const pattern = describeBreath(breath);
@@ -41,56 +40,61 @@ export default function RitualRow({
   const state = gated ? ", premium" : chosen ? ", chosen" : "";
 
   return (
-    <View
+    <TouchableRipple
+      role="button"
+      aria-label={`${ritual.name}, ${pattern}${state}. ${rate}. ${ritual.description}`}
+      borderless
+      onPress={onPress}
       style={[
-        styles.card,
-        { backgroundColor: colors.elevation.level2 },
-        { borderColor: chosen ? colors.primary : colors.elevation.level2 },
+        styles.shape,
+        chosen && {
+          backgroundColor: colors.elevation.level2,
+          borderColor: colors.shapeEdge,
+        },
       ]}
     >
-      <TouchableRipple
-        role="button"
-        aria-label={`${ritual.name}, ${pattern}${state}. ${rate}. ${ritual.description}`}
-        onPress={onPress}
-      >
-        <View style={styles.row}>
-          <RhythmCurve
-            breath={breath}
-            color={gated ? colors.outline : colors.primary}
-          />
-          <View style={layout.fill}>
-            <View style={[layout.row, styles.names]}>
-              <Text variant="titleMedium">{ritual.name}</Text>
-              {gated && (
-                <Icon
-                  source={mdiLockOutline}
-                  size={16}
-                  color={colors.onSurfaceVariant}
-                />
-              )}
-              <Text
-                variant="titleMedium"
-                style={[styles.pattern, { color: colors.primary }]}
-              >
-                {pattern}
-              </Text>
-            </View>
-            <MutedText variant="labelMedium">{rate}</MutedText>
-            {ritual.description !== "" && (
-              <MutedText variant="bodySmall">{ritual.description}</MutedText>
+      <View style={[layout.target, styles.row]}>
+        <RhythmCurve
+          breath={breath}
+          color={gated ? colors.outline : colors.primary}
+          width={40}
+          height={26}
+        />
+        <View style={layout.fill}>
+          <View style={[layout.row, styles.names]}>
+            <Text variant="titleMedium" style={styles.name}>
+              {ritual.name}
+            </Text>
+            {gated && (
+              <Icon
+                source={mdiLockOutline}
+                size={16}
+                color={colors.onSurfaceVariant}
+              />
             )}
+            <MutedText variant="labelLarge" style={styles.pattern}>
+              {pattern}
+            </MutedText>
           </View>
+          {ritual.description !== "" && (
+            <MutedText variant="bodySmall">{ritual.description}</MutedText>
+          )}
         </View>
-      </TouchableRipple>
-      {chosen && <View style={styles.options}>{children}</View>}
-    </View>
+      </View>
+    </TouchableRipple>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { borderRadius: 12, borderWidth: 2, overflow: "hidden" },
-  row: { flexDirection: "row", alignItems: "center", gap: 12, padding: 10 },
+  shape: { borderRadius: 12, borderWidth: 2, borderColor: "transparent" },
+  row: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 12,
+    paddingHorizontal: 10,
+    paddingVertical: 6,
+  },
   names: { columnGap: 6, rowGap: 0 },
+  name: { flexShrink: 1 },
   pattern: { marginStart: "auto" },
-  options: { padding: 10, paddingTop: 0, gap: 10 },
 });

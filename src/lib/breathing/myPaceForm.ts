@@ -12,7 +12,8 @@ import {
   type Pattern,
 } from "./pattern";
 
-export type MyPaceField = keyof Pattern | "rate";
+type PaceField = keyof Pattern;
+export type MyPaceField = PaceField | "rate";
 
 /** My pace while it is being edited. */
 export interface MyPaceForm {
@@ -20,7 +21,7 @@ export interface MyPaceForm {
   /** Null while there is a problem. */
   pattern: Pattern | null;
   problem: { field: MyPaceField; message: string } | null;
-  /** The last pattern set phase by phase. Each rate scales this one, so that rounding never adds up. */
+  /** The phases as they were last typed, valid or not. Each rate scales these, so that rounding never adds up. */
   shape: Pattern;
 }
 
@@ -63,6 +64,12 @@ function followRate(form: MyPaceForm): MyPaceForm {
   if (rate <= 0 || rate > FASTEST) return refuse(form, "rate", BAD_RATE);
 
   const scale = 60_000 / rate / cycleMsOf(breathOf(shape));
+  // No rate mends a phase that isn't a length, so its own problem stays.
+  if (
+    !Object.values(shape).every((seconds) => seconds >= 0) ||
+    scale === Infinity
+  )
+    return followPhases(form, "rate");
   const pattern = mapPhases((field) => toTenth(shape[field] * scale));
   const broken = brokenLimit(breathOf(pattern));
   if (broken) return refuse(form, "rate", broken.message);
@@ -70,13 +77,19 @@ function followRate(form: MyPaceForm): MyPaceForm {
   return { ...scaled, texts: { ...scaled.texts, rate: texts.rate }, shape };
 }
 
+function secondsIn(texts: MyPaceForm["texts"], field: PaceField): number {
+  const isBlankHold = field.startsWith("hold") && texts[field].trim() === "";
+  return isBlankHold ? 0 : parseTenths(texts[field]);
+}
+
 function followPhases(form: MyPaceForm, edited: MyPaceField): MyPaceForm {
-  const pattern = mapPhases((field) => parseTenths(form.texts[field]));
+  const pattern = mapPhases((field) => secondsIn(form.texts, field));
   const broken = brokenLimit(breathOf(pattern));
   if (broken) {
     const [, field] = PHASE_FIELDS.find(([kind]) => kind === broken.kind) ?? [];
     const unread = field && Number.isNaN(pattern[field]);
-    return refuse(form, field ?? edited, unread ? NOT_TENTHS : broken.message);
+    const message = unread ? NOT_TENTHS : broken.message;
+    return refuse({ ...form, shape: pattern }, field ?? edited, message);
   }
   const set = paceFormOf(pattern);
   return { ...set, texts: { ...form.texts, rate: set.texts.rate } };

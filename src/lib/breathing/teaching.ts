@@ -31,8 +31,24 @@ export function hasTiringHolds(breath: Breath, minutes: number): boolean {
   );
 }
 
-const secondsOf = ({ durationMs }: Phase): number =>
-  Math.round(durationMs / 100) / 10;
+/** To a tenth. */
+export const secondsOf = (ms: number): number => Math.round(ms / 100) / 10;
+
+const SHORT_NAMES: Record<PhaseKind, string> = {
+  inhale: "in",
+  holdFull: "hold",
+  exhale: "out",
+  holdEmpty: "rest",
+};
+
+/** "4 in · 6 out · 2 rest", for someone who doesn't know what a pattern's numbers stand for. */
+export function spellOut(breath: Breath): string {
+  return breath
+    .map(
+      ({ kind, durationMs }) => `${secondsOf(durationMs)} ${SHORT_NAMES[kind]}`,
+    )
+    .join(" · ");
+}
 
 /** "In through your nose, 4". */
 export function instructionFor(phase: Phase, pattern: Pattern): string {
@@ -42,12 +58,12 @@ export function instructionFor(phase: Phase, pattern: Pattern): string {
     exhale: `Out through your ${exhalesByMouth(pattern) ? "mouth" : "nose"}`,
     holdEmpty: "Rest with empty lungs",
   }[phase.kind];
-  return `${what}, ${secondsOf(phase)}`;
+  return `${what}, ${secondsOf(phase.durationMs)}`;
 }
 
 /** What a screen reader adds to a phase's name: ", 7 seconds". */
 export const spokenLength = (phase: Phase): string =>
-  `, ${countOf(secondsOf(phase), "second")}`;
+  `, ${countOf(secondsOf(phase.durationMs), "second")}`;
 
 const HOLD_FEELS = {
   holdFull: "One firm tap, then stillness: hold.",

@@ -1,10 +1,15 @@
 import { useLowPowerMode } from "expo-battery";
 import { isSupported } from "react-native-haptic-feedback";
 
-/** Why the pulses may not be felt, or null. expo-haptics can't tell: its calls succeed either way. */
+/** expo-haptics can't tell: its calls succeed either way. */
+export function hasMotor(): boolean {
+  return isSupported();
+}
+
+/** Why the pulses may not be felt, or null. */
 export function useHapticsProblem(): string | null {
   const lowPower = useLowPowerMode();
-  if (!isSupported()) return "This device has no haptics.";
+  if (!hasMotor()) return "This device has no haptics.";
   return lowPower
     ? "Low Power Mode or Battery Saver can silence the pulses."
     : null;

@@ -31,6 +31,38 @@ test("5.5 breaths a minute gives 4.4-6.5, and a phase sets the rate", () => {
   expect(editPace(first, "exhaleS", "8").texts.rate).toBe("5");
 });
 
+/** Types each text a key at a time, over what the field held. */
+const typeKeys = (...entries) =>
+  entries.reduce(
+    (form, [field, text]) =>
+      ["", ...text].reduce(
+        (typed, _, length) => editPace(typed, field, text.slice(0, length)),
+        form,
+      ),
+    first,
+  );
+
+test("a rate scales the phases that are shown, never a half-typed number", () => {
+  const form = typeKeys(["inhaleS", "50"], ["exhaleS", "50"], ["rate", "5.5"]);
+  expect(shown(form)).toBe("5.5-5.5");
+});
+
+test.each(["5x", "-5", ""])(
+  "a rate leaves the problem of an inhale of %j",
+  (text) => {
+    const { problem } = typeKeys(["inhaleS", text]);
+    expect(typeKeys(["inhaleS", text], ["rate", "5.5"])).toMatchObject({
+      pattern: null,
+      problem,
+    });
+  },
+);
+
+test.each(["hold1S", "hold2S"])("a blank %s is 0", (hold) => {
+  const form = typeKeys([hold, " "], ["inhaleS", "5"], ["exhaleS", "8"]);
+  expect(shown(form)).toBe("5-8");
+});
+
 test("stepping the rate away and back returns to the same pace", () => {
   let form = first;
   for (const direction of [-1, 1])
@@ -81,7 +113,7 @@ test("whatever is typed or stepped, there is a problem, or a valid pace in tenth
         pattern !== null && isValidPattern(pattern),
       );
       for (const [name, seconds] of Object.entries(pattern ?? {}))
-        expect(parseTenths(texts[name])).toBe(seconds);
+        expect(parseTenths(texts[name].trim() || "0")).toBe(seconds);
     }),
     { numRuns: 1000 },
   );

@@ -1,0 +1,92 @@
+import { mdiPlay, mdiTuneVariant, mdiWaveform, mdiWeatherNight } from "@mdi/js";
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { Text } from "react-native-paper";
+
+import { planSession, secondsLeft } from "@/src/lib/breathing/plan";
+import { hasTiringHolds } from "@/src/lib/breathing/teaching";
+import { clockTime, countOf } from "@/src/lib/words";
+import { layout } from "@/src/ui/styles/layout";
+
+import Button from "../common/Button";
+import MutedText from "../common/MutedText";
+import Panel from "../common/Panel";
+import DurationPicker from "./DurationPicker";
+import Tool from "./Tool";
+import { useBreathingSettings } from "./useBreathingSettings";
+import { useRitual } from "./useRitual";
+
+interface Props {
+  validMinutes: boolean;
+  onValidMinutes(valid: boolean): void;
+  onAdjust(): void;
+  onGuidance(): void;
+  onStart(): void;
+}
+
+/** The Breathe list's controls: how long, in what way, and Start. */
+export default function StartPanel({
+  validMinutes,
+  onValidMinutes,
+  onAdjust,
+  onGuidance,
+  onStart,
+}: Props): ReactElement {
+  const { ritual, breath } = useRitual("ritualId");
+  const [settings, change] = useBreathingSettings();
+  const { minutes, forSleep } = settings;
+  const plan = planSession(breath, minutes, settings);
+  const notes = [
+    forSleep && "For sleep starts dark and fades away.",
+    hasTiringHolds(breath, minutes) &&
+      "Long holds can tire you. For this long, an even pace may feel easier.",
+  ].filter(Boolean);
+
+  return (
+    <Panel style={styles.panel}>
+      {notes.length > 0 && (
+        <MutedText variant="bodySmall" style={styles.inset}>
+          {notes.join(" ")}
+        </MutedText>
+      )}
+      <DurationPicker onValid={onValidMinutes} />
+      <View style={styles.tools}>
+        <Tool
+          icon={mdiWeatherNight}
+          label="For sleep"
+          on={forSleep}
+          onPress={() => change({ forSleep: !forSleep })}
+        />
+        <Tool icon={mdiTuneVariant} label="Adjust" onPress={onAdjust} />
+        <Tool icon={mdiWaveform} label="Guidance" onPress={onGuidance} />
+      </View>
+      <View style={layout.row}>
+        <View style={[styles.summary, styles.inset]}>
+          <Text variant="titleMedium">{ritual.name}</Text>
+          <MutedText aria-live="polite">
+            {validMinutes
+              ? `${countOf(plan.breaths, "breath")}, ${clockTime(secondsLeft(plan))}`
+              : "Choose a duration"}
+          </MutedText>
+        </View>
+        <Button
+          mode="contained"
+          icon={mdiPlay}
+          disabled={!validMinutes}
+          onPress={onStart}
+          style={styles.start}
+        >
+          Start
+        </Button>
+      </View>
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { padding: 8, paddingBottom: 12, gap: 6 },
+  inset: { paddingHorizontal: 8 },
+  tools: { flexDirection: "row", flexWrap: "wrap" },
+  summary: { flexGrow: 1, flexShrink: 1, minWidth: "45%" },
+  start: { flexGrow: 1, minWidth: "42%", marginEnd: 4 },
+});
