@@ -6,6 +6,7 @@ import { after, before, describe, it } from "node:test";
 
 import { DAY_MS } from "../../src/lib/calendar";
 import { DEFAULT_RITUAL } from "../../src/lib/breathing/defaultRitual";
+import { createAuthenticator } from "./support/authenticator";
 import { clientOf, refusal } from "./support/client";
 import {
   createPostgresDatabase,
@@ -95,6 +96,10 @@ onEachEngine("a stored database", (engine) => {
             revision: {},
             ...mood,
           })),
+          passkeys: exported.passkeys.map((passkey) => ({
+            lastUsedAt: null,
+            ...passkey,
+          })),
         });
         for (const base64 of Object.values(media)) {
           const { bytes } = await member.get(
@@ -133,6 +138,28 @@ onEachEngine("a stored database", (engine) => {
           Date.parse(expires_at) - server.context.now(),
           90 * DAY_MS,
         );
+      });
+
+      it("ends its sign-in with the passkey that may have made it, and not with a later one", async () => {
+        const { user, passkeys } = sample.exported;
+        const [remover, byCode] = [
+          await server.signIn(user.email),
+          await server.signIn(user.email),
+        ];
+        const statusesWithout = async ({ id }) => {
+          await remover.delete(`/account/passkeys/${id}`);
+          const replies = [member, byCode].map((each) => each.get("/account"));
+          return (await Promise.all(replies)).map(({ status }) => status);
+        };
+        const later = createAuthenticator(server.origin);
+        const options = await remover.post("/auth/passkey/register/options");
+        const added = await remover.post("/auth/passkey/register", {
+          response: later.create(options.body),
+        });
+        assert.equal(added.status, 204);
+
+        assert.deepEqual(await statusesWithout(later), [200, 200]);
+        assert.deepEqual(await statusesWithout(passkeys[0]), [401, 200]);
       });
     });
   }

@@ -62,7 +62,7 @@ export async function closeAccount(
     .execute();
   await queries
     .updateTable("tokens")
-    .set({ user_id: null, expires_at: null })
+    .set({ user_id: null, expires_at: null, made_with: null })
     .where("user_id", "=", userId)
     .execute();
   await queries

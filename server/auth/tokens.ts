@@ -8,7 +8,7 @@ import { hashOf } from "./hash";
 
 const IDLE_MS = 90 * DAY_MS;
 
-/** A token's use is written down this seldom, so that reads stay reads. */
+/** A token's expiry is moved on at most this often, so that most calls write nothing. */
 const RENEW_AFTER_MS = HOUR_MS;
 
 const expiryFrom = (usedAtMs: number): string =>
@@ -20,9 +20,14 @@ function tokenHashOf(authorization: string | undefined): string {
   return hashOf(token);
 }
 
+const madeWith = (passkeyId?: string): string =>
+  passkeyId === undefined ? "code" : `passkey:${passkeyId}`;
+
+/** `passkeyId` is left out for a sign-in by email code. */
 export async function issueToken(
   { queries, userId }: Scope,
   now: Date,
+  passkeyId?: string,
 ): Promise<string> {
   const token = randomBytes(32).toString("base64url");
   await queries
@@ -31,12 +36,13 @@ export async function issueToken(
       hash: hashOf(token),
       user_id: userId,
       expires_at: expiryFrom(now.getTime()),
+      made_with: madeWith(passkeyId),
     })
     .execute();
   return token;
 }
 
-/** A database that can't be written to is no reason to keep a member from reading. */
+/** Moves a token's expiry on. A failure is only reported, so members can still read a database that refuses writes. */
 async function renew(
   { db, now, report }: Context,
   hash: string,
@@ -97,7 +103,24 @@ export async function revokeOtherTokens(
     .execute();
 }
 
-/** Starts the clock of tokens that have none, and drops the expired. A deleted account's stay. */
+/** Revokes the tokens that a passkey made, or may have made, except the caller's own. */
+export async function revokeTokensOfPasskey(
+  { queries, userId }: Scope,
+  authorization: string | undefined,
+  passkey: { id: string; untracked: 0 | 1 },
+): Promise<void> {
+  await queries
+    .deleteFrom("tokens")
+    .where("user_id", "=", userId)
+    .where("hash", "<>", tokenHashOf(authorization))
+    .where((token) => {
+      const made = token("made_with", "=", madeWith(passkey.id));
+      return passkey.untracked ? made.or("made_with", "is", null) : made;
+    })
+    .execute();
+}
+
+/** Gives an expiry to tokens from 0.1.0, and drops the expired. A deleted account's stay, to tell its devices so. */
 export async function expireTokens({ db, now }: Context): Promise<void> {
   await db.write(async (queries) => {
     await queries

@@ -10,6 +10,7 @@ import { addTokenExpiryAndDeletedAccounts } from "./migrations/005-closing-accou
 import { makeTextErasable } from "./migrations/006-erasable-text";
 import { createUsage } from "./migrations/007-usage";
 import { renameRemadeTracks } from "./migrations/008-brighter-tracks";
+import { trackPasskeyUse } from "./migrations/010-passkey-use";
 import type { Engine } from "./migrations/ddl";
 
 /** Append only: a released migration is never edited, and imports no value that the app may change. */
@@ -22,6 +23,7 @@ const MIGRATIONS = {
   "006-erasable-text": makeTextErasable,
   "007-usage": createUsage,
   "008-brighter-tracks": renameRemadeTracks,
+  "010-passkey-use": trackPasskeyUse,
 };
 
 export async function migrate(db: Queries, engine: Engine): Promise<void> {

@@ -45,6 +45,10 @@ export interface MemberTables {
     public_key: string;
     counter: BigNumber;
     created_at: string;
+    /** Its latest sign-in. Null if none has been recorded. */
+    last_used_at: string | null;
+    /** 1 if it is older than `tokens.made_with`, and so may have made any token that lacks one. */
+    untracked: 0 | 1;
   };
 }
 
@@ -64,6 +68,8 @@ export interface Tables extends MemberTables {
     user_id: string | null;
     /** Null from the migration until the server first starts. */
     expires_at: string | null;
+    /** "code", or "passkey:" and its id. Null for a token from before 0.3.0, and for a deleted account's. */
+    made_with: string | null;
   };
   deleted_accounts: { id_hash: string };
   sign_in_codes: {

@@ -14,7 +14,11 @@ export const credentialsSchema = z.object({
   token: z.string(),
   user: userSchema,
 });
-export const passkeySchema = z.object({ id: z.string(), createdAt: timestamp });
+export const passkeySchema = z.object({
+  id: z.string(),
+  createdAt: timestamp,
+  lastUsedAt: z.nullable(timestamp),
+});
 
 export function listOf<T extends z.ZodMiniType>(
   record: T,

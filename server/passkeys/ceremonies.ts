@@ -4,8 +4,10 @@ import type {
 } from "@simplewebauthn/server";
 
 import { APP_NAME } from "../../src/lib/product";
+import type { Credentials } from "../../src/lib/schemas/account";
 import { id } from "../../src/lib/schemas/fields";
 import { readUser } from "../account/users";
+import { issueCredentials } from "../auth/signIn";
 import type { Context } from "../context";
 import { type Member, memberOf } from "../db/member";
 import { ApiError } from "../errors";
@@ -19,7 +21,7 @@ import {
   recordPasskeyUse,
 } from "./store";
 
-// Loaded at first use: they would be a third of the server's start-up.
+// The WebAuthn library is loaded at first use, since it would take a third of the server's start-up.
 const webAuthn = () => import("@simplewebauthn/server");
 const helpers = () => import("@simplewebauthn/server/helpers");
 
@@ -42,7 +44,7 @@ const unknownPasskey = (): ApiError =>
     "This passkey doesn't belong to an account any more. Sign in with an email code.",
   );
 
-/** The library throws at whatever it can't read or doesn't accept. */
+/** Runs one of the library's checks, which throw at whatever they can't read or don't accept, and turns that into a 400. */
 async function orRefuse<T>(check: () => T | Promise<T>): Promise<T> {
   try {
     return await check();
@@ -103,7 +105,7 @@ export async function startRegistration(
   return options;
 }
 
-/** None is asked for, and the library would fetch the addresses that a certificate names. */
+/** Attestation certificates are refused: none is asked for, and the library would fetch the addresses that one names. */
 async function carriesCertificates({
   response,
 }: Registration): Promise<boolean> {
@@ -155,12 +157,13 @@ export async function startAssertion(
   return options;
 }
 
-/** The member whose passkey signed the challenge. */
+/** Signs in the member whose passkey signed the challenge. */
 export async function finishAssertion(
   context: Context,
   party: RelyingParty,
   response: Assertion,
-): Promise<Member> {
+  timezone: string | undefined,
+): Promise<Credentials> {
   const { db } = context;
   const expected = await expectationsFor(context, party, response, null);
   const handle = Buffer.from(response.response.userHandle, "base64url");
@@ -178,9 +181,12 @@ export async function finishAssertion(
   );
   if (!verified) throw notAccepted();
 
-  const member = memberOf(db, userId);
-  await member.write((scope) =>
-    recordPasskeyUse(scope, credential.id, authenticationInfo.newCounter),
-  );
-  return member;
+  // One transaction, so that a passkey which is removed meanwhile leaves no token behind.
+  return memberOf(db, userId).write(async (scope) => {
+    const now = context.now();
+    const { newCounter } = authenticationInfo;
+    if (!(await recordPasskeyUse(scope, credential.id, newCounter, now)))
+      throw unknownPasskey();
+    return issueCredentials(scope, timezone, now, credential.id);
+  });
 }

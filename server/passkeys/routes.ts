@@ -1,7 +1,7 @@
 import type { FastifyRequest } from "fastify";
 import * as z from "zod/mini";
 
-import { signIn } from "../auth/signIn";
+import { revokeTokensOfPasskey } from "../auth/tokens";
 import type { Context } from "../context";
 import { notFound } from "../errors";
 import type { Api } from "../http/api";
@@ -46,8 +46,7 @@ export function passkeySignInRoutes(api: Api, context: Context): void {
     async (request) => {
       const { response, timezone } = request.body;
       const party = partyOf(context, request);
-      const member = await finishAssertion(context, party, response);
-      return signIn(member, timezone, context.now());
+      return finishAssertion(context, party, response, timezone);
     },
   );
 }
@@ -96,14 +95,17 @@ export function passkeyRoutes(api: Api, context: Context): void {
     "/account/passkeys/:id",
     {
       schema: {
-        summary: "Remove a passkey",
+        summary: "Remove a passkey, and end the other sign-ins that it made",
         params: z.object({ id: credentialId }),
         response: NO_CONTENT,
       },
     },
-    async ({ member, params }, reply) => {
-      if (!(await member.write((scope) => removePasskey(scope, params.id))))
-        throw notFound("passkey");
+    async ({ member, params, headers }, reply) => {
+      await member.write(async (scope) => {
+        const removed = await removePasskey(scope, params.id);
+        if (!removed) throw notFound("passkey");
+        await revokeTokensOfPasskey(scope, headers.authorization, removed);
+      });
       return reply.code(204).send();
     },
   );

@@ -5,10 +5,12 @@ import type { Scope } from "../db/member";
 export function listPasskeys({
   queries,
   userId,
-}: Scope): Promise<{ id: string; createdAt: string }[]> {
+}: Scope): Promise<
+  { id: string; createdAt: string; lastUsedAt: string | null }[]
+> {
   return queries
     .selectFrom("passkeys")
-    .select(["id", "created_at as createdAt"])
+    .select(["id", "created_at as createdAt", "last_used_at as lastUsedAt"])
     .where("user_id", "=", userId)
     .orderBy("created_at")
     .execute();
@@ -44,36 +46,52 @@ export async function addPasskey(
   };
   await queries
     .insertInto("passkeys")
-    .values({ user_id: userId, id, ...key, created_at: now.toISOString() })
+    .values({
+      user_id: userId,
+      id,
+      ...key,
+      created_at: now.toISOString(),
+      untracked: 0,
+    })
     .onConflict((conflict) =>
       conflict.columns(["user_id", "id"]).doUpdateSet(key),
     )
     .execute();
 }
 
+/** Resolves to whether the passkey is still there. Its counter never goes back. */
 export async function recordPasskeyUse(
   { queries, userId }: Scope,
   id: string,
   counter: number,
-): Promise<void> {
-  await queries
-    .updateTable("passkeys")
-    .set({ counter })
-    .where("user_id", "=", userId)
-    .where("id", "=", id)
-    .where("counter", "<", counter)
-    .execute();
-}
-
-/** Whether there was one to remove. */
-export async function removePasskey(
-  { queries, userId }: Scope,
-  id: string,
+  now: Date,
 ): Promise<boolean> {
-  const { numDeletedRows } = await queries
-    .deleteFrom("passkeys")
+  const { numUpdatedRows } = await queries
+    .updateTable("passkeys")
+    .set((row) => ({
+      last_used_at: now.toISOString(),
+      counter: row
+        .case()
+        .when("counter", "<", counter)
+        .then(counter)
+        .else(row.ref("counter"))
+        .end(),
+    }))
     .where("user_id", "=", userId)
     .where("id", "=", id)
     .executeTakeFirstOrThrow();
-  return numDeletedRows > 0n;
+  return numUpdatedRows > 0n;
+}
+
+/** Resolves to the passkey that was removed, if there was one. */
+export function removePasskey(
+  { queries, userId }: Scope,
+  id: string,
+): Promise<{ id: string; untracked: 0 | 1 } | undefined> {
+  return queries
+    .deleteFrom("passkeys")
+    .where("user_id", "=", userId)
+    .where("id", "=", id)
+    .returning(["id", "untracked"])
+    .executeTakeFirst();
 }
