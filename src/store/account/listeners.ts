@@ -8,7 +8,6 @@ import { onReturn } from "@/src/services/device/presence";
 import { accountClosed, accountOpened } from "../slices/accountSlice";
 import { appReturned, connectionChanged } from "../slices/statusSlice";
 import { reviewClosedAccounts } from "./closedAccounts";
-import { recoverRecordings } from "../journal/unfinishedRecordings";
 import { loadDocuments } from "../documents";
 import type { Listen } from "../types";
 
@@ -46,10 +45,5 @@ export function listenForAccount(listen: Listen): void {
       removeSharedFiles();
       await removeLeftoverArchives();
     },
-  });
-
-  listen({
-    actionCreator: accountOpened,
-    effect: (_action, { extra }) => extra.account.dispatch(recoverRecordings()),
   });
 }
