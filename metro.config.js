@@ -1,6 +1,7 @@
 const { getConfig } = require("expo/config");
 const { getDefaultConfig } = require("expo/metro-config");
 
+const devApi = require("./plugins/devApi");
 const slimLibraries = require("./plugins/slimLibraries");
 const isUnusedOnWeb = require("./plugins/unusedOnWeb");
 
@@ -21,6 +22,9 @@ config.cacheVersion += JSON.stringify([
 config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
 });
+
+if (process.env.DEV_API_URL)
+  config.server.enhanceMiddleware = devApi(process.env.DEV_API_URL);
 
 const sourceFile = (filePath) => ({ type: "sourceFile", filePath });
 

@@ -33,7 +33,7 @@ async function prefetch(): Promise<void> {
   await whenNotPacing();
   await fetchScreens().catch(() => undefined);
   await whenNotPacing();
-  await cacheAppForOffline();
+  if (!__DEV__) await cacheAppForOffline();
 }
 
 function Shell(): ReactElement | null {
