@@ -10,6 +10,7 @@ import { addTokenExpiryAndDeletedAccounts } from "./migrations/005-closing-accou
 import { makeTextErasable } from "./migrations/006-erasable-text";
 import { createUsage } from "./migrations/007-usage";
 import { renameRemadeTracks } from "./migrations/008-brighter-tracks";
+import { addSigh } from "./migrations/009-sigh";
 import { trackPasskeyUse } from "./migrations/010-passkey-use";
 import type { Engine } from "./migrations/ddl";
 
@@ -23,6 +24,7 @@ const MIGRATIONS = {
   "006-erasable-text": makeTextErasable,
   "007-usage": createUsage,
   "008-brighter-tracks": renameRemadeTracks,
+  "009-sigh": addSigh,
   "010-passkey-use": trackPasskeyUse,
 };
 

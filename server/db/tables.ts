@@ -96,6 +96,8 @@ export interface Tables extends MemberTables {
     hold1_s: number;
     exhale_s: number;
     hold2_s: number;
+    /** The last part of `inhale_s`, taken as a second sip. */
+    top_up_s: number | null;
     premium: Flag;
     sort_order: number;
   };
