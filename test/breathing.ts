@@ -8,7 +8,7 @@ import { tap } from "./app";
 import { decodePulses } from "./pulseDecoder";
 import { vibration } from "./vibration";
 
-const STRENGTHS = { light: 1, medium: 2, heavy: 3 };
+const STRENGTHS = { soft: 0.5, light: 1, medium: 2, heavy: 3 };
 
 /** What the motor has played, by impact or by pattern, on the monotonic clock. */
 export const feltPulses = () =>

@@ -1,10 +1,11 @@
 import type { PhaseKind } from "@/src/lib/breathing/pattern";
 
-export const PHASE_LABELS: Record<PhaseKind, string> = {
+export const PHASE_LABELS: Record<PhaseKind | "topUp", string> = {
   inhale: "Inhale",
+  topUp: "Top up",
   holdFull: "Hold",
   exhale: "Exhale",
-  holdEmpty: "Hold",
+  holdEmpty: "Rest",
 };
 
 /** The system settings that silence haptics. */

@@ -34,8 +34,9 @@ export function hasTiringHolds(breath: Breath, minutes: number): boolean {
 /** To a tenth. */
 export const secondsOf = (ms: number): number => Math.round(ms / 100) / 10;
 
-const SHORT_NAMES: Record<PhaseKind, string> = {
+const SHORT_NAMES: Record<PhaseKind | "topUp", string> = {
   inhale: "in",
+  topUp: "top up",
   holdFull: "hold",
   exhale: "out",
   holdEmpty: "rest",
@@ -54,6 +55,7 @@ export function spellOut(breath: Breath): string {
 export function instructionFor(phase: Phase, pattern: Pattern): string {
   const what = {
     inhale: "In through your nose",
+    topUp: "Another sip, to full",
     holdFull: "Hold gently",
     exhale: `Out through your ${exhalesByMouth(pattern) ? "mouth" : "nose"}`,
     holdEmpty: "Rest with empty lungs",
@@ -73,22 +75,25 @@ const HOLD_FEELS = {
 /** What each phase's cue is, and means. */
 export const CUE_MEANINGS: Record<
   "full" | "sparse" | "tones",
-  Record<PhaseKind | "end", string>
+  Record<PhaseKind | "topUp" | "end", string>
 > = {
   full: {
     ...HOLD_FEELS,
     inhale: "Pulses quicken and firm up: breathe in.",
+    topUp: "A quick, firm run: sip in more.",
     exhale: "Pulses slow and soften: breathe out.",
     end: "Three heartbeats: the end.",
   },
   sparse: {
     ...HOLD_FEELS,
     inhale: "Three quick pulses: breathe in.",
+    topUp: "Two quick pulses: sip in more.",
     exhale: "Two slow pulses: breathe out.",
     end: "Three heartbeats: the end.",
   },
   tones: {
     inhale: "The tone rises: breathe in.",
+    topUp: "A higher bell: sip in more.",
     holdFull: "A high note, then quiet: hold.",
     exhale: "The tone sinks: breathe out.",
     holdEmpty: "A low note, then quiet: rest.",
