@@ -9,7 +9,8 @@ import type {
 import { onNewDevice } from "../device";
 import { nativeTimeout } from "../jsTimers";
 import { readDuration } from "./media";
-import { audioSession, IOS, mixes } from "./mode";
+import { audioSession, IOS, mixes, othersSilenced } from "./mode";
+import { androidSource, iosSource } from "./source";
 
 /** Every call of a player's `play`, on the monotonic clock. */
 export const plays: { at: number; source: unknown }[] = [];
@@ -25,6 +26,9 @@ onNewDevice(() => {
   players.clear();
   streams.hang = false;
 });
+
+/** Android builds a claim's media session a moment after the claim. */
+let sessionsToBuild = 0;
 
 const nothingPlays = () => ![...players].some(({ playing }) => playing);
 
@@ -68,6 +72,8 @@ export class Player {
   get currentStatus(): Partial<AudioStatus> {
     const { phase, currentTime, duration, loop } = this;
     const isBuffering = phase === "loading" || this.stalled;
+    if (IOS && phase === "loading" && iosSource.asksForDate)
+      audioSession.faults.add("Frozen in currentDate()");
     const hasItem = phase === "ready" || phase === "ended";
     const androidState = isBuffering ? "buffering" : phase;
     return {
@@ -90,6 +96,7 @@ export class Player {
     if (!audioSession.enabled) return;
     if (IOS) audioSession.active = true;
     else audioSession.focus ||= !mixes();
+    audioSession.hasSilencedOthers ||= othersSilenced();
     plays.push({ at: performance.now(), source: this.source });
     this.setGoing(true);
   }
@@ -104,6 +111,7 @@ export class Player {
     this.assertLive();
     await Promise.resolve();
     const exact = !IOS || (before === 0 && after === 0);
+    // Of seeks that overlap, only the first knows whether the stream was flowing.
     const { stalled } = this;
     this.change(() => {
       const place = exact ? seconds : Math.floor(seconds);
@@ -111,21 +119,19 @@ export class Player {
       if (this.phase === "ended") this.phase = "ready";
       this.stalled ||= !IOS;
     });
-    if (!IOS) queueMicrotask(() => this.stall(stalled));
+    if (!IOS && !stalled) queueMicrotask(() => this.stall(false));
   }
   replace(source: AudioSource) {
     this.assertLive();
+    this.source = source;
+    // Begun first, since a local file can be read, or fail, before JavaScript hears the events below.
+    this.read();
+    // Android reports the new item before it prepares it, so a new player's first event says "idle".
+    if (!IOS) this.emit();
     this.change(() => {
       if (IOS) this.going = this.playing;
-      Object.assign(this, { source, phase: "loading", stalled: false });
+      Object.assign(this, { phase: "loading", stalled: false });
       this.anchor.positionS = this.duration = 0;
-    });
-    if (streams.hang && this.uri?.startsWith("http")) return;
-    const reading = this.uri ? readDuration(this.uri) : Promise.resolve(1);
-    void reading.then((duration) => {
-      if (this.source !== source || !players.has(this)) return;
-      if (duration === null) return this.fail();
-      this.change(() => Object.assign(this, { duration, phase: "ready" }));
     });
   }
   setActiveForLockScreen(active: boolean, metadata = {}, options = {}) {
@@ -134,7 +140,10 @@ export class Player {
     if (!active) return;
     this.lockScreen = { ...metadata, ...options };
     this.claims = true;
+    if (++sessionsToBuild > 1 && !IOS && androidSource.sessionsShareAnId)
+      audioSession.faults.add("Session ID must be unique");
     queueMicrotask(() => {
+      sessionsToBuild -= 1;
       for (const player of players) player.claims &&= !!player.lockScreen;
     });
     remoteHandlers.count += 1;
@@ -178,6 +187,15 @@ export class Player {
   }
 
   private assertLive() {}
+  private read() {
+    const { source, uri } = this;
+    if (streams.hang && uri?.startsWith("http")) return;
+    void (uri ? readDuration(uri) : Promise.resolve(1)).then((duration) => {
+      if (this.source !== source || !players.has(this)) return;
+      if (duration === null) return this.fail();
+      this.change(() => Object.assign(this, { duration, phase: "ready" }));
+    });
+  }
   private change(apply: () => unknown, news: Partial<AudioStatus> = {}) {
     const wasPlaying = this.playing;
     this.anchor = { positionS: this.currentTime, at: performance.now() };

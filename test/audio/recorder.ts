@@ -89,7 +89,7 @@ class AudioRecorder {
     if (forDuration)
       this.timers.push(nativeTimeout(() => this.stop(), forDuration * 1000));
   }
-  /** A phone call. There is no event, and on iOS the status may go on saying that it records. */
+  /** A phone call, which on Android pauses it only as the call's screen covers the app. There is no event, and on iOS the status may go on saying that it records. */
   interrupt() {
     if (IOS) this.isRecording = false;
     else this.pause();

@@ -1,5 +1,3 @@
-import { readFileSync } from "node:fs";
-
 import { AppState } from "react-native";
 
 import { onNewDevice } from "../device";
@@ -10,6 +8,7 @@ import {
   remoteHandlers,
   type Player,
 } from "./player";
+import { androidSource } from "./source";
 
 // What the phone does to players unasked, after expo-audio's AudioModule.swift and AudioModule.kt.
 
@@ -80,14 +79,10 @@ export function loseAudioForGood() {
   audioSession.active = false;
 }
 
-const ANDROID_PLAYER =
-  "node_modules/expo-audio/android/src/main/java/expo/modules/audio/AudioPlayer.kt";
-
-/** ExoPlayer pauses only if it was built to, so this reads the installed source. */
+/** Every player pauses at once, and JavaScript hears of them one by one. */
 export function unplugHeadphones() {
-  if (IOS) return pauseAll("return");
-  const source = readFileSync(ANDROID_PLAYER, "utf8");
-  if (source.includes(".setHandleAudioBecomingNoisy(true)")) pauseAll(null);
+  if (IOS) pauseAll("return");
+  else if (androidSource.pausesWithoutHeadphones) pauseAll(null);
 }
 
 /** With no error: Android's player goes idle, and iOS's just pauses. */

@@ -52,7 +52,6 @@ export function createElementPlayer(
   const claim = claimAudio(use, { show, hide: () => setMediaSession(null) });
 
   function tell(next = stateOf(element)): void {
-    if (!element.seeking && element.readyState > 0) endSeek();
     if (next === "failed") endSeek();
     const going = next === "playing" || next === "waiting";
     const repeated =
@@ -92,7 +91,7 @@ export function createElementPlayer(
   for (const event of CHANGES)
     element.addEventListener(event, () => tell(), { signal });
   element.addEventListener("timeupdate", progress, { signal });
-  element.addEventListener("loadeddata", () => element.seeking || endSeek());
+  element.addEventListener("loadedmetadata", () => endSeek());
   // Safari lets an element play later if it was loaded during a tap.
   element.load();
 
@@ -115,6 +114,8 @@ export function createElementPlayer(
       endSeek();
       if (!element.src || element.error) return Promise.resolve();
       element.currentTime = seconds;
+      // iOS Safari loads only the metadata before `play`, so neither `loadeddata` nor `seeked` can be waited for.
+      if (element.readyState >= element.HAVE_METADATA) return Promise.resolve();
       return new Promise((done) => (endSeek = done));
     },
     setVolume(volume) {

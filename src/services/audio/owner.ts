@@ -1,8 +1,8 @@
 import { applyMode, yieldToOtherApps } from "./session";
 import type { AudioMode, AudioUse } from "./types";
 
-// The one owner of the device's audio. Each player and the recorder holds a share of it, and the
-// audio mode and the lock screen follow from all the holds together.
+// The one owner of the device's audio. Each player and the recorder makes a claim on it, and the
+// audio mode and the lock screen follow from all the claims together.
 
 /** "interrupted" is a pause from outside the app: a call, headphones or the lock screen. */
 type Activity = "new" | "playing" | "paused" | "interrupted";
@@ -16,7 +16,7 @@ export interface AudioClaim {
   set(activity: Activity): void;
   hasLockScreen(): boolean;
   isSettled(): boolean;
-  /** Resolves once the device is in the mode that the holds need, and rejects if it refuses. */
+  /** Resolves once the device is in the mode that the claims need, and rejects if it refuses. */
   settled(): Promise<void>;
   release(): Promise<void>;
 }
@@ -51,7 +51,7 @@ function neededMode(): AudioMode {
   return sounds.length > 0 ? "exclusive" : "idle";
 }
 
-/** Yielding would hand the lock screen to another app, so what may be resumed from there doesn't. */
+/** Whether to leave the audio to other apps. That gives up the lock screen, so not while something may be resumed from there. */
 function shouldYield(): boolean {
   return [...claimants].every(
     ({ use, activity }) => activity === "paused" && use !== "backgroundTones",
@@ -79,14 +79,14 @@ async function makeChanges(): Promise<void> {
   }
 }
 
-/** The mode is set only for a change, since each call turns Android's speakerphone on. */
+/** Brings the device to the mode that the claims need, one change at a time. */
 async function settle(): Promise<void> {
   yielded &&= shouldYield();
   if (mustChange()) changing ??= makeChanges();
   await changing;
 }
 
-/** A locked guide comes before a sound. Neither has it until it has played. */
+/** Gives the lock screen to background tones, or else to a sound. Neither has it until it has played. */
 function assignLockScreen(): void {
   const next = [...claiming("sound"), ...claiming("backgroundTones")]
     .filter(({ activity }) => activity !== "new")

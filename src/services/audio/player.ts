@@ -34,6 +34,8 @@ class PhonePlayer implements Player {
   private metadata: AudioMetadata;
   private state: PlayerState = "paused";
   private hasSource = false;
+  /** Whether Android's events have left "idle" since the last `load`. The first of a load still says so. */
+  private hasLeftIdle = false;
   private shouldPlay = false;
   /** A `play` hasn't reached the native player, whose silence is therefore no pause. */
   private starting = false;
@@ -68,6 +70,7 @@ class PhonePlayer implements Player {
     this.endSeek();
     this.state = "waiting";
     this.hasSource = true;
+    this.hasLeftIdle = false;
     this.attempt("unreadable", (native) => {
       // Otherwise iOS plays the new source once it has loaded, even after a pause.
       native.pause();
@@ -175,9 +178,11 @@ class PhonePlayer implements Player {
     const status = native.currentStatus;
     if (event?.error || status.playbackState === "failed")
       return this.stopAs("failed", "unreadable");
-    // Android goes idle after an error, whose own event comes first, and when the system stops it.
+    if (event && event.playbackState !== "idle") this.hasLeftIdle = true;
+    // Android returns to idle after an error, whose own event comes first, and when the system stops it.
     if (status.playbackState === "idle") {
-      if (event?.playbackState === "idle") this.stopAs("failed", "stopped");
+      if (this.hasLeftIdle && event?.playbackState === "idle")
+        this.stopAs("failed", "stopped");
       return;
     }
     if (status.isLoaded) this.sendSeek();

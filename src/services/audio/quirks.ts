@@ -2,7 +2,7 @@ import { setIsAudioActiveAsync, type AudioPlayer } from "expo-audio";
 
 // What expo-audio needs on iOS alone.
 
-/** Other apps' music resumes only once the audio session is deactivated. */
+/** Deactivates the audio session. An active one would stop other apps' music at a change to a mode that doesn't mix. */
 export const yieldToOtherApps = (): Promise<void> =>
   setIsAudioActiveAsync(false);
 

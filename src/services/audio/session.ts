@@ -4,6 +4,9 @@ import type { AudioMode } from "./types";
 
 export { yieldToOtherApps } from "./quirks";
 
+/** A phone's tones mix with other apps' audio, and are heard in Silent mode all the same. */
+export const tonesStopOtherAudio: boolean = false;
+
 /** Every field is given, since one left out is reset. iOS mutes haptics while recording is allowed. */
 export function applyMode(mode: AudioMode): Promise<void> {
   const mixes = mode === "idle" || mode === "mixing";

@@ -1,4 +1,4 @@
-/** A mixing guide plays beside other apps' music. A locked guide stops it, and takes the lock screen. */
+/** Mixing tones play beside other apps' music. Background tones stop it, and take the lock screen. */
 export type PlayerUse = "sound" | "voice" | "mixingTones" | "backgroundTones";
 export type AudioUse = PlayerUse | "recording";
 
@@ -35,7 +35,7 @@ export interface Player {
   load(uri: string): void;
   play(): void;
   pause(): void;
-  /** Exact. It waits for the source to load. */
+  /** Exact. It waits until the source is open, and never for a `play`. */
   seekTo(seconds: number): Promise<void>;
   setVolume(volume: number): void;
   setLoop(loop: boolean): void;

@@ -1,7 +1,12 @@
 import fc from "fast-check";
 
 import { files } from "@/test/__mocks__/expo-file-system";
-import { audioSession, IOS, othersSilenced } from "@/test/audio/mode";
+import {
+  audioSession,
+  IOS,
+  othersSilenced,
+  podcastPlays,
+} from "@/test/audio/mode";
 import { lockScreenPlayer, players, remoteHandlers } from "@/test/audio/player";
 import {
   beginCall,
@@ -37,6 +42,7 @@ async function closeAll() {
 afterEach(async () => {
   await closeAll();
   jest.useRealTimers();
+  expect([...audioSession.faults]).toEqual([]);
 });
 
 async function start(use, uri = URI) {
@@ -170,6 +176,30 @@ test("an unreadable source fails once, and a stop by the system is reported", as
   expect(changes()).toEqual(["playing", IOS ? "paused" : "failed"]);
 });
 
+test.each(["sound", "backgroundTones"])(
+  "a podcast that the %s interrupted doesn't start again when it ends",
+  async (use) => {
+    expect(podcastPlays()).toBe(true);
+    await start(use);
+    await pass(11_000);
+    await closeAll();
+    expect([othersSilenced(), podcastPlays()]).toEqual([false, false]);
+  },
+);
+
+test("a podcast plays on through mixing tones", async () => {
+  await start("mixingTones");
+  await closeAll();
+  expect(podcastPlays()).toBe(true);
+});
+
+test("a change of mode during a call leaves the speakerphone off", async () => {
+  await start("sound");
+  beginCall();
+  await closeAll();
+  expect(audioSession).toMatchObject({ modeCalls: 2, speakerphone: false });
+});
+
 test("a closed player ignores every call", async () => {
   const { player, heard } = await start("sound");
   heard.length = 0;
@@ -213,7 +243,7 @@ test.each([
   ["sound", "backgroundTones"],
   ["backgroundTones", "sound"],
 ])(
-  "the guide holds the lock screen, and closing the %s leaves the %s playing in the background",
+  "the tones have the lock screen, and closing the %s leaves the %s playing in the background",
   async (first, second) => {
     const [closed, left] = [await start(first), await start(second)];
     expect(lockScreenPlayer().lockScreen).toMatchObject({
@@ -230,7 +260,7 @@ test.each([
   },
 );
 
-test("a mixing guide leaves other music alone, even beside a paused sound", async () => {
+test("mixing tones leave other music alone, even beside a paused sound", async () => {
   const sound = await start("sound");
   sound.player.pause();
   await pass();
@@ -243,7 +273,7 @@ test("a mixing guide leaves other music alone, even beside a paused sound", asyn
   expect([othersSilenced(), tonePlayer.native.playing]).toEqual([true, true]);
 });
 
-test("a guide that was paused on leaving stays paused on return", async () => {
+test("tones that were paused on leaving stay paused on return", async () => {
   const { player, native } = await start("mixingTones");
   setAppState("background");
   player.pause();
@@ -269,7 +299,7 @@ test("two players that wait for the mode together both start", async () => {
   expect(both.map(({ native }) => native.playing)).toEqual([true, true]);
 });
 
-test("recording is allowed only while the recorder holds the audio", async () => {
+test("recording is allowed only while the recorder claims the audio", async () => {
   await start("sound");
   const claim = claimAudio("recording");
   await claim.settled();
