@@ -1,9 +1,36 @@
-import { deleteDB, openDB, type IDBPDatabase } from "idb";
+import { deleteDB, openDB, type IDBPDatabase, type IDBPObjectStore } from "idb";
 
 import type { Database } from "./database";
+import { withTimeLimit } from "./readTimeout";
+import { StorageStalled } from "./storageError";
+
+// WebKit freezes a page that is suspended, or kept for the Back button, even in the middle of a
+// transaction, and every other page then waits for ever. So no transaction here needs its page in
+// order to finish, and a page that is kept closes its connection.
 
 /** The layout is AsyncStorage's. That library never closes a database, so none that it opens can be deleted. */
 const STORE = "entries";
+const WRITE_TIMEOUT_MS = 4000;
+
+type Store<Mode extends IDBTransactionMode> = IDBPObjectStore<
+  unknown,
+  [typeof STORE],
+  typeof STORE,
+  Mode
+>;
+
+/** Makes the requests in one transaction, and commits it without waiting for their answers. */
+async function transact<Mode extends IDBTransactionMode, T>(
+  db: IDBPDatabase | null,
+  mode: Mode,
+  request: (store: Store<Mode>) => Promise<T>[],
+): Promise<T[]> {
+  if (!db) return [];
+  const transaction = db.transaction(STORE, mode);
+  const answers = Promise.all(request(transaction.store));
+  transaction.commit();
+  return (await Promise.all([answers, transaction.done]))[0];
+}
 
 export function openDatabase(name: string): Database {
   let connection: Promise<IDBPDatabase> | undefined;
@@ -15,18 +42,31 @@ export function openDatabase(name: string): Database {
     connection = undefined;
   }
 
-  async function forWriting(): Promise<IDBPDatabase> {
-    if (erased) throw new Error("The database has been deleted.");
-    connection ??= openDB(name, 1, {
-      upgrade: (db) => db.createObjectStore(STORE),
+  async function connect(): Promise<IDBPDatabase> {
+    const db = await openDB(name, 1, {
+      upgrade: (created) => created.createObjectStore(STORE),
       // Another tab is deleting it.
       blocking: close,
       terminated: () => (connection = undefined),
-    }).catch((error) => {
+    });
+    addEventListener(
+      "pagehide",
+      ({ persisted }) => {
+        if (!persisted) return;
+        db.close();
+        connection = undefined;
+      },
+      { once: true },
+    );
+    return db;
+  }
+
+  async function orCreated(): Promise<IDBPDatabase> {
+    if (erased) throw new Error("The database has been deleted.");
+    return (connection ??= connect().catch((error) => {
       connection = undefined;
       throw error;
-    });
-    return connection;
+    }));
   }
 
   /** Null when there is no database, since opening one would create it. */
@@ -34,39 +74,44 @@ export function openDatabase(name: string): Database {
     const exists =
       connection !== undefined ||
       (await indexedDB.databases()).some((each) => each.name === name);
-    return exists && !erased ? forWriting() : null;
+    return exists && !erased ? orCreated() : null;
+  }
+
+  /** A write can still be held up, as by a frozen tab of an earlier release. */
+  async function write(
+    opening: Promise<IDBPDatabase | null>,
+    request: (store: Store<"readwrite">) => Promise<unknown>[],
+  ): Promise<void> {
+    await withTimeLimit(
+      opening.then((db) => transact(db, "readwrite", request)),
+      WRITE_TIMEOUT_MS,
+      () => new StorageStalled(),
+    );
   }
 
   return {
     async getMany(keys) {
-      const store = (await ifExists())?.transaction(STORE).store;
-      const texts = await Promise.all(keys.map((key) => store?.get(key)));
+      const texts = await transact(await ifExists(), "readonly", (store) =>
+        keys.map((key) => store.get(key)),
+      );
       return Object.fromEntries(keys.map((key, i) => [key, texts[i] ?? null]));
     },
-    async setMany(entries) {
-      const { store, done } = (await forWriting()).transaction(
-        STORE,
-        "readwrite",
-      );
-      await Promise.all([
-        done,
-        ...Object.entries(entries).map(([key, text]) => store.put(text, key)),
-      ]);
-    },
-    async removeMany(keys) {
-      const db = await ifExists();
-      if (!db) return;
-      const { store, done } = db.transaction(STORE, "readwrite");
-      await Promise.all([done, ...keys.map((key) => store.delete(key))]);
-    },
+    setMany: (entries) =>
+      write(orCreated(), (store) =>
+        Object.entries(entries).map(([key, text]) => store.put(text, key)),
+      ),
+    removeMany: (keys) =>
+      write(ifExists(), (store) => keys.map((key) => store.delete(key))),
     async keys(prefix) {
       const range = IDBKeyRange.bound(prefix, `${prefix}\uffff`);
-      const keys = await (await ifExists())?.getAllKeys(STORE, range);
+      const [keys] = await transact(await ifExists(), "readonly", (store) => [
+        store.getAllKeys(range),
+      ]);
       return (keys ?? []) as string[];
     },
     async erase() {
       // Emptied first, because a frozen tab can put the deletion off until it wakes or closes.
-      await (await ifExists())?.clear(STORE);
+      await transact(await ifExists(), "readwrite", (store) => [store.clear()]);
       close();
       await new Promise((done, fail) =>
         deleteDB(name, { blocked: done }).then(done, fail),
@@ -77,7 +122,7 @@ export function openDatabase(name: string): Database {
 
 let asked = false;
 
-/** A browser that is short of space may otherwise evict entries that the server lacks. */
+/** Asks the browser to keep the databases. One that is short of space may otherwise evict entries that the server lacks. */
 export function askToPersist(): void {
   if (asked) return;
   asked = true;
