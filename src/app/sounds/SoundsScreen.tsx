@@ -66,6 +66,11 @@ export default function SoundsScreen(): ReactElement {
         initialNumToRender={FIRST_ROWS}
         stickySectionHeadersEnabled={false}
         contentContainerStyle={[layout.column, styles.list]}
+        ListHeaderComponent={
+          sections.length > 0 ? (
+            <MutedText>Each sound loops for as long as you like.</MutedText>
+          ) : null
+        }
         ListEmptyComponent={empty}
         renderItem={({ item }) => <TrackRow sound={item} />}
         renderSectionHeader={({ section: { key } }) => (

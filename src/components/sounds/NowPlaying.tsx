@@ -1,7 +1,7 @@
 import { mdiCheckCircleOutline, mdiCloudOutline } from "@mdi/js";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { Icon, Text, TouchableRipple, useTheme } from "react-native-paper";
+import { Icon, Text, TouchableRipple } from "react-native-paper";
 
 import { CATEGORIES } from "@/src/constants/sounds";
 import { useEmblemSize } from "@/src/hooks/useEmblemSize";
@@ -9,6 +9,7 @@ import { useSound } from "./useSound";
 import { useAppSelector } from "@/src/hooks/useStore";
 import type { Sound } from "@/src/lib/schemas/catalogue";
 import { layout } from "@/src/ui/styles/layout";
+import { useAppTheme } from "@/src/ui/styles/themes";
 
 import Emblem from "../common/Emblem";
 import ErrorText from "../common/ErrorText";
@@ -19,7 +20,7 @@ const RESERVED_HEIGHT = 560;
 
 /** The player's one calm thing: the emblem plays and pauses. */
 export default function NowPlaying({ sound }: { sound: Sound }): ReactElement {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const size = useEmblemSize(RESERVED_HEIGHT);
   const { state, saved, note, toggle } = useSound(sound);
   const error = useAppSelector(({ sounds }) => sounds.error);
@@ -34,12 +35,12 @@ export default function NowPlaying({ sound }: { sound: Sound }): ReactElement {
         style={{ borderRadius: size / 2 }}
       >
         <View>
-          <Emblem size={size} color={colors.primary} />
+          <Emblem size={size} />
           <View style={[StyleSheet.absoluteFill, layout.centred]}>
             <Icon
               source={toggle.icon}
               size={size / 4.5}
-              color={colors.onPrimary}
+              color={colors.onShape}
             />
           </View>
         </View>

@@ -10,7 +10,7 @@ import { timeInWords } from "@/src/lib/timeOfDay";
 import { layout } from "@/src/ui/styles/layout";
 
 import IconButton from "../common/IconButton";
-import { WAIT_LABELS } from "./labels";
+import { MUTED, WAIT_LABELS } from "./labels";
 import SoundLine from "./SoundLine";
 
 const STATES = {
@@ -26,9 +26,11 @@ export default function SoundBar({ sound }: { sound: Sound }): ReactElement {
   const { state, playing, saved, note, toggle } = useSound(sound);
   const failed = useAppSelector(({ sounds }) => sounds.error !== null);
   const timer = useAppSelector(({ sounds }) => sounds.timer);
+  const muted = useAppSelector(({ sounds }) => sounds.volume === 0);
   const obstacle = (!saved && note) || (failed && "Not playing");
   const facts = [
     (!playing && obstacle) || STATES[state],
+    muted && MUTED,
     timer && `Timer ends ${timeInWords(new Date(timer.endsAt))}`,
   ].filter(Boolean);
 

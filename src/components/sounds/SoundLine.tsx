@@ -1,8 +1,9 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { Icon, Text, TouchableRipple, useTheme } from "react-native-paper";
+import { Icon, Text, TouchableRipple } from "react-native-paper";
 
 import { layout } from "@/src/ui/styles/layout";
+import { useAppTheme } from "@/src/ui/styles/themes";
 
 import MutedText from "../common/MutedText";
 
@@ -10,6 +11,8 @@ interface Props {
   icon: string;
   title: string;
   detail: string;
+  /** A small figure at the row's end. */
+  aside?: string;
   /** Its accessible name, where the title and the detail don't say what it does. */
   label?: string;
   active?: boolean;
@@ -20,11 +23,12 @@ export default function SoundLine({
   icon,
   title,
   detail,
+  aside,
   label,
   active,
   onPress,
 }: Props): ReactElement {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   return (
     <TouchableRipple
       role="button"
@@ -33,14 +37,17 @@ export default function SoundLine({
       onPress={() => onPress()}
       style={styles.shape}
     >
-      <View style={[layout.target, styles.line]}>
+      <View style={styles.line}>
         <View
           style={[
             layout.centred,
             styles.disc,
             {
               backgroundColor: active
-                ? colors.primary
+                ? colors.shape
+                : colors.secondaryContainer,
+              borderColor: active
+                ? colors.shapeEdge
                 : colors.secondaryContainer,
             },
           ]}
@@ -48,13 +55,14 @@ export default function SoundLine({
           <Icon
             source={icon}
             size={22}
-            color={active ? colors.onPrimary : colors.onSecondaryContainer}
+            color={active ? colors.onShape : colors.onSecondaryContainer}
           />
         </View>
         <View style={layout.fill}>
           <Text variant="bodyLarge">{title}</Text>
-          <MutedText>{detail}</MutedText>
+          {detail !== "" && <MutedText>{detail}</MutedText>}
         </View>
+        {aside && <MutedText>{aside}</MutedText>}
       </View>
     </TouchableRipple>
   );
@@ -62,6 +70,13 @@ export default function SoundLine({
 
 const styles = StyleSheet.create({
   shape: { borderRadius: 12, marginHorizontal: -6 },
-  line: { flexDirection: "row", alignItems: "center", gap: 12, padding: 6 },
-  disc: { width: 40, height: 40, borderRadius: 20 },
+  // As high with a detail as without, so that rows stay put when one appears.
+  line: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 12,
+    padding: 6,
+    minHeight: 56,
+  },
+  disc: { width: 40, height: 40, borderRadius: 20, borderWidth: 2 },
 });

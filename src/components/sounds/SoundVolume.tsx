@@ -1,4 +1,4 @@
-import { mdiVolumeHigh } from "@mdi/js";
+import { mdiVolumeHigh, mdiVolumeOff } from "@mdi/js";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { Icon, useTheme } from "react-native-paper";
@@ -6,6 +6,8 @@ import { Icon, useTheme } from "react-native-paper";
 import { useAppDispatch, useAppSelector } from "@/src/hooks/useStore";
 import { volumeChosen } from "@/src/store/slices/soundsSlice";
 
+import MutedText from "../common/MutedText";
+import { MUTED } from "./labels";
 import VolumeSlider from "./VolumeSlider";
 
 export default function SoundVolume(): ReactElement {
@@ -13,12 +15,22 @@ export default function SoundVolume(): ReactElement {
   const { colors } = useTheme();
   const volume = useAppSelector(({ sounds }) => sounds.volume);
   return (
-    <View style={styles.row}>
-      <Icon source={mdiVolumeHigh} size={24} color={colors.onSurfaceVariant} />
-      <VolumeSlider
-        value={volume}
-        onChange={(level) => dispatch(volumeChosen(level))}
-      />
+    <View>
+      <View style={styles.row}>
+        <Icon
+          source={volume === 0 ? mdiVolumeOff : mdiVolumeHigh}
+          size={24}
+          color={colors.onSurfaceVariant}
+        />
+        <VolumeSlider
+          value={volume}
+          hasGain
+          onChange={(level) => dispatch(volumeChosen(level))}
+        />
+      </View>
+      {volume === 0 && (
+        <MutedText>{MUTED}. Slide it up to hear the sound.</MutedText>
+      )}
     </View>
   );
 }

@@ -9,6 +9,7 @@ import type { ReactElement } from "react";
 
 import { useSound } from "./useSound";
 import type { Sound } from "@/src/lib/schemas/catalogue";
+import { clockTime } from "@/src/lib/words";
 
 import { lengthLabel, WAIT_LABELS } from "./labels";
 import SoundLine from "./SoundLine";
@@ -16,11 +17,9 @@ import SoundLine from "./SoundLine";
 export default function TrackRow({ sound }: { sound: Sound }): ReactElement {
   const navigation = useNavigation();
   const { state, playing, gated, saved, note, play } = useSound(sound);
-  const facts = [
-    lengthLabel(sound),
-    sound.premium && "Premium",
-    WAIT_LABELS[state] ?? note,
-  ].filter(Boolean);
+  const facts = [sound.premium && "Premium", WAIT_LABELS[state] ?? note].filter(
+    Boolean,
+  );
   const idle = gated
     ? mdiLockOutline
     : note && !saved
@@ -36,7 +35,14 @@ export default function TrackRow({ sound }: { sound: Sound }): ReactElement {
       icon={playing ? mdiVolumeHigh : idle}
       title={sound.title}
       detail={facts.join(" · ")}
-      label={[sound.title, ...facts, gated && "locked", playing && "playing"]
+      aside={clockTime(sound.durationS)}
+      label={[
+        sound.title,
+        lengthLabel(sound),
+        ...facts,
+        gated && "locked",
+        playing && "playing",
+      ]
         .filter(Boolean)
         .join(", ")}
       active={playing}

@@ -8,6 +8,8 @@ export interface VolumeProps {
   label?: string;
   /** From 0 to 1. */
   value: number;
+  /** Whether a browser plays this through a Web Audio gain. iOS Safari ignores any other volume. */
+  hasGain?: boolean;
   onChange(value: number): void;
 }
 

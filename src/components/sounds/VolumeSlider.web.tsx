@@ -1,17 +1,38 @@
-import type { ReactElement } from "react";
+import { useEffect, useState, type ReactElement } from "react";
 import { useTheme } from "react-native-paper";
 
-import { TARGET } from "@/src/ui/styles/layout";
+import { layout, TARGET } from "@/src/ui/styles/layout";
 
+import MutedText from "../common/MutedText";
 import type { VolumeProps } from "./VolumeSlider";
+
+/** Whether an audio element's volume can be set. iOS Safari takes a value, and puts the old one back a moment later. */
+function useElementVolumeWorks(): boolean {
+  const [works, setWorks] = useState(true);
+  useEffect(() => {
+    const element = Object.assign(new Audio(), { volume: 0.5 });
+    const timer = setTimeout(() => setWorks(element.volume === 0.5), 20);
+    return () => clearTimeout(timer);
+  }, []);
+  return works;
+}
 
 /** The browser's own slider, since the community one takes no keys. */
 export default function VolumeSlider({
   label = "Volume",
   value,
+  hasGain,
   onChange,
 }: VolumeProps): ReactElement {
   const { colors, dark } = useTheme();
+  const works = useElementVolumeWorks() || hasGain;
+  // Muting works everywhere, so at 0 the slider is needed to undo it.
+  if (!works && value > 0)
+    return (
+      <MutedText style={layout.fill}>
+        Use the side buttons to set the volume.
+      </MutedText>
+    );
   return (
     <input
       type="range"

@@ -6,6 +6,9 @@ import type { PlayState } from "@/src/services/sounds/playback";
 export const lengthLabel = ({ durationS }: Sound): string =>
   `${clockTime(durationS)} loop`;
 
+/** The volume is remembered, so without this a sound would seem broken days later. */
+export const MUTED = "Volume is at 0";
+
 export const WAIT_LABELS: Partial<Record<PlayState, string>> = {
   loading: "Loading…",
   reconnecting: "Reconnecting…",

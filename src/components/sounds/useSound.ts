@@ -19,7 +19,7 @@ interface SoundControl {
   playing: boolean;
   gated: boolean;
   saved: boolean;
-  /** "Saved offline", "Available when online", or null. */
+  /** Whether it can be played offline, in words, or null. */
   note: string | null;
   /** Resolves to false if it opened the paywall, or said why it can't play. */
   play(): Promise<boolean>;
@@ -29,6 +29,7 @@ interface SoundControl {
 
 const NOTES = {
   saved: "Saved offline",
+  downloaded: "Downloaded",
   unavailable: "Available when online",
   streams: null,
 };
@@ -69,7 +70,7 @@ export function useSound(sound: Sound): SoundControl {
     state: playState,
     playing,
     gated,
-    saved: availability === "saved",
+    saved: availability === "saved" || availability === "downloaded",
     note: NOTES[availability],
     play,
     toggle: {

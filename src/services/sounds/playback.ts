@@ -21,6 +21,8 @@ export type PlayState =
 export interface PlaybackOwner extends SessionSink {
   save(session: SoundSession): Promise<unknown>;
   settings(): { loop: boolean; volume: number };
+  /** Whether it needs a Premium that the member lacks. What is playing is never cut off, but it can't resume. */
+  isGated(sound: Sound): boolean;
   /** The track that is being looked for, or null. */
   requested(id: string | null): void;
   opened(sound: Sound, streamed: boolean): void;
@@ -34,6 +36,9 @@ export interface PlaybackOwner extends SessionSink {
 const REFUSED =
   "The device wouldn't play just now, perhaps because of a call. Tap Play to try again.";
 
+/** Losing headphones pauses every player at once, and their statuses arrive within this time of each other. */
+const SAME_INTERRUPTION_MS = 1000;
+
 /** Plays one track at a time. Its timing rides on the speaker's statuses, since a locked Android phone runs no timers. */
 export class Playback {
   readonly sleepTimer = new SleepCountdown(
@@ -42,7 +47,7 @@ export class Playback {
       this.owner.timerChanged(timer);
     },
     () => {
-      this.suspended = false;
+      this.suspension = null;
       if (this.isGoing) this.stop(true);
     },
   );
@@ -51,7 +56,11 @@ export class Playback {
   private track: { feed: TrackFeed; log: ListeningLog } | null = null;
   /** The track that was asked for, until it has been found. */
   private next: TrackSource | null = null;
-  private suspended = false;
+  /** Stands for the pause that `suspend` made, until anything else happens to the sound. */
+  private suspension: object | null = null;
+  /** When the system paused the sound, while that pause lasts. */
+  private interruptedAt = -Infinity;
+  private resumeAfterVoice = (): void => {};
   private lastSave: Promise<unknown> = Promise.resolve();
 
   constructor(
@@ -71,6 +80,11 @@ export class Playback {
 
   private get isGoing(): boolean {
     return this.state !== "paused" && this.state !== "stopped";
+  }
+
+  private get isGatedPause(): boolean {
+    const sound = this.track?.feed.source.sound;
+    return this.state === "paused" && !!sound && this.owner.isGated(sound);
   }
 
   /**
@@ -107,23 +121,26 @@ export class Playback {
 
   pause(): void {
     this.request(null);
-    this.suspended = false;
+    this.suspension = null;
     if (!this.track?.feed.isLoaded) return this.stop(false);
     this.speaker?.pause();
     this.enter("paused");
   }
 
-  /** Pauses a playing sound until `resumeSuspended`. */
-  suspend(): void {
+  /**
+   * Pauses a sound that is playing, or that the system has only just paused. Returns the way to
+   * resume it, which does nothing once anything else has happened to the sound.
+   */
+  suspend(): () => void {
     this.request(null);
-    if (!this.isGoing) return;
+    const justPaused = Date.now() - this.interruptedAt < SAME_INTERRUPTION_MS;
+    if (!this.isGoing && !justPaused) return () => {};
     this.pause();
-    this.suspended = true;
-  }
-
-  resumeSuspended(): void {
-    this.sleepTimer.check();
-    if (this.suspended) this.resume();
+    const suspension = (this.suspension = {});
+    return () => {
+      this.sleepTimer.check();
+      if (this.suspension === suspension) this.resume();
+    };
   }
 
   /** Stops, and gives up any download. Resolves once the session is saved. */
@@ -146,11 +163,10 @@ export class Playback {
     this.track?.feed.saveOffline();
   }
 
-  /** After a call or the loss of headphones, starting again would be a surprise. */
+  /** A voice note pauses the sound. If a call or the loss of headphones ends the note, the sound stays paused. */
   private giveWayToVoice(event: VoiceEvent): void {
-    if (event === "began") this.suspend();
-    else if (event === "ended") this.resumeSuspended();
-    else this.suspended = false;
+    if (event === "began") this.resumeAfterVoice = this.suspend();
+    else if (event === "ended") this.resumeAfterVoice();
   }
 
   private request(source: TrackSource | null): void {
@@ -186,6 +202,7 @@ export class Playback {
 
   private resume(): void {
     if (this.state !== "paused") return;
+    if (this.isGatedPause) return this.stop(false);
     this.speaker?.play();
     this.enter("loading");
     this.saveOffline();
@@ -196,10 +213,14 @@ export class Playback {
     this.sleepTimer.check();
     const feed = this.track?.feed;
     if (!feed?.isLoaded) return;
+    if (state !== "paused" && this.isGatedPause) return this.stop(false);
     if (this.sleepTimer.fade < 1) this.applySettings();
     if (state === "playing") feed.noteSound(positionS);
 
-    if (state === "playing" || state === "paused") this.enter(state);
+    if (state === "paused" && this.isGoing) {
+      this.enter(state);
+      this.interruptedAt = Date.now();
+    } else if (state === "playing" || state === "paused") this.enter(state);
     else if (state === "waiting") {
       if (this.state !== "reconnecting") this.enter("loading");
     } else if (failure === "unreadable") feed.noteFailure();
@@ -219,7 +240,8 @@ export class Playback {
       this.track?.log.save();
     }
     this.state = state;
-    this.suspended = false;
+    this.suspension = null;
+    this.interruptedAt = -Infinity;
     this.owner.changed(state);
   }
 

@@ -13,20 +13,29 @@ async function fetchValid<T>(
   api: Api,
   path: string,
   schema: z.ZodMiniType<T>,
+  whilePacing = false,
 ): Promise<T[] | null> {
   try {
-    await whenNotPacing();
+    if (!whilePacing) await whenNotPacing();
     const { records } = await api<{ records: unknown[] }>("GET", path);
-    await whenNotPacing();
+    if (!whilePacing) await whenNotPacing();
     return records.flatMap((record) => schema.safeParse(record).data ?? []);
   } catch {
     return null;
   }
 }
 
-export function refreshSounds(): AppThunk<Promise<void>> {
+/** It waits for a breathing session to end, unless the session itself needs the list. */
+export function refreshSounds({ whilePacing = false } = {}): AppThunk<
+  Promise<void>
+> {
   return async (dispatch, _getState, { account }) => {
-    const sounds = await fetchValid(account.api, "/sounds", soundSchema);
+    const sounds = await fetchValid(
+      account.api,
+      "/sounds",
+      soundSchema,
+      whilePacing,
+    );
     if (sounds) dispatch(catalogueFetched({ sounds }));
     dispatch(sounds ? serverReached() : serverMissed());
   };

@@ -24,6 +24,8 @@ interface SoundsState extends z.infer<typeof soundSettingsSchema> {
   error: string | null;
   /** The size of each cached file, by sound id. Null until the cache has been read. */
   saved: Record<string, number> | null;
+  /** Whether the app itself opens with no connection. In a browser it has to be cached first. */
+  opensOffline: boolean;
   /** False when the device has a connection and the server doesn't answer for its sounds. */
   reachable: boolean;
 }
@@ -42,6 +44,7 @@ const initialState: SoundsState = {
   loop: true,
   volume: 0.8,
   saved: null,
+  opensOffline: false,
 };
 
 export const soundsSlice = createSlice({
@@ -77,6 +80,9 @@ export const soundsSlice = createSlice({
       ]);
       state.saved = Object.fromEntries(sizes);
     },
+    appCached(state) {
+      state.opensOffline = true;
+    },
     serverReached(state) {
       state.reachable = true;
     },
@@ -97,6 +103,7 @@ export const {
   playStateChanged,
   playbackFailed,
   cacheRead,
+  appCached,
   serverReached,
   serverMissed,
 } = soundsSlice.actions;

@@ -2,6 +2,7 @@ import { isAnyOf } from "@reduxjs/toolkit";
 
 import { isAway } from "@/src/services/device/presence";
 
+import { selectIsBreathing } from "../breathing/selectors";
 import { accountClosing } from "../slices/accountSlice";
 import { loopChosen, volumeChosen } from "../slices/soundsSlice";
 import { appReturned, connectionChanged } from "../slices/statusSlice";
@@ -15,7 +16,25 @@ const ASK_AGAIN_MS = 10_000;
 const awaitsServer = ({ sounds, status }: RootState): boolean =>
   status.online && !sounds.reachable && sounds.saved !== null;
 
+/** A call, a headset or the lock screen has paused the breathing session. */
+const isPausedOutside = ({ breathing: { pacing } }: RootState): boolean =>
+  pacing?.status === "paused" && pacing.cause === "outside";
+
 export function listenForSounds(listen: Listen): void {
+  // The lock screen shows only the session, so its pause is for the sound as well. Only resuming
+  // from that very pause brings the sound back.
+  listen({
+    predicate: (_action, state, before) =>
+      isPausedOutside(state) && !isPausedOutside(before),
+    async effect(_action, { condition, getState, extra }) {
+      const resumeSound = extra.current?.playback?.suspend();
+      await condition(
+        (_next, { breathing }) => breathing.pacing?.status !== "paused",
+      );
+      if (selectIsBreathing(getState())) resumeSound?.();
+    },
+  });
+
   listen({
     matcher: isAnyOf(loopChosen, volumeChosen),
     effect: (_action, { extra }) => extra.current?.playback?.applySettings(),

@@ -1,15 +1,18 @@
 import { randomUUID } from "expo-crypto";
 
 import { messageOf } from "@/src/lib/errors";
+import { unlocksPremium } from "@/src/lib/premium/entitlement";
 import type { Sound } from "@/src/lib/schemas/catalogue";
 import { hasCode } from "@/src/services/api/client";
 import { whenNotPacing } from "@/src/services/backgroundWork";
+import { whenAppCached } from "@/src/services/device/offlineApp";
 import { soundCache } from "@/src/services/sounds/cache";
 import { Playback, type PlaybackOwner } from "@/src/services/sounds/playback";
 
 import { selectIsBreathing } from "../breathing/selectors";
 import { selectIsPlaying } from "./selectors";
 import {
+  appCached,
   cacheRead,
   playbackFailed,
   playStateChanged,
@@ -26,12 +29,14 @@ import { lastSoundSlice } from "../slices/lastSoundSlice";
 import { checkpointSession, finishSession } from "../records/checkpoints";
 import { expirePremium } from "../premium/thunks";
 
-// Reach these through ./sounds, which leaves the player and the cache out of the first web bundle.
+// Reach these through ./thunks, which leaves the player and the cache out of the first web bundle.
 
-export type PlayOutcome = "opened" | "needsPremium" | "notOpened";
+export type PlayOutcome = "opened" | "overtaken" | "needsPremium" | "failed";
 
 export function readCache(): AppThunk<Promise<void>> {
-  return async (dispatch) => {
+  return async (dispatch, getState) => {
+    if (!getState().sounds.opensOffline)
+      void whenAppCached().then(() => dispatch(appCached()));
     await whenNotPacing();
     dispatch(cacheRead(await soundCache.list().catch(() => [])));
   };
@@ -46,7 +51,7 @@ export function clearCache(): AppThunk<Promise<void>> {
   };
 }
 
-/** Says what went wrong, and corrects the labels and locks that it has shown to be untrue. */
+/** Says what went wrong, and corrects the labels and gates that it has shown to be untrue. */
 function reportFailure(error: unknown): AppThunk<Promise<void>> {
   return async (dispatch) => {
     dispatch(notify(messageOf(error)));
@@ -65,6 +70,8 @@ function playbackOwner({ dispatch, getState }: StoreAccess): PlaybackOwner {
     checkpoint: (session) => dispatch(checkpointSession(session)),
     save: (session) => dispatch(finishSession(session)).catch(show),
     settings: () => getState().sounds,
+    isGated: ({ premium }) =>
+      premium && !unlocksPremium(getState().entitlement.value, new Date()),
     requested: (id) => dispatch(trackRequested(id)),
     opened(sound, streamed) {
       dispatch(trackOpened(sound));
@@ -100,10 +107,10 @@ export function play(sound: Sound): AppThunk<Promise<PlayOutcome>> {
   return async (dispatch) => {
     try {
       const opened = await dispatch(openPlayback()).play(sound);
-      return opened ? "opened" : "notOpened";
+      return opened ? "opened" : "overtaken";
     } catch (error) {
       await dispatch(reportFailure(error));
-      return hasCode(error, "premium_required") ? "needsPremium" : "notOpened";
+      return hasCode(error, "premium_required") ? "needsPremium" : "failed";
     }
   };
 }

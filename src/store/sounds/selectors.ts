@@ -28,11 +28,13 @@ export function selectIsPlaying(state: RootState, id?: string): boolean {
   return !["paused", "stopped"].includes(selectPlayState(state, id));
 }
 
+/** A track is only "downloaded" while the app itself wouldn't open offline. */
 export function selectAvailability(
   { sounds, status }: RootState,
   id: string,
-): "saved" | "streams" | "unavailable" {
-  if (sounds.saved?.[id] !== undefined) return "saved";
+): "saved" | "downloaded" | "streams" | "unavailable" {
+  if (sounds.saved?.[id] !== undefined)
+    return sounds.opensOffline ? "saved" : "downloaded";
   return sounds.saved && !(status.online && sounds.reachable)
     ? "unavailable"
     : "streams";

@@ -20,23 +20,12 @@ export function playSound(sound: Sound): AppThunk<Promise<PlayOutcome>> {
     } catch (error) {
       dispatch(notify(messageOf(error)));
     }
-    return "notOpened";
+    return "failed";
   };
 }
 
 export function pauseSound(): AppThunk {
   return (_dispatch, _getState, { current }) => current?.playback?.pause();
-}
-
-/** Pauses the playing sound along with a breathing session. */
-export function suspendSound(): AppThunk {
-  return (_dispatch, _getState, { current }) => current?.playback?.suspend();
-}
-
-/** Resumes only what `suspendSound` paused. */
-export function resumeSuspendedSound(): AppThunk {
-  return (_dispatch, _getState, { current }) =>
-    current?.playback?.resumeSuspended();
 }
 
 /** Ends whatever plays or is paused. Resolves once its session is stored. */
@@ -66,3 +55,8 @@ export function readSoundCache(): AppThunk<Promise<void>> {
 export function clearSoundCache(): AppThunk<Promise<void>> {
   return async (dispatch) => dispatch((await loadPlayer()).clearCache());
 }
+
+/** @deprecated `listenForSounds` does this. */
+export const suspendSound = (): AppThunk => () => {};
+/** @deprecated `listenForSounds` does this. */
+export const resumeSuspendedSound = suspendSound;

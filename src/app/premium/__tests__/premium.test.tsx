@@ -25,7 +25,7 @@ import { standIn } from "@/test/standIn";
 withApp();
 afterEach(() => delete process.env.EXPO_PUBLIC_BILLING_MODE);
 
-const LOCKED = /^Long exhale, .*, premium/;
+const GATED = /^Long exhale, .*, premium/;
 const stored = (token) => standIn.call("GET", "/entitlement", { token });
 const grant = (token, days) =>
   standIn.call("PUT", "/entitlement", {
@@ -39,7 +39,7 @@ const grant = (token, days) =>
 async function openPaywall() {
   const member = await launchSignedIn();
   await tap("Breathe", "tab");
-  await tap(LOCKED);
+  await tap(GATED);
   await see("Monthly");
   return member;
 }
@@ -83,7 +83,7 @@ test("a purchase that is cancelled, fails or can't reach the server says so and 
   await tap("Buy");
   await see(/can't be reached/);
   await tap("Close");
-  await seeButton(LOCKED);
+  await seeButton(GATED);
   expect(await stored(token)).toBeNull();
 });
 
@@ -96,7 +96,7 @@ test("a slow purchase shows as busy, and starts nothing once the paywall is clos
   await pass(SLOW_MS);
   await see("Premium is unlocked.");
   expect(store.getState().breathing.setup).toBeNull();
-  expect(screen.queryByRole("button", { name: LOCKED })).not.toBeOnTheScreen();
+  expect(screen.queryByRole("button", { name: GATED })).not.toBeOnTheScreen();
 });
 
 test("a plan that isn't offered is refused", async () => {
@@ -187,7 +187,7 @@ test("premium holds offline through its grace, then relocks without cutting off 
   await tap("Unlock Rain on the roof");
   await tap("Close");
   await tap("Breathe", "tab");
-  await seeButton(LOCKED);
+  await seeButton(GATED);
   expect(files.size).toBe(1);
   expect(selectSessions(store.getState()).length).toBeGreaterThan(0);
 });
@@ -199,7 +199,7 @@ test("an open screen relocks at the moment when the grace ends", async () => {
   await tap("Breathe", "tab");
   await seeButton(/^Long exhale, 4-8\./);
   await pass(120_000);
-  expect(screen.getByRole("button", { name: LOCKED })).toBeOnTheScreen();
+  expect(screen.getByRole("button", { name: GATED })).toBeOnTheScreen();
 });
 
 test("an entitlement comes from the server at launch, and is never the next account's", async () => {
