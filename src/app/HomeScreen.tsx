@@ -10,6 +10,7 @@ import HealthBanner from "@/src/components/health/HealthBanner";
 import DataBanners from "@/src/components/records/DataBanners";
 import LastSound from "@/src/components/sounds/LastSound";
 import { useNow } from "@/src/hooks/useNow";
+import { useShortWindow } from "@/src/hooks/useShortWindow";
 import { useAppSelector } from "@/src/hooks/useStore";
 import { localDateOf } from "@/src/lib/calendar";
 import { layout } from "@/src/ui/styles/layout";
@@ -25,28 +26,34 @@ function greeting(hour: number): string {
 
 export default function HomeScreen(): ReactElement {
   const now = useNow();
+  const today = localDateOf(now);
+  const short = useShortWindow();
   const stranded = useAppSelector((state) => state.account.stranded.length > 0);
   return (
     <ScrollView contentContainerStyle={[layout.column, styles.page]}>
       <DataBanners />
       {stranded && <StrandedOffers />}
       <HealthBanner />
-      <View style={[layout.centred, styles.calm]}>
-        <Text variant="headlineSmall" style={layout.centredText}>
-          {greeting(now.getHours())}
-        </Text>
-        <ResetButton />
-        <StreakCount today={localDateOf(now)} />
+      <View style={[styles.parts, short && styles.beside]}>
+        <View style={[layout.centred, !short && styles.calm]}>
+          <Text variant="headlineSmall" style={layout.centredText}>
+            {greeting(now.getHours())}
+          </Text>
+          <ResetButton />
+          <StreakCount today={today} />
+        </View>
+        <Panel style={short && layout.fill}>
+          <CheckInCard today={today} />
+          <LastSound />
+        </Panel>
       </View>
-      <Panel>
-        <CheckInCard />
-        <LastSound />
-      </Panel>
     </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
   page: { flexGrow: 1, padding: 16, paddingTop: 0, gap: 12 },
-  calm: { flexGrow: 1, gap: 20 },
+  parts: { flexGrow: 1, gap: 12 },
+  beside: { flexDirection: "row", alignItems: "center", gap: 24 },
+  calm: { flexGrow: 1, gap: 16 },
 });

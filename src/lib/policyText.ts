@@ -3,29 +3,13 @@ export interface PolicyBlock {
   text: string;
 }
 
-const cellsOf = (row: string): string[] =>
-  row
-    .split("|")
-    .slice(1, -1)
-    .map((cell) => cell.trim());
-
-function paragraphsOf(block: string): string[] {
-  if (block.startsWith("- ")) return block.split(/^- /m).slice(1);
-  if (!block.startsWith("|")) return [block];
-  return block
-    .split("\n")
-    .slice(2)
-    .map((row) => cellsOf(row).join(": "));
-}
-
-/** PRIVACY.md, below its title, as headings and plain paragraphs. A list's item or a table's row is a paragraph. */
+/** PRIVACY.md's headings and paragraphs, between its title and the rule above its reference tables. */
 export function readPolicy(markdown: string): PolicyBlock[] {
-  return markdown
-    .replace(/\r|\*\*|`/g, "")
+  const [prose = ""] = markdown.replace(/\r|\*\*/g, "").split("\n---\n");
+  return prose
     .trim()
     .split("\n\n")
     .slice(1)
-    .flatMap(paragraphsOf)
     .map((text) => ({
       heading: text.startsWith("#"),
       text: text.replace(/^#+/, "").replace(/\s+/g, " ").trim(),

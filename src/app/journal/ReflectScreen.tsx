@@ -4,10 +4,11 @@ import { useCallback, useRef, useState, type ReactElement } from "react";
 import { Keyboard, StyleSheet, View, type FlatList } from "react-native";
 
 import Button from "@/src/components/common/Button";
+import Field from "@/src/components/common/Field";
 import LongList from "@/src/components/common/LongList";
 import EmptyState from "@/src/components/journal/EmptyState";
 import EntryRow from "@/src/components/journal/EntryRow";
-import { NewButton, SearchField } from "@/src/components/journal/ListControls";
+import NewButton from "@/src/components/journal/ListControls";
 import PullToRefresh from "@/src/components/journal/PullToRefresh";
 import DataBanners from "@/src/components/records/DataBanners";
 import LoadNotice from "@/src/components/shell/LoadNotice";
@@ -51,8 +52,10 @@ export default function ReflectScreen(): ReactElement {
     open();
   }, [searchFor, open]);
   const renderEntry = useCallback(
-    ({ item }: { item: Entry }) => <EntryRow entry={item} onOpen={open} />,
-    [open],
+    ({ item }: { item: Entry }) => (
+      <EntryRow entry={item} query={query} onOpen={open} />
+    ),
+    [open, query],
   );
 
   const isEmpty = load === "ready" && entries.length === 0;
@@ -77,7 +80,15 @@ export default function ReflectScreen(): ReactElement {
         <DataBanners />
         {load === "failed" && <LoadNotice state={load} what="reflections" />}
         {entries.length > 0 && (
-          <SearchField value={query} onChangeText={searchFor} />
+          <Field
+            label="Search"
+            look="pill"
+            inputMode="search"
+            autoCapitalize="none"
+            autoCorrect={false}
+            value={query}
+            onChangeText={searchFor}
+          />
         )}
       </View>
       <LongList

@@ -1,5 +1,11 @@
-import { useMemo, useState, type ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import {
+  useCallback,
+  useMemo,
+  useRef,
+  useState,
+  type ReactElement,
+} from "react";
+import { StyleSheet, View, type FlatList } from "react-native";
 import { shallowEqual } from "react-redux";
 
 import LongList from "@/src/components/common/LongList";
@@ -11,11 +17,13 @@ import MonthPicker from "@/src/components/progress/MonthPicker";
 import MonthView from "@/src/components/progress/MonthView";
 import SessionRow from "@/src/components/progress/SessionRow";
 import LoadNotice from "@/src/components/shell/LoadNotice";
+import PullToRefresh from "@/src/components/journal/PullToRefresh";
+import { useRefresh } from "@/src/components/journal/useRefresh";
 import { useNow } from "@/src/hooks/useNow";
 import { useAppSelector } from "@/src/hooks/useStore";
 import { localDateOf, monthOf } from "@/src/lib/calendar";
 import { dateInWords } from "@/src/lib/journal/dates";
-import { byDay, type Happening } from "@/src/lib/progress/history";
+import { historyLines, type HistoryLine } from "@/src/lib/progress/history";
 import { monthName, monthSpan } from "@/src/lib/progress/months";
 import {
   selectMonthMoods,
@@ -25,16 +33,15 @@ import {
   selectMonthLoadState,
   selectTotals,
 } from "@/src/store/records/selectors";
+import { moveFocus } from "@/src/ui/focus";
 import { layout } from "@/src/ui/styles/layout";
 
-type Line = string | Happening;
-
 /** A browser measures a row that has moved only if it is a new one. */
-const keyOf = (line: Line, index: number): string =>
-  `${index} ${typeof line === "string" ? line : line.id}`;
+const keyOf = (line: HistoryLine, index: number): string =>
+  `${index} ${line.kind === "day" ? line.date : line.record.id}`;
 
-function renderLine({ item }: { item: Line }): ReactElement {
-  if (typeof item === "string")
+function renderLine({ item }: { item: HistoryLine }): ReactElement {
+  if (item.kind === "day")
     return (
       <MutedText
         role="heading"
@@ -42,13 +49,13 @@ function renderLine({ item }: { item: Line }): ReactElement {
         variant="labelLarge"
         style={styles.day}
       >
-        {dateInWords(item)}
+        {dateInWords(item.date)}
       </MutedText>
     );
-  return "mood" in item ? (
-    <CheckInRow checkIn={item} />
+  return item.kind === "moods" ? (
+    <CheckInRow checkIn={item.record} />
   ) : (
-    <SessionRow session={item} />
+    <SessionRow session={item.record} />
   );
 }
 
@@ -70,42 +77,64 @@ export default function InsightsScreen(): ReactElement {
     shallowEqual,
   );
   const lines = useMemo(
-    () => (load === "ready" ? byDay([...moods, ...sessions]) : []),
+    () => (load === "ready" ? historyLines(moods, sessions) : []),
     [load, moods, sessions],
   );
 
+  const refresh = useRefresh();
+
+  const list = useRef<FlatList<HistoryLine>>(null);
+  const daysHeading = useRef<View>(null);
+  const figuresHeight = useRef(0);
+  const showDays = useCallback(() => {
+    list.current?.scrollToOffset({ offset: figuresHeight.current });
+    if (daysHeading.current) moveFocus(daysHeading.current);
+  }, []);
+
   const figures = (
-    <View style={styles.figures}>
-      <View style={styles.month}>
-        <MonthPicker
-          month={month}
-          {...monthSpan(today, firstDate, lastDate)}
-          onChange={(next) => setOpened(next === thisMonth ? null : next)}
-        />
-        {load === "ready" ? (
-          <MonthView
+    <>
+      <View
+        style={styles.figures}
+        onLayout={({ nativeEvent }) =>
+          (figuresHeight.current = nativeEvent.layout.height)
+        }
+      >
+        <View style={styles.month}>
+          <MonthPicker
             month={month}
-            current={month === thisMonth}
-            moods={moods}
-            sessions={sessions}
+            {...monthSpan(today, firstDate, lastDate)}
+            onChange={(next) => setOpened(next === thisMonth ? null : next)}
           />
-        ) : (
-          <LoadNotice state={load} what="insights" />
-        )}
-      </View>
-      {load === "ready" && <AllTime today={today} />}
-      {lines.length > 0 && (
-        <Section title={`${monthName(month)}, day by day`}>
-          {moods.length > 0 && (
-            <MutedText>Tap a check-in to edit or delete it.</MutedText>
+          {load === "ready" ? (
+            <MonthView
+              month={month}
+              current={month === thisMonth}
+              moods={moods}
+              sessions={sessions}
+              onShowDays={showDays}
+            />
+          ) : (
+            <LoadNotice state={load} what="insights" />
           )}
-        </Section>
+        </View>
+        {load === "ready" && <AllTime today={today} />}
+      </View>
+      {lines.length > 0 && (
+        <View ref={daysHeading} accessible style={styles.daysHeading}>
+          <Section title={`${monthName(month)}, day by day`}>
+            {moods.length > 0 && (
+              <MutedText>Tap a check-in to edit or delete it.</MutedText>
+            )}
+          </Section>
+        </View>
       )}
-    </View>
+    </>
   );
   return (
     <LongList
+      ref={list}
       data={lines}
+      refreshControl={<PullToRefresh {...refresh} />}
       keyExtractor={keyOf}
       renderItem={renderLine}
       initialNumToRender={6}
@@ -118,8 +147,9 @@ export default function InsightsScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  page: { padding: 20, paddingTop: 8 },
+  page: { padding: 20, paddingTop: 0 },
   figures: { gap: 20 },
   month: { gap: 8 },
+  daysHeading: { paddingTop: 24, outlineWidth: 0, outlineStyle: "solid" },
   day: { paddingTop: 14, paddingBottom: 8 },
 });

@@ -1,5 +1,4 @@
 import type { ComponentProps, ReactElement } from "react";
-import { StyleSheet } from "react-native";
 
 import { countCharacters } from "@/src/lib/limits";
 
@@ -14,24 +13,22 @@ type Props = Omit<ComponentProps<typeof Field>, "error" | "hint"> & {
 
 const grouped = new Intl.NumberFormat("en").format;
 
-/** A field that counts towards a limit. It has no `maxLength`, which would cut pasted text without a word. */
+/** The share of the limit from which the count shows. */
+const NEAR = 0.8;
+
+/** A field that shows its count near a limit. It has no `maxLength`, which would cut pasted text without a word. */
 export default function CountedField({
   limit,
   tooLong,
   ...field
 }: Props): ReactElement {
-  const count = `${grouped(countCharacters(field.value))} / ${grouped(limit)}`;
+  const used = countCharacters(field.value);
+  const count = `${grouped(used)} / ${grouped(limit)}`;
   return (
     <Field
       {...field}
-      contentStyle={[field.multiline && styles.lines, field.contentStyle]}
-      hint={count}
+      hint={used >= NEAR * limit ? count : undefined}
       error={tooLong ? `${count}. ${tooLong}` : null}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  // Margin in place of padding, so that scrolled lines don't run under the label.
-  lines: { marginVertical: 12, paddingTop: 2, paddingBottom: 2 },
-});

@@ -1,9 +1,12 @@
+import { useIsFocused } from "@react-navigation/native";
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { Appbar, Text, useTheme } from "react-native-paper";
+import { Text, useTheme } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { layout } from "@/src/ui/styles/layout";
+
+import NoticeBar from "../shell/NoticeBar";
 
 interface Props {
   title: string;
@@ -11,23 +14,26 @@ interface Props {
   right?: ReactNode;
 }
 
-/** Paper's bar, free to grow. `Appbar.Header` has a fixed height and `Appbar.Content` one line, which cut large text off. */
+/** A flat bar that is free to grow, with notices in the room beside its title. Paper's has a fixed height, which cuts large text off. */
 export default function Header({ title, left, right }: Props): ReactElement {
   const { colors } = useTheme();
   const { top } = useSafeAreaInsets();
   return (
     <View style={{ paddingTop: top, backgroundColor: colors.background }}>
-      <Appbar style={[layout.column, styles.bar]}>
+      <View style={[layout.column, styles.bar]}>
         {left}
-        <Text
-          role="heading"
-          variant="titleLarge"
-          style={[layout.fill, left ? styles.besideButton : styles.alone]}
+        <View
+          style={[styles.middle, left ? styles.besideButton : styles.alone]}
         >
-          {title}
-        </Text>
+          <Text role="heading" variant="titleLarge" style={styles.title}>
+            {title}
+          </Text>
+          <View style={styles.notice}>
+            <NoticeBar inFront={useIsFocused()} />
+          </View>
+        </View>
         {right}
-      </Appbar>
+      </View>
     </View>
   );
 }
@@ -35,9 +41,25 @@ export default function Header({ title, left, right }: Props): ReactElement {
 const styles = StyleSheet.create({
   bar: {
     minHeight: 56,
-    height: undefined,
-    backgroundColor: "transparent",
+    flexDirection: "row",
+    alignItems: "center",
     paddingHorizontal: 8,
+    paddingVertical: 2,
+  },
+  middle: {
+    flex: 1,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: 12,
+  },
+  title: { maxWidth: "100%" },
+  // With less room than this, a notice goes under the title.
+  notice: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 130,
+    alignItems: "flex-end",
   },
   alone: { marginStart: 12 },
   besideButton: { marginStart: 4 },

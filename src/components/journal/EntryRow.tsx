@@ -1,12 +1,13 @@
 import { mdiCloudCheckOutline, mdiMicrophoneOutline } from "@mdi/js";
 import { memo, type ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, Text as NestedText, View } from "react-native";
 import { Text, TouchableRipple, useTheme } from "react-native-paper";
 
 import { useAppSelector } from "@/src/hooks/useStore";
 import { writtenOn } from "@/src/lib/journal/dates";
 import { excerpt, headingOf } from "@/src/lib/journal/draft";
 import { moodName } from "@/src/lib/journal/moods";
+import { passageOf, type Passage } from "@/src/lib/journal/search";
 import {
   selectIsConflictCopy,
   type Entry,
@@ -14,26 +15,55 @@ import {
 import Icon from "@/src/ui/Icon";
 import { layout } from "@/src/ui/styles/layout";
 
+import MemberText from "../common/MemberText";
 import MutedText from "../common/MutedText";
 import MoodFace from "./MoodFace";
 import SyncStatus, { STATUS_WORDS } from "../records/SyncStatus";
 
 const COPY = "Conflict copy";
 
+/** A passage with its match marked. It goes inside other text, and takes that text's look. */
+function FoundPassage({ before, match, after }: Passage): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <>
+      {before}
+      <NestedText
+        style={{
+          backgroundColor: colors.primaryContainer,
+          color: colors.onPrimaryContainer,
+        }}
+      >
+        {match}
+      </NestedText>
+      {after}
+    </>
+  );
+}
+
 interface Props {
   entry: Entry;
+  /** What is being searched for. The row shows the passage that holds it. */
+  query: string;
   onOpen(id: string): void;
 }
 
-function EntryRow({ entry, onOpen }: Props): ReactElement {
+function EntryRow({ entry, query, onOpen }: Props): ReactElement {
   const { colors } = useTheme();
   const { id, title, body, mood, hasVoice, status } = entry;
   const isCopy = useAppSelector((state) => selectIsConflictCopy(state, entry));
   const heading = headingOf(entry);
   const preview = title.trim() && excerpt(body);
+  const passage = passageOf(entry, query);
+  const found = passage ? <FoundPassage {...passage} /> : undefined;
+  // An untitled entry is headed by its first words, so a match among them is marked there.
+  const foundInHeading = !title.trim() && !passage?.before.startsWith("…");
   const date = writtenOn(new Date(entry.createdMs));
   const label = [
     heading,
+    passage &&
+      !foundInHeading &&
+      passage.before + passage.match + passage.after,
     isCopy && COPY,
     date,
     mood !== null && `mood ${moodName(mood)}`,
@@ -51,9 +81,14 @@ function EntryRow({ entry, onOpen }: Props): ReactElement {
     >
       <View style={styles.content}>
         <View style={styles.top}>
-          <Text variant="titleMedium" numberOfLines={2} style={layout.fill}>
-            {heading}
-          </Text>
+          <MemberText
+            text={heading}
+            variant="titleMedium"
+            numberOfLines={2}
+            style={layout.fill}
+          >
+            {foundInHeading ? found : undefined}
+          </MemberText>
           {hasVoice && (
             <Icon
               name={mdiMicrophoneOutline}
@@ -70,7 +105,11 @@ function EntryRow({ entry, onOpen }: Props): ReactElement {
             {COPY}
           </Text>
         )}
-        {preview !== "" && <MutedText numberOfLines={1}>{preview}</MutedText>}
+        {(preview !== "" || (found && !foundInHeading)) && (
+          <MemberText muted text={excerpt(body)} numberOfLines={found ? 2 : 1}>
+            {found}
+          </MemberText>
+        )}
         <View style={[layout.row, styles.bottom]}>
           <MutedText variant="bodySmall">{date}</MutedText>
           {status === "synced" ? (

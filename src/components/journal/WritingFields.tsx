@@ -2,18 +2,22 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import { memo, useEffect, type ReactElement } from "react";
 import { useController, useForm } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
+import { useTheme } from "react-native-paper";
 
+import { isBlank } from "@/src/lib/journal/draft";
 import type { Editor } from "@/src/lib/journal/editor";
 import { LIMITS } from "@/src/lib/limits";
 import { reflectionFormSchema } from "@/src/lib/schemas/records";
-import CountedField from "../common/CountedField";
+import { textSize } from "@/src/ui/styles/textSize";
 
+import CountedField from "../common/CountedField";
 import Section from "../common/Section";
 import MoodPicker from "./MoodPicker";
 
 const TOO_LONG = "Saved as a draft on this device. It syncs once shortened.";
 
 function WritingFields({ editor }: { editor: Editor }): ReactElement {
+  const { fontFamily, fontSize } = useTheme().fonts.titleLarge;
   const { draft } = editor.state;
   const { control, subscribe, trigger } = useForm({
     resolver: zodResolver(reflectionFormSchema),
@@ -35,9 +39,11 @@ function WritingFields({ editor }: { editor: Editor }): ReactElement {
 
   return (
     <>
-      <View style={styles.fields}>
+      <View>
         <CountedField
           label="Title (optional)"
+          look="page"
+          contentStyle={{ fontFamily, fontSize }}
           value={title.field.value ?? ""}
           onChangeText={title.field.onChange}
           limit={LIMITS.titleCharacters}
@@ -45,7 +51,9 @@ function WritingFields({ editor }: { editor: Editor }): ReactElement {
         />
         <CountedField
           label="Your thoughts"
+          look="page"
           multiline
+          autoFocus={!draft.base && isBlank(draft)}
           contentStyle={styles.body}
           value={body.field.value}
           onChangeText={body.field.onChange}
@@ -71,7 +79,5 @@ function WritingFields({ editor }: { editor: Editor }): ReactElement {
 export default memo(WritingFields);
 
 const styles = StyleSheet.create({
-  fields: { gap: 4 },
-  // Long text scrolls inside the field, so its count and the voice note stay in reach.
-  body: { minHeight: 210, maxHeight: 300 },
+  body: { minHeight: 200, fontSize: textSize(17), lineHeight: textSize(27) },
 });

@@ -9,7 +9,7 @@ import { selectTotals } from "@/src/store/records/selectors";
 
 import Section from "../common/Section";
 import BadgeGrid from "./BadgeGrid";
-import Facts from "./Facts";
+import Figures from "./Figures";
 
 function AllTime({ today }: { today: string }): ReactElement {
   const streak = useAppSelector((state) => state.progress.streak);
@@ -17,11 +17,9 @@ function AllTime({ today }: { today: string }): ReactElement {
   return (
     <>
       <Section title="All time">
-        <Facts
-          facts={{
+        <Figures
+          figures={{
             "Total mindful minutes": minutes.total,
-            "Total breathing minutes": minutes.breathing,
-            "Total listening minutes": minutes.listening,
             "Current streak": countOf(streakShown(streak, today), "day"),
             "Best streak": countOf(streak.best, "day"),
           }}

@@ -3,12 +3,13 @@ import { memo, type ReactElement } from "react";
 import { View } from "react-native";
 import { Text, TouchableRipple, useTheme } from "react-native-paper";
 
+import { isolated } from "@/src/lib/direction";
 import { moodName, tagName } from "@/src/lib/journal/moods";
-import { timeOf } from "@/src/lib/progress/history";
+import { ownTimeInWords } from "@/src/lib/records/localTime";
 import type { MoodEntry } from "@/src/lib/schemas/records";
-import { timeInWords } from "@/src/lib/timeOfDay";
 import { layout } from "@/src/ui/styles/layout";
 
+import MemberText from "../common/MemberText";
 import MutedText from "../common/MutedText";
 import MoodFace from "../journal/MoodFace";
 import { rowStyles } from "./rowStyles";
@@ -16,11 +17,16 @@ import { rowStyles } from "./rowStyles";
 function CheckInRow({ checkIn }: { checkIn: MoodEntry }): ReactElement {
   const navigation = useNavigation();
   const { colors } = useTheme();
-  const { id, mood, tags, note, otherNotes } = checkIn;
-  const details = [timeInWords(timeOf(checkIn)), ...tags.map(tagName)];
+  const { id, mood, tags, note, otherNotes, createdAt, utcOffsetMin } = checkIn;
+  const details = [
+    ownTimeInWords(createdAt, utcOffsetMin),
+    ...tags.map(tagName),
+  ];
   const notes = [
     note.trim(),
-    ...otherNotes.map((other) => `Also written on another device: ${other}`),
+    ...otherNotes.map(
+      (other) => `Also written on another device: ${isolated(other)}`,
+    ),
   ].filter(Boolean);
 
   return (
@@ -37,9 +43,7 @@ function CheckInRow({ checkIn }: { checkIn: MoodEntry }): ReactElement {
           <Text variant="titleMedium">{moodName(mood)}</Text>
           <MutedText variant="bodySmall">{details.join(" · ")}</MutedText>
           {notes.map((text) => (
-            <Text key={text} variant="bodyMedium" style={rowStyles.note}>
-              {text}
-            </Text>
+            <MemberText key={text} text={text} style={rowStyles.note} />
           ))}
         </View>
       </View>

@@ -1,7 +1,7 @@
 import { memo, useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { useTheme } from "react-native-paper";
-import Svg, { Circle, G, Line, Polyline, Text } from "react-native-svg";
+import Svg, { Circle, Line, Polyline } from "react-native-svg";
 
 import { moodName, MOODS } from "@/src/lib/journal/moods";
 import {
@@ -11,9 +11,10 @@ import {
 } from "@/src/lib/progress/months";
 import { sameJson } from "@/src/lib/sameJson";
 
-const HEIGHT = 190;
-const PLOT = { left: 58, right: 10, top: 10, bottom: 32 };
-const LABELLED_DAYS = [1, 8, 15, 22];
+import MutedText from "../common/MutedText";
+
+const ROW_HEIGHT = 30;
+const DOT_RADIUS = 3.5;
 
 interface Props {
   month: string;
@@ -27,80 +28,93 @@ function inWords({ month, days }: Props): string {
   return `Average mood by day, from 1 to 5. ${points.join("; ")}.`;
 }
 
+/** Its labels are ordinary text beside the drawing, so they grow with the reader's text size. */
 function MoodChart({ month, days }: Props): ReactElement {
-  const { colors, fonts } = useTheme();
-  const [width, setWidth] = useState(280);
+  const { colors } = useTheme();
+  const [size, setSize] = useState({ width: 240, height: 5 * ROW_HEIGHT });
   const lastDay = daysInMonth(month);
   const x = (day: number): number =>
-    PLOT.left + ((day - 1) / (lastDay - 1)) * (width - PLOT.left - PLOT.right);
-  const y = (mood: number): number =>
-    PLOT.top + ((5 - mood) / 4) * (HEIGHT - PLOT.top - PLOT.bottom);
-  const label = {
-    fill: colors.onSurfaceVariant,
-    fontSize: 12,
-    fontFamily: fonts.bodySmall.fontFamily,
-  };
+    DOT_RADIUS + ((day - 1) / (lastDay - 1)) * (size.width - 2 * DOT_RADIUS);
+  const y = (mood: number): number => ((5.5 - mood) / 5) * size.height;
 
   return (
     <View
       accessible
       role="img"
-      // It gives the keyboard a place from which to scroll the page.
-      tabIndex={0}
       aria-label={inWords({ month, days })}
-      // A tab that is out of view has no width.
-      onLayout={({ nativeEvent }) =>
-        setWidth(nativeEvent.layout.width || width)
-      }
       style={styles.chart}
     >
-      <Svg width={width} height={HEIGHT} aria-hidden>
-        {MOODS.map((mood) => (
-          <G key={mood}>
-            <Text x={0} y={y(mood) + 4} {...label}>
-              {`${mood} ${moodName(mood)}`}
-            </Text>
-            <Line
-              x1={x(1)}
-              x2={x(lastDay)}
-              y1={y(mood)}
-              y2={y(mood)}
-              stroke={colors.outlineVariant}
-            />
-          </G>
+      <View>
+        {[...MOODS].reverse().map((mood) => (
+          <View key={mood} style={styles.row}>
+            <MutedText variant="bodySmall">{`${mood} ${moodName(mood)}`}</MutedText>
+          </View>
         ))}
-        {[...LABELLED_DAYS, lastDay].map((day) => (
-          <Text
-            key={day}
-            x={x(day)}
-            y={HEIGHT - 6}
-            textAnchor="middle"
-            {...label}
+        {/* Leaves the room that the dates take beside it. */}
+        <MutedText variant="bodySmall">{"\u00a0"}</MutedText>
+      </View>
+      <View style={styles.plot}>
+        <View
+          // A tab that is out of view has no size.
+          onLayout={({ nativeEvent: { layout } }) =>
+            layout.width > 0 && setSize(layout)
+          }
+          style={styles.plot}
+        >
+          <Svg
+            width={size.width}
+            height={size.height}
+            aria-hidden
+            style={styles.drawing}
           >
-            {day === 1 ? `${monthName(month).slice(0, 3)} 1` : day}
-          </Text>
-        ))}
-        <Polyline
-          points={days.map(({ day, mean }) => `${x(day)},${y(mean)}`).join(" ")}
-          fill="none"
-          stroke={colors.primary}
-          strokeWidth={2}
-          strokeLinejoin="round"
-        />
-        {days.map(({ day, mean }) => (
-          <Circle
-            key={day}
-            cx={x(day)}
-            cy={y(mean)}
-            r={3.5}
-            fill={colors.primary}
-          />
-        ))}
-      </Svg>
+            {MOODS.map((mood) => (
+              <Line
+                key={mood}
+                x1={0}
+                x2={size.width}
+                y1={y(mood)}
+                y2={y(mood)}
+                stroke={colors.surfaceVariant}
+              />
+            ))}
+            <Polyline
+              points={days
+                .map(({ day, mean }) => `${x(day)},${y(mean)}`)
+                .join(" ")}
+              fill="none"
+              stroke={colors.primary}
+              strokeWidth={2}
+              strokeLinejoin="round"
+            />
+            {days.map(({ day, mean }) => (
+              <Circle
+                key={day}
+                cx={x(day)}
+                cy={y(mean)}
+                r={DOT_RADIUS}
+                fill={colors.primary}
+              />
+            ))}
+          </Svg>
+        </View>
+        <View style={styles.dates}>
+          {[1, Math.round((1 + lastDay) / 2), lastDay].map((day) => (
+            <MutedText key={day} variant="bodySmall">
+              {day}
+            </MutedText>
+          ))}
+        </View>
+      </View>
     </View>
   );
 }
 
 export default memo(MoodChart, sameJson);
 
-const styles = StyleSheet.create({ chart: { overflow: "hidden" } });
+const styles = StyleSheet.create({
+  chart: { flexDirection: "row", gap: 10 },
+  row: { minHeight: ROW_HEIGHT, justifyContent: "center" },
+  plot: { flex: 1, overflow: "hidden" },
+  drawing: { position: "absolute" },
+  dates: { flexDirection: "row", justifyContent: "space-between" },
+});

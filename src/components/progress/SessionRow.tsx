@@ -5,9 +5,9 @@ import { Text, useTheme } from "react-native-paper";
 
 import { useAppSelector } from "@/src/hooks/useStore";
 import { isCounted } from "@/src/lib/progress/activity";
-import { lengthInWords, timeOf } from "@/src/lib/progress/history";
+import { lengthInWords } from "@/src/lib/progress/history";
+import { ownTimeInWords } from "@/src/lib/records/localTime";
 import type { Session } from "@/src/lib/schemas/records";
-import { timeInWords } from "@/src/lib/timeOfDay";
 import { selectRituals } from "@/src/store/breathing/selectors";
 import Icon from "@/src/ui/Icon";
 import { layout } from "@/src/ui/styles/layout";
@@ -30,7 +30,7 @@ function SessionRow({ session }: { session: Session }): ReactElement {
   );
   const title = subject ? `${name}: ${subject}` : name;
   const details = [
-    timeInWords(timeOf(session)),
+    ownTimeInWords(session.startedAt, session.utcOffsetMin),
     lengthInWords(session.durationS),
     ...(isCounted(session) ? [] : ["too short to count"]),
   ];

@@ -24,11 +24,14 @@ export default function PrivacySheet({
               role="heading"
               aria-level={3}
               variant="titleMedium"
+              style={styles.heading}
             >
               {text}
             </Text>
           ) : (
-            <MutedText key={text}>{text}</MutedText>
+            <MutedText key={text} variant="bodyLarge">
+              {text}
+            </MutedText>
           ),
         )}
       </View>
@@ -36,4 +39,7 @@ export default function PrivacySheet({
   );
 }
 
-const styles = StyleSheet.create({ policy: { gap: 12 } });
+const styles = StyleSheet.create({
+  policy: { gap: 12 },
+  heading: { marginTop: 12 },
+});

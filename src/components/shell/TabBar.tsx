@@ -1,10 +1,16 @@
 import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
 import type { ReactElement } from "react";
-import { Pressable, StyleSheet, View } from "react-native";
+import { Pressable, StyleSheet, useWindowDimensions, View } from "react-native";
 import { Surface, Text, useTheme } from "react-native-paper";
 
+import { useShortWindow } from "@/src/hooks/useShortWindow";
 import { spaceActivates } from "@/src/ui/keyboard";
 import { layout } from "@/src/ui/styles/layout";
+import { textSize } from "@/src/ui/styles/textSize";
+
+/** In a narrower window, as at 200% zoom, the names would be cut short, so the icons stand alone. */
+const WIDTH_FOR_NAMES = 300;
+const LARGEST_NAME = 1.25;
 
 /** Paper's `BottomNavigation.Bar` calls its tabs buttons on iOS, and doesn't tell a browser's screen reader which is open. */
 export default function TabBar({
@@ -14,6 +20,8 @@ export default function TabBar({
   insets,
 }: BottomTabBarProps): ReactElement {
   const { colors } = useTheme();
+  const named = useWindowDimensions().width >= WIDTH_FOR_NAMES;
+  const short = useShortWindow();
   return (
     <Surface mode="flat" elevation={2} style={{ paddingBottom: insets.bottom }}>
       <View role="tablist" style={[layout.column, styles.bar]}>
@@ -31,7 +39,7 @@ export default function TabBar({
               aria-selected={focused}
               onPress={open}
               {...spaceActivates(open)}
-              style={styles.tab}
+              style={[styles.tab, short && styles.beside]}
             >
               {({ pressed }) => (
                 <>
@@ -39,6 +47,7 @@ export default function TabBar({
                     style={[
                       layout.centred,
                       styles.pill,
+                      short && styles.smallPill,
                       {
                         backgroundColor:
                           focused || pressed
@@ -53,14 +62,16 @@ export default function TabBar({
                       size: 24,
                     })}
                   </View>
-                  <Text
-                    variant="labelMedium"
-                    maxFontSizeMultiplier={1.25}
-                    numberOfLines={1}
-                    style={{ color }}
-                  >
-                    {name}
-                  </Text>
+                  {named && (
+                    <Text
+                      variant="labelMedium"
+                      maxFontSizeMultiplier={LARGEST_NAME}
+                      numberOfLines={1}
+                      style={[styles.name, { color }]}
+                    >
+                      {name}
+                    </Text>
+                  )}
                 </>
               )}
             </Pressable>
@@ -73,6 +84,12 @@ export default function TabBar({
 
 const styles = StyleSheet.create({
   bar: { flexDirection: "row" },
-  tab: { flex: 1, alignItems: "center", paddingVertical: 10, gap: 4 },
-  pill: { width: 56, height: 32, borderRadius: 16 },
+  tab: { flex: 1, alignItems: "center", paddingVertical: 8, gap: 2 },
+  beside: { flexDirection: "row", justifyContent: "center", gap: 4 },
+  pill: { width: 56, maxWidth: "100%", height: 32, borderRadius: 16 },
+  smallPill: { width: 40 },
+  name: {
+    fontSize: textSize(13, LARGEST_NAME),
+    lineHeight: textSize(18, LARGEST_NAME),
+  },
 });

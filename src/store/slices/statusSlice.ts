@@ -18,7 +18,10 @@ interface StatusState {
   /** Oldest first. */
   notices: Notice[];
   unreadableRows: boolean;
+  /** Whether the device's settings or the open account's can't be read. */
   unreadableSettings: boolean;
+  /** The part of that which outlasts the account. */
+  unreadableDeviceSettings: boolean;
   /** Whether the server has records that this release can't read. */
   recordsPassedOver: boolean;
   /** Why the server isn't taking records, in its own words. */
@@ -32,6 +35,7 @@ const initialState: StatusState = {
   notices: [],
   unreadableRows: false,
   unreadableSettings: false,
+  unreadableDeviceSettings: false,
   recordsPassedOver: false,
   syncRefusal: null,
   reminderBlocked: false,
@@ -72,6 +76,7 @@ export const statusSlice = createSlice({
       .addCase(accountClosed, (state) => ({
         ...state,
         notices: [],
+        unreadableSettings: state.unreadableDeviceSettings,
         unreadableRows: false,
         recordsPassedOver: false,
         syncRefusal: null,
@@ -80,12 +85,19 @@ export const statusSlice = createSlice({
       .addCase(unreadableStateReplaced, (state) => ({
         ...state,
         unreadableSettings: false,
+        unreadableDeviceSettings: false,
+      }))
+      .addCase(settingsUnreadable, (state) => ({
+        ...state,
+        unreadableSettings: true,
       }))
       .addMatcher(
-        (action) =>
-          action.type === settingsUnreadable.type ||
-          (action.type === REHYDRATE && Boolean(action.err)),
-        (state) => ({ ...state, unreadableSettings: true }),
+        (action) => action.type === REHYDRATE && Boolean(action.err),
+        (state) => ({
+          ...state,
+          unreadableSettings: true,
+          unreadableDeviceSettings: true,
+        }),
       ),
 });
 

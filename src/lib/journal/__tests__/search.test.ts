@@ -1,7 +1,7 @@
 import fc from "fast-check";
 
 import { excerpt, headingOf } from "../draft";
-import { search } from "../search";
+import { passageOf, search } from "../search";
 
 const finds = (query, body, title = "") =>
   search([{ title, body }], query).length === 1;
@@ -28,12 +28,27 @@ test.each([
   ["100%", "100% sure"],
   ["(", "a (small) thing"],
   ["*", "2 * 3"],
+  ['"the river"', "Down by the river at dusk"],
+  ["heron?", "A heron stood there."],
+  ["« héron » !", "Un héron."],
+  ["¿(garza)…", "una garza"],
+  ["「川」。", "犬と川を歩いた"],
+  ["كتاب؟", "این کتاب خوب است"],
+  ["کتاب", "هذا كتاب"],
+  ["علی", "علي"],
+  ["مدرسه", "مدرسة"],
+  ["احمد", "أحمـــد"],
+  ["خانه", "خانۀ"],
+  ["۱۴۰۵", "١٤٠٥"],
 ])("%j finds %j", (query, text) => expect(finds(query, text)).toBe(true));
 
 test.each([
   ["%", "anything"],
   ["a*", "aaa"],
   ["a.c", "abc"],
+  ["?", "anything"],
+  ["100%", "100 days"],
+  ["كتاب", "كباب"],
   ["(a|b)", "a"],
   ["か", "が"],
   ["하", "한"],
@@ -64,6 +79,49 @@ test("any word finds the entry that holds it", () => {
     fc.property(text, text, text, (before, word, after) =>
       finds(word, `${before} ${word} ${after}`),
     ),
+  );
+});
+
+const passage = (query, body, title = "") => {
+  const found = passageOf({ title, body }, query);
+  return found && `${found.before}[${found.match}]${found.after}`;
+};
+
+test.each([
+  ["river", "Down by the River.", "Down by the [River]."],
+  [
+    "the heron?",
+    "The day began badly and got worse, until\n\na heron rose.",
+    "…and got worse, until a [heron] rose.",
+  ],
+  [
+    "cafe",
+    "Große  Straße, cafe\u0301 au lait",
+    "Große Straße, [cafe\u0301] au lait",
+  ],
+  ["stras", "Straße", "[Straß]e"],
+  ["🌊", "ﬁne 🌅🌊🌅", "ﬁne 🌅[🌊]🌅"],
+  ["كتاب", "این کِتاب خوب است!", "این [کِتاب] خوب است!"],
+  ["x", `x${"🌊".repeat(200)}`, `[x]${"🌊".repeat(120)}…`],
+])("%j shows its passage of %j as written", (query, body, shown) =>
+  expect(passage(query, body)).toBe(shown),
+);
+
+test("there is no passage without a query, or where only the title matches", () => {
+  expect(passage(" ", "Walked.")).toBeNull();
+  expect(passage("river", "Walked.", "River\nbank")).toBeNull();
+});
+
+test("a passage marks the word wherever it stands, and splits no character", () => {
+  const text = fc.string({ unit: "grapheme", size: "medium" });
+  fc.assert(
+    fc.property(text, text, (before, after) => {
+      const body = `${before} Ǆé🌊ßq ${after}`;
+      const found = passageOf({ title: "", body }, "dze🌊ssq");
+      expect(found.match).toBe("Ǆé🌊ßq");
+      expect((found.before + found.after).isWellFormed()).toBe(true);
+    }),
+    { seed: 21 },
   );
 });
 
