@@ -1,6 +1,7 @@
 import { onNewDevice } from "../device";
 
 export const ImpactFeedbackStyle = {
+  Soft: "soft",
   Light: "light",
   Medium: "medium",
   Heavy: "heavy",

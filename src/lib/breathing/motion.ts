@@ -3,6 +3,7 @@ import type { PhaseKind } from "./pattern";
 /** How full the lungs are, from 0 to 1, at the start and at the end of each phase. */
 export const FULLNESS: Record<PhaseKind, [number, number]> = {
   inhale: [0, 1],
+  topUp: [0.75, 1],
   holdFull: [1, 1],
   exhale: [1, 0],
   holdEmpty: [0, 0],

@@ -1,3 +1,4 @@
+import { replan } from "./change";
 import {
   isUnderWay,
   phaseOf,
@@ -5,9 +6,9 @@ import {
   type PauseCause,
   type Stage,
 } from "./pacing";
-import { breathStartAt, phaseIndexAt, type Plan } from "./plan";
+import { breathStartAt, phaseIndexAt, type Course, type Plan } from "./plan";
 import { PulseQueue } from "./pulseQueue";
-import type { Pulse, PulseStyle } from "./pulses";
+import type { Feel, Pulse } from "./pulses";
 
 /** A monotonic clock. `after` returns the way to cancel. */
 export interface Clock {
@@ -17,9 +18,9 @@ export interface Clock {
 
 /**
  * What moves the pacer on. With "timer", a timer that is very late pauses the session. With "both", the
- * guide has gone on meanwhile, so its next report takes over. With "guide", only its reports count.
+ * tones have gone on meanwhile, so their player's next report takes over. With "tones", only its reports count.
  */
-export type Timekeeper = "timer" | "both" | "guide";
+export type Timekeeper = "timer" | "both" | "tones";
 
 export interface Cue {
   positionMs: number;
@@ -34,6 +35,8 @@ export interface PacerOutput {
   cue(cue: Cue): void;
   /** Once for each phase, each second, each pause and the finish, and after any pulse due with it. */
   pacingChanged(pacing: Pacing): void;
+  /** Before anything of the new plan is cued or reported. */
+  planChanged(plan: Plan): void;
 }
 
 /** A timer later than this means that the process was frozen. */
@@ -42,7 +45,7 @@ const FROZEN_MS = 2000;
 const EARLY_MS = 1;
 /** Drawing takes time, so a second that ticks this close before a pulse waits for it. */
 const TICK_YIELD_MS = 80;
-/** The guide's reports waver by less than this, and the pulses shouldn't waver with them. */
+/** The tone player's reports waver by less than this, and the pulses shouldn't waver with them. */
 const ANCHOR_SLACK_MS = 6;
 
 /** Plays a plan. Every moment is an offset from one origin on the clock, so lateness never adds up. */
@@ -56,21 +59,30 @@ export class Pacer {
   private timekeeper: Timekeeper = "timer";
   /** The clock's reading at position 0. */
   private origin = 0;
-  /** Where this stretch of breathing begins. Positions before it are the count-in. */
-  private fromMs = 0;
   private dueMs = 0;
   /** The last position that the session is known to have reached. */
   private wokeMs = 0;
   private tickMs = 0;
   private readonly pulses: PulseQueue;
+  private readonly firstCourse: Course;
   private cancelTimer: (() => void) | null = null;
 
   constructor(
-    private readonly plan: Plan,
+    plan: Plan,
     private readonly clock: Clock,
     private readonly output: PacerOutput,
   ) {
     this.pulses = new PulseQueue(plan);
+    this.firstCourse = plan.course;
+  }
+
+  get plan(): Plan {
+    return this.pulses.plan;
+  }
+
+  /** Where this stretch of breathing begins. Positions before it are the count-in. */
+  get fromMs(): number {
+    return this.pulses.fromMs;
   }
 
   /** What was last reported. */
@@ -80,7 +92,7 @@ export class Pacer {
 
   /** While under way, the position at this moment. In a count-in it is before the breath's start. */
   get positionMs(): number {
-    return this.timekeeper === "guide" || this.isFrozen()
+    return this.timekeeper === "tones" || this.isFrozen()
       ? this.wokeMs
       : Math.max(this.wokeMs, this.clock.now() - this.origin);
   }
@@ -88,9 +100,13 @@ export class Pacer {
   /** Starts, or after a pause begins the interrupted breath again from its inhale. */
   play(countInMs: number): void {
     if (this.pacing.status !== "paused") return;
-    this.fromMs = breathStartAt(this.plan, this.pacing.positionMs);
-    this.dueMs = this.wokeMs = this.tickMs = this.fromMs - countInMs;
-    this.pulses.skipTo(this.fromMs - 1);
+    const fromMs = breathStartAt(this.plan, this.pacing.positionMs);
+    this.pulses.fromMs = fromMs;
+    // That breath was under way, so it may not have followed the latest change.
+    if (this.plan.course !== this.firstCourse)
+      this.adopt(replan(this.plan, fromMs - 1, this.plan.course));
+    this.dueMs = this.wokeMs = this.tickMs = fromMs - countInMs;
+    this.pulses.skipTo(this.wokeMs - 1);
     this.origin = this.clock.now() - this.dueMs;
     this.pacing = {
       ...this.pacing,
@@ -116,11 +132,30 @@ export class Pacer {
     this.cancelTimer = null;
   }
 
-  setStyle(style: PulseStyle): void {
-    if (style === this.pulses.style) return;
-    this.pulses.style = style;
+  setFeel(feel: Feel): void {
+    this.pulses.feel = feel;
     if (!this.isMoving()) return;
-    this.pulses.skipTo(Math.max(this.positionMs, this.fromMs - 1));
+    this.pulses.skipTo(this.positionMs);
+    this.onTimer();
+  }
+
+  /** Follows another course from here on. A breath that is counted in, or will be, follows it whole. */
+  setCourse(course: Course): void {
+    // What is due now belongs to the past.
+    if (isUnderWay(this.pacing)) this.onTimer();
+    const { status, positionMs } = this.pacing;
+    if (status === "finished") return;
+    const pastMs =
+      status === "running"
+        ? this.wokeMs
+        : breathStartAt(this.plan, positionMs) - 1;
+    this.adopt(replan(this.plan, pastMs, course));
+    if (this.pacing.status === "paused") {
+      this.wokeMs = pastMs + 1;
+      return this.report(this.pacing);
+    }
+    this.pulses.skipTo(this.wokeMs);
+    this.tickMs = this.wokeMs;
     this.onTimer();
   }
 
@@ -130,7 +165,7 @@ export class Pacer {
     if (this.isMoving()) this.onTimer();
   }
 
-  /** Follows the guide, which was at position 0 when the clock read `origin`. `atEnd` completes the session a moment early. */
+  /** Follows the tones, which were at position 0 when the clock read `origin`. `atEnd` completes the session a moment early. */
   anchor(origin: number, atEnd = false): void {
     const agrees = Math.abs(origin - this.origin) <= ANCHOR_SLACK_MS;
     if (!this.isMoving() || (agrees && this.cancelTimer)) return;
@@ -138,6 +173,14 @@ export class Pacer {
     this.wake();
     if (atEnd && isUnderWay(this.pacing))
       this.report({ status: "finished", completed: true }, this.plan.totalMs);
+  }
+
+  private adopt(plan: Plan): void {
+    this.pulses.plan = plan;
+    // A breath that is begun again may now end before the point that it had reached.
+    const furthestMs = Math.min(this.pacing.furthestMs, plan.totalMs);
+    this.pacing = { ...this.pacing, furthestMs };
+    this.output.planChanged(plan);
   }
 
   /** A completed session still has its closing pattern to play. */
@@ -164,7 +207,7 @@ export class Pacer {
 
   private readonly onTimer = (): void => {
     this.stopTimer();
-    if (this.timekeeper === "guide") return;
+    if (this.timekeeper === "tones") return;
     if (!this.isFrozen()) this.wake();
     else if (this.timekeeper === "timer") this.pause("frozen");
   };
@@ -173,7 +216,7 @@ export class Pacer {
     this.stopTimer();
     const clockMs = this.clock.now() - this.origin;
     const reachedMs = clockMs >= this.dueMs - EARLY_MS ? this.dueMs : clockMs;
-    // If the guide has fallen behind, the pacer waits for it and doesn't go back.
+    // If the tones have fallen behind, the pacer waits for them and doesn't go back.
     const positionMs = Math.max(clockMs, reachedMs, this.wokeMs);
     this.wokeMs = positionMs;
 
@@ -184,7 +227,7 @@ export class Pacer {
     const pulseMs = this.pulses.upcoming[0]?.atMs ?? Infinity;
     this.dueMs = pulseMs - this.tickMs < TICK_YIELD_MS ? pulseMs : this.tickMs;
     // The timer is set before anything is reported, so a listener may pause or end.
-    if (this.dueMs < Infinity && this.timekeeper !== "guide") {
+    if (this.dueMs < Infinity && this.timekeeper !== "tones") {
       this.cancelTimer = this.clock.after(
         Math.max(0, Math.round(this.origin + this.dueMs - this.clock.now())),
         this.onTimer,
@@ -212,7 +255,10 @@ export class Pacer {
 
     const startedAt = this.origin + planned.startMs;
     const phase = phaseOf(this.pacing);
-    if (phase?.startedAt !== startedAt)
+    if (
+      phase?.startedAt !== startedAt ||
+      phase.durationMs !== planned.durationMs
+    )
       this.report({ status: "running", phase: { ...planned, startedAt } });
     else if (ticked) this.report({ status: "running", phase });
   }

@@ -1,6 +1,6 @@
 import type { Phase } from "./plan";
 
-/** "outside" is the lock screen, a headset or a call. "silenced" is the guide stopping with nothing left to pace by. */
+/** "outside" is the lock screen, a headset or a call. "silenced" is the tones stopping with nothing left to keep time. */
 export type PauseCause = "member" | "away" | "frozen" | "outside" | "silenced";
 
 /** A phase under way. `startedAt` is on the pacer's clock. */
@@ -18,6 +18,13 @@ export type Pacing = Stage & { positionMs: number; furthestMs: number };
 export const COUNT_IN_MS = 3000;
 /** A longer pause closes the session, so that what follows counts for its own day. */
 export const LONGEST_PAUSE_MS = 30 * 60_000;
+
+/** A session that ends sooner than this after its first breath began was a slip of the thumb. */
+const SHORTEST_SAVED_MS = 5000;
+
+export function isWorthSaving(pacing: Pacing | null): boolean {
+  return pacing !== null && pacing.furthestMs >= SHORTEST_SAVED_MS;
+}
 
 export function isUnderWay(pacing: Pacing | null): boolean {
   return pacing?.status === "running" || pacing?.status === "countIn";

@@ -5,9 +5,13 @@ export interface Pattern {
   hold2S: number;
 }
 
-export type PhaseKind = "inhale" | "holdFull" | "exhale" | "holdEmpty";
+/** A ritual may take the last `topUpS` seconds of its inhale as a second sip. */
+export type RitualPattern = Pattern & { topUpS?: number };
 
-/** A breath's phases in order, each with the field that holds its length. */
+export type PhaseKind =
+  "inhale" | "topUp" | "holdFull" | "exhale" | "holdEmpty";
+
+/** The phases that every pattern has, in order, each with the field that holds its length. */
 export const PHASE_FIELDS = [
   ["inhale", "inhaleS"],
   ["holdFull", "hold1S"],
@@ -15,17 +19,30 @@ export const PHASE_FIELDS = [
   ["holdEmpty", "hold2S"],
 ] as const;
 
-/** One breath in whole milliseconds. */
-export type Breath = { kind: PhaseKind; durationMs: number }[];
+/** One phase of a breath. The circle, the pulses and the sound all follow its fullness. */
+export interface BreathPart {
+  kind: PhaseKind;
+  /** Whole milliseconds. */
+  durationMs: number;
+  /** How full the lungs are at its start and at its end, from 0 to 1. */
+  from: number;
+  to: number;
+}
+
+export type Breath = BreathPart[];
+
+/** How full the lungs are before a second sip. */
+const BEFORE_TOP_UP = 0.75;
 
 /** Below these lengths a phase has no room for a pulse pattern that can be told from the others. */
 export const PATTERN_LIMITS_MS = {
   minBreath: 1500,
   minHold: 1000,
+  minTopUp: 1000,
   maxPhase: 30_000,
   minCycle: 6000,
 } as const;
-const { minBreath, minHold, maxPhase, minCycle } = PATTERN_LIMITS_MS;
+const { minBreath, minHold, minTopUp, maxPhase, minCycle } = PATTERN_LIMITS_MS;
 
 export const BREATH_LENGTHS = [50, 75, 100, 125, 150] as const;
 export type BreathLength = (typeof BREATH_LENGTHS)[number];
@@ -34,25 +51,39 @@ export const isHold = (kind: PhaseKind): boolean =>
   kind === "holdFull" || kind === "holdEmpty";
 
 export const shortestMs = (kind: PhaseKind): number =>
-  isHold(kind) ? minHold : minBreath;
+  isHold(kind) ? minHold : kind === "topUp" ? minTopUp : minBreath;
 
-/** A hold of length 0 is no phase. */
+/** A hold or a second sip of length 0 is no phase. */
 export function breathOf(
-  pattern: Pattern,
+  { inhaleS, topUpS = 0, hold1S, exhaleS, hold2S }: RitualPattern,
   percent: BreathLength = 100,
 ): Breath {
-  return PHASE_FIELDS.map(([kind, field]) => ({
-    kind,
-    durationMs: Math.round((Math.round(pattern[field] * 1000) * percent) / 100),
-  })).filter(({ kind, durationMs }) => !(isHold(kind) && durationMs === 0));
+  const ms = (seconds: number): number =>
+    Math.round((Math.round(seconds * 1000) * percent) / 100);
+  const sipMs = ms(topUpS);
+  const top = sipMs === 0 ? 1 : BEFORE_TOP_UP;
+  const parts: Breath = [
+    { kind: "inhale", durationMs: ms(inhaleS) - sipMs, from: 0, to: top },
+    { kind: "topUp", durationMs: sipMs, from: top, to: 1 },
+    { kind: "holdFull", durationMs: ms(hold1S), from: 1, to: 1 },
+    { kind: "exhale", durationMs: ms(exhaleS), from: 1, to: 0 },
+    { kind: "holdEmpty", durationMs: ms(hold2S), from: 0, to: 0 },
+  ];
+  return parts.filter(
+    ({ durationMs, from, to }) => durationMs !== 0 || from !== to,
+  );
 }
 
 export const cycleMsOf = (breath: Breath): number =>
   breath.reduce((sum, { durationMs }) => sum + durationMs, 0);
 
+export const hasHolds = (breath: Breath): boolean =>
+  breath.some(({ kind }) => isHold(kind));
+
 /** The limits of one phase, in words. */
 function limitsOf(kind: PhaseKind): string {
   const range = `${shortestMs(kind) / 1000} to ${maxPhase / 1000} seconds.`;
+  if (kind === "topUp") return `A second sip lasts 0, or ${range}`;
   return isHold(kind)
     ? `A hold lasts 0, or ${range}`
     : `An ${kind} lasts ${range}`;
@@ -73,22 +104,33 @@ export function brokenLimit(
 }
 
 export function isValidPattern(
-  pattern: Pattern,
+  pattern: RitualPattern,
   percent: BreathLength = 100,
 ): boolean {
   return brokenLimit(breathOf(pattern, percent)) === null;
 }
 
 /** The steps that keep this pattern within its limits. */
-export function breathLengthsFor(pattern: Pattern): BreathLength[] {
+export function breathLengthsFor(pattern: RitualPattern): BreathLength[] {
   return BREATH_LENGTHS.filter((percent) => isValidPattern(pattern, percent));
 }
 
-/** "4-7-8", or "2-3.5-4" at half length. */
+/** "4-7-8", "5-5" or "3+1.5-7.5". A rest with no hold is "4-0-6-2", since three numbers mean in, hold, out. */
 export function describeBreath(breath: Breath): string {
-  return breath
-    .map(({ durationMs }) => Math.round(durationMs / 10) / 100)
-    .join("-");
+  const seconds = (kind: PhaseKind): number =>
+    Math.round(
+      (breath.find((part) => part.kind === kind)?.durationMs ?? 0) / 10,
+    ) / 100;
+  const inhale = [seconds("inhale"), seconds("topUp")]
+    .filter(Boolean)
+    .join("+");
+  const parts = [
+    inhale,
+    seconds("holdFull"),
+    seconds("exhale"),
+    seconds("holdEmpty"),
+  ];
+  return (seconds("holdEmpty") ? parts : parts.filter(Boolean)).join("-");
 }
 
 /** To one decimal. */

@@ -6,7 +6,11 @@ import { BREATH_LENGTHS, isValidPattern } from "./pattern";
 import { PULSE_STYLES } from "./pulses";
 import { HAPTIC_STRENGTHS } from "./strength";
 
-export const breathingSettingsSchema = z.object({
+export const TONE_SOUNDS = ["breath", "bells"] as const;
+export type ToneSound = (typeof TONE_SOUNDS)[number];
+
+/** The settings that 0.2.0 knows. A tab still running it rewrites their document without any others. */
+export const basicSettingsSchema = z.object({
   /** The ritual chosen on the Breathe list, and the one that Reset starts. Null is the default. */
   ritualId: z.nullable(z.string()),
   resetRitualId: z.nullable(z.string()),
@@ -16,6 +20,7 @@ export const breathingSettingsSchema = z.object({
   myPace: z
     .object(mapPhases(() => z.number()))
     .check(z.refine((pattern) => isValidPattern(pattern))),
+  /** For a ritual that has no entry in `easeIns`. */
   easeIn: z.boolean(),
   forSleep: z.boolean(),
   pulses: z.enum(PULSE_STYLES),
@@ -29,13 +34,37 @@ export const breathingSettingsSchema = z.object({
   lessonsLeft: z.int(),
 });
 
-export type BreathingSettings = z.infer<typeof breathingSettingsSchema>;
+/** Later settings, which are stored in a document of their own. */
+export const furtherSettingsSchema = z.object({
+  /** By ritual id. */
+  easeIns: z.record(z.string(), z.boolean()),
+  toneSound: z.enum(TONE_SOUNDS),
+  countHolds: z.boolean(),
+  /** Mark every 5 minutes. */
+  markFives: z.boolean(),
+  /** The member has said that they feel no pulses on this device. */
+  feelsNoPulses: z.boolean(),
+  /** The notice that there are no haptics has been answered. */
+  hapticsAnswered: z.boolean(),
+  /** The expiry of the subscription whose end changed Reset, once Home has said so. */
+  toldOfLapse: z.nullable(z.string()),
+});
 
-/** Those that apply at once to a session under way. */
-export type CueSettings = Pick<
-  BreathingSettings,
-  "pulses" | "hapticStrength" | "tones" | "toneVolume" | "whenLocked"
->;
+export type BreathingSettings = z.infer<typeof basicSettingsSchema> &
+  z.infer<typeof furtherSettingsSchema>;
+
+/** The cues that a member can add to the phases' own. */
+export type ExtraCues = Pick<BreathingSettings, "countHolds" | "markFives">;
+
+/** The settings that decide what a tone file holds. */
+export type ToneCues = ExtraCues & Pick<BreathingSettings, "toneSound">;
+
+/** Those that apply to a session under way. */
+export type CueSettings = ToneCues &
+  Pick<
+    BreathingSettings,
+    "pulses" | "hapticStrength" | "tones" | "toneVolume" | "whenLocked"
+  >;
 
 export const DEFAULT_BREATHING_SETTINGS: BreathingSettings = {
   ritualId: null,
@@ -52,4 +81,11 @@ export const DEFAULT_BREATHING_SETTINGS: BreathingSettings = {
   whenLocked: false,
   announcePhases: true,
   lessonsLeft: 3,
+  easeIns: {},
+  toneSound: "breath",
+  countHolds: false,
+  markFives: false,
+  feelsNoPulses: false,
+  hapticsAnswered: false,
+  toldOfLapse: null,
 };

@@ -7,7 +7,7 @@ const JUMP_MS = 750;
 /** A report that lags the others by more than this means that the audio stalled. */
 const STALL_MS = 40;
 
-/** Turns a playing guide's positions into an origin for the pacer. Make a new one after each seek. */
+/** Turns the tone player's positions into an origin for the pacer. Make a new one after each seek. */
 export class ToneClock {
   private origins: number[] = [];
 

@@ -11,6 +11,8 @@ export const ritualSchema = z
     /** One line on what it is for. */
     description: z._default(z.string(), ""),
     inhaleS: z.number(),
+    /** The last part of `inhaleS`, taken as a second sip. */
+    topUpS: z.optional(z.number()),
     hold1S: z.number(),
     exhaleS: z.number(),
     hold2S: z.number(),

@@ -3,6 +3,7 @@ import { impactAsync, ImpactFeedbackStyle } from "expo-haptics";
 import type { Impact } from "@/src/lib/breathing/strength";
 
 const STYLES: Record<Impact, ImpactFeedbackStyle> = {
+  soft: ImpactFeedbackStyle.Soft,
   light: ImpactFeedbackStyle.Light,
   medium: ImpactFeedbackStyle.Medium,
   heavy: ImpactFeedbackStyle.Heavy,

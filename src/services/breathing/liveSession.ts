@@ -1,3 +1,4 @@
+import { courseAfter, type Change } from "@/src/lib/breathing/change";
 import {
   COUNT_IN_MS,
   isUnderWay,
@@ -22,14 +23,15 @@ import { vibrator } from "./vibrator";
 
 export interface SessionOwner {
   pacingChanged(pacing: Pacing): void;
+  planChanged?(plan: Plan): void;
   /** The tones couldn't be written or played, or were stopped. Resuming or changing them tries again. */
   tonesFailed(failed: boolean): void;
 }
 
-/** Where a locked phone has no pulses, tones are all that is left to follow. */
-const QUIETEST_WHEN_LOCKED = vibrator ? 0 : 0.05;
+/** Where there are no pulses in the background, tones are all that is left to follow. */
+const QUIETEST_IN_BACKGROUND = vibrator ? 0 : 0.05;
 
-/** A plan being played on this device: the pacer, the motor and the guide, through whatever interrupts them. */
+/** A plan being played on this device: the pacer, the motor and the tones, through whatever interrupts them. */
 export class LiveSession {
   private readonly pacer: Pacer;
   private readonly motor = new Motor();
@@ -46,14 +48,19 @@ export class LiveSession {
   private cancelTimer = (): void => {};
 
   constructor(
-    private readonly plan: Plan,
+    plan: Plan,
     private settings: CueSettings,
     private readonly owner: SessionOwner,
   ) {
     this.pacer = new Pacer(plan, monotonicClock, {
       cue: (cue) => this.motor.play(cue),
       pacingChanged: (pacing) => this.onPacing(pacing),
+      planChanged: (changed) => {
+        this.motor.restyle();
+        owner.planChanged?.(changed);
+      },
     });
+    this.pacer.setFeel(settings);
     this.setSettings(settings);
   }
 
@@ -70,7 +77,7 @@ export class LiveSession {
     this.pacer.play(countInMs);
     this.occupyDevice(true);
     this.setTonesFailed(false);
-    this.tonePlayer?.play();
+    this.tonePlayer?.play(this.settings);
     this.matchTones();
   }
 
@@ -82,13 +89,26 @@ export class LiveSession {
     this.pacer.end();
   }
 
+  /** Does nothing if the change has reached its limit. */
+  change(change: Change): void {
+    const course = courseAfter(this.pacer.plan, change);
+    if (!course || this.disposed) return;
+    this.pacer.setCourse(course);
+    this.followWithTones();
+  }
+
   setSettings(settings: CueSettings): void {
     const before = this.settings;
     this.settings = settings;
     this.motor.strength = settings.hapticStrength;
-    if (settings.pulses !== before.pulses) this.motor.restyle();
-    this.pacer.setStyle(settings.pulses);
-    if (settings.tones !== before.tones) this.setTonesFailed(false);
+    const changed = (...keys: (keyof CueSettings)[]): boolean =>
+      keys.some((key) => settings[key] !== before[key]);
+    if (changed("pulses", "countHolds", "markFives")) {
+      this.motor.restyle();
+      this.pacer.setFeel(settings);
+    }
+    if (changed("toneSound", "countHolds", "markFives")) this.followWithTones();
+    if (changed("tones")) this.setTonesFailed(false);
     this.matchTones();
   }
 
@@ -115,7 +135,7 @@ export class LiveSession {
     } else if (pacing.status === "finished" && !pacing.completed) {
       this.dispose();
     } else if (pacing.status === "finished") {
-      // The closing pattern is paced like any other pulse.
+      // The closing pattern is still to be played, so the screen stays awake for it.
       this.cancelTimer = monotonicClock.after(CLOSING_MS, () => this.rest());
     }
     this.owner.pacingChanged(pacing);
@@ -133,7 +153,7 @@ export class LiveSession {
     for (const release of old) release();
   }
 
-  /** The timer for this doesn't run on a sleeping phone. */
+  /** Closes a session that has been paused too long. The timer for that doesn't run on a sleeping phone. */
   private endIfAbandoned(): void {
     const { pausedAt } = this;
     if (pausedAt && msBetween(pausedAt, thisMoment()) > LONGEST_PAUSE_MS)
@@ -155,11 +175,15 @@ export class LiveSession {
   private matchTimekeeper(): void {
     const inBackground = this.tonePlayer?.inBackground;
     this.pacer.setTimekeeper(
-      !inBackground ? "timer" : this.away ? "guide" : "both",
+      !inBackground ? "timer" : this.away ? "tones" : "both",
     );
   }
 
-  /** Opens, replaces or closes the guide, as the settings ask. */
+  private followWithTones(): void {
+    if (isUnderWay(this.latest)) this.tonePlayer?.follow(this.settings);
+  }
+
+  /** Opens, replaces or closes the tone player, as the settings ask. */
   private matchTones(): void {
     const { tones, whenLocked, toneVolume } = this.settings;
     if (this.disposed) return;
@@ -169,11 +193,11 @@ export class LiveSession {
       this.tonePlayer =
         wanted && isUnderWay(this.latest) ? this.openTones() : null;
       old?.close();
-      this.tonePlayer?.play();
+      this.tonePlayer?.play(this.settings);
       this.matchTimekeeper();
     }
     this.tonePlayer?.setVolume(
-      Math.max(toneVolume, whenLocked ? QUIETEST_WHEN_LOCKED : 0),
+      Math.max(toneVolume, whenLocked ? QUIETEST_IN_BACKGROUND : 0),
     );
   }
 
@@ -185,12 +209,11 @@ export class LiveSession {
       );
       return null;
     }
-    return new toneCode.TonePlayer(this.plan, this.settings.whenLocked, {
-      positionMs: () => this.pacer.positionMs,
+    return new toneCode.TonePlayer(this.pacer, this.settings.whenLocked, {
       heard: (origin, atEnd) => this.pacer.anchor(origin, atEnd),
       pausedOutside: () =>
         isUnderWay(this.latest) ? this.pause("outside") : this.dispose(),
-      // Only a guide that holds the lock screen may start the session from outside the app.
+      // Only tones that have the lock screen may start the session from outside the app.
       resumedOutside: () =>
         this.tonePlayer?.inBackground ? this.play() : this.tonePlayer?.pause(),
       stopped: () => this.loseTones(),

@@ -7,7 +7,7 @@ import { monotonicClock } from "./clock";
 import { playImpact } from "./haptics";
 import { vibrator, type Vibrator } from "./vibrator";
 
-/** A phase is handed over at most this long ahead: room for two of the guide's reports. */
+/** A phase is handed over at most this long ahead: room for two of the tone player's reports. */
 const LEAD_MS = 600;
 /** Android cancels a vibration as the screen goes off, which is a moment after the app hears of it. */
 const SCREEN_OFF_MS = 1200;

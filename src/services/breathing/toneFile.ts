@@ -1,8 +1,8 @@
 import { randomUUID } from "expo-crypto";
 import { File } from "expo-file-system";
 
+import type { Score } from "@/src/lib/breathing/score";
 import { toneWav } from "@/src/lib/breathing/toneWav";
-import type { Plan } from "@/src/lib/breathing/plan";
 
 import { toneFolder, removeQuietly } from "./toneFolder";
 import { inSlices } from "./slices";
@@ -13,7 +13,7 @@ export interface ToneFile {
 }
 
 export async function writeToneFile(
-  plan: Plan,
+  score: Score,
   signal: AbortSignal,
 ): Promise<ToneFile> {
   const file = new File(toneFolder(), `${randomUUID()}.wav`);
@@ -22,7 +22,7 @@ export async function writeToneFile(
     file.create({ intermediates: true });
     const handle = file.open();
     await inSlices(
-      toneWav(plan, (bytes) => bytes),
+      toneWav(score, (bytes) => bytes),
       signal,
       (bytes) => handle.writeBytes(bytes),
     ).finally(() => handle.close());

@@ -1,5 +1,5 @@
+import type { Score } from "@/src/lib/breathing/score";
 import { toneWav } from "@/src/lib/breathing/toneWav";
-import type { Plan } from "@/src/lib/breathing/plan";
 
 import type { ToneFile } from "./toneFile";
 import { inSlices } from "./slices";
@@ -9,13 +9,13 @@ const PARTS_AT_ONCE = 40;
 
 /** A Blob that is repeated shares its bytes, so an hour takes no more memory than its distinct breaths. */
 export async function writeToneFile(
-  plan: Plan,
+  score: Score,
   signal: AbortSignal,
 ): Promise<ToneFile> {
   const joined: Blob[] = [];
   const parts: Blob[] = [];
   await inSlices(
-    toneWav(plan, (bytes) => new Blob([bytes])),
+    toneWav(score, (bytes) => new Blob([bytes])),
     signal,
     (part) => {
       if (parts.push(part) === PARTS_AT_ONCE)

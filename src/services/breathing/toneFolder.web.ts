@@ -1,2 +1,2 @@
-/** A browser's guide is in memory, and goes with its page. */
+/** A browser's tone file is in memory, and goes with its page. */
 export function removeOldToneFiles(): void {}

@@ -17,7 +17,6 @@ import {
   viewChanged,
 } from "../slices/breathingSlice";
 import { leaveBreathing } from "./session";
-import { resumeSuspendedSound, suspendSound } from "../sounds/thunks";
 import type { Listen } from "../types";
 
 /** The device follows the session's state, so every way out restores it by the same path. */
@@ -33,7 +32,7 @@ export function listenForBreathing(listen: Listen): void {
     },
   });
 
-  // The seconds weren't shown meanwhile.
+  // The store isn't told each second while the screen is dimmed or out of view, so it catches up here.
   listen({
     matcher: isAnyOf(dimChanged, viewChanged),
     effect(_action, { dispatch, extra }) {
@@ -67,19 +66,6 @@ export function listenForBreathing(listen: Listen): void {
         state.breathing.inView
       )
         announce(PHASE_LABELS[phase.kind] + spokenLength(phase));
-    },
-  });
-
-  // The lock screen shows only the guide, so its pause is for the sound as well.
-  listen({
-    predicate: (_action, state, before) =>
-      selectIsBreathing(state) !== selectIsBreathing(before),
-    effect(_action, { dispatch, getState, getOriginalState }) {
-      const { pacing } = getState().breathing;
-      if (pacing?.status === "paused" && pacing.cause === "outside")
-        dispatch(suspendSound());
-      else if (getOriginalState().breathing.pacing?.status === "paused")
-        dispatch(resumeSuspendedSound());
     },
   });
 

@@ -1,9 +1,11 @@
 import { createSelector } from "@reduxjs/toolkit";
 
+import { courseAfter, type Change } from "@/src/lib/breathing/change";
 import { DEFAULT_RITUAL } from "@/src/lib/breathing/defaultRitual";
 import { MY_PACE } from "@/src/lib/breathing/myPace";
 import {
   isUnderWay,
+  isWorthSaving,
   phaseOf,
   type LivePhase,
 } from "@/src/lib/breathing/pacing";
@@ -59,6 +61,24 @@ export function selectBreathLength(
   return isValidPattern(ritual, percent) ? percent : 100;
 }
 
+export function selectEaseIn(state: RootState, ritualId: string): boolean {
+  const { easeIns, easeIn } = state.breathingSettings;
+  return Object.hasOwn(easeIns, ritualId) ? easeIns[ritualId]! : easeIn;
+}
+
+/** The premium ritual that Reset played until the subscription ended, if Home hasn't yet said so. */
+export function selectLapsedReset(
+  state: RootState,
+  hasPremium: boolean,
+): Ritual | null {
+  const { resetRitualId, toldOfLapse } = state.breathingSettings;
+  const entitlement = state.entitlement.value;
+  if (hasPremium || !entitlement || entitlement.expiresAt === toldOfLapse)
+    return null;
+  const ritual = selectPlayable(state, resetRitualId, true);
+  return ritual.premium ? ritual : null;
+}
+
 /** True while a session is counting in or pacing. */
 export function selectIsBreathing(state: RootState): boolean {
   return isUnderWay(state.breathing.pacing);
@@ -67,3 +87,18 @@ export function selectIsBreathing(state: RootState): boolean {
 export function selectPhase(state: RootState): LivePhase | null {
   return phaseOf(state.breathing.pacing);
 }
+
+/** True until a session is 5 s past its count-in. It is exact once paused, and up to a second behind until then. */
+export function selectNothingToSave(state: RootState): boolean {
+  return !isWorthSaving(state.breathing.pacing);
+}
+
+const selectCan = (change: Change): ((state: RootState) => boolean) =>
+  createSelector(
+    [(state: RootState) => state.breathing.setup?.plan],
+    (plan) => plan !== undefined && courseAfter(plan, change) !== null,
+  );
+
+export const selectCanEase = selectCan("easier");
+export const selectCanDeepen = selectCan("deeper");
+export const selectCanAddMinute = selectCan("addMinute");

@@ -1,23 +1,38 @@
 import { randomUUID } from "expo-crypto";
 
+import { planMore, type Change } from "@/src/lib/breathing/change";
 import {
   COUNT_IN_MS,
+  isWorthSaving,
   phaseOf,
   type Pacing,
   type PauseCause,
 } from "@/src/lib/breathing/pacing";
 import { breathOf, describeBreath } from "@/src/lib/breathing/pattern";
-import { breathsBefore, planSession } from "@/src/lib/breathing/plan";
+import {
+  breathOfPlan,
+  breathsBefore,
+  planSession,
+  type Plan,
+} from "@/src/lib/breathing/plan";
 import { localDateOf } from "@/src/lib/calendar";
 import { messageOf } from "@/src/lib/errors";
 import type { Ritual } from "@/src/lib/schemas/catalogue";
 import type { Session } from "@/src/lib/schemas/records";
 import { LiveSession } from "@/src/services/breathing/liveSession";
 
-import { selectBreathLength, selectIsBreathing } from "./selectors";
-import { lessonGiven } from "../slices/breathingSettingsSlice";
+import {
+  selectBreathLength,
+  selectEaseIn,
+  selectIsBreathing,
+} from "./selectors";
+import {
+  breathingSettingsChanged,
+  lessonGiven,
+} from "../slices/breathingSettingsSlice";
 import {
   pacingChanged,
+  planChanged,
   savingChanged,
   sessionBegun,
   sessionLeft,
@@ -28,12 +43,12 @@ import {
 import type { AppThunk, RootState } from "../types";
 import { checkpointSession, finishSession } from "../records/checkpoints";
 
-/** Null until the first breath has begun. */
+/** Null while there is nothing to save. */
 export function sessionOf(
   { record, ritual }: SessionSetup,
   pacing: Pacing,
 ): Omit<Session, "userId"> | null {
-  if (pacing.furthestMs === 0) return null;
+  if (!isWorthSaving(pacing)) return null;
   return {
     ...record,
     kind: "breathe",
@@ -65,13 +80,18 @@ export function saveBreathing(): AppThunk<Promise<boolean>> {
   };
 }
 
-function followPacing(setup: SessionSetup, pacing: Pacing): AppThunk {
+function followPacing(pacing: Pacing): AppThunk {
   return (dispatch, getState) => {
-    const { pacing: before, dimmed, inView } = getState().breathing;
-    const samePhase = phaseOf(pacing)?.startMs === phaseOf(before)?.startMs;
-    const isTick = pacing.status === "running" && samePhase;
+    const { setup, pacing: before, dimmed, inView } = getState().breathing;
+    if (!setup) return;
+    const [phase, phaseBefore] = [phaseOf(pacing), phaseOf(before)];
+    const onlyTheSecondIsNew =
+      phase !== null &&
+      phase.startMs === phaseBefore?.startMs &&
+      phase.durationMs === phaseBefore.durationMs &&
+      isWorthSaving(pacing) === isWorthSaving(before);
     // A screen that nobody sees shows no seconds.
-    if (isTick && (dimmed || !inView)) return;
+    if (onlyTheSecondIsNew && (dimmed || !inView)) return;
     dispatch(pacingChanged(pacing));
 
     const session = sessionOf(setup, pacing);
@@ -79,9 +99,13 @@ function followPacing(setup: SessionSetup, pacing: Pacing): AppThunk {
       if (setup.teaches && breathsBefore(setup.plan, pacing.furthestMs) > 0)
         dispatch(lessonGiven());
       void dispatch(saveBreathing());
-    } else if (session && !isTick) dispatch(checkpointSession(session));
+    } else if (session && !onlyTheSecondIsNew)
+      dispatch(checkpointSession(session));
   };
 }
+
+const titleOf = (ritual: Ritual, plan: Plan): string =>
+  `${ritual.name} · ${describeBreath(breathOfPlan(plan))}`;
 
 function begin(programme: Programme, countInMs: number): AppThunk {
   return (dispatch, getState, { account }) => {
@@ -90,6 +114,7 @@ function begin(programme: Programme, countInMs: number): AppThunk {
     const badgesBefore = progress.badges.map(({ code }) => code);
     const setup = {
       ...programme,
+      title: titleOf(programme.ritual, programme.plan),
       record: {
         id: randomUUID(),
         startedAt: start.toISOString(),
@@ -105,7 +130,9 @@ function begin(programme: Programme, countInMs: number): AppThunk {
     dispatch(sessionBegun(setup));
     account.breathing?.dispose();
     account.breathing = new LiveSession(setup.plan, breathingSettings, {
-      pacingChanged: (pacing) => dispatch(followPacing(setup, pacing)),
+      pacingChanged: (pacing) => dispatch(followPacing(pacing)),
+      planChanged: (plan) =>
+        dispatch(planChanged({ plan, title: titleOf(setup.ritual, plan) })),
       tonesFailed: (failed) => dispatch(tonesFailedChanged(failed)),
     });
     account.breathing.play(countInMs);
@@ -118,11 +145,11 @@ function programmeOf(
   { minutes, forSleep }: { minutes: number; forSleep: boolean },
 ): Programme {
   const breath = breathOf(ritual, selectBreathLength(state, ritual));
-  const { easeIn } = state.breathingSettings;
+  const easeIn = selectEaseIn(state, ritual.id);
   return {
-    title: `${ritual.name} · ${describeBreath(breath)}`,
     ritual,
     plan: planSession(breath, minutes, { easeIn, forSleep }),
+    minutes,
     forSleep,
   };
 }
@@ -147,13 +174,26 @@ export function startRitual(ritual: Ritual): AppThunk {
   };
 }
 
-/** The same again, at once, as a session of its own. */
-export function keepGoing(): AppThunk {
+/** The chosen duration again, at once and at the pace reached, as a session of its own. */
+export function breatheMore(): AppThunk {
   return (dispatch, getState) => {
     const { setup, pacing } = getState().breathing;
-    if (setup && pacing?.status === "finished") dispatch(begin(setup, 0));
+    if (!setup || pacing?.status !== "finished") return;
+    const plan = planMore(setup.plan, pacing.furthestMs, setup.minutes);
+    dispatch(begin({ ...setup, plan }, 0));
   };
 }
+export const keepGoing = breatheMore;
+
+const changing =
+  (change: Change) =>
+  (): AppThunk =>
+  (_dispatch, _getState, { current }) =>
+    current?.breathing?.change(change);
+
+export const makeEasier = changing("easier");
+export const makeDeeper = changing("deeper");
+export const addMinute = changing("addMinute");
 
 export function pauseBreathing(cause: PauseCause): AppThunk {
   return (_dispatch, _getState, { current }) =>
@@ -188,5 +228,13 @@ export function leaveBreathing(): AppThunk {
       current.breathing = null;
     }
     dispatch(sessionLeft());
+  };
+}
+
+/** Home has said that the end of this subscription changed Reset. It says so again only for a later one. */
+export function noteResetLapse(): AppThunk {
+  return (dispatch, getState) => {
+    const toldOfLapse = getState().entitlement.value?.expiresAt ?? null;
+    dispatch(breathingSettingsChanged({ toldOfLapse }));
   };
 }

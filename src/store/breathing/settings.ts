@@ -1,4 +1,7 @@
-import { breathingSettingsSchema } from "@/src/lib/breathing/settings";
+import {
+  basicSettingsSchema,
+  furtherSettingsSchema,
+} from "@/src/lib/breathing/settings";
 
 import { SETTINGS_NOT_SAVED, settingsUnreadable } from "../persisted";
 import { breathingSettingsLoaded } from "../slices/breathingSettingsSlice";
@@ -6,22 +9,25 @@ import { deviceSettingsChanged } from "../slices/deviceSettingsSlice";
 import { notify } from "../slices/statusSlice";
 import type { AppThunk } from "../types";
 
-const KEY = "breathing";
+const BASIC_KEY = "breathing";
+const FURTHER_KEY = "breathing-further";
 
 /** Home waits for this, so that Reset is never another ritual than the member's. */
 export function loadBreathingSettings(
   deviceSettingsRead: Promise<unknown>,
 ): AppThunk<Promise<void>> {
   return async (dispatch, getState, { account }) => {
-    const [stored] = await Promise.all([
-      account.storage.documents
-        .read(KEY, breathingSettingsSchema)
-        .catch(() => void dispatch(settingsUnreadable())),
+    const { documents } = account.storage;
+    const unreadable = (): void => void dispatch(settingsUnreadable());
+    const [basic, further] = await Promise.all([
+      documents.read(BASIC_KEY, basicSettingsSchema).catch(unreadable),
+      documents.read(FURTHER_KEY, furtherSettingsSchema).catch(unreadable),
       deviceSettingsRead,
     ]);
     const { unclaimedBreathing } = getState().deviceSettings;
-    const settings = stored ?? unclaimedBreathing;
-    if (settings) dispatch(breathingSettingsLoaded(settings));
+    dispatch(
+      breathingSettingsLoaded({ ...(basic ?? unclaimedBreathing), ...further }),
+    );
     if (unclaimedBreathing) void dispatch(storeBreathingSettings());
   };
 }
@@ -30,9 +36,19 @@ export function loadBreathingSettings(
 export function storeBreathingSettings(): AppThunk<Promise<void>> {
   return async (dispatch, getState, { account }) => {
     const { breathingSettings, deviceSettings, status } = getState();
+    const { documents } = account.storage;
     if (status.unreadableSettings) return;
     try {
-      await account.storage.documents.write(KEY, breathingSettings);
+      await Promise.all([
+        documents.write(
+          BASIC_KEY,
+          basicSettingsSchema.parse(breathingSettings),
+        ),
+        documents.write(
+          FURTHER_KEY,
+          furtherSettingsSchema.parse(breathingSettings),
+        ),
+      ]);
     } catch {
       return void dispatch(notify(SETTINGS_NOT_SAVED));
     }

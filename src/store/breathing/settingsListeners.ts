@@ -7,6 +7,7 @@ import {
   breathingSettingsChanged,
   breathingSettingsLoaded,
   breathLengthChosen,
+  easeInChosen,
   lessonGiven,
 } from "../slices/breathingSettingsSlice";
 import { storeBreathingSettings } from "./settings";
@@ -17,6 +18,7 @@ export function listenForBreathingSettings(listen: Listen): void {
     matcher: isAnyOf(
       breathingSettingsChanged,
       breathLengthChosen,
+      easeInChosen,
       lessonGiven,
       unreadableStateReplaced,
     ),

@@ -15,14 +15,14 @@ export const breathingSettingsSlice = createSlice({
   reducers: {
     breathingSettingsLoaded: (
       _state,
-      { payload }: PayloadAction<BreathingSettings>,
-    ) => payload,
+      { payload }: PayloadAction<Partial<BreathingSettings>>,
+    ) => ({ ...DEFAULT_BREATHING_SETTINGS, ...payload }),
     breathingSettingsChanged(
       state,
       { payload }: PayloadAction<Partial<BreathingSettings>>,
     ) {
       Object.assign(state, payload);
-      // A locked session keeps time by its tones.
+      // In the background a session keeps time by its tones, so one switch needs the other.
       if (payload.whenLocked) state.tones = true;
       state.whenLocked &&= state.tones;
     },
@@ -31,6 +31,12 @@ export const breathingSettingsSlice = createSlice({
       { payload }: PayloadAction<{ ritualId: string; percent: BreathLength }>,
     ) {
       state.breathLengths[payload.ritualId] = payload.percent;
+    },
+    easeInChosen(
+      state,
+      { payload }: PayloadAction<{ ritualId: string; on: boolean }>,
+    ) {
+      state.easeIns[payload.ritualId] = payload.on;
     },
     lessonGiven(state) {
       state.lessonsLeft = Math.max(0, state.lessonsLeft - 1);
@@ -44,5 +50,6 @@ export const {
   breathingSettingsLoaded,
   breathingSettingsChanged,
   breathLengthChosen,
+  easeInChosen,
   lessonGiven,
 } = breathingSettingsSlice.actions;

@@ -1,4 +1,4 @@
-import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
+import { createSlice, original, type PayloadAction } from "@reduxjs/toolkit";
 
 import { isUnderWay, type Pacing } from "@/src/lib/breathing/pacing";
 import type { Plan } from "@/src/lib/breathing/plan";
@@ -6,15 +6,18 @@ import type { Ritual } from "@/src/lib/schemas/catalogue";
 import type { Session } from "@/src/lib/schemas/records";
 import type { BadgeCode } from "@/src/lib/vocabulary";
 
-/** What is played, fixed at the start: nothing that changes later can touch it. Keep going plays it again. */
+/** What is played. Only Easier, Deeper and Add a minute change it: no setting or edit to the catalogue can. */
 export interface Programme {
-  title: string;
   ritual: Ritual;
   plan: Plan;
+  /** The duration as chosen, before any minute was added. */
+  minutes: number;
   forSleep: boolean;
 }
 
 export interface SessionSetup extends Programme {
+  /** "Unwind · 4-7-8", with the pattern now in force. */
+  title: string;
   record: Pick<Session, "id" | "startedAt" | "localDate">;
   /** Whether its first breaths are captioned. */
   teaches: boolean;
@@ -52,6 +55,13 @@ export const breathingSlice = createSlice({
       setup: Object.freeze(payload),
       dimmed: payload.forSleep,
     }),
+    planChanged(
+      state,
+      { payload }: PayloadAction<Pick<SessionSetup, "plan" | "title">>,
+    ) {
+      const { setup } = original(state)!;
+      if (setup) state.setup = Object.freeze({ ...setup, ...payload });
+    },
     pacingChanged(state, { payload }: PayloadAction<Pacing>) {
       state.pacing = payload;
     },
@@ -76,6 +86,7 @@ export const breathingSlice = createSlice({
 
 export const {
   sessionBegun,
+  planChanged,
   pacingChanged,
   dimChanged,
   viewChanged,

@@ -3,7 +3,7 @@ import type { MigrationManifest } from "redux-persist";
 import * as z from "zod/mini";
 
 import {
-  breathingSettingsSchema,
+  basicSettingsSchema,
   DEFAULT_BREATHING_SETTINGS,
 } from "@/src/lib/breathing/settings";
 import { PALETTE_NAMES } from "@/src/ui/styles/seeds";
@@ -15,7 +15,7 @@ export const deviceSettingsSchema = z.object({
   /** Whether a closing screen has asked if this device's pulses can be felt. */
   askedAboutPulses: z.boolean(),
   /** Version 1 stored these for the device. They wait here until an account has taken them. */
-  unclaimedBreathing: z.nullable(breathingSettingsSchema),
+  unclaimedBreathing: z.nullable(basicSettingsSchema),
 });
 
 export const deviceSettingsMigrations: MigrationManifest = {
