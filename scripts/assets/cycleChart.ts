@@ -3,9 +3,13 @@ import { DEFAULT_RITUAL } from "../../src/lib/breathing/defaultRitual";
 import { breathOf } from "../../src/lib/breathing/pattern";
 import { planSample } from "../../src/lib/breathing/plan";
 import { allPulses } from "../../src/lib/breathing/pulses";
-import { impactFor } from "../../src/lib/breathing/strength";
+import { impactFor, type Impact } from "../../src/lib/breathing/strength";
 
-const HEIGHTS = { light: 24, medium: 48, heavy: 72 };
+const HEIGHTS: Partial<Record<Impact, number>> = {
+  light: 24,
+  medium: 48,
+  heavy: 72,
+};
 const [WIDTH, LEFT, BASE] = [900, 64, 112];
 
 /** The default ritual's last cycle and its closing pattern, drawn from the planner. */

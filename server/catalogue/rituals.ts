@@ -20,6 +20,7 @@ export function ritualRoutes(api: Api, { db }: Context): void {
           "name",
           "description",
           "inhale_s as inhaleS",
+          "top_up_s as topUpS",
           "hold1_s as hold1S",
           "exhale_s as exhaleS",
           "hold2_s as hold2S",
@@ -30,7 +31,11 @@ export function ritualRoutes(api: Api, { db }: Context): void {
         .orderBy("id")
         .execute();
       return {
-        records: rows.map((row) => ({ ...row, premium: Boolean(row.premium) })),
+        records: rows.map((row) => ({
+          ...row,
+          topUpS: row.topUpS ?? undefined,
+          premium: Boolean(row.premium),
+        })),
       };
     },
   );
