@@ -55,8 +55,3 @@ export function readSoundCache(): AppThunk<Promise<void>> {
 export function clearSoundCache(): AppThunk<Promise<void>> {
   return async (dispatch) => dispatch((await loadPlayer()).clearCache());
 }
-
-/** @deprecated `listenForSounds` does this. */
-export const suspendSound = (): AppThunk => () => {};
-/** @deprecated `listenForSounds` does this. */
-export const resumeSuspendedSound = suspendSound;
