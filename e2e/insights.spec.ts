@@ -4,7 +4,7 @@ import { expect, expectAccessible, test } from "./support/fixtures";
 import { logMood, put } from "./support/journal";
 import { button, openSignedIn, tab } from "./support/pages";
 
-const fact = (page, name) => page.getByRole("listitem", { name, exact: true });
+const fact = (page, name) => page.getByLabel(name, { exact: true });
 
 test("acceptance check 1: a new account is empty", async ({
   page,
