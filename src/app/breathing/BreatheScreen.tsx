@@ -5,6 +5,9 @@ import { ScrollView, StyleSheet, View } from "react-native";
 import AdjustSheet from "@/src/components/breathing/AdjustSheet";
 import GuidanceSheet from "@/src/components/breathing/GuidanceSheet";
 import RitualRow from "@/src/components/breathing/RitualRow";
+import SleepOffer, {
+  useNeedsSleepOffer,
+} from "@/src/components/breathing/SleepOffer";
 import StartPanel from "@/src/components/breathing/StartPanel";
 import { useBreathingSettings } from "@/src/components/breathing/useBreathingSettings";
 import { useRitual } from "@/src/components/breathing/useRitual";
@@ -14,6 +17,7 @@ import MutedText from "@/src/components/common/MutedText";
 import { usePremium } from "@/src/hooks/usePremium";
 import { useAppDispatch, useAppSelector } from "@/src/hooks/useStore";
 import { MY_PACE } from "@/src/lib/breathing/myPace";
+import { CAUTION } from "@/src/lib/breathing/teaching";
 import type { Ritual } from "@/src/lib/schemas/catalogue";
 import { selectRituals } from "@/src/store/breathing/selectors";
 import { startRitual } from "@/src/store/breathing/session";
@@ -27,8 +31,11 @@ export default function BreatheScreen(): ReactElement {
   const rituals = useAppSelector(selectRituals);
   const { ritual: chosen } = useRitual("ritualId");
   const [, change] = useBreathingSettings();
+  const needsSleepOffer = useNeedsSleepOffer();
   const [validMinutes, setValidMinutes] = useState(true);
-  const [sheet, setSheet] = useState<"adjust" | "guidance" | null>(null);
+  const [sheet, setSheet] = useState<"adjust" | "guidance" | "sleep" | null>(
+    null,
+  );
   const close = (): void => setSheet(null);
 
   const isGated = (ritual: Ritual): boolean => ritual.premium && !premium;
@@ -36,12 +43,13 @@ export default function BreatheScreen(): ReactElement {
   function choose(ritual: Ritual): void {
     const ritualId = ritual.id;
     // A purchase starts the ritual, unless something must be settled first.
-    const start = validMinutes && ritualId !== MY_PACE.id;
+    const start = validMinutes && !needsSleepOffer && ritualId !== MY_PACE.id;
     if (isGated(ritual)) navigation.navigate("Paywall", { ritualId, start });
     else change({ ritualId });
   }
 
   function start(): void {
+    close();
     dispatch(startRitual(chosen));
     navigation.navigate("Session");
   }
@@ -69,7 +77,7 @@ export default function BreatheScreen(): ReactElement {
             />
           ))}
           <MutedText variant="bodySmall" style={styles.caution}>
-            {"Stop if you feel dizzy, and don't practise while driving."}
+            {CAUTION}
           </MutedText>
         </ScrollView>
         <ScrollView
@@ -82,7 +90,7 @@ export default function BreatheScreen(): ReactElement {
             onValidMinutes={setValidMinutes}
             onAdjust={() => setSheet("adjust")}
             onGuidance={() => setSheet("guidance")}
-            onStart={start}
+            onStart={needsSleepOffer ? () => setSheet("sleep") : start}
           />
         </ScrollView>
       </View>
@@ -90,6 +98,7 @@ export default function BreatheScreen(): ReactElement {
         <AdjustSheet onFeelPattern={feelPattern} onClose={close} />
       )}
       {sheet === "guidance" && <GuidanceSheet onClose={close} />}
+      {sheet === "sleep" && <SleepOffer onStart={start} onCancel={close} />}
     </AboveKeyboard>
   );
 }

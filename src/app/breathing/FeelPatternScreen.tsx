@@ -13,9 +13,8 @@ import { useLeadingCue } from "@/src/components/breathing/useLeadingCue";
 import { useRitual } from "@/src/components/breathing/useRitual";
 import { useSample } from "@/src/components/breathing/useSample";
 import { phaseOf } from "@/src/lib/breathing/pacing";
-import { describeBreath } from "@/src/lib/breathing/pattern";
 import { planSample } from "@/src/lib/breathing/plan";
-import { CUE_MEANINGS } from "@/src/lib/breathing/teaching";
+import { CUE_MEANINGS, spellOut } from "@/src/lib/breathing/teaching";
 
 export default function FeelPatternScreen(): ReactElement {
   const { colors } = useTheme();
@@ -37,7 +36,7 @@ export default function FeelPatternScreen(): ReactElement {
   );
   return (
     <Page
-      intro={`One breath of ${ritual.name}, ${describeBreath(breath)}, and the ending.`}
+      intro={`${ritual.name}: ${spellOut(breath)}, and the ending.`}
       footer={footer}
     >
       <HapticsNotice />
@@ -62,7 +61,7 @@ export default function FeelPatternScreen(): ReactElement {
         </View>
       ) : (
         <MutedText style={styles.feel}>
-          With no pulses and no tones, the circle is your guide.
+          With nothing to feel or hear, the circle is your guide.
         </MutedText>
       )}
     </Page>

@@ -1,5 +1,6 @@
 import { usePreventRemove } from "@react-navigation/native";
 import { useEffect, useState, type ReactElement } from "react";
+import { useStore } from "react-redux";
 
 import Confirm from "@/src/components/common/Confirm";
 import DimCover from "@/src/components/breathing/DimCover";
@@ -8,13 +9,19 @@ import RunningSession from "@/src/components/breathing/RunningSession";
 import SessionClosing from "@/src/components/breathing/SessionClosing";
 import type { SheetName } from "@/src/components/breathing/SessionSheet";
 import { useAppDispatch, useAppSelector } from "@/src/hooks/useStore";
-import { dimChanged } from "@/src/store/slices/breathingSlice";
+import { useUnloadGuard } from "@/src/hooks/useUnloadGuard";
 import {
-  keepGoing,
+  selectIsBreathing,
+  selectNothingToSave,
+} from "@/src/store/breathing/selectors";
+import {
+  breatheMore,
   leaveBreathing,
   pauseBreathing,
   saveBreathing,
 } from "@/src/store/breathing/session";
+import { dimChanged } from "@/src/store/slices/breathingSlice";
+import type { RootState } from "@/src/store/types";
 
 import { lazyScreen } from "../navigation/lazyScreen";
 import type { ScreenProps } from "../navigation/routes";
@@ -25,51 +32,52 @@ export default function SessionScreen({
   navigation,
 }: ScreenProps<"Session">): ReactElement | null {
   const dispatch = useAppDispatch();
+  const store = useStore<RootState>();
   const setup = useAppSelector((state) => state.breathing.setup);
   const finish = useAppSelector(({ breathing: { pacing } }) =>
     pacing?.status === "finished" ? pacing : null,
   );
-  const nothingToLose = useAppSelector(
-    ({ breathing: { pacing, saving } }) =>
-      !pacing ||
-      saving.status === "saved" ||
-      (pacing.status !== "running" && pacing.furthestMs === 0),
+  const breathing = useAppSelector(selectIsBreathing);
+  const nothingToSave = useAppSelector(selectNothingToSave);
+  const saved = useAppSelector(
+    (state) => state.breathing.saving.status === "saved",
   );
   const dimmed = useAppSelector((state) => state.breathing.dimmed);
   const [sheet, setSheet] = useState<SheetName | null>(null);
   const [askingToEnd, setAskingToEnd] = useState(false);
   const [unsaved, setUnsaved] = useState<{ goOn(): void } | null>(null);
+  const cameToNothing = finish !== null && nothingToSave;
 
-  function askToEnd(): void {
+  // A headset or the lock screen can resume the session under the question, and a long pause can end it.
+  if (askingToEnd && (breathing || finish)) setAskingToEnd(false);
+
+  function askToEnd(leave: () => void): void {
     dispatch(pauseBreathing("member"));
+    if (selectNothingToSave(store.getState())) return leave();
     dispatch(dimChanged(false));
     setAskingToEnd(true);
   }
 
   async function afterSaving(goOn: () => void): Promise<void> {
-    if (nothingToLose || (await dispatch(saveBreathing()))) goOn();
+    if (saved || (await dispatch(saveBreathing()))) goOn();
     else setUnsaved({ goOn });
   }
 
-  function again(): void {
-    setAskingToEnd(false);
-    dispatch(keepGoing());
-  }
-
   // End, Done and the faces all come through here, as Back does.
-  usePreventRemove(!nothingToLose, ({ data }) =>
-    finish
-      ? void afterSaving(() => navigation.dispatch(data.action))
-      : askToEnd(),
-  );
+  usePreventRemove(setup !== null && !saved && !cameToNothing, ({ data }) => {
+    const leave = (): void => navigation.dispatch(data.action);
+    if (finish) void afterSaving(leave);
+    else askToEnd(leave);
+  });
+  useUnloadGuard(!saved && !nothingToSave);
   // However the screen goes, even by an error, the session is saved and the device restored.
   useEffect(() => () => dispatch(leaveBreathing()), [dispatch]);
-  // The browser's Forward button can lead here after a session has closed.
+  // A session paused in its first seconds, and then abandoned, has nothing to close with.
   useEffect(() => {
-    if (!setup && navigation.isFocused()) navigation.goBack();
-  }, [setup, navigation]);
+    if (cameToNothing) navigation.goBack();
+  }, [cameToNothing, navigation]);
 
-  if (!setup) return null;
+  if (!setup || cameToNothing) return null;
   return (
     <>
       {!finish && (
@@ -85,15 +93,13 @@ export default function SessionScreen({
           pacing={finish}
           onNotFelt={() => setSheet("cantFeelIt")}
           onCheckIn={(mood) => navigation.replace("MoodCheckIn", { mood })}
-          onKeepGoing={() => void afterSaving(again)}
+          onBreatheMore={() => void afterSaving(() => dispatch(breatheMore()))}
           onDone={navigation.goBack}
         />
       )}
       <DimCover />
       {sheet && <SessionSheet name={sheet} onClose={() => setSheet(null)} />}
-      {askingToEnd && !finish && (
-        <EndDialog onClose={() => setAskingToEnd(false)} />
-      )}
+      {askingToEnd && <EndDialog onClose={() => setAskingToEnd(false)} />}
       {unsaved && (
         <Confirm
           title="Go on without saving?"

@@ -14,8 +14,14 @@ import {
 import { secondsOf, spellOut, techniqueOf } from "@/src/lib/breathing/teaching";
 import type { Ritual } from "@/src/lib/schemas/catalogue";
 import { countOf } from "@/src/lib/words";
-import { selectBreathLength } from "@/src/store/breathing/selectors";
-import { breathLengthChosen } from "@/src/store/slices/breathingSettingsSlice";
+import {
+  selectBreathLength,
+  selectEaseIn,
+} from "@/src/store/breathing/selectors";
+import {
+  breathLengthChosen,
+  easeInChosen,
+} from "@/src/store/slices/breathingSettingsSlice";
 import { layout } from "@/src/ui/styles/layout";
 
 import Button from "../common/Button";
@@ -61,8 +67,10 @@ export default function AdjustSheet({
   onClose,
 }: Props): ReactElement {
   const { colors } = useTheme();
-  const [{ easeIn }, change] = useBreathingSettings();
+  const dispatch = useAppDispatch();
+  const [, change] = useBreathingSettings();
   const { ritual, breath } = useRitual("ritualId");
+  const easeIn = useAppSelector((state) => selectEaseIn(state, ritual.id));
   const isForReset = useRitual("resetRitualId").ritual.id === ritual.id;
   // While My pace's fields have a problem, the stored pace isn't the one shown.
   const [valid, setValid] = useState(true);
@@ -79,7 +87,7 @@ export default function AdjustSheet({
         <Text variant="titleMedium" style={layout.centredText}>
           {valid ? spellOut(breath) : "Check your pace"}
         </Text>
-        <MutedText style={layout.centredText}>{techniqueOf(ritual)}</MutedText>
+        <MutedText style={layout.centredText}>{techniqueOf(breath)}</MutedText>
       </View>
       {ritual.id === MY_PACE.id ? (
         <MyPaceEditor onValid={setValid} />
@@ -91,7 +99,7 @@ export default function AdjustSheet({
         title="Ease in"
         state="Begin with shorter breaths"
         value={easeIn}
-        onChange={(on) => change({ easeIn: on })}
+        onChange={(on) => dispatch(easeInChosen({ ritualId: ritual.id, on }))}
       />
       <View style={layout.row}>
         <Button disabled={!valid} onPress={onFeelPattern} style={styles.half}>

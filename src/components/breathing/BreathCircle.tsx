@@ -1,17 +1,14 @@
 import type { ReactElement, ReactNode } from "react";
-import { StyleSheet, View, type ViewStyle } from "react-native";
-import { useTheme } from "react-native-paper";
+import { StyleSheet, View } from "react-native";
 
-import { CIRCLE_OPACITY } from "@/src/constants/breathing";
-import { useReducedMotion } from "./useReducedMotion";
-import { FULLNESS } from "@/src/lib/breathing/motion";
 import type { LivePhase } from "@/src/lib/breathing/pacing";
 import { isHold } from "@/src/lib/breathing/pattern";
 import { layout } from "@/src/ui/styles/layout";
+import { useAppTheme } from "@/src/ui/styles/themes";
 
-import HoldProgress from "./HoldProgress";
+import BreathingDisc, { disc } from "./BreathingDisc";
+import HoldCountdown from "./HoldCountdown";
 import PhaseLabel from "./PhaseLabel";
-import PhaseMotion from "./PhaseMotion";
 
 interface Props {
   phase: LivePhase | null;
@@ -22,16 +19,8 @@ interface Props {
   unseen?: boolean;
 }
 
-/** At empty lungs. Both are 1 at full lungs. */
-const EMPTY = { scale: 0.56, opacity: 0.15 };
 /** The still centre behind the label, as a share of the whole. */
 const CENTRE = 0.5;
-
-const round = (size: number): ViewStyle => ({
-  width: size,
-  height: size,
-  borderRadius: size / 2,
-});
 
 function Layer({ children }: { children: ReactNode }): ReactElement {
   return (
@@ -46,51 +35,41 @@ export default function BreathCircle({
   size,
   unseen,
 }: Props): ReactElement {
-  const { colors } = useTheme();
-  const property = useReducedMotion() ? "opacity" : "scale";
-  const [from, to] = FULLNESS[phase?.kind ?? "holdEmpty"];
-  const filled = { backgroundColor: colors.primary };
+  const { colors } = useAppTheme();
+  const fontSize = Math.round(Math.max(16, size / 10));
 
   return (
-    <View style={[{ minHeight: size }, styles.wide, unseen && styles.unseen]}>
+    <View style={[{ height: size }, styles.wide, unseen && styles.unseen]}>
       {!unseen && (
         <>
           <Layer>
             <View
-              style={[
-                round(size),
-                styles.outline,
-                { borderColor: colors.primary },
-              ]}
+              testID="outline"
+              style={[disc(size, colors.shapeEdge), styles.outline]}
             />
           </Layer>
           <Layer>
-            <PhaseMotion
-              key={property}
+            <BreathingDisc
               testID="breath"
               phase={phase}
-              property={property}
-              from={from || EMPTY[property]}
-              to={to || EMPTY[property]}
-            >
-              <View style={[round(size), filled, styles.breath]} />
-            </PhaseMotion>
+              style={disc(size, colors.shapeEdge, colors.halo)}
+            />
           </Layer>
           <Layer>
-            <View style={[round(size * CENTRE), filled]}>
+            <View style={disc(size * CENTRE, colors.shape, colors.shape)}>
               {phase && isHold(phase.kind) && (
-                <HoldProgress phase={phase} width={size * CENTRE * 0.45} />
+                <HoldCountdown
+                  key={phase.startMs}
+                  endsAt={phase.startedAt + phase.durationMs}
+                  fontSize={Math.max(13, 0.7 * fontSize)}
+                />
               )}
             </View>
           </Layer>
         </>
       )}
       <Layer>
-        <PhaseLabel
-          phase={phase}
-          label={label}
-          fontSize={Math.max(20, size / 10)}
-        />
+        <PhaseLabel phase={phase} label={label} fontSize={fontSize} />
       </Layer>
     </View>
   );
@@ -99,6 +78,5 @@ export default function BreathCircle({
 const styles = StyleSheet.create({
   wide: { alignSelf: "stretch" },
   unseen: { opacity: 0 },
-  outline: { borderWidth: 2 },
-  breath: { opacity: CIRCLE_OPACITY },
+  outline: { borderWidth: 1 },
 });

@@ -2,8 +2,6 @@ import { mdiVibrate } from "@mdi/js";
 import { useState, type ReactElement } from "react";
 
 import { HAPTIC_SETTINGS } from "@/src/constants/breathing";
-import { useBreathingSettings } from "./useBreathingSettings";
-import { useSample } from "./useSample";
 import { useAppDispatch, useAppSelector } from "@/src/hooks/useStore";
 import { selectIsBreathing } from "@/src/store/breathing/selectors";
 import { pauseBreathing, resumeBreathing } from "@/src/store/breathing/session";
@@ -11,8 +9,12 @@ import { pauseBreathing, resumeBreathing } from "@/src/store/breathing/session";
 import Button from "../common/Button";
 import Dialog from "../common/Dialog";
 import MutedText from "../common/MutedText";
+import FeltQuestion from "./FeltQuestion";
 import TonesSetting from "./TonesSetting";
+import { useBreathingSettings } from "./useBreathingSettings";
+import { useSample } from "./useSample";
 
+/** Offers the strongest pulses, then tones, then the system's settings. */
 export default function CantFeelIt({
   onClose,
 }: {
@@ -22,10 +24,11 @@ export default function CantFeelIt({
   const [{ pulses, hapticStrength }, change] = useBreathingSettings();
   const breathing = useAppSelector(selectIsBreathing);
   const [pausedForSample, setPausedForSample] = useState(false);
+  const [asking, setAsking] = useState(false);
   const sample = useSample();
 
   function tryStrong(): void {
-    // The session may be in a long hold, with nothing to feel.
+    // A session may be in a long hold, with nothing to feel, so it makes way for a sample.
     if (breathing) setPausedForSample(true);
     dispatch(pauseBreathing("member"));
     change({
@@ -33,6 +36,7 @@ export default function CantFeelIt({
       pulses: pulses === "off" ? "full" : pulses,
     });
     sample.play();
+    setAsking(true);
   }
 
   function close(): void {
@@ -45,12 +49,21 @@ export default function CantFeelIt({
       <Button mode="contained" icon={mdiVibrate} onPress={tryStrong}>
         Try Strong
       </Button>
-      <MutedText aria-live="polite">
-        {hapticStrength === "strong"
-          ? "Strong is on. Still nothing? Tones can guide you instead."
-          : "That plays a sample. If you still feel nothing, tones can guide you."}
-      </MutedText>
-      <TonesSetting onVolume={sample.playIfIdle} />
+      {asking ? (
+        <FeltQuestion
+          onAnswer={(felt) => (felt ? close() : setAsking(false))}
+        />
+      ) : (
+        <MutedText aria-live="polite">
+          {hapticStrength === "strong"
+            ? "Strong is on. Still nothing? Tones can guide you instead."
+            : "That plays a sample. If you still feel nothing, tones can guide you."}
+        </MutedText>
+      )}
+      <TonesSetting
+        sample={sample}
+        onTurnedOn={() => change({ feelsNoPulses: true })}
+      />
       {HAPTIC_SETTINGS.map((advice) => (
         <MutedText key={advice} variant="bodySmall">
           {advice}

@@ -25,7 +25,7 @@ export default function EndDialog({
       actions={
         <>
           <Button mode="text" onPress={() => answer(resumeBreathing())}>
-            Keep going
+            Resume
           </Button>
           <Button mode="text" onPress={() => answer(endBreathing())}>
             End and save

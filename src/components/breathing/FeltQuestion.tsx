@@ -1,55 +1,43 @@
-import { useEffect, useState, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
+import { Text } from "react-native-paper";
 
-import { useLeadingCue } from "./useLeadingCue";
-import { useAppDispatch, useAppSelector } from "@/src/hooks/useStore";
-import { deviceSettingsChanged } from "@/src/store/slices/deviceSettingsSlice";
 import { layout } from "@/src/ui/styles/layout";
 
 import Button from "../common/Button";
-import Callout from "../common/Callout";
+import { useBreathingSettings } from "./useBreathingSettings";
 
-/** An app can't tell whether its pulses were felt, so it asks, once on each device. */
+/** An app can't tell whether its pulses were felt, so it asks. The answer decides which cue is taught. */
 export default function FeltQuestion({
-  onNo,
+  onAnswer,
 }: {
-  onNo(): void;
-}): ReactElement | null {
-  const dispatch = useAppDispatch();
-  const cue = useLeadingCue();
-  const asked = useAppSelector(
-    (state) => state.deviceSettings.askedAboutPulses,
-  );
-  const [open, setOpen] = useState(
-    !asked && (cue === "full" || cue === "sparse"),
-  );
-
-  useEffect(() => {
-    if (open) dispatch(deviceSettingsChanged({ askedAboutPulses: true }));
-  }, [open, dispatch]);
+  onAnswer(felt: boolean): void;
+}): ReactElement {
+  const [, change] = useBreathingSettings();
 
   function answer(felt: boolean): void {
-    setOpen(false);
-    if (!felt) onNo();
+    change({ feelsNoPulses: !felt });
+    onAnswer(felt);
   }
 
-  if (!open) return null;
   return (
-    <View style={layout.column}>
-      <Callout message="Did you feel the pulses?">
-        <View style={styles.answers}>
-          <Button mode="text" onPress={() => answer(true)}>
-            Yes
-          </Button>
-          <Button mode="text" onPress={() => answer(false)}>
-            No
-          </Button>
-        </View>
-      </Callout>
+    <View style={styles.question}>
+      <Text variant="titleMedium" style={layout.centredText}>
+        Did you feel the pulses?
+      </Text>
+      <View style={[layout.row, layout.centred]}>
+        <Button mode="text" onPress={() => answer(true)} style={styles.answer}>
+          Yes
+        </Button>
+        <Button mode="text" onPress={() => answer(false)} style={styles.answer}>
+          No
+        </Button>
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  answers: { flexDirection: "row", marginStart: -8 },
+  question: { gap: 8 },
+  answer: { minWidth: 96 },
 });

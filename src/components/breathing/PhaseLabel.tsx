@@ -1,12 +1,14 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { Text, useTheme } from "react-native-paper";
+import { Text } from "react-native-paper";
 
 import { PHASE_LABELS } from "@/src/constants/breathing";
 import { useAppSelector } from "@/src/hooks/useStore";
 import type { LivePhase } from "@/src/lib/breathing/pacing";
 import { spokenLength } from "@/src/lib/breathing/teaching";
 import { LIVE_TEXT } from "@/src/ui/announce";
+import { textSize } from "@/src/ui/styles/textSize";
+import { useAppTheme } from "@/src/ui/styles/themes";
 
 interface Props {
   phase: LivePhase | null;
@@ -21,7 +23,7 @@ export default function PhaseLabel({
   label,
   fontSize,
 }: Props): ReactElement {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const announced = useAppSelector(
     (state) => state.breathingSettings.announcePhases,
   );
@@ -30,7 +32,7 @@ export default function PhaseLabel({
       <Text
         variant="displaySmall"
         maxFontSizeMultiplier={1.2}
-        style={{ color: colors.onPrimary, fontSize }}
+        style={{ color: colors.onShape, fontSize: textSize(fontSize, 1.2) }}
       >
         {phase ? PHASE_LABELS[phase.kind] : label}
       </Text>

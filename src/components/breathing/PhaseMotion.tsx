@@ -12,15 +12,16 @@ export default function PhaseMotion({
   property,
   from,
   to,
-  linear,
   testID,
   children,
 }: MotionProps): ReactElement {
   const [value] = useState(() => new Animated.Value(from));
 
   useEffect(() => {
-    const curve = linear ? (t: number) => t : breathEasing;
-    const move = (duration: number, easing: typeof curve): (() => void) => {
+    const move = (
+      duration: number,
+      easing: typeof breathEasing,
+    ): (() => void) => {
       const animation = Animated.timing(value, {
         toValue: to,
         duration,
@@ -31,25 +32,24 @@ export default function PhaseMotion({
       animation.start();
       return () => animation.stop();
     };
-    if (!phase) return move(SETTLE_MS, curve);
+    if (!phase) return move(SETTLE_MS, breathEasing);
 
     const done = Math.min(
       1,
       Math.max(0, (monotonicClock.now() - phase.startedAt) / phase.durationMs),
     );
-    const eased = curve(done);
+    const eased = breathEasing(done);
     value.setValue(from + (to - from) * eased);
     if (from === to || eased === 1) return undefined;
     return move(
       phase.durationMs * (1 - done),
-      (t) => (curve(done + t * (1 - done)) - eased) / (1 - eased),
+      (t) => (breathEasing(done + t * (1 - done)) - eased) / (1 - eased),
     );
-  }, [phase, value, from, to, linear]);
+  }, [phase, value, from, to]);
 
   const style = {
     opacity: { opacity: value },
     scale: { transform: [{ scale: value }] },
-    scaleX: { transform: [{ scaleX: value }], transformOrigin: "left" },
   }[property];
   return (
     <Animated.View testID={testID} style={style}>

@@ -13,7 +13,7 @@ function look(
 ): { transform: string; opacity: number } {
   return property === "opacity"
     ? { transform: "scale(1)", opacity: value }
-    : { transform: `${property}(${value})`, opacity: 1 };
+    : { transform: `scale(${value})`, opacity: 1 };
 }
 
 /** `Animated` has no native driver in a browser, and would render on every frame. The compositor runs this instead. */
@@ -22,7 +22,6 @@ export default function PhaseMotion({
   property,
   from,
   to,
-  linear,
   testID,
   children,
 }: MotionProps): ReactElement {
@@ -38,12 +37,12 @@ export default function PhaseMotion({
     animation.current?.cancel();
     animation.current = element.current.animate(frames, {
       duration: phase?.durationMs ?? SETTLE_MS,
-      easing: linear ? "linear" : BREATH_EASING,
+      easing: BREATH_EASING,
       fill: "both",
     });
     // The document's timeline counts from the same origin as the pacer's clock.
     animation.current.startTime = phase?.startedAt ?? monotonicClock.now();
-  }, [phase, property, from, to, linear]);
+  }, [phase, property, from, to]);
 
   // An animation outlives its element, and then wakes the main thread on every frame.
   useLayoutEffect(() => () => animation.current?.cancel(), []);
@@ -54,7 +53,6 @@ export default function PhaseMotion({
       data-testid={testID}
       style={{
         display: "flex",
-        transformOrigin: property === "scaleX" ? "left" : "center",
         willChange: "transform, opacity",
         ...look(property, from),
       }}

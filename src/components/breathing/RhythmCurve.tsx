@@ -1,7 +1,6 @@
 import type { ReactElement } from "react";
 import Svg, { Path } from "react-native-svg";
 
-import { FULLNESS } from "@/src/lib/breathing/motion";
 import { cycleMsOf, type Breath } from "@/src/lib/breathing/pattern";
 
 const MARGIN = 2;
@@ -22,9 +21,9 @@ export default function RhythmCurve({
 }: Props): ReactElement {
   const y = (fullness: number): number =>
     height - MARGIN - fullness * (height - 2 * MARGIN);
-  const curves = breath.map(({ kind, durationMs }) => {
+  const curves = breath.map(({ from, to, durationMs }) => {
     const run = ((width - 2 * MARGIN) * durationMs) / cycleMsOf(breath);
-    const rise = y(FULLNESS[kind][1]) - y(FULLNESS[kind][0]);
+    const rise = y(to) - y(from);
     return `c${0.4 * run} 0 ${0.6 * run} ${rise} ${run} ${rise}`;
   });
   return (

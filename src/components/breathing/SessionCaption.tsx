@@ -3,20 +3,23 @@ import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
 import { shallowEqual } from "react-redux";
 
-import { useLeadingCue } from "./useLeadingCue";
 import { useAppSelector } from "@/src/hooks/useStore";
 import type { Pacing, PauseCause } from "@/src/lib/breathing/pacing";
+import { breathOfPlan } from "@/src/lib/breathing/plan";
 import {
+  CAUTION,
   CUE_MEANINGS,
   instructionFor,
   LESSON_BREATHS,
   techniqueOf,
+  type LeadingCue,
 } from "@/src/lib/breathing/teaching";
 import { clockTime } from "@/src/lib/words";
 import type { SessionSetup } from "@/src/store/slices/breathingSlice";
 import { layout } from "@/src/ui/styles/layout";
 
 import MutedText from "../common/MutedText";
+import { useLeadingCue } from "./useLeadingCue";
 
 const WHY_PAUSED: Record<PauseCause, string> = {
   member: "Take your time.",
@@ -28,24 +31,24 @@ const WHY_PAUSED: Record<PauseCause, string> = {
 
 /** An instruction, and a quieter line under it. */
 function captionOf(
-  { ritual, teaches }: SessionSetup,
+  { plan, teaches }: SessionSetup,
   pacing: Pacing | null,
-  cue: ReturnType<typeof useLeadingCue>,
+  cue: LeadingCue | null,
 ): [string | null, string | null] {
+  const breath = breathOfPlan(plan);
   if (pacing?.status === "paused")
     return [
       null,
       `Stopped at ${clockTime(pacing.positionMs / 1000)}. ${WHY_PAUSED[pacing.cause]}`,
     ];
   if (pacing?.status !== "running")
-    return ["Settle in, and breathe out.", techniqueOf(ritual)];
-  const { phase } = pacing;
-  if (teaches && phase.breath < LESSON_BREATHS)
-    return [
-      instructionFor(phase, ritual),
-      cue && CUE_MEANINGS[cue][phase.kind],
-    ];
-  return [null, cue ? "You can close your eyes." : "Breathe with the circle."];
+    return ["Settle in, and breathe out.", techniqueOf(breath)];
+  const { kind, breath: breathsBefore } = pacing.phase;
+  const follow = cue ? "You can close your eyes." : "Breathe with the circle.";
+  if (!teaches) return [null, follow];
+  return breathsBefore < LESSON_BREATHS
+    ? [instructionFor(kind, breath), cue ? CUE_MEANINGS[cue][kind] : CAUTION]
+    : [follow, CAUTION];
 }
 
 export default function SessionCaption({
@@ -70,7 +73,7 @@ export default function SessionCaption({
   );
 }
 
-// It keeps its room, so that the circle stays where it is.
+// The caption keeps its height as its words change, so that the circle stays where it is.
 const styles = StyleSheet.create({
-  caption: { minHeight: 68, gap: 2, justifyContent: "center" },
+  caption: { minHeight: 72, gap: 2, justifyContent: "center" },
 });

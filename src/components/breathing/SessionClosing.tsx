@@ -1,18 +1,16 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { Text, useTheme } from "react-native-paper";
+import { Text } from "react-native-paper";
 
-import { useEmblemSize } from "@/src/hooks/useEmblemSize";
 import { useNow } from "@/src/hooks/useNow";
 import { useAppDispatch, useAppSelector } from "@/src/hooks/useStore";
-import { useTakesFocus } from "./useTakesFocus";
 import type { Pacing } from "@/src/lib/breathing/pacing";
 import { breathsBefore } from "@/src/lib/breathing/plan";
 import { localDateOf } from "@/src/lib/calendar";
 import { isCounted } from "@/src/lib/progress/activity";
 import { clockTime, countOf } from "@/src/lib/words";
-import type { SessionSetup } from "@/src/store/slices/breathingSlice";
 import { saveBreathing, sessionOf } from "@/src/store/breathing/session";
+import type { SessionSetup } from "@/src/store/slices/breathingSlice";
 import { layout } from "@/src/ui/styles/layout";
 
 import Button from "../common/Button";
@@ -21,25 +19,18 @@ import Emblem from "../common/Emblem";
 import MutedText from "../common/MutedText";
 import Panel from "../common/Panel";
 import StreakCount from "../progress/StreakCount";
-import MoodPicker from "../journal/MoodPicker";
-import FeltQuestion from "./FeltQuestion";
+import ClosingQuestion from "./ClosingQuestion";
 import NewBadges from "./NewBadges";
 import Stage from "./Stage";
+import { useTakesFocus } from "./useTakesFocus";
 
 interface Props {
   setup: SessionSetup;
   pacing: Pacing;
   onNotFelt(): void;
   onCheckIn(mood: number): void;
-  onKeepGoing(): void;
+  onBreatheMore(): void;
   onDone(): void;
-}
-
-function outcomeOf(session: ReturnType<typeof sessionOf>): string {
-  if (!session) return "There was nothing to save.";
-  return isCounted(session)
-    ? "Saved."
-    : "Saved. A minute or more counts toward your streak.";
 }
 
 export default function SessionClosing({
@@ -47,35 +38,23 @@ export default function SessionClosing({
   pacing,
   onNotFelt,
   onCheckIn,
-  onKeepGoing,
+  onBreatheMore,
   onDone,
 }: Props): ReactElement {
   const dispatch = useAppDispatch();
-  const { colors } = useTheme();
+  const today = localDateOf(useNow());
   const saving = useAppSelector((state) => state.breathing.saving);
   const session = sessionOf(setup, pacing);
   const breaths = breathsBefore(setup.plan, pacing.furthestMs);
 
   const controls = (
     <Panel>
-      {saving.status === "failed" && (
-        <Callout message={saving.message}>
-          <Button mode="text" onPress={() => void dispatch(saveBreathing())}>
-            Retry
-          </Button>
-        </Callout>
-      )}
       {!setup.forSleep && (
-        <>
-          <Text variant="titleMedium" style={layout.centredText}>
-            How do you feel now?
-          </Text>
-          <MoodPicker onChoose={onCheckIn} />
-        </>
+        <ClosingQuestion onNotFelt={onNotFelt} onCheckIn={onCheckIn} />
       )}
       <View style={layout.row}>
-        <Button onPress={onKeepGoing} style={styles.half}>
-          Keep going
+        <Button onPress={onBreatheMore} style={styles.half}>
+          Breathe more
         </Button>
         <Button mode="contained" onPress={onDone} style={styles.half}>
           Done
@@ -84,8 +63,11 @@ export default function SessionClosing({
     </Panel>
   );
   return (
-    <Stage controls={controls}>
-      <Emblem size={useEmblemSize(500) - 180} color={colors.primary} />
+    <Stage
+      figure={(size) => <Emblem size={size / 2} />}
+      reservedHeight={400}
+      controls={controls}
+    >
       <View
         ref={useTakesFocus()}
         accessible
@@ -101,17 +83,23 @@ export default function SessionClosing({
         >{`${countOf(breaths, "breath")}, ${clockTime(session?.durationS ?? 0)}`}</MutedText>
       </View>
       <MutedText aria-live="polite" style={layout.centredText}>
-        {saving.status === "saved" ? outcomeOf(session) : " "}
+        {saving.status === "saved" ? "Saved." : " "}
       </MutedText>
-      <StreakCount today={localDateOf(useNow())} />
+      {saving.status === "failed" && (
+        <Callout message={saving.message}>
+          <Button mode="text" onPress={() => void dispatch(saveBreathing())}>
+            Retry
+          </Button>
+        </Callout>
+      )}
+      {session && isCounted(session) && <StreakCount today={today} />}
       <NewBadges before={setup.badgesBefore} />
-      {session && <FeltQuestion onNo={onNotFelt} />}
     </Stage>
   );
 }
 
 const styles = StyleSheet.create({
-  // It takes the focus only to be read out.
-  summary: { outlineStyle: "solid", outlineWidth: 0 },
-  half: { flexGrow: 1, minWidth: "40%" },
+  // It takes the focus only to be read out, so it shows no focus ring.
+  summary: { marginTop: 8, outlineStyle: "solid", outlineWidth: 0 },
+  half: { flexGrow: 1, minWidth: "45%" },
 });

@@ -1,52 +1,58 @@
+import { mdiBrightness4, mdiClose, mdiHeadphones, mdiWaveform } from "@mdi/js";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { useAppDispatch, useAppSelector } from "@/src/hooks/useStore";
-import { useTakesFocus } from "./useTakesFocus";
 import { selectIsBreathing } from "@/src/store/breathing/selectors";
 import { dimChanged } from "@/src/store/slices/breathingSlice";
-import { layout } from "@/src/ui/styles/layout";
 
-import Button from "../common/Button";
 import Panel from "../common/Panel";
 import PauseButton from "./PauseButton";
+import type { SheetName } from "./SessionSheet";
+import Tool from "./Tool";
+import { useTakesFocus } from "./useTakesFocus";
 
 interface Props {
-  onGuidance(): void;
+  onOpen(sheet: SheetName): void;
   onEnd(): void;
 }
 
 export default function SessionControls({
-  onGuidance,
+  onOpen,
   onEnd,
 }: Props): ReactElement {
   const dispatch = useAppDispatch();
   const breathing = useAppSelector(selectIsBreathing);
   return (
     <Panel style={styles.panel}>
-      <PauseButton ref={useTakesFocus()} />
-      <View style={[layout.row, styles.others]}>
-        <Button
-          mode="text"
+      <View style={styles.pause}>
+        <PauseButton ref={useTakesFocus()} />
+      </View>
+      <View style={styles.tools}>
+        <Tool
+          icon={mdiBrightness4}
+          label="Screen dim"
           disabled={!breathing}
           onPress={() => dispatch(dimChanged(true))}
-          style={styles.other}
-        >
-          Screen dim
-        </Button>
-        <Button mode="text" onPress={onGuidance} style={styles.other}>
-          Guidance
-        </Button>
-        <Button mode="text" onPress={onEnd} style={styles.other}>
-          End
-        </Button>
+        />
+        <Tool
+          icon={mdiHeadphones}
+          label="Sound"
+          onPress={() => onOpen("sound")}
+        />
+        <Tool
+          icon={mdiWaveform}
+          label="Guidance"
+          onPress={() => onOpen("guidance")}
+        />
+        <Tool icon={mdiClose} label="End" onPress={onEnd} />
       </View>
     </Panel>
   );
 }
 
 const styles = StyleSheet.create({
-  panel: { padding: 12, paddingBottom: 4, gap: 4 },
-  others: { gap: 0 },
-  other: { flexGrow: 1 },
+  panel: { padding: 4, gap: 0 },
+  pause: { padding: 8, paddingBottom: 6 },
+  tools: { flexDirection: "row", flexWrap: "wrap" },
 });

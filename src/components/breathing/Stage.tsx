@@ -1,41 +1,91 @@
 import type { ReactElement, ReactNode } from "react";
-import { ScrollView, StyleSheet, View } from "react-native";
+import {
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { layout } from "@/src/ui/styles/layout";
 
+import { useSideBySide } from "./useSideBySide";
+
 interface Props {
-  top?: ReactNode;
+  heading?: ReactNode;
+  /** Draws the one calm thing, at the size that there is room for. */
+  figure(size: number): ReactNode;
+  /** About how much height everything else needs. */
+  reservedHeight: number;
   children: ReactNode;
+  /** A last row, just above the controls. */
+  foot?: ReactNode;
   controls: ReactNode;
 }
 
-/** One calm thing in the centre and the controls under the thumb. With large text the centre scrolls, and the controls stay. */
+const [SMALLEST, LARGEST] = [120, 340];
+const MARGIN = 24;
+
+/**
+ * One calm thing, its words, and the controls under the thumb. With large text the rest scrolls and
+ * the controls stay. On a phone held sideways, the figure has the left half.
+ */
 export default function Stage({
-  top,
+  heading,
+  figure,
+  reservedHeight,
   children,
+  foot,
   controls,
 }: Props): ReactElement {
-  const insets = useSafeAreaInsets();
+  const { top, bottom, left, right } = useSafeAreaInsets();
+  const { width, height } = useWindowDimensions();
+  const beside = useSideBySide();
+  const room = Math.min(
+    (beside ? width / 2 : width) - 2 * MARGIN,
+    height - top - bottom - (beside ? 2 * MARGIN : reservedHeight),
+  );
+  const size = Math.round(Math.max(SMALLEST, Math.min(LARGEST, room)));
+
   return (
     <View
       style={[
         layout.fill,
-        layout.column,
-        { paddingTop: insets.top, paddingBottom: insets.bottom },
+        beside ? styles.beside : layout.column,
+        {
+          paddingTop: top,
+          paddingBottom: bottom,
+          paddingLeft: left,
+          paddingRight: right,
+        },
       ]}
     >
-      <ScrollView contentContainerStyle={styles.page}>
-        {top}
-        <View style={[layout.centred, styles.centre]}>{children}</View>
-      </ScrollView>
-      <View style={styles.controls}>{controls}</View>
+      {beside && (
+        <View style={[layout.fill, layout.centred]}>{figure(size)}</View>
+      )}
+      <View style={layout.fill}>
+        <ScrollView contentContainerStyle={styles.page}>
+          {heading}
+          <View style={styles.centre}>
+            {!beside && figure(size)}
+            {children}
+          </View>
+          {foot}
+        </ScrollView>
+        <View style={styles.controls}>{controls}</View>
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  page: { flexGrow: 1, paddingHorizontal: 16, paddingTop: 4, gap: 4 },
-  centre: { flexGrow: 1, gap: 12 },
-  controls: { padding: 16, paddingTop: 8 },
+  beside: { flexDirection: "row" },
+  page: { flexGrow: 1, paddingHorizontal: 16 },
+  centre: {
+    flexGrow: 1,
+    gap: 8,
+    alignItems: "center",
+    justifyContent: "center",
+  },
+  controls: { padding: 12, paddingTop: 4 },
 });

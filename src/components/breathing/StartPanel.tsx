@@ -3,9 +3,11 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
 
+import { useAppSelector } from "@/src/hooks/useStore";
 import { planSession, secondsLeft } from "@/src/lib/breathing/plan";
 import { hasTiringHolds } from "@/src/lib/breathing/teaching";
 import { clockTime, countOf } from "@/src/lib/words";
+import { selectEaseIn } from "@/src/store/breathing/selectors";
 import { layout } from "@/src/ui/styles/layout";
 
 import Button from "../common/Button";
@@ -35,7 +37,8 @@ export default function StartPanel({
   const { ritual, breath } = useRitual("ritualId");
   const [settings, change] = useBreathingSettings();
   const { minutes, forSleep } = settings;
-  const plan = planSession(breath, minutes, settings);
+  const easeIn = useAppSelector((state) => selectEaseIn(state, ritual.id));
+  const plan = planSession(breath, minutes, { easeIn, forSleep });
   const notes = [
     forSleep && "For sleep starts dark and fades away.",
     hasTiringHolds(breath, minutes) &&

@@ -7,7 +7,7 @@ import { clockTime } from "@/src/lib/words";
 
 import MutedText from "../common/MutedText";
 
-/** The only part of a session that is drawn every second. */
+/** Apart from the rest of a session, since it is drawn every second. */
 export default function TimeLeft(): ReactElement {
   const seconds = useAppSelector(({ breathing: { setup, pacing } }) =>
     setup ? secondsLeft(setup.plan, pacing?.positionMs) : 0,
@@ -15,7 +15,7 @@ export default function TimeLeft(): ReactElement {
   return (
     <MutedText
       role="timer"
-      variant="bodyMedium"
+      variant="bodyLarge"
       style={styles.time}
     >{`${clockTime(seconds)} left`}</MutedText>
   );
@@ -25,6 +25,6 @@ const styles = StyleSheet.create({
   time: {
     fontVariant: ["tabular-nums"],
     textAlign: "center",
-    alignSelf: "stretch",
+    minWidth: "33%",
   },
 });

@@ -3,48 +3,90 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { Icon, useTheme } from "react-native-paper";
 
-import { useBreathingSettings } from "./useBreathingSettings";
+import { breathOf } from "@/src/lib/breathing/pattern";
+import { planSample } from "@/src/lib/breathing/plan";
 import { layout } from "@/src/ui/styles/layout";
 
+import Choice from "../common/Choice";
 import ToggleRow from "../common/ToggleRow";
 import VolumeSlider from "../sounds/VolumeSlider";
+import { useBreathingSettings } from "./useBreathingSettings";
+import type { Sample } from "./useSample";
+import { TONES_CAVEAT } from "./useTonesOffer";
 
-/** `onVolume` is told of each change of volume, so that it can be heard. */
+const SOUNDS = [
+  { value: "breath", label: "Breath" },
+  { value: "bells", label: "Bells" },
+] as const;
+
+const STATES = {
+  breath: "A slow wave that swells and ebbs.",
+  bells: "A bell at each turn, clear over rain.",
+};
+
+/** Long enough for the wave to swell. */
+const SAMPLE = { inhaleS: 3, hold1S: 0, exhaleS: 4, hold2S: 0 };
+
+interface Props {
+  /** Lets a change of sound or volume be heard. */
+  sample: Sample;
+  onTurnedOn?(): void;
+}
+
 export default function TonesSetting({
-  onVolume,
-}: {
-  onVolume(): void;
-}): ReactElement {
+  sample,
+  onTurnedOn,
+}: Props): ReactElement {
   const { colors } = useTheme();
-  const [{ tones, toneVolume }, change] = useBreathingSettings();
+  const [{ tones, toneSound, toneVolume }, change] = useBreathingSettings();
   return (
-    <View>
+    <View style={styles.setting}>
       <ToggleRow
         icon={mdiMusicNoteOutline}
         title="Soft tones"
-        state={tones ? "They rise and sink with your breath" : "Off"}
+        state={
+          (tones ? STATES[toneSound] : "A sound to breathe with.") +
+          TONES_CAVEAT
+        }
         value={tones}
-        onChange={(on) => change({ tones: on })}
+        onChange={(on) => {
+          change({ tones: on });
+          if (on) onTurnedOn?.();
+        }}
       />
       {tones && (
-        <View style={[layout.row, styles.volume]}>
-          <Icon
-            source={mdiVolumeMedium}
-            size={24}
-            color={colors.onSurfaceVariant}
-          />
-          <VolumeSlider
-            label="Tone volume"
-            value={toneVolume}
-            onChange={(level) => {
-              change({ toneVolume: level });
-              onVolume();
+        <>
+          <Choice
+            label="Tone sound"
+            options={SOUNDS}
+            value={toneSound}
+            onChoose={(sound) => {
+              change({ toneSound: sound });
+              sample.play(planSample(breathOf(SAMPLE)));
             }}
           />
-        </View>
+          <View style={[layout.row, styles.volume]}>
+            <Icon
+              source={mdiVolumeMedium}
+              size={24}
+              color={colors.onSurfaceVariant}
+            />
+            <VolumeSlider
+              label="Tone volume"
+              value={toneVolume}
+              onChange={(level) => {
+                change({ toneVolume: level });
+                sample.playIfIdle();
+              }}
+            />
+          </View>
+        </>
       )}
     </View>
   );
 }
 
-const styles = StyleSheet.create({ volume: { gap: 16 } });
+const styles = StyleSheet.create({
+  setting: { gap: 8 },
+  volume: { gap: 16 },
+});

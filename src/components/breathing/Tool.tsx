@@ -57,7 +57,7 @@ const styles = StyleSheet.create({
   tool: {
     flexGrow: 1,
     // Equal shares, unless large text needs more.
-    minWidth: "25%",
+    minWidth: "23%",
     maxWidth: "100%",
     borderRadius: 12,
     borderWidth: 2,

@@ -2,13 +2,15 @@ import { mdiCellphoneLock } from "@mdi/js";
 import type { ReactElement } from "react";
 
 import { useBreathingSettings } from "./useBreathingSettings";
+import { hasMotor } from "@/src/services/breathing/hapticSupport";
 import { vibrator } from "@/src/services/breathing/vibrator";
 
 import ToggleRow from "../common/ToggleRow";
 
-const TONE_FILES = vibrator
-  ? "Tones and pulses go on"
-  : "Tones go on, without pulses";
+function whatGoesOn(): string {
+  if (!hasMotor()) return "Tones go on";
+  return vibrator ? "Tones and pulses go on" : "Tones go on, without pulses";
+}
 
 export default function WhenLockedSetting(): ReactElement {
   const [{ whenLocked }, change] = useBreathingSettings();
@@ -16,7 +18,7 @@ export default function WhenLockedSetting(): ReactElement {
     <ToggleRow
       icon={mdiCellphoneLock}
       title="Keep going when locked"
-      state={`${whenLocked ? TONE_FILES : "Turns tones on"}. Other apps' music will stop.`}
+      state={`${whenLocked ? whatGoesOn() : "Turns tones on"}. Other apps' music will stop.`}
       value={whenLocked}
       onChange={(on) => change({ whenLocked: on })}
     />

@@ -5,11 +5,9 @@ import type { LivePhase } from "@/src/lib/breathing/pacing";
 export interface MotionProps {
   /** With no phase, it settles at `to`. */
   phase: LivePhase | null;
-  property: "scale" | "scaleX" | "opacity";
+  property: "scale" | "opacity";
   from: number;
   to: number;
-  /** Moves at one speed, and not as a breath does. */
-  linear?: boolean;
   testID?: string;
   children: ReactNode;
 }

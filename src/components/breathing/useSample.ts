@@ -13,19 +13,21 @@ import { useAppSelector } from "@/src/hooks/useStore";
 
 const SHORT = { inhaleS: 1.5, hold1S: 0, exhaleS: 1.5, hold2S: 0 };
 
+export interface Sample {
+  pacing: Pacing | null;
+  play(plan?: Plan): void;
+  playIfIdle(): void;
+}
+
 /**
  * Plays one breath that isn't a session, by default a short one. It stops when its screen or the app
  * is left. A session under way is its own sample.
  */
-export function useSample(): {
-  pacing: Pacing | null;
-  play(plan?: Plan): void;
-  playIfIdle(): void;
-} {
+export function useSample(): Sample {
   const store = useStore<RootState>();
   const settings = useAppSelector((state) => state.breathingSettings);
   const sample = useRef<LiveSession>(null);
-  const [pacing, setPace] = useState<Pacing | null>(null);
+  const [pacing, setPacing] = useState<Pacing | null>(null);
 
   useEffect(() => () => sample.current?.dispose(), []);
   useEffect(
@@ -38,7 +40,7 @@ export function useSample(): {
     const cues = { ...store.getState().breathingSettings, whenLocked: false };
     sample.current?.dispose();
     sample.current = new LiveSession(plan, cues, {
-      pacingChanged: setPace,
+      pacingChanged: setPacing,
       tonesFailed: (failed) =>
         failed && store.dispatch(notify("The tones couldn't be played.")),
     });

@@ -1,24 +1,33 @@
 import { countOf } from "../words";
-import { isHold, type Breath, type Pattern, type PhaseKind } from "./pattern";
+import { cycleMsOf, isHold, type Breath, type PhaseKind } from "./pattern";
 import type { Phase } from "./plan";
 
 /** In a member's first sessions, this many breaths are captioned. */
 export const LESSON_BREATHS = 2;
 
-/** An exhale much longer than its inhale is easier to draw out through the mouth. */
-const exhalesByMouth = ({ inhaleS, exhaleS }: Pattern): boolean =>
-  exhaleS >= 1.75 * inhaleS;
+export const CAUTION =
+  "Stop if you feel dizzy, and don't practise while driving.";
+
+const msOf = (breath: Breath, wanted: PhaseKind): number =>
+  cycleMsOf(breath.filter(({ kind }) => kind === wanted));
+
+/** A sigh, or an exhale much longer than its inhale, is easier to draw out through the mouth. */
+const exhalesByMouth = (breath: Breath): boolean =>
+  msOf(breath, "topUp") > 0 ||
+  msOf(breath, "exhale") >= 1.75 * msOf(breath, "inhale");
 
 /** One line on how to breathe it. It follows the pattern, so that My pace and an editor's rituals have one too. */
-export function techniqueOf(pattern: Pattern): string {
-  const { hold1S, hold2S } = pattern;
-  if (exhalesByMouth(pattern))
-    return hold1S > 0
+export function techniqueOf(breath: Breath): string {
+  const has = (kind: PhaseKind): boolean => msOf(breath, kind) > 0;
+  if (has("topUp"))
+    return "In through your nose, a second sip to full, then slowly out through your mouth.";
+  if (exhalesByMouth(breath))
+    return has("holdFull")
       ? "In through your nose, hold gently, out through your mouth."
       : "In through your nose, slowly out through pursed lips.";
-  if (hold1S > 0)
+  if (has("holdFull"))
     return "Through your nose, with loose shoulders while you hold.";
-  return hold2S > 0
+  return has("holdEmpty")
     ? "Through your nose, then rest until the next breath."
     : "Smoothly through your nose, low into your belly.";
 }
@@ -34,7 +43,7 @@ export function hasTiringHolds(breath: Breath, minutes: number): boolean {
 /** To a tenth. */
 export const secondsOf = (ms: number): number => Math.round(ms / 100) / 10;
 
-const SHORT_NAMES: Record<PhaseKind | "topUp", string> = {
+const SHORT_NAMES: Record<PhaseKind, string> = {
   inhale: "in",
   topUp: "top up",
   holdFull: "hold",
@@ -51,52 +60,59 @@ export function spellOut(breath: Breath): string {
     .join(" · ");
 }
 
-/** "In through your nose, 4". */
-export function instructionFor(phase: Phase, pattern: Pattern): string {
-  const what = {
+export function instructionFor(kind: PhaseKind, breath: Breath): string {
+  return {
     inhale: "In through your nose",
-    topUp: "Another sip, to full",
+    topUp: "A second sip, to full",
     holdFull: "Hold gently",
-    exhale: `Out through your ${exhalesByMouth(pattern) ? "mouth" : "nose"}`,
+    exhale: `Out through your ${exhalesByMouth(breath) ? "mouth" : "nose"}`,
     holdEmpty: "Rest with empty lungs",
-  }[phase.kind];
-  return `${what}, ${secondsOf(phase.durationMs)}`;
+  }[kind];
 }
 
 /** What a screen reader adds to a phase's name: ", 7 seconds". */
-export const spokenLength = (phase: Phase): string =>
-  `, ${countOf(secondsOf(phase.durationMs), "second")}`;
+export const spokenLength = ({ durationMs }: Phase): string =>
+  `, ${countOf(secondsOf(durationMs), "second")}`;
 
-const HOLD_FEELS = {
+const PULSES = {
   holdFull: "One firm tap, then stillness: hold.",
   holdEmpty: "One soft tap, then stillness: rest.",
+  end: "Three heartbeats: the end.",
 };
+
+const BELLS = {
+  inhale: "A high bell: breathe in.",
+  topUp: "A higher bell: sip in more.",
+  holdFull: "A dull bell, then quiet: hold.",
+  exhale: "A low bell: breathe out.",
+  holdEmpty: "A low, dull bell, then quiet: rest.",
+  end: "Three falling bells: the end.",
+};
+
+/** A style of pulses, or a sound of the tones. */
+export type LeadingCue = "full" | "sparse" | "breath" | "bells";
 
 /** What each phase's cue is, and means. */
 export const CUE_MEANINGS: Record<
-  "full" | "sparse" | "tones",
-  Record<PhaseKind | "topUp" | "end", string>
+  LeadingCue,
+  Record<PhaseKind | "end", string>
 > = {
   full: {
-    ...HOLD_FEELS,
+    ...PULSES,
     inhale: "Pulses quicken and firm up: breathe in.",
     topUp: "A quick, firm run: sip in more.",
     exhale: "Pulses slow and soften: breathe out.",
-    end: "Three heartbeats: the end.",
   },
   sparse: {
-    ...HOLD_FEELS,
+    ...PULSES,
     inhale: "Three quick pulses: breathe in.",
     topUp: "Two quick pulses: sip in more.",
     exhale: "Two slow pulses: breathe out.",
-    end: "Three heartbeats: the end.",
   },
-  tones: {
-    inhale: "The tone rises: breathe in.",
-    topUp: "A higher bell: sip in more.",
-    holdFull: "A high note, then quiet: hold.",
-    exhale: "The tone sinks: breathe out.",
-    holdEmpty: "A low note, then quiet: rest.",
-    end: "Three falling notes: the end.",
+  breath: {
+    ...BELLS,
+    inhale: "The wave swells: breathe in.",
+    exhale: "The wave ebbs: breathe out.",
   },
+  bells: BELLS,
 };
