@@ -30,15 +30,22 @@ async function dim() {
   return member.store;
 }
 
-test("Screen dim is black with nothing moving, and a stray touch does nothing", async () => {
+test("Screen dim is black with nothing moving, and a tap only shows the time left for 3 s", async () => {
   await dim();
   expect(cover()).toHaveStyle({ backgroundColor: "#000000" });
   expect(screen.getByText("Press and hold to show controls")).toBeOnTheScreen();
   expect(screen.queryByTestId("breath")).not.toBeOnTheScreen();
   expect(screen.queryByRole("timer")).not.toBeOnTheScreen();
+  expect(screen.queryByTestId("ring")).not.toBeOnTheScreen();
+  await pass(8000);
   await act(async () =>
     fireEvent.press(cover(), { nativeEvent: { pageX: 1, pageY: 1 } }),
   );
+  await pass(2999);
+  expect(screen.getByText("1:07 left")).toBeOnTheScreen();
+  await pass(1);
+  expect(screen.queryByText(/left$/)).not.toBeOnTheScreen();
+  expect(display.window ?? display.system).toBeLessThan(0.01);
   expect(screen.queryByRole("button", { name: "End" })).not.toBeOnTheScreen();
 });
 
@@ -111,7 +118,7 @@ test.each([
 test("an error restores them too, saves the session, and offers a way on", async () => {
   const logged = jest.spyOn(console, "error").mockImplementation(() => {});
   const store = await dim();
-  await pass(2000);
+  await pass(5000);
   const failing = jest
     .spyOn(require("expo-battery"), "useLowPowerMode")
     .mockImplementation(() => {
@@ -122,7 +129,7 @@ test("an error restores them too, saves the session, and offers a way on", async
   expect(display).toEqual({ system: 0.7, window: null });
   expect(wakeLocks.size).toBe(0);
   expect(store.getState().records.sessions).toMatchObject([
-    { record: { durationS: 3 } },
+    { record: { durationS: 6 } },
   ]);
   failing.mockRestore();
   logged.mockRestore();
@@ -134,8 +141,8 @@ test("For sleep starts dimmed, fades its cues, and ends with no pattern, chime o
   const { store } = await launchSignedIn();
   await tap("Breathe", "tab");
   await tap("1 min", "radio");
-  await tap("Guidance");
   await tap("For sleep", "switch");
+  await tap("Guidance");
   await tap("Soft tones", "switch");
   await tap("Close");
   await tap("Start");
@@ -166,6 +173,7 @@ test("Reset ignores For sleep", async () => {
   await setBreathing(store, { forSleep: true });
   await tap("Reset");
   await pass(80_000);
+  await tap("Yes");
   await see("How do you feel now?");
   expect(feltPhases().at(-1)).toBe("end 76");
 });

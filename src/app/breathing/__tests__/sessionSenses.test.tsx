@@ -124,10 +124,25 @@ test("a screen reader hears each phase once, lit or dimmed", async () => {
   ]);
 });
 
+test("Guidance folds the rarer switches away, and each starts off", async () => {
+  const { store } = await launchSignedIn();
+  await tap("Breathe", "tab");
+  await tap("Guidance");
+  expect(screen.queryByText("Count holds")).not.toBeOnTheScreen();
+  await tap("More options");
+  await tap("Count holds", "switch");
+  await tap("Mark every 5 minutes", "switch");
+  expect(store.getState().breathingSettings).toMatchObject({
+    countHolds: true,
+    markFives: true,
+  });
+});
+
 test("phase announcements can be turned off", async () => {
   await launchSignedIn();
   await tap("Reset");
   await tap("Guidance");
+  await tap("More options");
   await tap("Announce phases", "switch");
   jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
   await pass(24_000);
@@ -144,7 +159,7 @@ test("a screen reader's focus is placed at the start, the dim, its lifting and t
   await act(async () =>
     fireEvent(screen.getByLabelText("Show controls"), "accessibilityTap"),
   );
-  await pass(2000);
+  await pass(6000);
   await endSession();
   expect(focusing.mock.calls.map(([, event]) => event)).toEqual(
     Array(4).fill("focus"),
