@@ -173,7 +173,9 @@ test("Back in the first seconds just goes back, and Easier ends a hold at once",
   await expect(page.getByTestId("hold")).toHaveText("6");
   await button(page, "Easier").tap();
   await expect(label(page, "Exhale")).toBeVisible({ timeout: 2500 });
-  await expect(page.getByRole("heading", { name: "Unwind · 4-8" })).toBeVisible();
+  await expect(
+    page.getByRole("heading", { name: "Unwind · 4-8" }),
+  ).toBeVisible();
 });
 
 test("the app opens and Reset works with no network", async ({

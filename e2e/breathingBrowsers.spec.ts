@@ -54,7 +54,9 @@ for (const [version, standalone, offered] of [
       }, standalone);
       await openSignedIn(page, server, await server.signIn());
       const caveat = page.getByText(/Silent mode, and other music will stop/);
-      const offer = page.getByRole("switch", { name: "Keep going when locked" });
+      const offer = page.getByRole("switch", {
+        name: "Keep going when locked",
+      });
 
       await tab(page, "Breathe").tap();
       await page.getByRole("switch", { name: "For sleep" }).tap();

@@ -93,7 +93,7 @@ test("a track can be chosen without leaving the session", async ({
 }) => {
   await button(page, "Reset").tap();
   await button(page, "Sound").tap();
-  await page.getByRole("dialog").getByLabel(/^Gentle rain/).tap();
+  await page.getByRole("radio", { name: "Gentle rain" }).tap();
   await expect(button(page, "Pause Gentle rain")).toBeVisible();
   await button(page, "Close").tap();
   await expect(button(page, "Pause")).toBeVisible();

@@ -19,10 +19,10 @@ export const feltPulses = () =>
       .map(({ at, width }) => ({ at, strength: width / 25 })),
   ].sort((a, b) => a.at - b.at);
 
-/** The same as named phases, timed from the first pulse. */
+/** The same as named phases, timed from the first. Ticks are left out. */
 export function feltPhases() {
-  const felt = feltPulses();
-  return decodePulses(felt).map(
+  const felt = decodePulses(feltPulses()).filter(({ name }) => name !== "tick");
+  return felt.map(
     ({ name, at }) => `${name} ${Math.round(at - felt[0].at) / 1000}`,
   );
 }

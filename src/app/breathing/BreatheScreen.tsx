@@ -11,10 +11,10 @@ import SleepOffer, {
 import StartPanel from "@/src/components/breathing/StartPanel";
 import { useBreathingSettings } from "@/src/components/breathing/useBreathingSettings";
 import { useRitual } from "@/src/components/breathing/useRitual";
-import { useSideBySide } from "@/src/components/breathing/useSideBySide";
 import AboveKeyboard from "@/src/components/common/AboveKeyboard";
 import MutedText from "@/src/components/common/MutedText";
 import { usePremium } from "@/src/hooks/usePremium";
+import { useShortWindow } from "@/src/hooks/useShortWindow";
 import { useAppDispatch, useAppSelector } from "@/src/hooks/useStore";
 import { MY_PACE } from "@/src/lib/breathing/myPace";
 import { CAUTION } from "@/src/lib/breathing/teaching";
@@ -27,7 +27,7 @@ export default function BreatheScreen(): ReactElement {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const premium = usePremium();
-  const beside = useSideBySide();
+  const beside = useShortWindow();
   const rituals = useAppSelector(selectRituals);
   const { ritual: chosen } = useRitual("ritualId");
   const [, change] = useBreathingSettings();

@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import type { ReactElement, ReactNode } from "react";
 import {
   ScrollView,
@@ -7,9 +8,10 @@ import {
 } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { useShortWindow } from "@/src/hooks/useShortWindow";
 import { layout } from "@/src/ui/styles/layout";
 
-import { useSideBySide } from "./useSideBySide";
+import NoticeBar from "../shell/NoticeBar";
 
 interface Props {
   heading?: ReactNode;
@@ -40,7 +42,7 @@ export default function Stage({
 }: Props): ReactElement {
   const { top, bottom, left, right } = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
-  const beside = useSideBySide();
+  const beside = useShortWindow();
   const room = Math.min(
     (beside ? width / 2 : width) - 2 * MARGIN,
     height - top - bottom - (beside ? 2 * MARGIN : reservedHeight),
@@ -64,6 +66,7 @@ export default function Stage({
         <View style={[layout.fill, layout.centred]}>{figure(size)}</View>
       )}
       <View style={layout.fill}>
+        <NoticeBar inFront={useIsFocused()} />
         <ScrollView contentContainerStyle={styles.page}>
           {heading}
           <View style={styles.centre}>

@@ -38,5 +38,5 @@ export default function Stepper({ onStep, ...field }: Props): ReactElement {
 const styles = StyleSheet.create({
   row: { flexDirection: "row", gap: 4 },
   // Level with the box, whether or not an error shows beneath it.
-  step: { marginTop: 22 },
+  step: { marginTop: 24 },
 });

@@ -161,16 +161,24 @@ describe("My pace", () => {
   test.each([
     [["5", "", "8", "0"], "5-8"],
     [Array(4).fill("10.5"), "42 s each"],
-  ])("typed as %j and used for Reset, the disc says %s", async (texts, words) => {
-    await openMyPace();
-    for (const [index, phase] of ["Inhale", "Hold", "Exhale", "Rest"].entries())
-      await type(`${phase} seconds`, texts[index]);
-    await tap("Use for Reset");
-    await see("Reset plays this ritual.");
-    await tap("Close");
-    await tap("Home", "tab");
-    await see(`Breathe 1 min ${words}`);
-  });
+  ])(
+    "typed as %j and used for Reset, the disc says %s",
+    async (texts, words) => {
+      await openMyPace();
+      for (const [index, phase] of [
+        "Inhale",
+        "Hold",
+        "Exhale",
+        "Rest",
+      ].entries())
+        await type(`${phase} seconds`, texts[index]);
+      await tap("Use for Reset");
+      await see("Reset plays this ritual.");
+      await tap("Close");
+      await tap("Home", "tab");
+      await see(`Breathe 1 min ${words}`);
+    },
+  );
 });
 
 test("Ease in belongs to one ritual, and lasts exactly as long as was shown", async () => {

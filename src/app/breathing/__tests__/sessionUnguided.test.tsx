@@ -43,23 +43,26 @@ describe("without haptics", () => {
   test.each([
     ["Ring only", []],
     ["Play soft tones", [{ playing: true, volume: 0.8 }]],
-  ])("For sleep offers tones first, and %s starts it", async (answer, heard) => {
-    const { store } = await launchSignedIn();
-    await setBreathing(store, { toneVolume: 0 });
-    await tap("Breathe", "tab");
-    await tap("For sleep", "switch");
-    await tap("Start");
-    await pass(5000);
-    expect(store.getState().breathing.setup).toBeNull();
-    await tap(answer);
-    await pass(5000);
-    expect([...players]).toMatchObject(heard);
-    expect(ring() === null).toBe(heard.length > 0);
-    await act(async () =>
-      fireEvent(screen.getByLabelText("Show controls"), "longPress"),
-    );
-    await see("3:08 left");
-  });
+  ])(
+    "For sleep offers tones first, and %s starts it",
+    async (answer, heard) => {
+      const { store } = await launchSignedIn();
+      await setBreathing(store, { toneVolume: 0 });
+      await tap("Breathe", "tab");
+      await tap("For sleep", "switch");
+      await tap("Start");
+      await pass(5000);
+      expect(store.getState().breathing.setup).toBeNull();
+      await tap(answer);
+      await pass(5000);
+      expect([...players]).toMatchObject(heard);
+      expect(ring() === null).toBe(heard.length > 0);
+      await act(async () =>
+        fireEvent(screen.getByLabelText("Show controls"), "longPress"),
+      );
+      await see("3:08 left");
+    },
+  );
 });
 
 test("a member who feels no pulses is taught the tones, until they feel Strong", async () => {
