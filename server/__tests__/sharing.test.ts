@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
 import { json } from "node:stream/consumers";
 import { before, it } from "node:test";
+import { setTimeout as sleep } from "node:timers/promises";
 
 import { refusal } from "./support/client";
 import { onEachEngine } from "./support/engines";
@@ -160,6 +161,25 @@ onEachEngine("an export that is read slowly", (engine) => {
       200,
     );
     for (const reply of replies) reply.destroy();
+    (await begin()).destroy();
+  });
+
+  it("gives its place up after two minutes in which nothing moves, and no sooner", async (t) => {
+    t.mock.timers.enable({ apis: ["setInterval"] });
+    const replies = [await begin(), await begin()];
+    t.after(() => replies.forEach((reply) => reply.destroy()));
+    // The connections' buffers fill first.
+    let reads = 0;
+    const { db } = server.context;
+    const { mock } = t.mock.method(db, "read");
+    do {
+      reads = mock.callCount();
+      await sleep(1000);
+    } while (mock.callCount() > reads);
+
+    t.mock.timers.tick(119_000);
+    assertBusy(await member.post("/account/export"));
+    t.mock.timers.tick(2000);
     (await begin()).destroy();
   });
 
