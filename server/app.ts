@@ -10,7 +10,7 @@ import { exportRoute } from "./account/export";
 import { accountRoutes } from "./account/routes";
 import { accountStatusRoute } from "./account/status";
 import { limitClients } from "./auth/rateLimits";
-import { emailSignInRoutes, signOutRoutes } from "./auth/routes";
+import { emailSignInRoutes, signOutRoutes, signUpRoute } from "./auth/routes";
 import { ritualRoutes } from "./catalogue/rituals";
 import { soundFileRoute, soundRoutes } from "./catalogue/sounds";
 import type { Context } from "./context";
@@ -75,6 +75,7 @@ export async function buildApp(context: Context): Promise<Api> {
   associationRoutes(api, context);
   soundFileRoute(api, context);
   accountStatusRoute(api, context);
+  signUpRoute(api, context);
 
   void api.register(async (signIn: Api) => {
     await limitClients(signIn, context);

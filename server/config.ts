@@ -3,6 +3,9 @@ import { join, resolve } from "node:path";
 import * as z from "zod/mini";
 
 import { APP_NAME, APP_SLUG } from "../src/lib/product";
+import { emailSchema } from "../src/lib/schemas/account";
+import { plain } from "../src/lib/typed";
+import { mailboxOf } from "./auth/addresses";
 import { StartupError } from "./errors";
 
 export interface Config {
@@ -11,9 +14,13 @@ export interface Config {
   dataDir: string;
   mediaDir: string;
   databaseUrl?: string;
+  /** The same database, with a login that sees every member's rows. Only backups use it. */
+  adminUrl?: string;
   smtpUrl?: string;
   mailFrom: string;
   publicUrl?: URL;
+  /** The mailboxes and `@domains` that may make an account. Unset, anyone may. */
+  allowedEmails?: string[];
   /** Addresses of the reverse proxies whose X-Forwarded-For is believed. */
   trustedProxies: string[];
   signInsPerClient: number;
@@ -69,17 +76,40 @@ function list(item: z.ZodMiniType, example: string) {
 const matching = (pattern: RegExp, message?: string) =>
   z.string().check(z.regex(pattern, message));
 
+const postgresUrl = z.optional(
+  matching(
+    /^postgres(ql)?:\/\//,
+    "must be a URL like postgres://user:password@host/database",
+  ),
+);
+
+const isInvitation = (entry: string): boolean =>
+  emailSchema.safeParse(entry.replace(/^@/, "anyone@")).success;
+
+const invitations = z
+  .pipe(
+    z.string(),
+    z.transform((value) =>
+      plain(value)
+        .toLowerCase()
+        .split(/[\s,;]+/)
+        .filter(Boolean),
+    ),
+  )
+  .check(
+    z.refine(
+      (entries) => entries.length > 0 && entries.every(isInvitation),
+      "must be a comma-separated list of addresses and @domains, like ann@example.com,@example.org",
+    ),
+  );
+
 const settingsSchema = z.object({
   PORT: z._default(wholeNumber(0, 65_535), 3000),
   HOST: z._default(z.string(), "127.0.0.1"),
   DATA_DIR: z.optional(z.string()),
   MEDIA_DIR: z.optional(z.string()),
-  DATABASE_URL: z.optional(
-    matching(
-      /^postgres(ql)?:\/\//,
-      "must be a URL like postgres://user:password@host/database",
-    ),
-  ),
+  DATABASE_URL: postgresUrl,
+  ADMIN_URL: postgresUrl,
   SMTP_URL: z.optional(url(["smtp", "smtps"], "smtps://user:password@host")),
   MAIL_FROM: z.optional(matching(/\S@\S/, "must hold an email address")),
   PUBLIC_URL: z.optional(
@@ -90,6 +120,7 @@ const settingsSchema = z.object({
       ),
     ),
   ),
+  ALLOWED_EMAILS: z.optional(invitations),
   TRUST_PROXY: list(
     z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]),
     "127.0.0.1,10.0.0.0/8",
@@ -118,8 +149,9 @@ function defaultDataDir(env: Record<string, string | undefined>): string {
   return join(base, APP_SLUG);
 }
 
-const isLocal = ({ hostname }: URL): boolean =>
-  /^((.+\.)?localhost|127(\.\d+){3}|\[::1\])$/.test(hostname);
+export const isPublic = (address: URL | undefined): boolean =>
+  address !== undefined &&
+  !/^((.+\.)?localhost|127(\.\d+){3}|\[::1\])$/.test(address.hostname);
 
 /** An empty variable counts as unset. A message never repeats a value, which may hold a password. */
 export function readConfig(env: Record<string, string | undefined>): Config {
@@ -142,7 +174,7 @@ export function readConfig(env: Record<string, string | undefined>): Config {
   const publicUrl = settings.PUBLIC_URL
     ? new URL(settings.PUBLIC_URL)
     : undefined;
-  if (publicUrl && !isLocal(publicUrl) && !settings.SMTP_URL) {
+  if (isPublic(publicUrl) && !settings.SMTP_URL) {
     throw new StartupError(
       "PUBLIC_URL is not a local address, so SMTP_URL must be set: without it, sign-in codes only reach this terminal.",
     );
@@ -164,11 +196,13 @@ export function readConfig(env: Record<string, string | undefined>): Config {
     dataDir,
     mediaDir: resolve(settings.MEDIA_DIR ?? join(dataDir, "media")),
     databaseUrl: settings.DATABASE_URL,
+    adminUrl: settings.ADMIN_URL,
     smtpUrl: settings.SMTP_URL,
     mailFrom:
       settings.MAIL_FROM ??
       `${APP_NAME} <no-reply@${publicUrl?.hostname ?? "localhost"}>`,
     publicUrl,
+    allowedEmails: settings.ALLOWED_EMAILS?.map(mailboxOf),
     trustedProxies: settings.TRUST_PROXY,
     signInsPerClient: settings.SIGN_INS_PER_CLIENT,
     codesPerAddress: settings.CODES_PER_ADDRESS,

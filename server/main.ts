@@ -4,8 +4,9 @@ import { fileURLToPath } from "node:url";
 
 import { version } from "../package.json";
 import { APP_SLUG } from "../src/lib/product";
-import { createCodeSender } from "./auth/mail";
-import { readConfig } from "./config";
+import { createMailer, describeMailFailure } from "./auth/mail";
+import { isPublic, readConfig } from "./config";
+import { orLate } from "./deadline";
 import { StartupError } from "./errors";
 import { serve } from "./serve";
 import { openStorage } from "./storage";
@@ -33,16 +34,20 @@ const TRACKS_WORKER = new URL(
   import.meta.url,
 );
 
+/** How long "Ready" waits for the check of the mail server. A later failure is still reported. */
+const MAIL_CHECK_MS = 3000;
+
 async function start(): Promise<void> {
   const config = readConfig(process.env);
   const db = await openStorage(config);
   const tracks = await createTrackMaker({ config, db, report }, TRACKS_WORKER);
   const webDir = fileURLToPath(new URL("../web", import.meta.url));
+  const mailer = await createMailer(config, print);
   const server = await serve({
     config,
     db,
     now: () => new Date(),
-    sendCode: await createCodeSender(config, print),
+    ...mailer,
     report,
     trackSettled: tracks.settled,
     webDir: existsSync(webDir) ? webDir : undefined,
@@ -57,6 +62,17 @@ async function start(): Promise<void> {
   // A terminal and npm both pass on the same Ctrl-C, so a second signal changes nothing.
   for (const signal of ["SIGTERM", "SIGINT"])
     process.on(signal, () => void (stopping ??= stop()));
+
+  if (isPublic(config.publicUrl) && !config.allowedEmails)
+    report(
+      "Anyone who finds this server may join. Set ALLOWED_EMAILS to make it by invitation.",
+    );
+  const mailCheck = mailer
+    .dryRunMail()
+    .catch((error: unknown) =>
+      report(`Sign-in codes can't be sent. ${describeMailFailure(error)}`),
+    );
+  await orLate(mailCheck, MAIL_CHECK_MS);
 
   print(`Ready at http://localhost:${server.port}`);
   tracks.start();

@@ -14,6 +14,7 @@ import { serverFor } from "./support/testServer";
 const OPEN = [
   "GET /.well-known/apple-app-site-association",
   "GET /.well-known/assetlinks.json",
+  "GET /auth/sign-up",
   "GET /health",
   "GET /openapi.json",
   "GET /sounds/{id}/audio",

@@ -1,81 +1,104 @@
 import assert from "node:assert/strict";
-import { once } from "node:events";
-import { text } from "node:stream/consumers";
 import { after, before, describe, it } from "node:test";
-import { SMTPServer } from "smtp-server";
 
 import { newAddress, refusal, signInAt } from "./support/client";
 import { quietDataDir, startCommand } from "./support/command";
 import { onEachEngine } from "./support/engines";
+import { startSmtp } from "./support/smtp";
 import { serverFor } from "./support/testServer";
 import { until } from "./support/until";
 
-describe("codes by SMTP", () => {
-  const inbox = [];
-  let refusing = false;
-  const smtp = new SMTPServer({
-    disabledCommands: ["STARTTLS"],
-    disableReverseLookup: true,
-    allowInsecureAuth: true,
-    onAuth: ({ username, password }, _session, done) =>
-      done(null, { user: password === "p@ss" && username }),
-    onRcptTo: ({ address }, _session, done) =>
-      done(refusing ? new Error(`No mailbox ${address}`) : null),
-    async onData(stream, { envelope }, done) {
-      inbox.push({
-        from: envelope.mailFrom.address,
-        to: envelope.rcptTo.map(({ address }) => address),
-        text: await text(stream),
-      });
-      done();
-    },
-  });
-  const lastCode = () => /code is (\d{6})/.exec(inbox.at(-1).text)[1];
+const askFor = (server, email) => server.post("/auth/email-code", { email });
 
-  let server;
-  before(async () => {
-    await once(smtp.listen(0, "127.0.0.1"), "listening");
-    server = await startCommand({
+describe("codes by SMTP", () => {
+  let smtp;
+  before(async () => (smtp = await startSmtp()));
+  after(() => smtp.close());
+
+  async function start(t, env = {}) {
+    const server = await startCommand({
       DATA_DIR: quietDataDir(),
       PUBLIC_URL: "https://calm.example.com",
-      SMTP_URL: `smtp://mailer:p%40ss@127.0.0.1:${smtp.server.address().port}`,
-      CODES_PER_ADDRESS: "2",
+      SMTP_URL: smtp.url,
+      ...env,
     });
-  });
-  after(async () => {
-    await server.stop();
-    smtp.close();
-  });
+    t.after(() => server.stop());
+    return server;
+  }
 
-  it("mails a code that signs in, and prints none", async () => {
+  it("mails a code that signs in, prints none, and warns that anyone may join", async (t) => {
+    const server = await start(t);
     const { user } = await signInAt(
       server.origin,
-      lastCode,
+      smtp.lastCode,
       "Name@Example.com",
     );
     assert.equal(user.email, "name@example.com");
     assert.deepEqual(
-      [inbox[0].from, inbox[0].to],
+      [smtp.inbox[0].from, smtp.inbox[0].to],
       ["no-reply@calm.example.com", ["name@example.com"]],
     );
     assert.equal(server.output.stdout, `Ready at ${server.origin}\n`);
+    assert.match(server.output.stderr, /^Anyone .* ALLOWED_EMAILS .*\n$/);
   });
 
-  it("says when mail can't be sent, and keeps the earlier code and the allowance", async () => {
+  it("says when mail can't be sent, and keeps the earlier code and the allowance", async (t) => {
+    const server = await start(t, { CODES_PER_ADDRESS: "2" });
     const email = newAddress();
-    await server.post("/auth/email-code", { email });
-    refusing = true;
+    await askFor(server, email);
+    smtp.refused.add(email);
     for (let i = 0; i < 3; i++)
-      assert.deepEqual(
-        refusal(await server.post("/auth/email-code", { email })),
-        [502, "email_failed"],
-      );
+      assert.deepEqual(refusal(await askFor(server, email)), [
+        502,
+        "email_failed",
+      ]);
+    const code = smtp.lastCode();
     assert.equal(
-      (await server.post("/auth/verify", { email, code: lastCode() })).status,
+      (await server.post("/auth/verify", { email, code })).status,
       200,
     );
-    assert.match(server.output.stderr, /could not be sent: Error EENVELOPE/);
+    assert.match(server.output.stderr, /refused the recipient \(550\)/);
     assert.ok(!server.output.stderr.includes(email));
+  });
+
+  it("reports a refused login at start, serves members, and fails alike for every address", async (t) => {
+    const env = { DATA_DIR: quietDataDir(), ALLOWED_EMAILS: "@example.com" };
+    const earlier = await start(t, env);
+    const member = await signInAt(earlier.origin, smtp.lastCode);
+    await earlier.stop();
+    assert.equal(earlier.output.stderr, "");
+
+    const SMTP_URL = smtp.url.replace("p%40ss", "hunter2");
+    const server = await start(t, { ...env, SMTP_URL });
+    assert.equal((await server.as(member).get("/account")).status, 200);
+    assert.equal(
+      server.output.stderr,
+      "Sign-in codes can't be sent. The mail server refused the login (535). Check the user and password in SMTP_URL.\n",
+    );
+    for (const email of [newAddress(), "stranger@example.org"]) {
+      const { status, body } = await askFor(server, email);
+      assert.equal(status, 502);
+      assert.match(body.message, /^This server couldn't send the email/);
+      assert.doesNotMatch(body.message, /address/);
+    }
+  });
+
+  it("reports a mail server that isn't there", async (t) => {
+    const gone = await startSmtp();
+    await gone.close();
+    const server = await start(t, { SMTP_URL: gone.url });
+    await until(() => /ECONNREFUSED.*SMTP_URL/.test(server.output.stderr));
+  });
+
+  it("takes as long over an address that isn't invited, and sends it nothing", async (t) => {
+    const server = await start(t, { ALLOWED_EMAILS: "@example.com" });
+    smtp.delayMs = 700;
+    await askFor(server, newAddress());
+    smtp.delayMs = 0;
+    const [mails, began] = [smtp.inbox.length, performance.now()];
+    assert.equal((await askFor(server, "stranger@example.org")).status, 204);
+    assert.ok(performance.now() - began >= 690);
+    assert.equal(smtp.inbox.length, mails);
   });
 });
 

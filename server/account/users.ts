@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 
 import type { User } from "../../src/lib/schemas/account";
-import { mailboxOf, readableAddress } from "../auth/addresses";
+import { readableAddress, spellingsOf } from "../auth/addresses";
 import type { Context } from "../context";
 import type { Scope } from "../db/member";
 import { closeAccount } from "./deletion";
@@ -16,7 +16,7 @@ export async function findOrCreateUser(
     const known = await queries
       .selectFrom("users")
       .select(["id", "email", "deleted_requested_at"])
-      .where("email", "in", [typed, email, mailboxOf(typed)])
+      .where("email", "in", spellingsOf(typed))
       .orderBy("created_at")
       .execute();
     return (

@@ -16,3 +16,10 @@ export function readableAddress(email: string): string {
   const readable = withDomain(mailbox, domainToUnicode);
   return mailboxOf(readable) === mailbox ? readable : mailbox;
 }
+
+/** Each form in which an account may have stored this address. */
+export const spellingsOf = (email: string): string[] => [
+  email,
+  readableAddress(email),
+  mailboxOf(email),
+];

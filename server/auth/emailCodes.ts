@@ -6,10 +6,11 @@ import type { Context } from "../context";
 import type { Queries } from "../db/database";
 import type { Tables } from "../db/tables";
 import { orLate } from "../deadline";
-import { ApiError, describeForLog } from "../errors";
+import { ApiError } from "../errors";
 import { mailboxOf } from "./addresses";
 import { hashOf } from "./hash";
-import { SMTP_TIMEOUT_MS } from "./mail";
+import { isAdmitted } from "./invitations";
+import { describeMailFailure, SMTP_TIMEOUT_MS } from "./mail";
 import {
   countCodeRequest,
   forgetCodeRequests,
@@ -18,7 +19,7 @@ import {
 
 const MAX_TRIES = 5;
 
-/** Long enough to hear of a silent mail server, and below the app's 15 s. */
+/** How long a request waits for its mail: past the mail server's timeout, and short of the app's 15 s. */
 const MAIL_WAIT_MS = SMTP_TIMEOUT_MS + 2000;
 
 type StoredCode = Tables["sign_in_codes"];
@@ -45,7 +46,10 @@ async function storeCode(
   return earlier;
 }
 
-/** A code that was guessed at still counts, or a broken mail server would allow endless guesses. */
+/**
+ * Takes back a code whose mail failed, and its place in the address's limit. One that was guessed at
+ * keeps that place, or a broken mail server would allow endless guesses.
+ */
 async function withdrawCode(
   queries: Queries,
   email: string,
@@ -65,12 +69,13 @@ async function withdrawCode(
 /**
  * The code works from before it is sent, since a slow mail server delivers before it says so, and
  * may still be at it when this resolves. A mail that fails puts the address's earlier code back.
+ * An address that isn't invited goes through every step but the mail, so that no reply shows who is.
  */
 export async function sendNewCode(
   context: Context,
   email: string,
 ): Promise<void> {
-  const { db, now, sendCode, report } = context;
+  const { db, now, sendCode, dryRunMail, report } = context;
   const digits = String(randomInt(1_000_000)).padStart(6, "0");
   const code = {
     address_hash: addressHashOf(email),
@@ -85,8 +90,11 @@ export async function sendNewCode(
     return storeCode(queries, code);
   }, code.address_hash);
 
-  const sending = sendCode(email, digits).catch(async (error: unknown) => {
-    report(`A sign-in code could not be sent: ${describeForLog(error)}`);
+  const mailing = (await isAdmitted(context, email))
+    ? sendCode(email, digits)
+    : dryRunMail();
+  const sending = mailing.catch(async (error: unknown) => {
+    report(`A sign-in code could not be sent. ${describeMailFailure(error)}`);
     await db.write(
       (queries) => withdrawCode(queries, email, code, earlier),
       code.address_hash,
@@ -94,7 +102,7 @@ export async function sendNewCode(
     throw new ApiError(
       502,
       "email_failed",
-      "The email could not be sent. Check the address, or try again in a moment.",
+      "This server couldn't send the email. Try again later, or tell whoever runs it.",
     );
   });
   await orLate(sending, MAIL_WAIT_MS);

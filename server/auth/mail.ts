@@ -1,20 +1,52 @@
+import { setTimeout as sleep } from "node:timers/promises";
+
 import { LIMITS } from "../../src/lib/limits";
 import { APP_NAME } from "../../src/lib/product";
 import type { Config } from "../config";
+import { codeOf } from "../errors";
 import { mailboxOf } from "./addresses";
 
-export type SendCode = (email: string, code: string) => Promise<void>;
+export interface Mailer {
+  sendCode(email: string, code: string): Promise<void>;
+  /**
+   * Logs in to the mail server and sends nothing. It takes at least as long as the last mail did,
+   * so that it can stand in for one without showing.
+   */
+  dryRunMail(): Promise<void>;
+}
 
-/** For each of the mail server's replies. */
+/** How long the mail server may take over each of its replies. */
 export const SMTP_TIMEOUT_MS = 10_000;
 
+/** One line for the operator. The mail server's own words are left out, since they can quote an address. */
+export function describeMailFailure(error: unknown): string {
+  const { command, responseCode, originalCode } = Object(error) as {
+    command?: string;
+    responseCode?: number;
+    originalCode?: string;
+  };
+  const detail = responseCode ?? originalCode ?? codeOf(error) ?? "no reply";
+  if (codeOf(error) === "EAUTH" || responseCode === 530)
+    return `The mail server refused the login (${detail}). Check the user and password in SMTP_URL.`;
+  if (command === "RCPT TO")
+    return `The mail server at SMTP_URL refused the recipient (${detail}).`;
+  if (command === "MAIL FROM" || command === "DATA")
+    return `The mail server refused the mail (${detail}). Check that the login in SMTP_URL may send as MAIL_FROM.`;
+  return `No connection could be made to the mail server (${detail}). Check the host, the port and smtp: or smtps: in SMTP_URL.`;
+}
+
 /** Sends by SMTP when that is set up, and prints to the terminal otherwise. */
-export async function createCodeSender(
+export async function createMailer(
   { smtpUrl, mailFrom }: Config,
   print: (line: string) => void,
-): Promise<SendCode> {
-  if (!smtpUrl)
-    return async (email, code) => print(`Sign-in code for ${email}: ${code}`);
+): Promise<Mailer> {
+  if (!smtpUrl) {
+    return {
+      sendCode: async (email, code) =>
+        print(`Sign-in code for ${email}: ${code}`),
+      dryRunMail: async () => {},
+    };
+  }
 
   const { createTransport } = await import("nodemailer");
   const transport = createTransport({
@@ -23,16 +55,24 @@ export async function createCodeSender(
     greetingTimeout: SMTP_TIMEOUT_MS,
     socketTimeout: SMTP_TIMEOUT_MS,
   });
-  return async (email, code) => {
-    await transport.sendMail({
-      from: mailFrom,
-      to: { name: "", address: mailboxOf(email) },
-      subject: `Your ${APP_NAME} sign-in code`,
-      text: [
-        `Your sign-in code is ${code}.`,
-        `It works once, for ${LIMITS.codeMinutes} minutes.`,
-        "If you didn't ask for it, you can ignore this email.",
-      ].join("\n\n"),
-    });
+  let lastMailMs = 0;
+  return {
+    async sendCode(email, code) {
+      const start = performance.now();
+      await transport.sendMail({
+        from: mailFrom,
+        to: { name: "", address: mailboxOf(email) },
+        subject: `Your ${APP_NAME} sign-in code`,
+        text: [
+          `Your sign-in code is ${code}.`,
+          `It works once, for ${LIMITS.codeMinutes} minutes.`,
+          "If you didn't ask for it, you can ignore this email.",
+        ].join("\n\n"),
+      });
+      lastMailMs = performance.now() - start;
+    },
+    async dryRunMail() {
+      await Promise.all([transport.verify(), sleep(lastMailMs)]);
+    },
   };
 }

@@ -4,11 +4,26 @@ import { codeSchema, emailSchema } from "../../src/lib/schemas/account";
 import { findOrCreateUser } from "../account/users";
 import type { Context } from "../context";
 import { memberOf } from "../db/member";
+import { ApiError } from "../errors";
 import type { Api } from "../http/api";
 import { credentialsSchema, NO_CONTENT, timezoneHint } from "../http/schemas";
 import { redeemCode, sendNewCode } from "./emailCodes";
+import { isAdmitted } from "./invitations";
 import { signIn } from "./signIn";
 import { revokeOtherTokens, revokeToken } from "./tokens";
+
+export function signUpRoute(api: Api, { config }: Context): void {
+  api.get(
+    "/auth/sign-up",
+    {
+      schema: {
+        summary: "Whether only invited addresses can make an account",
+        response: { 200: z.object({ byInvitation: z.boolean() }) },
+      },
+    },
+    async () => ({ byInvitation: config.allowedEmails !== undefined }),
+  );
+}
 
 export function emailSignInRoutes(api: Api, context: Context): void {
   api.post(
@@ -41,6 +56,14 @@ export function emailSignInRoutes(api: Api, context: Context): void {
     },
     async ({ body: { email, code, timezone } }) => {
       await redeemCode(context, email, code);
+      // The list may have changed since the code was sent.
+      if (!(await isAdmitted(context, email))) {
+        throw new ApiError(
+          403,
+          "not_invited",
+          "This server is by invitation. Ask whoever runs it to add your address.",
+        );
+      }
       const userId = await findOrCreateUser(context, email);
       return signIn(memberOf(context.db, userId), timezone, context.now());
     },
@@ -58,7 +81,7 @@ export function signOutRoutes(api: Api): void {
   ] as const) {
     api.post(
       path,
-      // A lost phone may be what has used up the account's calls.
+      // Outside the account's limit on calls, since a lost phone may be what has used that up.
       {
         config: { rateLimit: false },
         schema: { summary, response: NO_CONTENT },
