@@ -80,6 +80,7 @@ async function main() {
     db: await openSqlite(":memory:"),
     now: () => new Date(),
     sendCode: async (email, code) => void codes.set(email, code),
+    dryRunMail: async () => {},
     report: console.error,
     trackSettled: async () => {},
   };
@@ -91,6 +92,12 @@ async function main() {
     const code = codes.get(emailSchema.safeParse(query.email).data);
     if (!code) throw notFound("code");
     return { code };
+  });
+
+  app.post(`${CONTROL}/invitations`, async ({ body }, reply) => {
+    const { allowedEmails } = readConfig({ ALLOWED_EMAILS: body?.emails });
+    context.config.allowedEmails = allowedEmails;
+    return reply.code(204).send();
   });
 
   let restore;
