@@ -98,16 +98,58 @@ onEachEngine("saving records", (engine) => {
     ]);
   });
 
-  it("replaces a mood with one that has no revision, as an edit that devices accept", async () => {
-    const member = await server.signIn();
-    const mood = aMood({ revision: { phone: 2 } });
-    await member.save("moods", mood);
-    const { cursor } = await member.pull("moods");
-    await member.save("moods", { ...mood, mood: 1, revision: undefined });
-    const [stored] = (await member.pull("moods", cursor)).records;
+  for (const kind of ["moods", "reflections"] as const) {
+    it(`keeps ${kind} edited or deleted when their first save, with no revision, is sent again`, async () => {
+      const member = await server.signIn();
+      const first = MAKERS[kind]({ mood: 4, revision: undefined });
+      const stored = async () => (await member.pull(kind)).records[0];
+      assert.deepEqual(await member.save(kind, first, first), [
+        "saved",
+        "saved",
+      ]);
+
+      await member.save(kind, { ...(await stored()), mood: 1 });
+      assert.deepEqual(await member.save(kind, first), ["conflict"]);
+      const { mood, revision } = await stored();
+      assert.deepEqual([mood, revision], [1, { server: 2 }]);
+
+      await member.save(kind, aDeletion(first.id, revision));
+      assert.deepEqual(await member.save(kind, first), ["conflict"]);
+      assert.equal((await stored()).deleted, true);
+    });
+
+    it(`keeps the UTC offset of ${kind} through an edit that leaves it out`, async () => {
+      const member = await server.signIn();
+      const record = MAKERS[kind]({ utcOffsetMin: -300 });
+      const edit = { mood: 1, revision: { phone: 2 }, utcOffsetMin: undefined };
+      await member.save(kind, record, { ...record, ...edit });
+      const [{ mood, utcOffsetMin }] = (await member.pull(kind)).records;
+      assert.deepEqual([mood, utcOffsetMin], [1, -300]);
+    });
+  }
+
+  it("gives a new record the offset of the user's time zone, unless it has its own or its date says otherwise", async () => {
+    const member = await server.signIn(undefined, "America/New_York");
+    const createdAt = "2027-01-08T04:50:00Z";
+    const statuses = await member.save(
+      "moods",
+      aMood({ createdAt, localDate: "2027-01-07", utcOffsetMin: undefined }),
+      aMood({ createdAt, localDate: "2027-01-08", utcOffsetMin: undefined }),
+      aMood({ createdAt, localDate: undefined, utcOffsetMin: 60 }),
+      aMood({ createdAt, utcOffsetMin: "60" }),
+      aMood({ createdAt, utcOffsetMin: 1e15 }),
+    );
+    assert.deepEqual(statuses.slice(3), ["invalid", "invalid"]);
     assert.deepEqual(
-      [stored.mood, stored.revision],
-      [1, { phone: 2, server: 1 }],
+      (await member.pull("moods")).records.map((each) => [
+        each.localDate,
+        each.utcOffsetMin,
+      ]),
+      [
+        ["2027-01-07", -300],
+        ["2027-01-08", undefined],
+        ["2027-01-08", 60],
+      ],
     );
   });
 
@@ -147,6 +189,7 @@ onEachEngine("saving records", (engine) => {
   });
 
   it("derives a missing date from the user's time zone, once", async () => {
+    const undated = { localDate: undefined, utcOffsetMin: undefined };
     for (const [timezone, at, localDate] of [
       ["America/New_York", "2026-11-01T04:30:00Z", "2026-11-01"],
       ["America/New_York", "2026-11-02T04:45:00Z", "2026-11-01"],
@@ -155,12 +198,9 @@ onEachEngine("saving records", (engine) => {
       ["UTC", "2027-03-09T23:59:59Z", "2027-03-09"],
     ]) {
       const member = await server.signIn(undefined, timezone);
-      const mood = aMood({ createdAt: at, localDate: undefined });
+      const mood = aMood({ createdAt: at, ...undated });
       await member.save("moods", mood);
-      await member.save(
-        "sessions",
-        aSession({ startedAt: at, localDate: undefined }),
-      );
+      await member.save("sessions", aSession({ startedAt: at, ...undated }));
       await member.put("/account", { timezone: "Pacific/Kiritimati" });
       await member.save("moods", mood);
       for (const kind of ["moods", "sessions"])

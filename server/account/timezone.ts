@@ -21,9 +21,14 @@ export function isTimezone(name: string): boolean {
   }
 }
 
-export function localDateIn(timezone: string, instant: Date): string {
+/** How many minutes a zone's clocks are ahead of UTC at an instant. */
+export function utcOffsetIn(timezone: string, instant: Date): number {
   const [, sign, hours = 0, minutes = 0] =
     /GMT([+-])(\d\d):(\d\d)/.exec(offsetFormat(timezone).format(instant)) ?? [];
   const offset = Number(hours) * 60 + Number(minutes);
-  return localDateOf(instant, sign === "+" ? -offset : offset);
+  return sign === "-" ? 0 - offset : offset;
+}
+
+export function localDateIn(timezone: string, instant: Date): string {
+  return localDateOf(instant, -utcOffsetIn(timezone, instant));
 }

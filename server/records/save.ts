@@ -1,56 +1,62 @@
-import { isDeepStrictEqual } from "node:util";
 import type * as z from "zod/mini";
 
+import { isLive } from "../../src/lib/records/content";
+import { KINDS } from "../../src/lib/records/kinds";
+import { ownDate } from "../../src/lib/records/localTime";
 import { RECONCILE } from "../../src/lib/records/merge";
-import { id, timestamp } from "../../src/lib/schemas/fields";
+import { sameJson } from "../../src/lib/sameJson";
+import { id, timestamp, utcOffset } from "../../src/lib/schemas/fields";
 import {
   type PutResult,
   RECORD_SCHEMAS,
   type RecordOf,
 } from "../../src/lib/schemas/records";
 import type { RecordKind } from "../../src/lib/vocabulary";
-import { localDateIn } from "../account/timezone";
+import { utcOffsetIn } from "../account/timezone";
 import { readUser } from "../account/users";
 import type { Scope } from "../db/member";
 import { describeIssues, isObject } from "../http/schemas";
-import { discardVoiceFiles, voiceFileOf } from "../voice/discard";
+import { discardVoiceFiles, voiceFileIn } from "../voice/discard";
 import { findRecords, storeChanges } from "./store";
 
 const SCHEMAS: { [K in RecordKind]: z.ZodMiniType<RecordOf[K]> } =
   RECORD_SCHEMAS;
 
-/** The field from which a missing `localDate` is derived. */
-const DATED_BY: Partial<Record<RecordKind, string>> = {
+/** The field that says when a record was made. */
+const TIMED_BY: Record<RecordKind, string> = {
   sessions: "startedAt",
   moods: "createdAt",
+  reflections: "createdAt",
 };
 
-/** Fills in what a client may leave out. A date that is already stored is never derived anew. */
-async function withDefaults(
-  scope: Scope,
-  kind: RecordKind,
+/**
+ * Fills in what a client may leave out. The date and the UTC offset are the stored record's, and
+ * are derived from the user's time zone only for a new one.
+ */
+function withDefaults<K extends RecordKind>(
+  { id: userId, timezone }: { id: string; timezone: string },
+  kind: K,
   sent: Record<string, unknown>,
-  stored: RecordOf[RecordKind] | undefined,
-): Promise<Record<string, unknown>> {
-  const record: Record<string, unknown> = {
-    ...sent,
-    userId: scope.userId,
-    voiceStored: undefined,
-  };
-  // A mood with no revision is an edit of whatever is stored.
-  if (kind === "moods" && stored && "revision" in stored)
-    record.revision ??= stored.revision;
-
-  const field = DATED_BY[kind];
+  stored: RecordOf[K] | undefined,
+): Record<string, unknown> {
   const givesUpDate = sent.deleted === true && sent.localDate === null;
-  if (!field || sent.localDate != null || givesUpDate) return record;
-  if (stored && "localDate" in stored && stored.localDate)
-    return { ...record, localDate: stored.localDate };
+  let localDate = givesUpDate
+    ? null
+    : (sent.localDate ?? (stored && KINDS[kind].dateOf(stored)));
+  let utcOffsetMin =
+    sent.utcOffsetMin ??
+    (stored && isLive(stored) ? stored.utcOffsetMin : undefined);
 
-  const time = timestamp.safeParse(sent[field]).data;
-  if (!time) return record;
-  const { timezone } = await readUser(scope);
-  return { ...record, localDate: localDateIn(timezone, new Date(time)) };
+  const time = timestamp.safeParse(sent[TIMED_BY[kind]]).data;
+  if (time && !givesUpDate) {
+    const offset =
+      utcOffset.safeParse(utcOffsetMin).data ??
+      utcOffsetIn(timezone, new Date(time));
+    localDate ??= ownDate(time, offset);
+    // A date that the zone contradicts shows that the member was somewhere else.
+    if (!stored && localDate === ownDate(time, offset)) utcOffsetMin ??= offset;
+  }
+  return { ...sent, userId, localDate, utcOffsetMin, voiceStored: undefined };
 }
 
 export interface Saved {
@@ -71,6 +77,7 @@ export async function saveRecords<K extends RecordKind>(
   });
   const keys = entries.map(({ key }) => key);
   const found = await findRecords(scope, kind, keys);
+  const user = await readUser(scope);
   const before = new Map(found.map((record) => [record.id, record]));
 
   const changed = new Map<string, RecordOf[K]>();
@@ -79,7 +86,7 @@ export async function saveRecords<K extends RecordKind>(
     const sentId = typeof sent.id === "string" ? sent.id : "";
     const stored = changed.get(key) ?? before.get(key);
     const parsed = SCHEMAS[kind].safeParse(
-      await withDefaults(scope, kind, sent, stored),
+      withDefaults(user, kind, sent, stored),
     );
     if (!parsed.success) {
       const reason = describeIssues(parsed.error.issues);
@@ -88,15 +95,14 @@ export async function saveRecords<K extends RecordKind>(
     }
 
     const next = RECONCILE[kind](stored, parsed.data);
-    if (next !== "conflict" && !isDeepStrictEqual(next, stored))
-      changed.set(key, next);
+    if (next !== "conflict" && !sameJson(next, stored)) changed.set(key, next);
     results.push({ id: sentId, status: next === "conflict" ? next : "saved" });
   }
 
   await storeChanges(scope, kind, [...changed.values()]);
   const replaced = [...changed].flatMap(([key, next]) => {
-    const file = voiceFileOf(before.get(key));
-    return file && file !== voiceFileOf(next) ? [file] : [];
+    const file = voiceFileIn(kind, before.get(key));
+    return file && file !== voiceFileIn(kind, next) ? [file] : [];
   });
   await discardVoiceFiles(scope, replaced);
   return { results, discarded: replaced.length > 0 };

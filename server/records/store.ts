@@ -1,7 +1,7 @@
 import type { SelectQueryBuilder } from "kysely";
 
-import { isCounted } from "../../src/lib/progress/activity";
 import { isLive, type Live } from "../../src/lib/records/content";
+import { KINDS } from "../../src/lib/records/kinds";
 import type { RecordOf } from "../../src/lib/schemas/records";
 import type { RecordKind } from "../../src/lib/vocabulary";
 import type { Scope } from "../db/member";
@@ -21,7 +21,7 @@ export function rowsOf(
 export const countedRowsOf: typeof rowsOf = (scope, kind) =>
   rowsOf(scope, kind).where("counted", "=", 1);
 
-/** A mood that 0.1.0 stored has no revision and no other notes. */
+/** A record from its stored text. A mood that 0.1.0 stored gets the revision and other notes that it lacks. */
 export function parseRecord<K extends RecordKind>(
   kind: K,
   data: string,
@@ -61,10 +61,6 @@ export function countedRecords<K extends RecordKind>(
   return recordsIn(kind, rows).then((records) => records.filter(isLive));
 }
 
-function counts(record: RecordOf[RecordKind]): boolean {
-  return "durationS" in record ? isCounted(record) : isLive(record);
-}
-
 /** Stores each record as a change, which the member's devices will pull. */
 export async function storeChanges<K extends RecordKind>(
   scope: Scope,
@@ -76,13 +72,13 @@ export async function storeChanges<K extends RecordKind>(
   await scope.queries
     .insertInto("records")
     .values(
-      records.map((record: RecordOf[RecordKind], index) => ({
+      records.map((record, index) => ({
         user_id: scope.userId,
         kind,
         id: record.id,
         seq: firstSeq + index,
-        local_date: "localDate" in record ? record.localDate : null,
-        counted: counts(record) ? 1 : 0,
+        local_date: KINDS[kind].dateOf(record),
+        counted: KINDS[kind].counts(record) ? 1 : 0,
         data: JSON.stringify(record),
       })),
     )

@@ -1,4 +1,4 @@
-import { voiceOf } from "../../src/lib/records/content";
+import { KINDS } from "../../src/lib/records/kinds";
 import type { RecordOf } from "../../src/lib/schemas/records";
 import type { RecordKind } from "../../src/lib/vocabulary";
 import { measureVoices } from "../account/quota";
@@ -7,14 +7,19 @@ import type { Scope } from "../db/member";
 import { removeVoiceFile, voiceFileName } from "./files";
 
 /** The name on disk of the record's voice note, if it names one. */
-export function voiceFileOf(
-  record: RecordOf[RecordKind] | undefined,
+export function voiceFileIn<K extends RecordKind>(
+  kind: K,
+  record: RecordOf[K] | undefined,
 ): string | undefined {
-  const name = record && voiceOf(record);
-  return name ? voiceFileName(record.id, name) : undefined;
+  const spoken = record && KINDS[kind].spoken(record);
+  return spoken ? voiceFileName(spoken.id, spoken.voicePath) : undefined;
 }
 
-/** Noted in the transaction that drops them, so that a crash neither loses a file nor leaves one. */
+export const voiceFileOf = (
+  reflection: RecordOf["reflections"] | undefined,
+): string | undefined => voiceFileIn("reflections", reflection);
+
+/** Marks voice files for removal. Call it in the transaction that drops them, so that a crash neither loses a file nor leaves one. */
 export async function discardVoiceFiles(
   { queries, userId }: Scope,
   names: string[],

@@ -1,31 +1,5 @@
 import type { MoodEntry, Session } from "../schemas/records";
 
-export type Happening = MoodEntry | Session;
-
-export function timeOf(happening: Happening): Date {
-  return new Date(
-    "mood" in happening ? happening.createdAt : happening.startedAt,
-  );
-}
-
-/** Check-ins and sessions, newest first, with each local date ahead of its own. */
-export function byDay(
-  happenings: readonly Happening[],
-): (string | Happening)[] {
-  const sorted = happenings
-    .map((happening) => ({
-      happening,
-      day: Date.parse(happening.localDate),
-      time: timeOf(happening).getTime(),
-    }))
-    .sort((a, b) => b.day - a.day || b.time - a.time);
-  return sorted.flatMap(({ happening, day }, index) =>
-    day === sorted[index - 1]?.day
-      ? [happening]
-      : [happening.localDate, happening],
-  );
-}
-
 type Entry =
   { kind: "moods"; record: MoodEntry } | { kind: "sessions"; record: Session };
 

@@ -1,8 +1,16 @@
 import * as z from "zod/mini";
 
-import type { AnyRecord } from "../schemas/records";
-import { isLive } from "./content";
-import { addTotals, totalsOf, totalsSchema } from "./totals";
+import type { RecordOf } from "../schemas/records";
+import type { RecordKind } from "../vocabulary";
+import { isLive, type Live } from "./content";
+import {
+  addTotals,
+  NO_TOTALS,
+  spanOf,
+  totalsOf,
+  totalsSchema,
+  type Totals,
+} from "./totals";
 
 /** A few screens of the Reflect list. */
 const RECENT_REFLECTIONS = 30;
@@ -16,42 +24,67 @@ export const launchIndexSchema = z.object({
 });
 export type LaunchIndex = z.infer<typeof launchIndexSchema>;
 
+type Named = [id: string, time: string];
+
+interface IndexRule<T> {
+  timeOf(record: T): string;
+  /** Those that the index goes on naming. */
+  recentOf(named: Named[], sinceMonth: string): Named[];
+  totalsOf(records: T[]): Totals;
+}
+
+const BY_MONTH: Omit<IndexRule<{ localDate: string }>, "totalsOf"> = {
+  timeOf: ({ localDate }) => localDate,
+  recentOf: (named, sinceMonth) =>
+    named.filter(([, date]) => date >= sinceMonth),
+};
+
+const RULES: { [K in RecordKind]: IndexRule<Live<RecordOf[K]>> } = {
+  sessions: { ...BY_MONTH, totalsOf },
+  moods: { ...BY_MONTH, totalsOf: spanOf },
+  reflections: {
+    timeOf: ({ createdAt }) => createdAt,
+    recentOf: (named) =>
+      named
+        .sort(([, a], [, b]) => Number(a > b) - Number(a < b))
+        .slice(-RECENT_REFLECTIONS),
+    totalsOf: () => NO_TOTALS,
+  },
+};
+
 /** The index once `written` has taken the place of `replaced`. */
-export function updateIndex(
+export function updateIndex<K extends RecordKind>(
+  kind: K,
   index: LaunchIndex,
-  replaced: readonly AnyRecord[],
-  written: readonly AnyRecord[],
+  replaced: readonly RecordOf[K][],
+  written: readonly RecordOf[K][],
   thisMonth: string,
 ): LaunchIndex {
+  const rule = RULES[kind];
   const sinceMonth =
     thisMonth > index.sinceMonth ? thisMonth : index.sinceMonth;
   const times = new Map(Object.entries(index.recent));
   for (const record of written) {
-    if (!isLive(record)) times.delete(record.id);
-    else if ("body" in record) times.set(record.id, record.createdAt);
-    else if (record.localDate >= sinceMonth)
-      times.set(record.id, record.localDate);
+    if (isLive(record)) times.set(record.id, rule.timeOf(record));
+    else times.delete(record.id);
   }
-
-  // Only a reflection has a time of day.
-  const entries = [...times];
-  const recent = entries[0]?.[1].includes("T")
-    ? entries
-        .sort(([, a], [, b]) => Number(a > b) - Number(a < b))
-        .slice(-RECENT_REFLECTIONS)
-    : entries.filter(([, date]) => date >= sinceMonth);
-  const others = addTotals(index.totals, totalsOf(replaced), -1);
+  const others = addTotals(
+    index.totals,
+    rule.totalsOf(replaced.filter(isLive)),
+    -1,
+  );
   return {
-    recent: Object.fromEntries(recent),
+    recent: Object.fromEntries(rule.recentOf([...times], sinceMonth)),
     sinceMonth,
-    totals: addTotals(others, totalsOf(written)),
+    totals: addTotals(others, rule.totalsOf(written.filter(isLive))),
   };
 }
 
-export function buildIndex(
-  records: readonly AnyRecord[],
+export function buildIndex<K extends RecordKind>(
+  kind: K,
+  records: readonly RecordOf[K][],
   thisMonth: string,
 ): LaunchIndex {
-  const empty = { recent: {}, sinceMonth: thisMonth, totals: totalsOf([]) };
-  return updateIndex(empty, [], records, thisMonth);
+  const empty = { recent: {}, sinceMonth: thisMonth, totals: NO_TOTALS };
+  return updateIndex(kind, empty, [], records, thisMonth);
 }

@@ -1,5 +1,5 @@
 /**
- * A version vector: how many edits of a reflection each writer has made. Unlike a time or a
+ * A version vector: how many edits of a record each writer has made. Unlike a time or a
  * single counter, it stays right through wrong clocks, lost replies and restored backups.
  */
 export type Revision = Record<string, number>;

@@ -1,8 +1,7 @@
 import * as z from "zod/mini";
 
 import { isCounted } from "../progress/activity";
-import type { AnyRecord } from "../schemas/records";
-import { isLive } from "./content";
+import type { Session } from "../schemas/records";
 
 /** The figures of all time: the counted sessions' length, and the dates that check-ins and sessions span. */
 export const totalsSchema = z.object({
@@ -13,25 +12,31 @@ export const totalsSchema = z.object({
 });
 export type Totals = z.infer<typeof totalsSchema>;
 
+export const NO_TOTALS: Totals = {
+  breathingSeconds: 0,
+  listeningSeconds: 0,
+  firstDate: null,
+  lastDate: null,
+};
+
 function spanTo(totals: Totals, date: string | null): void {
   if (date === null) return;
   if (!totals.firstDate || date < totals.firstDate) totals.firstDate = date;
   if (!totals.lastDate || date > totals.lastDate) totals.lastDate = date;
 }
 
-export function totalsOf(records: readonly AnyRecord[]): Totals {
-  const totals: Totals = {
-    breathingSeconds: 0,
-    listeningSeconds: 0,
-    firstDate: null,
-    lastDate: null,
-  };
-  for (const record of records) {
-    if ("localDate" in record && isLive(record))
-      spanTo(totals, record.localDate);
-    if (!("durationS" in record) || !isCounted(record)) continue;
-    if (record.kind === "breathe") totals.breathingSeconds += record.durationS;
-    else totals.listeningSeconds += record.durationS;
+/** The dates that the records span, with no time. */
+export function spanOf(records: readonly { localDate: string }[]): Totals {
+  const totals = { ...NO_TOTALS };
+  for (const { localDate } of records) spanTo(totals, localDate);
+  return totals;
+}
+
+export function totalsOf(sessions: readonly Session[]): Totals {
+  const totals = spanOf(sessions);
+  for (const { kind, durationS } of sessions.filter(isCounted)) {
+    if (kind === "breathe") totals.breathingSeconds += durationS;
+    else totals.listeningSeconds += durationS;
   }
   return totals;
 }

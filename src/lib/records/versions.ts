@@ -1,5 +1,5 @@
 import { deletionSchema } from "../schemas/records";
-import { isLive, sameContent, type Live, type Versioned } from "./content";
+import { isLive, type Live, type Versioned } from "./content";
 import { compareRevisions, nextRevision, type Revision } from "./revision";
 
 // How two versions of a check-in or a reflection meet. The server refuses an edit that doesn't
@@ -19,6 +19,28 @@ export type Conflict =
 export interface Merged<T> {
   record: T;
   onServer: boolean;
+  /** What its row keeps for the next merge. */
+  ancestors?: Live<T>[];
+  conflict?: Conflict;
+}
+
+/**
+ * The revision of an edit or deletion made on this device, of `stored` as it was `opened`.
+ *
+ * 0.1.0 stored check-ins without their revisions. Counting this device's edits of one from zero
+ * again would make the edit look older than the server's version, so it is made under a new name.
+ */
+export function revisionOfEdit(
+  { writer, newId }: Author,
+  stored: Versioned | undefined,
+  opened: Revision = {},
+): Revision {
+  const uncounted = stored && Object.keys(stored.revision).length === 0;
+  return nextRevision(
+    uncounted ? newId() : writer,
+    opened,
+    stored?.revision ?? {},
+  );
 }
 
 /** The revision of an edit made by the server. There is none when devices could not read it back. */
@@ -27,37 +49,45 @@ export function serverRevision(parent: Revision): Revision | undefined {
     .data;
 }
 
-/** The server's side. */
+/** What the server holds once `incoming` has met `stored`. `same` compares their content. */
 export function acceptVersion<T extends Versioned>(
   stored: T | undefined,
   incoming: T,
+  same: (a: T, b: T) => boolean,
 ): T | "conflict" {
   const standing = compareRevisions(incoming.revision, stored?.revision ?? {});
   if (standing === "newer") return incoming;
-  if (stored && sameContent(stored, incoming)) return stored;
+  if (stored && same(stored, incoming)) return stored;
 
   // A client that counts no revisions sends back the one that it fetched, or none when it is new.
   const revision = standing === "same" && serverRevision(incoming.revision);
   return revision ? { ...incoming, revision } : "conflict";
 }
 
-/** The device's side. `bothEdited` is the kind's own rule, and gets a revision that follows both edits. */
+/** One kind's way with an edit that has met another change. `next` is a revision that follows both. */
+interface EditRules<T> {
+  same(a: T, b: T): boolean;
+  metEdit(mine: Live<T>, theirs: Live<T>, next: Revision): Merged<T>[];
+  metDeletion(mine: Live<T>, next: Revision): Merged<T>;
+}
+
+/** What the device holds once `remote` has met `local`. An edit outlives a deletion, whichever side made it. */
 export function mergeVersions<T extends Versioned>(
   local: T,
   remote: T,
   { writer }: Author,
-  bothEdited: (local: Live<T>, remote: Live<T>, next: Revision) => Merged<T>[],
+  { same, metEdit, metDeletion }: EditRules<T>,
 ): Merged<T>[] {
   const order = compareRevisions(local.revision, remote.revision);
   if (order === "newer") return [{ record: local, onServer: false }];
 
-  // An edit outlives a deletion, whichever side made it.
-  if (order === "older" || !isLive(local) || sameContent(local, remote))
-    return [{ record: remote, onServer: true }];
-  const revision = nextRevision(writer, local.revision, remote.revision);
-  if (isLive(remote)) return bothEdited(local, remote, revision);
+  const theirs = { record: remote, onServer: true };
+  if (same(local, remote)) return [theirs];
+  if (!isLive(local)) return [{ ...theirs, conflict: "notDeleted" }];
+  if (order === "older") return [theirs];
 
-  // The deletion took the voice note off the server.
-  const voice = "voiceStored" in local && { voiceStored: false };
-  return [{ record: { ...local, ...voice, revision }, onServer: false }];
+  const next = nextRevision(writer, local.revision, remote.revision);
+  return isLive(remote)
+    ? metEdit(local, remote, next)
+    : [metDeletion(local, next)];
 }

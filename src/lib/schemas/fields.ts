@@ -15,6 +15,9 @@ export function wholeNumber(min: number, max: number): z.ZodMiniNumber<number> {
   return z.int(message).check(z.gte(min, message), z.lte(max, message));
 }
 
+/** How many minutes the member's clock was ahead of UTC when a record was made. */
+export const utcOffset = wholeNumber(-16 * 60, 16 * 60);
+
 export function text(limit: number): z.ZodMiniString<string> {
   return z
     .string("Text is needed.")

@@ -9,6 +9,7 @@ import {
   text,
   timestamp,
   userId,
+  utcOffset,
   wholeNumber,
 } from "./fields";
 
@@ -29,8 +30,8 @@ const revision = z._default(
   {},
 );
 
-/** How many minutes the member's clock was ahead of UTC when the record was made. */
-const utcOffsetMin = z.optional(wholeNumber(-16 * 60, 16 * 60));
+/** Records of 0.1.0 and 0.2.0 have none. */
+const utcOffsetMin = z.optional(utcOffset);
 
 export const sessionSchema = z.object({
   id,
@@ -124,6 +125,12 @@ export const deletionSchema = z.object({
 const moodDeletionSchema = z.extend(deletionSchema, {
   localDate: z._default(z.nullable(localDate), null),
 });
+
+/**
+ * Raise this when a record gains a field. A release drops the fields that it doesn't know from what
+ * it pulls, so a device pulls everything again if its last pull was made with another number.
+ */
+export const RECORD_SHAPE = 3;
 
 export const RECORD_SCHEMAS = {
   sessions: sessionSchema,

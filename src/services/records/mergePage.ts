@@ -1,31 +1,14 @@
-import { isLive, sameContent, voiceOf } from "@/src/lib/records/content";
+import { KINDS } from "@/src/lib/records/kinds";
 import { MERGE } from "@/src/lib/records/merge";
-import type { AnyRecord, RecordOf } from "@/src/lib/schemas/records";
-import { sameJson } from "@/src/lib/sameJson";
-import type { RecordKind } from "@/src/lib/vocabulary";
 import type { Conflict, Merged } from "@/src/lib/records/versions";
+import { sameJson } from "@/src/lib/sameJson";
+import type { RecordOf } from "@/src/lib/schemas/records";
+import type { RecordKind } from "@/src/lib/vocabulary";
 
+import type { SyncLink } from "./link";
 import { unsent, type RowOf } from "./row";
 import type { Alongside, Table } from "./table";
-import type { SyncLink } from "./link";
 import { awaitsUpload } from "./voices";
-
-function conflictIn(
-  stored: RowOf<RecordKind> | undefined,
-  merged: Merged<AnyRecord>[],
-): Conflict | null {
-  const { record, onServer } = merged.at(-1)!;
-  if ("copyOf" in record && record.copyOf && record.id !== stored?.record.id)
-    return "copied";
-  if (!stored || stored.syncState === "synced") return null;
-  if (!isLive(stored.record)) return isLive(record) ? "notDeleted" : null;
-  const combined =
-    !onServer &&
-    "note" in record &&
-    "note" in stored.record &&
-    !sameContent(record, stored.record);
-  return combined ? "combined" : null;
-}
 
 /** Merges the server's versions into the table in one write, and resolves to the conflicts that this settled or brought. */
 export async function mergePage<K extends RecordKind>(
@@ -35,30 +18,44 @@ export async function mergePage<K extends RecordKind>(
   alongside: Alongside,
 ): Promise<Set<Conflict>> {
   const { storage } = link;
+  const { kind } = table;
+  const { spoken, isCopy } = KINDS[kind];
   const author = await storage.author();
-  const files = new Set(
-    records.some(voiceOf) ? await storage.voices.names() : [],
+  const voiceFiles = new Set(
+    kind === "reflections" ? await storage.voices.names() : [],
   );
   const remotes = new Map(records.map((record) => [record.id, record]));
   const earlierVoices: (string | null)[] = [];
   const conflicts = new Set<Conflict>();
 
-  const merge = (stored: RowOf<K> | undefined, id: string): RowOf<K>[] => {
+  function merge(stored: RowOf<K> | undefined, id: string): RowOf<K>[] {
     const remote = remotes.get(id)!;
-    earlierVoices.push(stored ? voiceOf(stored.record) : null);
-    const merged = stored
-      ? MERGE[table.kind](stored.record, remote, author)
+    if (stored) earlierVoices.push(spoken(stored.record)?.voicePath ?? null);
+    else if (isCopy(remote)) conflicts.add("copied");
+    const wasSynced = stored?.syncState === "synced";
+    const merged: Merged<RecordOf[K]>[] = stored
+      ? MERGE[kind](stored.record, remote, author, {
+          ancestors: stored.ancestors,
+          voiceFiles,
+        })
       : [{ record: remote, onServer: true }];
-    const conflict = conflictIn(stored, merged);
-    if (conflict) conflicts.add(conflict);
-    return merged.flatMap(({ record, onServer }): RowOf<K>[] => {
-      if (onServer && !awaitsUpload(record, files))
-        return [{ record, syncState: "synced", tries: 0 }];
-      const stillWaiting =
-        stored?.syncState !== "synced" && sameJson(record, stored?.record);
-      return stillWaiting ? [] : [unsent(record)];
-    });
-  };
+
+    return merged.flatMap(
+      ({ record, onServer, ancestors, conflict }): RowOf<K>[] => {
+        // An entry that comes back after its deletion had synced is an ordinary change.
+        if (conflict && !(wasSynced && conflict === "notDeleted"))
+          conflicts.add(conflict);
+        const isSynced = onServer && !awaitsUpload(spoken(record), voiceFiles);
+        if (isSynced === wasSynced && sameJson(record, stored?.record))
+          return [];
+        return [
+          isSynced
+            ? { record, syncState: "synced", tries: 0 }
+            : unsent(record, ancestors),
+        ];
+      },
+    );
+  }
 
   await link.mayContinue();
   await table.update([...remotes.keys()], merge, alongside);

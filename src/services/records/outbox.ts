@@ -19,6 +19,8 @@ export class Outbox {
   /** Undefined until the connection is known. */
   private online?: boolean;
   private wanted = false;
+  /** Whether the next round must exchange everything, even if only reflections are unsent. */
+  private everything = true;
   private running: Promise<void> | null = null;
   private backoff: ReturnType<typeof setTimeout> | undefined;
   private failedRounds = 0;
@@ -26,7 +28,7 @@ export class Outbox {
   /** How often a check of the server's voice files was asked for, and how many of those a round has answered. */
   private readonly checks = { asked: 0, done: 0 };
 
-  /** `alongside` syncs whatever else the account has, in each round. */
+  /** `alongside` syncs whatever else the account has, in each round that isn't for reflections only. */
   constructor(
     api: Api,
     storage: AccountStorage,
@@ -55,15 +57,15 @@ export class Outbox {
     else void this.start();
   }
 
-  /** After a save. A short backoff is respected, so quick saves don't use up the tries, and so is a wait that the server asked for. */
+  /** Asks for a round after a save. It sits out a short backoff, so that quick saves don't use up the tries, and any wait that the server asked for. */
   syncSoon(): void {
     if (this.failedRounds >= MAX_TRIES && this.last.waitMs === 0)
       this.endBackoff();
     this.wanted = true;
-    if (this.backoff === undefined) void this.start();
+    if (this.backoff === undefined) this.running ??= this.runRounds();
   }
 
-  /** Resolves, and never rejects, when there is nothing more to do for now. */
+  /** Syncs everything, voice notes too. Resolves, and never rejects, when there is nothing more to do for now. */
   async syncNow(): Promise<void> {
     await this.confirmSynced();
     while (this.rounds?.downloading) {
@@ -121,7 +123,7 @@ export class Outbox {
   }
 
   private start(): Promise<void> {
-    this.wanted = true;
+    this.wanted = this.everything = true;
     this.running ??= this.runRounds();
     return this.running;
   }
@@ -135,6 +137,7 @@ export class Outbox {
       this.last = await this.round().catch(() => NO_ROUND);
       this.link.events?.fetching(this.last.pulled ? "ready" : "failed");
       if (this.last.failed) {
+        this.everything = true;
         const fetched = await hasFetchedAll(storage);
         this.scheduleRetry(!fetched || this.hasTextToSend());
         break;
@@ -158,7 +161,7 @@ export class Outbox {
     );
   }
 
-  /** The wait stays short while the member is `waiting` for something. A refresh that fails leaves it as it is. */
+  /** Sets the time of the next round after a failed one, unless it is set. The wait stays short while the member is `waiting` for something. */
   private scheduleRetry(waiting: boolean): void {
     if (this.backoff !== undefined || !this.canSync) return;
     this.failedRounds += 1;
@@ -177,12 +180,17 @@ export class Outbox {
 
   private async round(): Promise<Outcome> {
     const checkVoices = this.checks.done < this.checks.asked;
+    const { sessions, moods } = this.link.storage.tables;
+    const reflectionsOnly =
+      !this.everything &&
+      sessions.unsentRows().length + moods.unsentRows().length === 0;
+    this.everything = false;
     await this.link.mayContinue();
     // No screen waits for a round, so start-up does without its code.
     const { Rounds } = await import("./rounds");
     this.rounds ??= new Rounds(this.link, this.alongside, () =>
       this.syncSoon(),
     );
-    return this.rounds.run({ checkVoices });
+    return this.rounds.run({ reflectionsOnly, checkVoices });
   }
 }

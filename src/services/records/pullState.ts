@@ -1,5 +1,6 @@
 import * as z from "zod/mini";
 
+import { RECORD_SHAPE } from "@/src/lib/schemas/records";
 import { RECORD_KINDS, type RecordKind } from "@/src/lib/vocabulary";
 
 import type { AccountStorage } from "../storage/accountStorage";
@@ -10,6 +11,8 @@ const gapsSchema = z.object({
   unfinished: z.boolean(),
   /** The release that couldn't read a record, and went on without it. */
   passedOverBy: z.nullable(z.string()),
+  /** The `RECORD_SHAPE` that pulled. 0.1.0 and 0.2.0 note none. */
+  shape: z.optional(z.int()),
 });
 
 /** What the device lacks, although it has a cursor. */
@@ -21,17 +24,14 @@ export async function readGaps(
 ): Promise<Gaps> {
   const gaps = await documents
     .read(pullKey(kind), gapsSchema)
-    .catch(() => ({ unfinished: false, passedOverBy: "unknown" }));
-  // 0.1.0 noted no gaps, and dropped the revisions of the moods that it pulled.
-  return (
-    gaps ?? {
-      unfinished: false,
-      passedOverBy: kind === "moods" ? "0.1.0" : null,
-    }
-  );
+    .catch(() => null);
+  if (gaps?.shape === RECORD_SHAPE) return gaps;
+  // Another release made the last pull, perhaps in another tab, and may have dropped fields.
+  const unfinished = gaps?.unfinished ?? false;
+  return { unfinished, passedOverBy: "unknown", shape: RECORD_SHAPE };
 }
 
-/** Undefined when there is one that can't be read. */
+/** How far the device has pulled: null before the first pull, and undefined when that can't be read. */
 export function readCursor(
   { documents }: AccountStorage,
   kind: RecordKind,

@@ -2,13 +2,19 @@ import type * as z from "zod/mini";
 
 import { localDateOf } from "@/src/lib/calendar";
 import { hasCome } from "@/src/lib/progress/streak";
+import { mergeCheckInEdits } from "@/src/lib/records/checkInEdits";
 import {
-  combineMoods,
   combineSessions,
-  sameContent,
+  isLive,
+  sameCheckIn,
+  sameReflection,
 } from "@/src/lib/records/content";
-import { splitOff, withVoiceOf } from "@/src/lib/records/merge";
-import { nextRevision } from "@/src/lib/records/revision";
+import {
+  splitOff,
+  withoutLostVoice,
+  withVoiceOf,
+} from "@/src/lib/records/merge";
+import { revisionOfEdit, type Conflict } from "@/src/lib/records/versions";
 import { sameJson } from "@/src/lib/sameJson";
 import {
   moodSchema,
@@ -49,27 +55,38 @@ export async function writeSession(
   });
 }
 
-/** Saves an edit of `base`, or a new check-in. If it changed elsewhere meanwhile, the two edits combine. */
+/**
+ * Saves a new check-in, or an edit of the version that was `opened`. Only the fields that differ
+ * from that version are changed, so whatever came from elsewhere meanwhile stays.
+ */
 export async function writeMood(
   account: AccountStorage,
   edit: z.input<typeof moodSchema>,
-  base?: MoodEntry,
-): Promise<void> {
-  const checked = moodSchema.parse(edit);
-  const { writer } = await account.author();
-  await updateOne(account.tables.moods, checked.id, (stored) => {
-    const live = stored && !stored.record.deleted ? stored.record : null;
-    const unseen = live && !(base && sameContent(live, base));
-    const record = unseen ? combineMoods(checked, live) : checked;
-    if (live && sameContent(live, record)) return [];
-    const parents = [checked.revision, stored?.record.revision ?? {}];
-    return [unsent({ ...record, revision: nextRevision(writer, ...parents) })];
+  opened?: MoodEntry,
+): Promise<Conflict | null> {
+  const mine = moodSchema.parse(edit);
+  const author = await account.author();
+  let conflict: Conflict | null = null;
+
+  await updateOne(account.tables.moods, mine.id, (stored) => {
+    const revision = revisionOfEdit(author, stored?.record, mine.revision);
+    if (!stored || !isLive(stored.record)) {
+      if (stored) conflict = "restored";
+      return [unsent({ ...mine, revision }, opened && [opened])];
+    }
+    const { checkIn, clashed } = mergeCheckInEdits(mine, stored.record, opened);
+    if (clashed) conflict = "combined";
+    if (sameCheckIn(checkIn, stored.record)) return [];
+    const ancestors = [...(stored.ancestors ?? []), stored.record];
+    return [unsent({ ...checkIn, revision }, ancestors)];
   });
+  return conflict;
 }
 
 /**
- * Saves an edit of `base`, which is null for a new reflection. If another device or tab changed
- * the reflection meanwhile, the edit is saved as a copy. Resolves to what was stored.
+ * Saves an edit of `base`, which is null for a new reflection. Resolves to what was stored. That is
+ * a copy if another device or tab changed the reflection meanwhile, and has no voice note if that
+ * change took the note away.
  */
 export async function writeReflection(
   account: AccountStorage,
@@ -79,24 +96,24 @@ export async function writeReflection(
   let saved = reflectionSchema.parse(edit);
   let replacedVoice: string | null = null;
   const author = await account.author();
+  const voiceFiles = new Set(
+    saved.voicePath ? await account.voices.names() : [],
+  );
 
   await updateOne(account.tables.reflections, saved.id, (stored) => {
-    const live = stored && !stored.record.deleted ? stored.record : null;
-    if (live && sameContent(live, saved)) {
+    const live = stored && isLive(stored.record) ? stored.record : null;
+    if (stored) saved = withoutLostVoice(saved, stored.record, voiceFiles);
+    if (live && sameReflection(live, saved)) {
       saved = live;
       return [];
     }
-    if (live && !(base && sameContent(live, base))) {
+    if (live && !(base && sameReflection(live, base))) {
       saved = splitOff(saved, author);
     } else {
       replacedVoice = live?.voicePath ?? null;
       saved = {
         ...withVoiceOf(stored?.record, saved),
-        revision: nextRevision(
-          author.writer,
-          saved.revision,
-          stored?.record.revision ?? {},
-        ),
+        revision: revisionOfEdit(author, stored?.record, saved.revision),
       };
     }
     return [unsent(saved)];
@@ -111,16 +128,17 @@ async function writeDeletion<K extends "moods" | "reflections">(
   account: AccountStorage,
   kind: K,
   seen: RecordOf[K],
+  same: (a: RecordOf[K], b: RecordOf[K]) => boolean,
   markerOf: (deletion: Deletion) => RecordOf[K],
 ): Promise<boolean> {
   let gone = true;
-  const { writer } = await account.author();
+  const author = await account.author();
   await updateOne(account.tables[kind], seen.id, (stored) => {
     if (!stored || stored.record.deleted) return [];
-    gone = sameContent(stored.record, seen);
+    gone = same(stored.record, seen);
     if (!gone) return [];
     const { id, userId } = stored.record;
-    const revision = nextRevision(writer, stored.record.revision);
+    const revision = revisionOfEdit(author, stored.record);
     return [unsent(markerOf({ id, userId, revision, deleted: true }))];
   });
   return gone;
@@ -130,9 +148,9 @@ export function writeMoodDeletion(
   account: AccountStorage,
   seen: MoodEntry,
 ): Promise<boolean> {
-  // A day that hasn't come gave no streak, and must give none when it does.
+  // The marker keeps the date for the streak, unless that day hasn't come and so never counted.
   const counted = hasCome(seen.localDate, localDateOf(new Date()));
-  return writeDeletion(account, "moods", seen, (deletion) => ({
+  return writeDeletion(account, "moods", seen, sameCheckIn, (deletion) => ({
     ...deletion,
     localDate: counted ? seen.localDate : null,
   }));
@@ -146,6 +164,7 @@ export async function writeReflectionDeletion(
     account,
     "reflections",
     seen,
+    sameReflection,
     (deletion) => deletion,
   );
   await account.releaseVoices([seen.voicePath]);

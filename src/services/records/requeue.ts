@@ -16,7 +16,9 @@ export async function requeue<K extends RecordKind>(
     .map(({ record }) => record.id);
   for (const batch of chunks(ids, LIMITS.batchRecords)) {
     await table.update(batch, (stored) =>
-      stored?.syncState === state ? [unsent(stored.record)] : [],
+      stored?.syncState === state
+        ? [unsent(stored.record, stored.ancestors)]
+        : [],
     );
   }
 }

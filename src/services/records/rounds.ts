@@ -1,4 +1,5 @@
-import { sameContent } from "@/src/lib/records/content";
+import { sameReflection } from "@/src/lib/records/content";
+import { KINDS, type Spoken } from "@/src/lib/records/kinds";
 import { RECORD_KINDS, type RecordKind } from "@/src/lib/vocabulary";
 
 import { hasCode } from "../api/client";
@@ -14,12 +15,19 @@ import { awaitsUpload, spokenReflections } from "./voices";
 import { VoiceUploads } from "./voiceUploads";
 
 export interface Outcome {
-  /** Every kind was pulled to its end, so the server was seen to hold each row that is "synced". */
+  /** Each kind in the round was pulled to its end, so the server was seen to hold each row that is "synced". */
   pulled: boolean;
   /** Something went wrong that is worth trying again soon. */
   failed: boolean;
   /** How long the server asked the app to wait. */
   waitMs: number;
+}
+
+export interface Task {
+  /** Sends and pulls the reflections and nothing else, which keeps an autosave to two calls. */
+  reflectionsOnly: boolean;
+  /** Asks the server which voice files it has. */
+  checkVoices: boolean;
 }
 
 /** What one round gathers as it goes. */
@@ -45,8 +53,9 @@ export class Rounds {
     this.uploads = new VoiceUploads(link, requestRound);
   }
 
-  async run({ checkVoices }: { checkVoices: boolean }): Promise<Outcome> {
+  async run({ reflectionsOnly, checkVoices }: Task): Promise<Outcome> {
     const { link, uploads } = this;
+    const kinds = reflectionsOnly ? ["reflections" as const] : RECORD_KINDS;
     const round: Round = {
       uploaded: uploads.takeUploaded(),
       kindsPulled: 0,
@@ -57,14 +66,12 @@ export class Rounds {
     await this.requeueArrivedVoices().catch(note);
     await Promise.all(
       [
-        this.alongside(link),
-        ...RECORD_KINDS.map((kind) =>
-          this.exchange(link.storage.tables[kind], round),
-        ),
+        ...(reflectionsOnly ? [] : [this.alongside(link)]),
+        ...kinds.map((kind) => this.exchange(link.storage.tables[kind], round)),
       ].map((work) => work.catch(note)),
     );
 
-    const pulled = round.kindsPulled === RECORD_KINDS.length;
+    const pulled = round.kindsPulled === kinds.length;
     if (pulled && checkVoices && (await findLostVoices(link).catch(note)))
       this.requestRound();
     if (pulled) this.download();
@@ -89,10 +96,8 @@ export class Rounds {
   ): Promise<void> {
     const { link, uploads } = this;
     const sent = table
-      .all()
-      .filter(
-        (row) => row.syncState !== "synced" && !uploads.holds(row.record),
-      );
+      .unsentRows()
+      .filter(({ record }) => !uploads.holds(record));
     const unconfirmed = (): RowOf<K>[] =>
       sent.filter(
         (row) =>
@@ -125,10 +130,11 @@ export class Rounds {
       )
         await pull(link, table, true);
       await this.startUploads(
-        sent.filter(
-          ({ record: { id } }) =>
-            statuses.get(id) === "saved" && !round.uploaded.has(id),
-        ),
+        sent
+          .flatMap(({ record }) => KINDS[table.kind].spoken(record) ?? [])
+          .filter(
+            ({ id }) => statuses.get(id) === "saved" && !round.uploaded.has(id),
+          ),
       );
       if (unconfirmed().length > 0)
         throw new Error("The server didn't confirm every record.");
@@ -138,24 +144,20 @@ export class Rounds {
     }
   }
 
-  private async startUploads(saved: RowOf<RecordKind>[]): Promise<void> {
+  /** Uploads the notes of those reflections, just `saved` on the server, that are still as they were sent. */
+  private async startUploads(saved: Spoken[]): Promise<void> {
+    if (saved.length === 0) return;
     const { tables, voices } = this.link.storage;
-    let files: Set<string> | undefined;
-    for (const { record } of saved) {
-      if (!("voicePath" in record) || record.voicePath === null) continue;
-      files ??= new Set(await voices.names());
-      const now = tables.reflections.get(record.id)?.record;
-      if (
-        now &&
-        !now.deleted &&
-        sameContent(now, record) &&
-        awaitsUpload(now, files)
-      )
-        this.uploads.add({ ...now, voicePath: record.voicePath });
+    const files = new Set(await voices.names());
+    for (const record of saved) {
+      const row = tables.reflections.get(record.id);
+      const now = row && KINDS.reflections.spoken(row.record);
+      if (now && sameReflection(now, record) && awaitsUpload(now, files))
+        this.uploads.add(now);
     }
   }
 
-  /** A copy can share a note that reached this device after the copy did. */
+  /** Puts back in the outbox each copy whose voice note reached this device after the copy did, so that the note is uploaded under it. */
   private async requeueArrivedVoices(): Promise<void> {
     const { storage } = this.link;
     if (spokenReflections(storage).every(({ voiceStored }) => voiceStored))
@@ -164,11 +166,13 @@ export class Rounds {
     const table = storage.tables.reflections;
     const rows = table
       .all()
-      .filter(({ record }) => awaitsUpload(record, files));
+      .filter(({ record }) =>
+        awaitsUpload(KINDS.reflections.spoken(record), files),
+      );
     await requeue(table, "synced", rows);
   }
 
-  /** What fails is fetched after the next round, or when it is played. */
+  /** Fetches the latest voice notes beside the rounds. One that fails is fetched after the next round, or when it is played. */
   private download(): void {
     this.downloadsWanted = true;
     this.downloading ??= (async () => {

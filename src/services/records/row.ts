@@ -1,6 +1,11 @@
 import * as z from "zod/mini";
 
-import { RECORD_SCHEMAS, type RecordOf } from "@/src/lib/schemas/records";
+import type { Live } from "@/src/lib/records/content";
+import {
+  moodSchema,
+  RECORD_SCHEMAS,
+  type RecordOf,
+} from "@/src/lib/schemas/records";
 import type { RecordKind } from "@/src/lib/vocabulary";
 
 const SYNC_STATES = ["local", "synced", "failed"] as const;
@@ -12,20 +17,24 @@ export interface Row<T> {
   syncState: SyncState;
   /** Failed attempts to send this version. */
   tries: number;
+  /** For an unsent edit of a check-in, the versions that it was made from, oldest first. They show which fields it changed. */
+  ancestors?: Live<T>[];
 }
 
 export type RowOf<K extends RecordKind> = Row<RecordOf[K]>;
 
-export function unsent<T>(record: T): Row<T> {
-  return { record, syncState: "local", tries: 0 };
+export function unsent<T>(record: T, ancestors?: Live<T>[]): Row<T> {
+  return { record, syncState: "local", tries: 0, ancestors };
 }
 
-function rowSchema<T>(record: z.ZodMiniType<T>): z.ZodMiniType<Row<T>> {
-  return z.object({ record, syncState: z.enum(SYNC_STATES), tries: z.int() });
-}
+const sending = { syncState: z.enum(SYNC_STATES), tries: z.int() };
 
 export const ROW_SCHEMAS: { [K in RecordKind]: z.ZodMiniType<RowOf<K>> } = {
-  sessions: rowSchema(RECORD_SCHEMAS.sessions),
-  moods: rowSchema(RECORD_SCHEMAS.moods),
-  reflections: rowSchema(RECORD_SCHEMAS.reflections),
+  sessions: z.object({ record: RECORD_SCHEMAS.sessions, ...sending }),
+  moods: z.object({
+    record: RECORD_SCHEMAS.moods,
+    ...sending,
+    ancestors: z.optional(z.array(moodSchema)),
+  }),
+  reflections: z.object({ record: RECORD_SCHEMAS.reflections, ...sending }),
 };

@@ -2,7 +2,10 @@ import * as z from "zod/mini";
 
 import { chunks } from "@/src/lib/chunks";
 import { LIMITS } from "@/src/lib/limits";
-import { isLive, voiceOf } from "@/src/lib/records/content";
+import { MERGE_BROUGHT } from "@/src/lib/records/brought";
+import { isLive } from "@/src/lib/records/content";
+import { KINDS } from "@/src/lib/records/kinds";
+import type { Conflict } from "@/src/lib/records/versions";
 import { RECORD_KINDS, type RecordKind } from "@/src/lib/vocabulary";
 
 import {
@@ -27,7 +30,7 @@ async function readWhole(
   return { storage, whole };
 }
 
-/** Its records and drafts. Rejects rather than give 0 for what it couldn't read. */
+/** How many records and drafts it has. Rejects rather than give 0 for what it couldn't read. */
 export async function countEntries(userId: string): Promise<number> {
   const { storage, whole } = await readWhole(userId);
   const count = await storage.countEntries(({ record }) => isLive(record));
@@ -35,27 +38,44 @@ export async function countEntries(userId: string): Promise<number> {
   return count;
 }
 
-async function copyRows<K extends RecordKind>(
+/** Resolves to the conflicts that the merging settled. */
+async function mergeRows<K extends RecordKind>(
   kind: K,
   from: AccountStorage,
   to: AccountStorage,
-): Promise<void> {
-  const files = new Set(await to.voices.names());
+): Promise<Conflict[]> {
+  const table = to.tables[kind];
+  const { spoken, isCopy } = KINDS[kind];
+  const author = await to.author();
+  const voiceFiles = new Set(await to.voices.names());
+  const copies = table
+    .all()
+    .map(({ record }) => record)
+    .filter(isCopy);
+  const conflicts: Conflict[] = [];
+  const voices: (string | null)[] = [];
+
   for (const rows of chunks(from.tables[kind].all(), LIMITS.batchRecords)) {
     const ids = rows.map(({ record }) => record.id);
-    const left = await to.tables[kind].update(ids, (stored, id) => {
-      if (stored) return [];
-      const { record } = from.tables[kind].get(id)!;
-      const name = voiceOf(record);
-      // A recording that only the server held went with the account.
-      const voice = name !== null && {
-        voiceStored: false,
-        ...(!files.has(name) && { voicePath: null, voiceDurationS: null }),
-      };
-      return [unsent({ ...record, ...voice, userId: to.userId })];
+    const left = await table.update(ids, (stored, id) => {
+      const { record, ancestors } = from.tables[kind].get(id)!;
+      for (const version of stored ? [record, stored.record] : [])
+        voices.push(spoken(version)?.voicePath ?? null);
+      const brought = { ...record, userId: to.userId };
+      const merged = MERGE_BROUGHT[kind](brought, stored?.record, author, {
+        ancestors,
+        voiceFiles,
+        copies,
+      });
+      conflicts.push(...merged.flatMap(({ conflict }) => conflict ?? []));
+      return merged
+        .filter(({ onServer }) => !onServer)
+        .map((each) => unsent(each.record, each.ancestors));
     });
     if (left.length > 0) throw unreadable();
   }
+  await to.releaseVoices(voices);
+  return conflicts;
 }
 
 const isMovable = (key: string): boolean =>
@@ -64,14 +84,16 @@ const isMovable = (key: string): boolean =>
   RECORD_KINDS.every((kind) => !key.startsWith(rowKey(kind, "")));
 
 /**
- * Copies its voice files, rows, drafts and settings into `to`, and only then erases it.
- * Nothing that `to` has is replaced, so a move that was cut short can be made again.
+ * Merges its records into `to`, copies the voice files, drafts and settings that `to` lacks, and only
+ * then erases it. A move that was cut short can be made again. Resolves to the conflicts that it settled.
  */
 export async function moveEntries(
   userId: string,
   to: AccountStorage,
-): Promise<void> {
-  if (userId === to.userId) return;
+): Promise<Set<Conflict>> {
+  const conflicts = new Set<Conflict>();
+  if (userId === to.userId) return conflicts;
+  await to.load();
   const { storage: from, whole } = await readWhole(userId);
 
   const files = new Set(await to.voices.names());
@@ -79,7 +101,8 @@ export async function moveEntries(
     if (!files.has(name))
       await to.voices.write(name, await from.voices.read(name));
 
-  for (const kind of RECORD_KINDS) await copyRows(kind, from, to);
+  for (const kind of RECORD_KINDS)
+    for (const each of await mergeRows(kind, from, to)) conflicts.add(each);
 
   const held = new Set(await to.documents.keys(""));
   for (const key of await from.documents.keys(""))
@@ -91,4 +114,5 @@ export async function moveEntries(
 
   if (!whole) throw unreadable();
   await from.erase();
+  return conflicts;
 }

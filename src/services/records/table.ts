@@ -7,7 +7,7 @@ import { whenNotPacing } from "../backgroundWork";
 import type { Database } from "../storage/database";
 import { Documents, encode } from "../storage/documents";
 import { exclusively } from "../storage/exclusive";
-import { indexKey, rowKey } from "../storage/keys";
+import { rowKey } from "../storage/keys";
 import { ROW_SCHEMAS, type RowOf } from "./row";
 import { readRows, type Found } from "./rowReads";
 import { failedToWrite } from "../storage/storageError";
@@ -33,7 +33,7 @@ export type Alongside = (read: {
 export class Table<K extends RecordKind> {
   /** By storage key. */
   private readonly rows = new Map<string, RowOf<K>>();
-  readonly index: StoredIndex;
+  readonly index: StoredIndex<K>;
   /** Whether memory holds every row that can ever be read. */
   isWhole = false;
   /** The ids written and not yet announced, during `inBulk`. */
@@ -45,7 +45,7 @@ export class Table<K extends RecordKind> {
     private readonly lockName: string,
     private readonly events: TableEvents,
   ) {
-    this.index = new StoredIndex(indexKey(kind), new Documents(storage), () =>
+    this.index = new StoredIndex(kind, new Documents(storage), () =>
       this.isWhole ? this.all().map(({ record }) => record) : null,
     );
   }
@@ -54,11 +54,13 @@ export class Table<K extends RecordKind> {
     return [...this.rows.values()];
   }
 
-  /** The records that the server lacks. */
+  /** The rows that the server lacks. */
+  unsentRows(): RowOf<K>[] {
+    return this.all().filter(({ syncState }) => syncState !== "synced");
+  }
+
   unsent(): RecordOf[K][] {
-    return this.all()
-      .filter(({ syncState }) => syncState !== "synced")
-      .map(({ record }) => record);
+    return this.unsentRows().map(({ record }) => record);
   }
 
   get(id: string): RowOf<K> | undefined {
@@ -210,9 +212,10 @@ export class Table<K extends RecordKind> {
     if (rows.length > 0) this.announce(rows.map(({ record }) => record.id));
   }
 
-  /** A single row is the member's own save, and never waits. */
+  /** Only `inBulk` holds an announcement back, and never that of a single row, which may be the member's own save. */
   private announce(written: string[]): void {
-    const ids = this.unannounced ?? [];
+    const ids = this.unannounced;
+    if (!ids) return this.events.changed(this.kind, written);
     ids.push(...written);
     if (written.length === 1 || ids.length >= this.rows.size * BULK_SHARE)
       this.events.changed(this.kind, ids.splice(0));

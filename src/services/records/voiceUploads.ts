@@ -1,3 +1,4 @@
+import type { Spoken } from "@/src/lib/records/kinds";
 import { sameJson } from "@/src/lib/sameJson";
 import type { AnyRecord } from "@/src/lib/schemas/records";
 
@@ -11,7 +12,7 @@ import {
   reasonToShow,
   waitAskedBy,
 } from "./retries";
-import { transferVoice, type Spoken } from "./voices";
+import { transferVoice } from "./voices";
 
 interface Upload {
   /** The version whose text the server has. */

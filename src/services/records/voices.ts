@@ -1,6 +1,6 @@
 import type { AxiosRequestConfig } from "axios";
 
-import type { AnyRecord, Reflection } from "@/src/lib/schemas/records";
+import { KINDS, type Spoken } from "@/src/lib/records/kinds";
 
 import type { Api } from "../api/client";
 import type { AccountStorage } from "../storage/accountStorage";
@@ -9,21 +9,18 @@ import type { SyncLink } from "./link";
 /** Generous, since the system reports an upload's last bytes as sent while they are still in its buffers. */
 export const STALL_MS = 120_000;
 
-export type Spoken = Reflection & { voicePath: string };
-
-const isSpoken = (record: AnyRecord): record is Spoken =>
-  "voicePath" in record && record.voicePath !== null;
-
 export function spokenReflections({ tables }: AccountStorage): Spoken[] {
   return tables.reflections
     .all()
-    .map(({ record }) => record)
-    .filter(isSpoken);
+    .flatMap(({ record }) => KINDS.reflections.spoken(record) ?? []);
 }
 
-/** Whether this device has the record's voice note and the server doesn't. */
-export function awaitsUpload(record: AnyRecord, files: Set<string>): boolean {
-  return isSpoken(record) && !record.voiceStored && files.has(record.voicePath);
+/** Whether this device has a reflection's voice note and the server doesn't. */
+export function awaitsUpload(
+  spoken: Spoken | null,
+  files: Set<string>,
+): boolean {
+  return spoken !== null && !spoken.voiceStored && files.has(spoken.voicePath);
 }
 
 /** A note takes minutes on a weak connection, so it is given up only when its bytes stop moving. */

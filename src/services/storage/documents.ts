@@ -4,7 +4,13 @@ import type { Database } from "./database";
 import { withReadTimeout } from "./readTimeout";
 import { failedToWrite, unreadable } from "./storageError";
 
-/** Raise this, and migrate in `decode`, when the shape of anything in an account's storage changes. */
+/**
+ * The version of the wrapping that `encode` puts round a value, and not of the values. A browser tab
+ * of an earlier release shares this storage and reads no other number, so a value changes in one of
+ * two ways, each with a new sample in the tests:
+ * - It gains an optional field that it can do without, since that tab drops it when it writes.
+ * - It moves to a new key, and its reader falls back on the old one.
+ */
 const FORMAT = 1;
 
 export function encode(value: unknown): string {
@@ -30,7 +36,7 @@ type KeyValues = Omit<Database, "keys" | "erase">;
 export class Documents<S extends KeyValues = Database> {
   constructor(private readonly storage: S) {}
 
-  /** Null when there is none. Rejects when there is one that can't be read, so that it isn't overwritten. */
+  /** The value, or null when there is none. Rejects when there is one that can't be read, so that it isn't overwritten. */
   async read<T>(key: string, schema: z.ZodMiniType<T>): Promise<T | null> {
     const text =
       (await withReadTimeout(this.storage.getMany([key])))[key] ?? null;

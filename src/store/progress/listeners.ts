@@ -9,6 +9,7 @@ import { mergeStreak } from "@/src/lib/progress/streak";
 
 import {
   selectMoods,
+  selectOutboxCounts,
   selectReflectionRows,
   selectSessions,
 } from "../records/selectors";
@@ -28,7 +29,7 @@ const selectActiveDates = createSelector(
   { memoizeOptions: { resultEqualityCheck: shallowEqual } },
 );
 
-/** Remembered, so that a save that adds no day doesn't walk years of them. */
+/** The streak with the records' days. It is memoized, so that a save that adds no day doesn't walk years of them. */
 const selectStreakWithRecords = createSelector(
   [
     (state: RootState) => state.progress.streak,
@@ -53,10 +54,17 @@ export function listenForProgress(listen: Listen): void {
         checkIns: moods.length,
         reflections: selectReflectionRows(state).length,
       };
-      const badges = newBadges(state.progress.badges, practice, new Date());
-      dispatch(progressLearned({ streak, badges }));
-      // A session's closing screen shows them itself.
-      if (state.breathing.setup) return;
+      const { badges: held, fetched } = state.progress;
+      const badges = fetched ? newBadges(held, practice, new Date()) : [];
+      dispatch(progressLearned({ streak, badges, fetched }));
+
+      // A session's closing screen shows its own new badges. With nothing unsent, they were earned on another device.
+      if (
+        badges.length === 0 ||
+        state.breathing.setup ||
+        selectOutboxCounts(state).unsent === 0
+      )
+        return;
       for (const { code } of badges)
         dispatch(notify(`Badge earned: ${BADGES[code].name}`));
     },

@@ -17,9 +17,10 @@ import type { AppThunk } from "../types";
 const progressSchema = z.object({
   streak: streakSchema,
   badges: z.array(badgeSchema),
+  fetched: z._default(z.boolean(), true),
 });
 
-/** Stored so that Home can show the streak before any record has been read. */
+/** The streak and badges as last stored, which Home shows before any record has been read. */
 export function readProgress(documents: Documents): Promise<Progress | null> {
   return documents.read(PROGRESS_KEY, progressSchema);
 }
@@ -54,6 +55,8 @@ export function exchangeProgress({
       }),
     ]);
     await mayContinue();
-    dispatch(progressLearned({ streak: merged, badges: records }));
+    dispatch(
+      progressLearned({ streak: merged, badges: records, fetched: true }),
+    );
   };
 }

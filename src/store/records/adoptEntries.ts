@@ -1,6 +1,8 @@
 import { moveEntries } from "@/src/services/records/strandedAccount";
 
+import { notify } from "../slices/statusSlice";
 import type { AppThunk } from "../types";
+import { CONFLICT_NOTICES } from "./notices";
 import { loadDocuments } from "../documents";
 import { loadBreathingSettings } from "../breathing/settings";
 import { draftsChanged } from "../journal/drafts";
@@ -8,8 +10,14 @@ import { draftsChanged } from "../journal/drafts";
 /** Brings what this device holds of a stranded account into the open one. If it rejects, nothing is lost. */
 export function adoptEntries(userId: string): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { account }) => {
+    // They are merged with what another device may have brought, so that must be here first.
+    if (!(await account.outbox.refresh()))
+      throw new Error(
+        "The server can't be reached, so nothing was brought. Check your connection and try again.",
+      );
     try {
-      await moveEntries(userId, account.storage);
+      for (const conflict of await moveEntries(userId, account.storage))
+        dispatch(notify(CONFLICT_NOTICES[conflict]));
     } finally {
       dispatch(draftsChanged());
       await dispatch(loadDocuments());

@@ -1,5 +1,8 @@
+import { utcOffsetAt } from "@/src/lib/records/localTime";
 import { sessionSchema, type Session } from "@/src/lib/schemas/records";
+import { clockTime } from "@/src/lib/words";
 
+import { notify } from "../slices/statusSlice";
 import type { AppThunk } from "../types";
 import { saveSession } from "./thunks";
 
@@ -9,8 +12,13 @@ const PREFIX = "checkpoint:";
 export function checkpointSession(session: Omit<Session, "userId">): AppThunk {
   return (_dispatch, _getState, { account }) => {
     account.liveSessionIds.add(session.id);
+    const utcOffsetMin = utcOffsetAt(new Date(session.startedAt));
     account.storage.documents
-      .write(PREFIX + session.id, { ...session, userId: account.userId })
+      .write(PREFIX + session.id, {
+        utcOffsetMin,
+        ...session,
+        userId: account.userId,
+      })
       .catch(() => undefined);
   };
 }
@@ -30,7 +38,14 @@ export function recoverSessions(): AppThunk<Promise<void>> {
     for (const key of await account.storage.documents.keys(PREFIX)) {
       if (account.liveSessionIds.has(key.slice(PREFIX.length))) continue;
       const session = await account.storage.readOrReport(key, sessionSchema);
-      if (session) await dispatch(finishSession(session));
+      if (!session) continue;
+      await dispatch(finishSession(session));
+      if (session.kind === "breathe")
+        dispatch(
+          notify(
+            `Your interrupted session was saved: ${clockTime(session.durationS)} of breathing.`,
+          ),
+        );
     }
   };
 }

@@ -5,7 +5,7 @@ export const CONFLICT_NOTICES: Record<Conflict, string> = {
   copied:
     "A reflection was changed on two devices. Both versions are in Reflect, one marked as a copy.",
   combined:
-    "A check-in was changed on two devices. It has the notes and tags of both.",
+    "A check-in was changed on two devices. The changes are combined, and no note is lost.",
   notDeleted:
     "An entry that you deleted had been changed on another device, so it is back.",
   restored:

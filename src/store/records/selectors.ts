@@ -1,6 +1,11 @@
 import { createSelector } from "@reduxjs/toolkit";
 
-import { addTotals, totalsOf, type Totals } from "@/src/lib/records/totals";
+import {
+  addTotals,
+  spanOf,
+  totalsOf,
+  type Totals,
+} from "@/src/lib/records/totals";
 import type { MoodEntry, Reflection } from "@/src/lib/schemas/records";
 import { RECORD_KINDS } from "@/src/lib/vocabulary";
 import type { Row } from "@/src/services/records/row";
@@ -63,7 +68,7 @@ export function selectMonthLoadState(
 const selectTotalsOfRows = createSelector(
   [
     createSelector([selectSessions], totalsOf),
-    createSelector([selectMoods], totalsOf),
+    createSelector([selectMoods], spanOf),
   ],
   (sessions, moods) => addTotals(sessions, moods),
 );

@@ -1,6 +1,7 @@
 import { randomUUID } from "expo-crypto";
 
 import { localDateOf } from "@/src/lib/calendar";
+import { utcOffsetAt } from "@/src/lib/records/localTime";
 import type { Conflict } from "@/src/lib/records/versions";
 import type { MoodEntry, Reflection, Session } from "@/src/lib/schemas/records";
 import type { AccountStorage } from "@/src/services/storage/accountStorage";
@@ -14,9 +15,11 @@ import {
 } from "@/src/services/records/recordWrites";
 
 import { firstFetchChanged } from "../slices/recordsSlice";
+import { notify } from "../slices/statusSlice";
 import type { AppThunk } from "../types";
+import { CONFLICT_NOTICES } from "./notices";
 
-/** Resolves once the device has stored it, and rejects with a message to show. Sending comes afterwards. */
+/** Makes a write. Resolves once the device has stored it, and rejects with a message to show. Sending comes afterwards. */
 function save<T>(
   write: (storage: AccountStorage) => Promise<T>,
 ): AppThunk<Promise<T>> {
@@ -31,37 +34,39 @@ function save<T>(
 export function saveSession(
   session: Omit<Session, "userId">,
 ): AppThunk<Promise<void>> {
+  const utcOffsetMin = utcOffsetAt(new Date(session.startedAt));
   return save((storage) =>
-    writeSession(storage, { ...session, userId: storage.userId }),
+    writeSession(storage, { utcOffsetMin, ...session, userId: storage.userId }),
   );
 }
 
 type CheckIn = Pick<MoodEntry, "mood" | "tags" | "note">;
 
-export function saveMood(checkIn: CheckIn): AppThunk<Promise<void>> {
+export function saveMood(checkIn: CheckIn): AppThunk<Promise<Conflict | null>> {
   const now = new Date();
   const made = {
     id: randomUUID(),
     createdAt: now.toISOString(),
     localDate: localDateOf(now),
+    utcOffsetMin: utcOffsetAt(now),
   };
   return save((storage) =>
     writeMood(storage, { ...checkIn, ...made, userId: storage.userId }),
   );
 }
 
-/** It keeps its date, and any note written elsewhere since the member has `seen` it. */
+/** Changes the fields that differ from the version that was `opened`. Resolves to what that met, if the member should know. */
 export function editMood(
-  seen: MoodEntry,
+  opened: MoodEntry,
   {
     mood,
     tags,
     note,
-    otherNotes = seen.otherNotes,
+    otherNotes = opened.otherNotes,
   }: CheckIn & { otherNotes?: string[] },
 ): AppThunk<Promise<Conflict | null>> {
-  const edit = { ...seen, mood, tags, note, otherNotes };
-  return save((storage) => writeMood(storage, edit, seen).then(() => null));
+  const edit = { ...opened, mood, tags, note, otherNotes };
+  return save((storage) => writeMood(storage, edit, opened));
 }
 
 /** Resolves to false, and deletes nothing, if it has changed since the member has `seen` it. */
@@ -69,14 +74,28 @@ export function deleteMood(seen: MoodEntry): AppThunk<Promise<boolean>> {
   return save((storage) => writeMoodDeletion(storage, seen));
 }
 
-/** Go on editing what this resolves to: it is a copy if the reflection changed elsewhere meanwhile. */
+/** Saves an edit of `base`, or a new reflection. Go on editing what this resolves to, which may be a copy, or lack its voice note. */
 export function saveReflection(
   base: Reflection | null,
   edit: Reflection,
 ): AppThunk<Promise<Reflection>> {
-  return save((storage) =>
-    writeReflection(storage, base, { ...edit, userId: storage.userId }),
-  );
+  const utcOffsetMin =
+    edit.utcOffsetMin ??
+    (base ? base.utcOffsetMin : utcOffsetAt(new Date(edit.createdAt)));
+  return async (dispatch) => {
+    const saved = await dispatch(
+      save((storage) =>
+        writeReflection(storage, base, {
+          ...edit,
+          utcOffsetMin,
+          userId: storage.userId,
+        }),
+      ),
+    );
+    if (saved.voicePath !== edit.voicePath)
+      dispatch(notify(CONFLICT_NOTICES.voiceGone));
+    return saved;
+  };
 }
 
 /** Resolves to false, and deletes nothing, if it has changed since the member has `seen` it. */

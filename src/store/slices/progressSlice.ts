@@ -15,9 +15,15 @@ import { accountClosed } from "./accountSlice";
 export interface Progress {
   streak: Streak;
   badges: Badge[];
+  /** Whether the server has ever said which badges the account has. Until then none can be called new. */
+  fetched: boolean;
 }
 
-const initialState: Progress = { streak: NO_STREAK, badges: [] };
+const initialState: Progress = {
+  streak: NO_STREAK,
+  badges: [],
+  fetched: false,
+};
 
 /** Which days count depends on today's date. */
 export const dateChanged = createAction("progress/dateChanged");
@@ -39,6 +45,7 @@ export const progressSlice = createSlice({
             payload.today,
           ),
           badges: mergeBadges(state.badges, payload.badges),
+          fetched: state.fetched || payload.fetched,
         };
         return sameJson(merged, state) ? state : merged;
       },

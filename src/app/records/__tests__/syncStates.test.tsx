@@ -1,8 +1,11 @@
 import { randomUUID } from "node:crypto";
 
 import { act, screen } from "@testing-library/react-native";
+import axios from "axios";
 
+import { BADGES } from "@/src/constants/badges";
 import { DAY_MS, localDateOf } from "@/src/lib/calendar";
+import { utcOffsetAt } from "@/src/lib/records/localTime";
 import {
   selectMoods,
   selectReflectionRows,
@@ -100,6 +103,84 @@ test("deleting check-ins takes back no streak or badge", async () => {
     streak: { current: 3 },
     badges: [{ code: "streak_3" }],
   });
+});
+
+test("with a history, two check-ins that a failing server doesn't take are shown as failed, with Retry", async () => {
+  const { store } = await launchSignedIn(await memberWithStreak(40));
+  await until(() => expect(selectMoods(store.getState())).toHaveLength(40));
+  await goOnline(false);
+  await checkIn(store, "One");
+  await checkIn(store, "Two");
+  await standIn.fault({ mode: "fail" });
+  await goOnline(true);
+  await until(() => screen.getByText(/2 entries failed to sync/), {
+    stepMs: 500,
+  });
+
+  await standIn.fault({ mode: "none" });
+  await tap("Retry sync");
+  await synced(store);
+});
+
+test("while the first badge request fails, no old badge is announced, and afterwards a new one is", async () => {
+  const member = await memberWithStreak(29);
+  const earned = [{ code: "streak_3", earnedAt: "2026-01-01T08:00:00.000Z" }];
+  await put(member, "badges", earned);
+  await standIn.fault({ mode: "fail", path: "/badges" });
+  const { store } = await launchSignedIn(member);
+  await see("Streak: 29 days");
+  const at = new Date().toISOString();
+  const reflection: any = {
+    id: randomUUID(),
+    body: "Unsent",
+    voicePath: null,
+    createdAt: at,
+    updatedAt: at,
+  };
+  await act(() => store.dispatch(saveReflection(null, reflection)));
+  expect(store.getState().status.notices).toEqual([]);
+
+  await standIn.fault({ mode: "none" });
+  await until(
+    () => expect(store.getState().progress.badges[0]).toEqual(earned[0]),
+    { stepMs: 500 },
+  );
+  expect(store.getState().status.notices).toEqual([]);
+
+  await checkIn(store, "The thirtieth");
+  expect(store.getState().status.notices).toEqual([
+    `Badge earned: ${BADGES.checkins_30.name}`,
+  ]);
+});
+
+test("an autosave makes two calls, and new records keep the device's UTC offset", async () => {
+  const { store } = await launchSignedIn(await memberWithStreak(3));
+  await checkIn(store, "Here");
+  await synced(store);
+  await pass(1000);
+
+  const request = jest.spyOn(axios, "request");
+  const at = new Date().toISOString();
+  const reflection: any = {
+    id: randomUUID(),
+    body: "Typed",
+    voicePath: null,
+    createdAt: at,
+    updatedAt: at,
+  };
+  await act(() => store.dispatch(saveReflection(null, reflection)));
+  const offsets = [
+    selectMoods(store.getState()).find(({ note }) => note === "Here")!
+      .utcOffsetMin,
+    selectReflectionRows(store.getState())[0].record.utcOffsetMin,
+  ];
+  await synced(store);
+  await pass(1000);
+  expect(
+    request.mock.calls.map(([{ method, url }]) => `${method} ${url}`),
+  ).toEqual(["PUT /reflections", "GET /reflections"]);
+  request.mockRestore();
+  expect(offsets).toEqual([utcOffsetAt(new Date()), utcOffsetAt(new Date())]);
 });
 
 test("the member is told of a conflict copy", async () => {

@@ -53,7 +53,9 @@ test("what is left to send can't conflict again, and merging again changes nothi
       expect(compareRevisions(record.revision, remote.revision)).toBe(
         onServer ? "same" : "newer",
       );
-      expect(MERGE.reflections(record, remote, author)).toEqual(kept);
+      expect(MERGE.reflections(record, remote, author)).toEqual([
+        { record, onServer },
+      ]);
     }),
   );
 });

@@ -1,3 +1,4 @@
+import { writeReflection } from "@/src/services/records/recordWrites";
 import { standIn } from "@/test/standIn";
 
 import { backUp, restore, syncAll, twoDevices, withDevices } from "./devices";
@@ -71,6 +72,65 @@ test.each(["deletion", "edit"])(
     await b.edit(id, "Edited");
     await (first === "deletion" ? syncAll(a, b) : syncAll(b, a));
     await expectEverywhere([a, b], { Edited: 1 });
+  },
+);
+
+describe("an edit whose voice note was removed elsewhere, and isn't on the device, is kept without it", () => {
+  test.each([
+    ["deleted", (a, id) => a.delete(id), {}],
+    [
+      "given another note",
+      async (a, id) => a.edit(id, "Again", await a.record(2)),
+      { Again: 2 },
+    ],
+  ])(
+    "and the member is told, when the reflection was %s",
+    async (_how, change, others) => {
+      const { a, b, id } = await sharing();
+      await b.storage.voices.clear();
+      await change(a, id);
+      await b.edit(id, "Edited");
+      await syncAll(a, b);
+      await expectEverywhere([a, b], { Edited: null, ...others });
+      expect(b.events.conflict.mock.calls).toEqual([["voiceGone"]]);
+    },
+  );
+
+  test("when the deletion was pulled under an open editor", async () => {
+    const { a, b, id } = await sharing();
+    const [opened] = b.reflections;
+    await a.delete(id);
+    await syncAll(a, b);
+    expect(
+      await writeReflection(b.storage, opened, { ...opened, body: "Edited" }),
+    ).toMatchObject({
+      id,
+      voicePath: null,
+      voiceDurationS: null,
+    });
+    await syncAll(b, a);
+    await expectEverywhere([a, b], { Edited: null });
+  });
+});
+
+test.each([200, 404])(
+  "a proxy's page with status %i is never stored as a voice note",
+  async (status) => {
+    const [a, b] = await twoDevices();
+    const { id } = await a.write("Spoken", await a.record(1));
+    await a.sync();
+    await standIn.fault({
+      mode: "proxy",
+      status,
+      path: `/reflections/${id}/voice`,
+    });
+    await b.sync();
+    expect(b.calls).toContain(`GET /reflections/${id}/voice`);
+    expect(await b.storage.voices.names()).toEqual([]);
+
+    await standIn.fault({ mode: "none" });
+    await b.sync();
+    await expectEverywhere([b], { Spoken: 1 });
   },
 );
 

@@ -3,7 +3,10 @@ import { readFileSync } from "node:fs";
 import { setTimeout as realSleep } from "node:timers/promises";
 
 import { createApi } from "@/src/services/api/client";
-import { AccountStorage } from "@/src/services/storage/accountStorage";
+import {
+  AccountStorage,
+  openAccountStorage,
+} from "@/src/services/storage/accountStorage";
 import { openDatabase } from "@/src/services/storage/database";
 import { openFolder } from "@/src/services/storage/folder";
 import {
@@ -165,7 +168,9 @@ export class Device {
 
   delete(id) {
     const seen: any = this.row(id).record;
-    const write = "body" in seen ? writeReflectionDeletion : writeMoodDeletion;
+    const write = this.storage.tables.moods.get(id)
+      ? writeMoodDeletion
+      : writeReflectionDeletion;
     return write(this.storage, seen);
   }
 
@@ -188,6 +193,25 @@ export class Device {
       ...fields,
     });
     return id;
+  }
+
+  /** Leaves all that it holds as a stranded account, and resolves to that account's id. */
+  async strand() {
+    this.outbox.stop();
+    const id = randomUUID();
+    for (const [key, text] of this.disk)
+      disk.rows(`account-${id}`).set(key, text);
+    const { voices } = openAccountStorage(id);
+    for (const name of await this.storage.voices.names())
+      await voices.write(name, await this.storage.voices.read(name));
+    return id;
+  }
+
+  /** Changes a stored value as an earlier release would, behind this run's back. */
+  rewrite(key, change) {
+    const stored = JSON.parse(this.disk.get(key)!);
+    change(stored.value);
+    this.disk.set(key, JSON.stringify(stored));
   }
 
   async bodiesOnServer() {

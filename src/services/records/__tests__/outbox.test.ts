@@ -38,6 +38,26 @@ test("sessions, moods and reflections go from local to synced, and a new device 
   );
 });
 
+test("an autosave makes two calls, and a refresh then exchanges everything", async () => {
+  const [a, b] = await twoDevices();
+  const { id } = await a.write("First", await a.record());
+  await a.checkIn();
+  a.outbox.setOnline(true);
+  await a.outbox.syncNow();
+  await b.checkIn();
+  await b.sync();
+
+  a.calls = [];
+  await a.edit(id, "Second");
+  a.outbox.syncSoon();
+  await a.outbox["running"];
+  expect(a.row(id).syncState).toBe("synced");
+  expect(a.calls).toEqual(["PUT /reflections", "GET /reflections"]);
+
+  expect(await a.outbox.refresh()).toBe(true);
+  expect(a.checkIns).toHaveLength(2);
+});
+
 test("three tries, 2 s and 8 s apart, end in failed, and it is then sent again by itself", async () => {
   const [a] = await twoDevices();
   const id = await a.checkIn();

@@ -13,8 +13,8 @@ test("the records, launch index and pull state that 0.2.0 stored still open", as
   expect(device.checkIns).toMatchObject([
     { note: "From the phone", otherNotes: ["From the laptop"] },
   ]);
-  expect(device.storage.tables.moods.unsent()).toMatchObject([
-    { deleted: true, localDate: "2027-01-06" },
+  expect(device.storage.tables.moods.unsentRows()).toMatchObject([
+    { record: { deleted: true, localDate: "2027-01-06" } },
   ]);
   expect(device.unreadable).not.toHaveBeenCalled();
 });
