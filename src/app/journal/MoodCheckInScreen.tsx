@@ -1,10 +1,11 @@
-import { useLayoutEffect, useState, type ReactElement } from "react";
+import { useEffect, useLayoutEffect, useState, type ReactElement } from "react";
 
 import ErrorText from "@/src/components/common/ErrorText";
 import Page from "@/src/components/common/Page";
 import CheckInForm from "@/src/components/journal/CheckInForm";
-import { useAppSelector } from "@/src/hooks/useStore";
-import { selectMoods } from "@/src/store/records/selectors";
+import { useAppDispatch, useAppSelector } from "@/src/hooks/useStore";
+import { selectCheckIn } from "@/src/store/journal/selectors";
+import { refreshRecords } from "@/src/store/records/thunks";
 
 import type { ScreenProps } from "../navigation/routes";
 
@@ -14,13 +15,15 @@ export default function MoodCheckInScreen({
   navigation,
 }: ScreenProps<"MoodCheckIn">): ReactElement {
   const { id, mood } = route.params ?? {};
-  const stored = useAppSelector((state) =>
-    id ? selectMoods(state).find((each) => each.id === id) : undefined,
-  );
+  const dispatch = useAppDispatch();
+  const stored = useAppSelector((state) => selectCheckIn(state, id));
   const [missing] = useState(id !== undefined && !stored);
   useLayoutEffect(() => {
     if (id) navigation.setOptions({ title: "Edit check-in" });
   }, [id, navigation]);
+  useEffect(() => {
+    if (id) void dispatch(refreshRecords());
+  }, [id, dispatch]);
 
   if (!missing) return <CheckInForm stored={stored} mood={mood} />;
   return (

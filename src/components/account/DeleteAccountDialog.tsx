@@ -11,6 +11,7 @@ import Field from "../common/Field";
 import ExportButtons from "./ExportButtons";
 
 const WORD = "DELETE";
+const EXPORTING = "Wait for the export to finish, or stop it.";
 
 interface Props {
   email: string;
@@ -27,11 +28,14 @@ export default function DeleteAccountDialog({
   const task = useTask();
   const [typed, setTyped] = useState("");
 
+  const error =
+    task.error === EXPORTING && !exporter.running ? null : task.error;
+
   function submit(): void {
     void task.run(async () => {
       if (plain(typed) !== WORD)
         throw new Error(`Type ${WORD} in capitals to go on.`);
-      if (exporter.running) throw new Error("Wait for the export to finish.");
+      if (exporter.running) throw new Error(EXPORTING);
       await dispatch(deleteAccount());
     });
   }
@@ -49,8 +53,11 @@ export default function DeleteAccountDialog({
       <Field
         label={`Type ${WORD}`}
         value={typed}
-        onChangeText={setTyped}
-        error={task.error}
+        onChangeText={(text) => {
+          setTyped(text);
+          task.clearError();
+        }}
+        error={error}
         autoCapitalize="characters"
         autoComplete="off"
         autoCorrect={false}

@@ -3,8 +3,9 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 
 import type { Exporter } from "./useExport";
-import { useHasRecordings } from "./useHasRecordings";
+import { useAppSelector } from "@/src/hooks/useStore";
 import { countOf } from "@/src/lib/words";
+import { selectMayHaveRecordings } from "@/src/store/journal/selectors";
 import { layout } from "@/src/ui/styles/layout";
 
 import Button from "../common/Button";
@@ -21,8 +22,8 @@ export default function ExportButtons({
   exporter,
   onlyWhole,
 }: Props): ReactElement {
-  const { running, progress, missing } = exporter;
-  const offerZip = useHasRecordings();
+  const { running, progress, exported } = exporter;
+  const offerZip = useAppSelector(selectMayHaveRecordings);
   const offerJson = !(offerZip && onlyWhole);
   return (
     <>
@@ -50,19 +51,26 @@ export default function ExportButtons({
           file and your recordings.
         </MutedText>
       )}
-      {progress && (
+      {running && (
         <View style={layout.row}>
           <MutedText style={layout.fill}>
-            Adding voice note {progress.done + 1} of {progress.total}…
+            {progress
+              ? `Adding voice note ${progress.done + 1} of ${progress.total}…`
+              : "Gathering your data…"}
           </MutedText>
           <Button mode="text" label="Stop export" onPress={exporter.cancel}>
             Stop
           </Button>
         </View>
       )}
-      {missing > 0 && (
+      {exported && (
+        <MutedText aria-live="polite">
+          {`Exported as ${exported.name}. Check that you have the file.`}
+        </MutedText>
+      )}
+      {exported && exported.missing > 0 && (
         <ErrorText>
-          {`The ZIP lacks ${countOf(missing, "voice note")} that neither this device nor the server has. Sync the device that you recorded on, then export again.`}
+          {`The ZIP lacks ${countOf(exported.missing, "voice note")} that neither this device nor the server has. Sync the device that you recorded on, then export again.`}
         </ErrorText>
       )}
       <ErrorText>{exporter.error}</ErrorText>

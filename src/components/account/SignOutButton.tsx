@@ -31,7 +31,7 @@ export default function SignOutButton(): ReactElement {
       {unsent > 0 && (
         <Confirm
           title="Sign out now?"
-          message={`${countOf(unsent, "entry hasn't", "entries haven't")} synced yet. What is unsent stays on this device, hidden, and is sent when you sign in here again.`}
+          message={`${countOf(unsent, "entry hasn't", "entries haven't")} synced yet. What is unsent or unfinished stays on this device, hidden, until you sign in here again.`}
           action="Sign out now"
           destructive={false}
           busy={task.busy}

@@ -4,6 +4,7 @@ import { keepScreenAwake } from "@/src/services/device/screenAwake";
 import {
   exportData,
   exportWithRecordings,
+  type Exported,
   type ExportProgress,
 } from "@/src/store/account/exportData";
 
@@ -16,8 +17,8 @@ export interface Exporter {
   running: ExportFormat | null;
   progress: ExportProgress | null;
   error: string | null;
-  /** How many voice notes the last ZIP lacks. */
-  missing: number;
+  /** The last export, if it ended well. */
+  exported: Exported | null;
   start(format: ExportFormat): void;
   cancel(): void;
 }
@@ -28,22 +29,27 @@ export function useExport(): Exporter {
   const task = useTask();
   const [running, setRunning] = useState<ExportFormat | null>(null);
   const [progress, setProgress] = useState<ExportProgress | null>(null);
-  const [missing, setMissing] = useState(0);
+  const [exported, setExported] = useState<Exported | null>(null);
   const underWay = useRef<AbortController>(null);
   useEffect(() => () => underWay.current?.abort(), []);
 
   async function run(format: ExportFormat): Promise<void> {
     const { signal } = (underWay.current = new AbortController());
     setRunning(format);
-    setMissing(0);
+    setExported(null);
     // A phone that goes to sleep would cut the downloads off.
     const letSleep = keepScreenAwake();
     try {
-      if (format === "json") await dispatch(exportData(signal));
-      else
-        setMissing(await dispatch(exportWithRecordings(signal, setProgress)));
-    } catch (error) {
-      if (!signal.aborted) throw error;
+      const exporting = dispatch(
+        format === "json"
+          ? exportData(signal)
+          : exportWithRecordings(signal, setProgress),
+      );
+      // Stop acts at once, even during a step that can't be cut short. Nothing is shared afterwards.
+      const stopped = new Promise<null>((resolve) =>
+        signal.addEventListener("abort", () => resolve(null)),
+      );
+      setExported(await Promise.race([exporting, stopped]));
     } finally {
       setRunning(null);
       setProgress(null);
@@ -54,7 +60,7 @@ export function useExport(): Exporter {
   return {
     running,
     progress,
-    missing,
+    exported,
     error: task.error,
     start: (format) => void task.run(() => run(format)),
     cancel: () => underWay.current?.abort(),

@@ -1,30 +1,36 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useEffect, useEffectEvent, useState, type ReactElement } from "react";
 import { useForm, useWatch } from "react-hook-form";
-import { View } from "react-native";
 
-import { useCheckInDrafts } from "./useCheckInDrafts";
 import { useLeaveGuard } from "@/src/hooks/useLeaveGuard";
-import { useAppDispatch } from "@/src/hooks/useStore";
+import { useAppDispatch, useAppSelector } from "@/src/hooks/useStore";
 import { useTask } from "@/src/hooks/useTask";
 import { useUnloadGuard } from "@/src/hooks/useUnloadGuard";
 import { checkInInWords, type CheckInDraft } from "@/src/lib/journal/checkIn";
 import { dateInWords } from "@/src/lib/journal/dates";
-import { sameJson } from "@/src/lib/sameJson";
+import { isLow } from "@/src/lib/journal/moods";
+import { sameCheckIn } from "@/src/lib/records/content";
 import { moodFormSchema, type MoodEntry } from "@/src/lib/schemas/records";
-import { notify } from "@/src/store/slices/statusSlice";
-import { deleteMood, editMood, saveMood } from "@/src/store/records/thunks";
-import { layout } from "@/src/ui/styles/layout";
+import { deleteCheckIn } from "@/src/store/journal/checkIns";
+import { selectCheckIn } from "@/src/store/journal/selectors";
+import { CONFLICT_NOTICES } from "@/src/store/records/notices";
+import { editMood, saveMood } from "@/src/store/records/thunks";
+import { notify, type Notice } from "@/src/store/slices/statusSlice";
 
 import Button from "../common/Button";
 import Callout from "../common/Callout";
 import Confirm from "../common/Confirm";
 import ErrorText from "../common/ErrorText";
 import Page from "../common/Page";
+import { DraftOffer, OtherNote } from "./CheckInCallouts";
 import CheckInFields from "./CheckInFields";
+import { useCheckInDrafts } from "./useCheckInDrafts";
+import { STUCK_MESSAGE, useStuck } from "./useStuck";
+
+const SAVED = "Check-in saved.";
 
 interface Props {
-  /** The latest version of the check-in that is being edited, unless it is deleted. */
+  /** The check-in to edit. */
   stored?: MoodEntry;
   /** The face that a new one starts with. */
   mood?: number;
@@ -35,68 +41,55 @@ export default function CheckInForm({
   mood: tapped,
 }: Props): ReactElement {
   const dispatch = useAppDispatch();
-  const [seen, setSeen] = useState(stored);
-  const start = {
-    mood: seen?.mood ?? tapped!,
-    tags: seen?.tags ?? [],
-    note: seen?.note ?? "",
-  };
+  // The version that the fields started from. A save changes only what differs from it.
+  const [opened, setOpened] = useState(stored);
+  const latest = useAppSelector((state) => selectCheckIn(state, opened?.id));
   const { control, handleSubmit, reset } = useForm({
     resolver: zodResolver(moodFormSchema),
     mode: "onChange",
-    values: start,
+    defaultValues: opened ?? { mood: tapped, tags: [], note: "" },
   });
   const { mood, tags = [], note = "" } = useWatch({ control });
   const [removedNotes, setRemovedNotes] = useState<string[]>([]);
-  const otherNotes = seen?.otherNotes.filter(
+  const otherNotes = (opened?.otherNotes ?? []).filter(
     (each) => !removedNotes.includes(each),
   );
-  const noteChanged = note.trim() !== start.note.trim();
-  const unsaved = seen
-    ? removedNotes.length > 0 || !sameJson({ mood, tags, note }, start)
+  const noteChanged = note.trim() !== (opened?.note.trim() ?? "");
+  const unsaved = opened
+    ? !sameCheckIn(opened, { ...opened, mood: mood!, tags, note, otherNotes })
     : noteChanged;
 
   const task = useTask();
+  const stuck = useStuck(task.busy ? 1 : null);
   const [done, setDone] = useState(false);
-  const [asking, setAsking] = useState<"discard" | "delete" | null>(null);
+  const [discarding, setDiscarding] = useState(false);
+  // The version that the question about deleting quotes. Only that one may be deleted.
+  const [deleting, setDeleting] = useState<MoodEntry | null>(null);
   const leave = useLeaveGuard(unsaved, async () => {
-    setAsking("discard");
+    setDiscarding(true);
     return false;
   });
   useUnloadGuard(unsaved);
 
   // An untouched form follows an edit from elsewhere.
-  if (stored && stored !== seen && !unsaved && !asking) setSeen(stored);
+  const followed = unsaved ? undefined : latest;
+  const follow = useEffectEvent((version: MoodEntry) => {
+    if (version === opened) return;
+    setOpened(version);
+    reset(version);
+  });
+  useEffect(() => followed && follow(followed), [followed]);
 
   // A note is stored as it is typed, since the sign-in or the app may end first.
-  const drafts = useCheckInDrafts(seen?.id ?? null);
+  const drafts = useCheckInDrafts(opened);
   const draft = noteChanged && !done ? { mood, tags, note } : null;
   const storeDraft = useEffectEvent(() => drafts.store(draft));
   const draftText = JSON.stringify(draft);
   useEffect(() => storeDraft(), [draftText]);
 
-  function close(notice?: string): void {
-    setDone(true);
-    if (notice) dispatch(notify(notice));
-    leave();
-  }
-
-  const save = handleSubmit(async (values) => {
-    await dispatch(
-      seen ? editMood(seen, { ...values, otherNotes }) : saveMood(values),
-    );
-    close("Check-in saved.");
-  });
-
-  async function remove(version: MoodEntry): Promise<void> {
-    setAsking(null);
-    if (!(await dispatch(deleteMood(version))))
-      throw new Error("This has changed elsewhere, so it wasn't deleted.");
-    close("Check-in deleted.");
-  }
-
   function resume(offered: CheckInDraft): void {
     drafts.adopt(offered);
+    setOpened(offered.base ?? opened);
     reset({
       mood: offered.mood ?? mood,
       tags: offered.tags,
@@ -104,9 +97,33 @@ export default function CheckInForm({
     });
   }
 
+  function close(notice?: Notice): void {
+    setDone(true);
+    if (notice) dispatch(notify(notice));
+    leave();
+  }
+
+  const save = handleSubmit(async (values) => {
+    if (opened) {
+      const met = await dispatch(editMood(opened, { ...values, otherNotes }));
+      return close(met ? CONFLICT_NOTICES[met] : SAVED);
+    }
+    await dispatch(saveMood(values));
+    close(isLow(values.mood) ? { text: SAVED, offer: "reset" } : SAVED);
+  });
+
+  async function remove(version: MoodEntry): Promise<void> {
+    setDeleting(null);
+    if (!(await dispatch(deleteCheckIn(version))))
+      throw new Error(
+        "This has just changed elsewhere, so it wasn't deleted. Tap Delete check-in to see what it says now.",
+      );
+    close("Check-in deleted.");
+  }
+
   const footer = (
     <>
-      <ErrorText>{task.error}</ErrorText>
+      <ErrorText>{stuck ? STUCK_MESSAGE : task.error}</ErrorText>
       <Button
         mode="contained"
         disabled={done}
@@ -117,65 +134,55 @@ export default function CheckInForm({
     </>
   );
   return (
-    <Page intro={seen && dateInWords(seen.localDate)} footer={footer}>
-      {seen && !stored && !task.busy && !done && (
+    <Page intro={opened && dateInWords(opened.localDate)} footer={footer}>
+      {opened && !latest && !task.busy && !done && (
         <Callout message="This check-in was deleted elsewhere. Saving it brings it back." />
       )}
       {drafts.offered.map((offered) => (
-        <Callout
+        <DraftOffer
           key={offered.id}
-          message={`You left a check-in unfinished: ${checkInInWords(offered)}`}
-        >
-          <View style={layout.row}>
-            <Button mode="text" onPress={() => drafts.discard(offered)}>
-              Discard it
-            </Button>
-            <Button mode="text" onPress={() => resume(offered)}>
-              Continue it
-            </Button>
-          </View>
-        </Callout>
+          draft={offered}
+          onDiscard={() => drafts.discard(offered)}
+          onContinue={() => resume(offered)}
+        />
       ))}
       <CheckInFields control={control} />
-      {otherNotes?.map((other) => (
-        <Callout
+      {otherNotes.map((other) => (
+        <OtherNote
           key={other}
-          message={`Also written on another device: ${other}`}
-        >
-          <Button
-            mode="text"
-            label="Remove this note"
-            onPress={() => setRemovedNotes([...removedNotes, other])}
-          >
-            Remove
-          </Button>
-        </Callout>
+          note={other}
+          onRemove={() => setRemovedNotes([...removedNotes, other])}
+        />
       ))}
-      {seen && (
-        <Button mode="text" destructive onPress={() => setAsking("delete")}>
+      {opened && (
+        <Button
+          mode="text"
+          destructive
+          onPress={() => setDeleting(latest ?? opened)}
+        >
           Delete check-in
         </Button>
       )}
-      {seen && asking === "delete" && (
+      {opened && deleting && (
         <Confirm
           title="Delete this check-in?"
-          message={`${checkInInWords(seen)} will be removed from all your devices. Your streak and badges stay.`}
+          message={`${sameCheckIn(deleting, opened) ? "" : "It has changed elsewhere since you opened it. "}${checkInInWords(deleting)} will be removed from all your devices. Your streak and badges stay.`}
           action="Delete"
-          onConfirm={() => void task.run(() => remove(seen))}
-          onCancel={() => setAsking(null)}
+          onConfirm={() => void task.run(() => remove(deleting))}
+          onCancel={() => setDeleting(null)}
         />
       )}
-      {asking === "discard" && (
+      {discarding && (
         <Confirm
-          title={seen ? "Discard your changes?" : "Discard this check-in?"}
+          title={opened ? "Discard your changes?" : "Discard this check-in?"}
           message={
-            seen
+            opened
               ? "The check-in stays as it was."
               : "Your note hasn't been saved."
           }
           action="Discard"
           onConfirm={() => close()}
-          onCancel={() => setAsking(null)}
+          onCancel={() => setDiscarding(false)}
         />
       )}
     </Page>

@@ -2,7 +2,7 @@ import type { ComponentProps, ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import type { Recorder } from "./useRecorder";
-import { writtenOn } from "@/src/lib/journal/dates";
+import { dateInWords } from "@/src/lib/journal/dates";
 import { layout } from "@/src/ui/styles/layout";
 
 import Button from "../common/Button";
@@ -12,7 +12,7 @@ import MicrophoneRefusal from "./MicrophoneRefusal";
 import SyncStatus from "../records/SyncStatus";
 
 interface Props {
-  createdAt: string;
+  localDate: string;
   status?: ComponentProps<typeof SyncStatus>["status"];
   error: string | null;
   recorder: Recorder;
@@ -21,7 +21,7 @@ interface Props {
 
 /** Whatever went wrong is told here, where it is in view however the page is scrolled. */
 export default function EditorFooter({
-  createdAt,
+  localDate,
   status,
   error,
   recorder,
@@ -35,7 +35,7 @@ export default function EditorFooter({
       <ErrorText>{error ?? recorder.error}</ErrorText>
       <View style={layout.row}>
         <View style={styles.status}>
-          <MutedText>{writtenOn(new Date(createdAt))}</MutedText>
+          <MutedText>{dateInWords(localDate)}</MutedText>
           {status && <SyncStatus status={status} />}
         </View>
         <Button mode="contained" style={styles.done} onPress={onDone}>

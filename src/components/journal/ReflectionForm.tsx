@@ -5,11 +5,10 @@ import {
   type ReactElement,
 } from "react";
 
-import { useAutosave } from "./useAutosave";
 import { useLeaveGuard } from "@/src/hooks/useLeaveGuard";
-import { useRecorder } from "./useRecorder";
 import { useAppDispatch, useAppSelector } from "@/src/hooks/useStore";
 import { useUnloadGuard } from "@/src/hooks/useUnloadGuard";
+import { isolated } from "@/src/lib/direction";
 import {
   exceedsRecord,
   headingOf,
@@ -18,6 +17,7 @@ import {
   withoutClearing,
 } from "@/src/lib/journal/draft";
 import type { Editor } from "@/src/lib/journal/editor";
+import { ownDate } from "@/src/lib/records/localTime";
 import {
   selectIsConflictCopy,
   selectReflectionRow,
@@ -32,6 +32,9 @@ import Section from "../common/Section";
 import DataBanners from "../records/DataBanners";
 import EditorFooter from "./EditorFooter";
 import RecordControls from "./RecordControls";
+import { useAutosave } from "./useAutosave";
+import { useRecorder } from "./useRecorder";
+import { STUCK_MESSAGE, useStuck } from "./useStuck";
 import VoiceNote from "./VoiceNote";
 import WritingFields from "./WritingFields";
 
@@ -44,13 +47,15 @@ export default function ReflectionForm({
 }): ReactElement {
   const dispatch = useAppDispatch();
   const state = useSyncExternalStore(editor.subscribe, () => editor.state);
-  const { draft, saved, generation, dirty, error } = state;
+  const { draft, fullest, generation, dirty, deletedElsewhere } = state;
+  const stuck = useStuck(state.job) && dirty;
+  const error = stuck ? STUCK_MESSAGE : state.error;
   const row = useAppSelector((all) => selectReflectionRow(all, draft.id));
   const isCopy = useAppSelector((all) => selectIsConflictCopy(all, draft.base));
   const recorder = useRecorder(editor);
   const [voiceProblem, setVoiceProblem] = useState<string | null>(null);
 
-  // A recording under way is for the version on screen.
+  // Changes from elsewhere wait while a recording is under way, since it is for the version on screen.
   useEffect(() => {
     if (!recorder.busy) void editor.catchUp();
   }, [editor, row?.record, recorder.busy]);
@@ -67,27 +72,33 @@ export default function ReflectionForm({
   }
 
   async function mayLeave(ifUnsaved: Question | null): Promise<boolean> {
-    const stored = await saveAll();
+    const stored = !stuck && (await saveAll());
     const now = editor.state;
     if (!stored) ask(ifUnsaved);
-    else if (isCleared(now.draft, now.saved))
+    else if (isCleared(now.draft, now.fullest))
       ask(isBlank(now.draft) ? "delete" : "clear");
     else return true;
     return false;
   }
 
   const unsaved =
-    dirty || isCleared(draft, saved) || recorder.recording !== null;
+    dirty || isCleared(draft, fullest) || recorder.recording !== null;
   const leave = useLeaveGuard(unsaved, () => mayLeave("discard"));
   useAutosave(editor);
   useUnloadGuard(unsaved, () => void saveAll());
 
-  const voiceFile = draft.voicePath ?? draft.take?.name;
-  const whole = withoutClearing(draft, saved);
+  const voiceWentToo =
+    deletedElsewhere &&
+    draft.voicePath !== null &&
+    draft.voicePath === draft.base?.voicePath;
+  const voiceFile = voiceWentToo ? null : (draft.voicePath ?? draft.take?.name);
+  const whole = withoutClearing(draft, fullest);
+  const heading = `“${isolated(headingOf(whole))}”`;
+  const rest = draft.title.trim() ? "title" : voiceFile ? "voice note" : "mood";
   const questions = {
     delete: {
       title: "Delete this reflection?",
-      message: `“${headingOf(whole)}”${voiceFile ? " and its voice note" : ""} will be removed from all your devices.`,
+      message: `${heading}${voiceFile ? " and its voice note" : ""} will be removed from all your devices.`,
       action: "Delete",
       async onConfirm() {
         ask(null);
@@ -98,7 +109,7 @@ export default function ReflectionForm({
     },
     clear: {
       title: "Delete all its text?",
-      message: `The text of “${headingOf(whole)}” will be removed from all your devices. Its ${voiceFile ? "voice note" : "mood"} stays.`,
+      message: `The text of ${heading} will be removed from all your devices. Its ${rest} stays.`,
       action: "Delete",
       async onConfirm() {
         ask(null);
@@ -110,7 +121,7 @@ export default function ReflectionForm({
       message: error ?? "",
       action: "Discard changes",
       onConfirm() {
-        editor.abandon();
+        void editor.discard();
         leave();
       },
     },
@@ -118,12 +129,12 @@ export default function ReflectionForm({
 
   function cancel(): void {
     ask(null);
-    if (isCleared(draft, saved)) editor.undoClearing();
+    if (isCleared(draft, fullest)) editor.undoClearing();
   }
 
   const footer = (
     <EditorFooter
-      createdAt={draft.createdAt}
+      localDate={ownDate(draft.createdAt, draft.utcOffsetMin)}
       status={
         unsaved ? "unsaved" : exceedsRecord(draft) ? "draft" : row?.syncState
       }
@@ -135,8 +146,14 @@ export default function ReflectionForm({
   return (
     <Page footer={footer}>
       {row?.syncState === "failed" && <DataBanners />}
-      {state.deletedElsewhere && (
-        <Callout message="This reflection was deleted elsewhere. Editing it brings it back." />
+      {deletedElsewhere && (
+        <Callout
+          message={
+            voiceWentToo
+              ? "This reflection was deleted elsewhere, and its voice note is gone. Editing it brings back the rest."
+              : "This reflection was deleted elsewhere. Editing it brings it back."
+          }
+        />
       )}
       {isCopy && (
         <Callout message="This is a conflict copy: the reflection was changed in two places, and both versions are in your list." />

@@ -1,31 +1,22 @@
 import { useEffect, useState } from "react";
 
-import { messageOf } from "@/src/lib/errors";
-import type { Editor } from "@/src/lib/journal/editor";
-import { closeEditor, openEditor } from "@/src/store/journal/editors";
-
 import { useAppDispatch } from "@/src/hooks/useStore";
+import { messageOf } from "@/src/lib/errors";
+import { openEditor, type OpenEditor } from "@/src/store/journal/editors";
 
-interface Opened {
-  editor?: Editor;
-  error?: string;
-}
+type Opened = Partial<OpenEditor> & { error?: string };
 
 /** Opens a reflection, or a new one, for as long as the screen lasts. */
-export function useEditor(id?: string): Opened {
+export function useEditor(id?: string): Omit<Opened, "close"> {
   const dispatch = useAppDispatch();
   const [opened, setOpened] = useState<Opened>({});
 
   useEffect(() => {
-    const opening = dispatch(openEditor(id)).then(
-      (editor): Opened => ({ editor }),
-      (error): Opened => ({ error: messageOf(error) }),
+    const opening: Promise<Opened> = dispatch(openEditor(id)).catch(
+      (error) => ({ error: messageOf(error) }),
     );
     void opening.then(setOpened);
-    return () =>
-      void opening.then(
-        ({ editor }) => editor && dispatch(closeEditor(editor)),
-      );
+    return () => void opening.then(({ close }) => close?.());
   }, [id, dispatch]);
 
   return opened;

@@ -1,5 +1,6 @@
 import * as z from "zod/mini";
 
+import { isolated } from "../direction";
 import { moodSchema } from "../schemas/records";
 import { MOOD_TAGS } from "../vocabulary";
 import { excerpt } from "./draft";
@@ -30,7 +31,7 @@ export function checkInInWords({
   return [
     mood && moodName(mood),
     ...tags.map(tagName),
-    note.trim() && `“${excerpt(note)}”`,
+    note.trim() && `“${isolated(excerpt(note))}”`,
   ]
     .filter(Boolean)
     .join(", ");

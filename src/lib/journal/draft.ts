@@ -1,16 +1,19 @@
 import * as z from "zod/mini";
 
+import { sameReflection } from "../records/content";
+import { utcOffsetAt } from "../records/localTime";
 import {
   reflectionFormSchema,
   reflectionSchema,
   type Reflection,
 } from "../schemas/records";
 
-/** A reflection as its editor holds it. It is stored only while it has something that a record can't hold. */
+/** A reflection as its editor holds it. It is stored only while it has something that its record doesn't. */
 export const draftSchema = z.object({
   ...z.pick(reflectionSchema, {
     id: true,
     createdAt: true,
+    utcOffsetMin: true,
     mood: true,
     voicePath: true,
     voiceDurationS: true,
@@ -30,14 +33,15 @@ const NO_WRITING: Writing = { title: "", body: "", mood: null };
 export const NO_VOICE = { voicePath: null, voiceDurationS: null, take: null };
 
 export function newDraft(id: string, now: Date): Draft {
-  const createdAt = now.toISOString();
-  return { id, createdAt, ...NO_WRITING, ...NO_VOICE, base: null };
+  const begun = {
+    createdAt: now.toISOString(),
+    utcOffsetMin: utcOffsetAt(now),
+  };
+  return { id, ...begun, ...NO_WRITING, ...NO_VOICE, base: null };
 }
 
 export function draftOf(base: Reflection): Draft {
-  const { id, createdAt, title, body, mood, voicePath, voiceDurationS } = base;
-  const voice = { voicePath, voiceDurationS, take: null };
-  return { id, createdAt, title, body, mood, ...voice, base };
+  return draftSchema.parse({ ...base, take: null, base });
 }
 
 function fitsLimits(writing: Writing): boolean {
@@ -49,8 +53,9 @@ export function exceedsRecord(draft: Draft): boolean {
   return draft.take !== null || !fitsLimits(draft);
 }
 
+const isWritten = (text: string): boolean => text.trim() !== "";
 const hasText = ({ title, body }: Writing): boolean =>
-  title.trim() !== "" || body.trim() !== "";
+  isWritten(title) || isWritten(body);
 
 export function isBlank(
   entry: Writing & Pick<Draft, "voicePath"> & Partial<Pick<Draft, "take">>,
@@ -58,23 +63,42 @@ export function isBlank(
   return !hasText(entry) && !entry.mood && !entry.voicePath && !entry.take;
 }
 
-/** Whether all the text that was saved, or the last thing in it, has been taken out. */
-export function isCleared(draft: Draft, saved: Writing): boolean {
-  return hasText(saved)
-    ? !hasText(draft)
-    : saved.mood !== null && isBlank(draft);
+/** Whether it holds anything that the version it is an edit of doesn't. */
+export function differsFromRecord(draft: Draft): boolean {
+  const { base, take } = draft;
+  if (!base) return !isBlank(draft);
+  return take !== null || !sameReflection(base, { ...base, ...draft });
 }
 
-/** What may be stored unasked: cleared writing stays as it was saved. */
-export function withoutClearing(draft: Draft, saved: Writing): Draft {
-  if (!isCleared(draft, saved)) return draft;
-  const { title, body, mood } = saved;
-  return { ...draft, title, body, mood: draft.mood ?? mood };
+const longer = (before: string, now: string): string =>
+  before.trim().length > now.trim().length ? before : now;
+
+/** The longer of each text, so that saves made while a text is being erased don't shorten what can be brought back. */
+export function fullestOf(before: Writing, now: Writing): Writing {
+  const title = longer(before.title, now.title);
+  return { title, body: longer(before.body, now.body), mood: now.mood };
+}
+
+/** Whether the body has been erased, or else a title or a mood that stood alone. */
+export function isCleared(draft: Draft, fullest: Writing): boolean {
+  if (isWritten(fullest.body)) return !isWritten(draft.body);
+  if (isWritten(fullest.title)) return !hasText(draft);
+  return fullest.mood !== null && isBlank(draft);
+}
+
+/** What may be stored before the member has agreed to a clearing: the draft with the cleared writing put back. */
+export function withoutClearing(draft: Draft, fullest: Writing): Draft {
+  if (!isCleared(draft, fullest)) return draft;
+  const { title, body, mood } = fullest;
+  return hasText(draft)
+    ? { ...draft, body }
+    : { ...draft, title, body, mood: draft.mood ?? mood };
 }
 
 /** As much of a draft as can be synced. Writing past a limit is never cut: the last that fitted stands in. */
 export function recordOf(draft: Draft, userId: string, now: Date): Reflection {
-  const { id, createdAt, voicePath, voiceDurationS, base } = draft;
+  const { id, createdAt, utcOffsetMin, voicePath, voiceDurationS, base } =
+    draft;
   const { title, body, mood } = fitsLimits(draft)
     ? draft
     : (base ?? NO_WRITING);
@@ -82,6 +106,7 @@ export function recordOf(draft: Draft, userId: string, now: Date): Reflection {
     ...(base ?? { userId, voiceStored: false, copyOf: null, revision: {} }),
     id,
     createdAt,
+    utcOffsetMin: base?.utcOffsetMin ?? utcOffsetMin,
     title,
     body,
     mood,

@@ -8,6 +8,9 @@ export function moodName(mood: number): string {
   return MOOD_NAMES[Math.round(mood) - 1] ?? "";
 }
 
+/** Rough or Low. */
+export const isLow = (mood: number): boolean => mood <= 2;
+
 export function tagName(tag: MoodTag): string {
   return tag.charAt(0).toUpperCase() + tag.slice(1);
 }

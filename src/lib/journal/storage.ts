@@ -19,9 +19,18 @@ export interface EditorStorage {
   ): Promise<Reflection>;
   /** Resolves to false, and deletes nothing, if it is no longer as it was seen. */
   deleteReflection(seen: Reflection): Promise<boolean>;
-  writeDraft(draft: Draft): Promise<void>;
-  removeDraft(id: string): Promise<void>;
+  unfinished: {
+    readReflection(id: string): Promise<Draft | null>;
+    writeReflection(draft: Draft): Promise<void>;
+    removeDraft(id: string): Promise<void>;
+    removeEntry(id: string): Promise<void>;
+    unspool(name: string): Promise<void>;
+  };
+  /** Removes a voice note's file, unless a reflection names it. */
+  releaseVoice(name: string): Promise<void>;
   voices: {
+    /** Null when there is no such file. */
+    sizeOf(name: string): Promise<number | null>;
     read(name: string): Promise<Bytes>;
     write(name: string, bytes: Bytes): Promise<void>;
     remove(name: string): Promise<void>;

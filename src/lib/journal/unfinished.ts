@@ -17,16 +17,9 @@ export interface Unfinished {
   /** Oldest first. */
   checkIns: CheckInDraft[];
   recordings: SpooledRecording[];
-  /** The ids of drafts that can't be read. They are left as they are. */
+  /** The ids of drafts, and the names of recordings, that can't be read. They are left as they are. */
   unreadable: string[];
 }
-
-export const NOTHING_UNFINISHED: Unfinished = {
-  reflections: [],
-  checkIns: [],
-  recordings: [],
-  unreadable: [],
-};
 
 /** The entries that the work belongs to, so that a draft and its record can be counted as one. */
 export function entryIdsOf(work: Unfinished): string[] {

@@ -168,10 +168,18 @@ export class UnfinishedWork {
     }
     for (const key of await account.documents.keys(RECORDING)) {
       const label = await account.readOrReport(key, labelSchema);
-      if (!label) continue;
-      const { id: reflectionId, createdAt } = label;
       const name = key.slice(RECORDING.length);
-      items.set(key, { kind: "recording", name, reflectionId, createdAt });
+      items.set(
+        key,
+        label
+          ? {
+              kind: "recording",
+              name,
+              reflectionId: label.id,
+              createdAt: label.createdAt,
+            }
+          : { kind: "unreadable", id: name },
+      );
     }
     return items;
   }

@@ -6,17 +6,26 @@ import {
 } from "@/src/lib/records/export";
 import { ApiError } from "@/src/services/api/client";
 import { shareFile, type FileToShare } from "@/src/services/device/shareFile";
+import { readExportedDrafts } from "@/src/services/journal/exportedDrafts";
 import { fetchVoice } from "@/src/services/records/voices";
 import { wait } from "@/src/services/wait";
 
 import type { AppThunk, OpenAccount } from "../types";
-import { readDrafts } from "../journal/drafts";
 import { exchangeProgress } from "../progress/thunks";
 
 interface Export {
   file: FileToShare;
   /** The id of a reflection that has each recording, by the recording's name in the file. */
   recordings: Map<string, string>;
+  /** Those of the recordings that aren't voice notes yet. */
+  takes: Map<string, Uint8Array>;
+}
+
+/** A file that has been handed to the member. */
+export interface Exported {
+  name: string;
+  /** How many voice notes couldn't be found for it. */
+  missing: number;
 }
 
 export interface ExportProgress {
@@ -28,24 +37,15 @@ export interface ExportProgress {
 const TIMEOUT_MS = 5 * 60_000;
 
 function buildExport(signal: AbortSignal): AppThunk<Promise<Export>> {
-  return async (dispatch, _getState, { account: { api, storage, outbox } }) => {
+  return async (dispatch, getState, { account: { api, storage, outbox } }) => {
     await storage.load();
-    // Taken before the server's, so that a record which syncs meanwhile is in one or the other.
+    // An entry moves from a draft to the outbox to the server. They are read in that order, so that one which moves meanwhile isn't missed.
+    const { takes, ...unfinished } = await readExportedDrafts(storage);
     const unsent = {
       sessions: storage.tables.sessions.unsent(),
       moods: storage.tables.moods.unsent(),
       reflections: storage.tables.reflections.unsent(),
     };
-    const drafts = (await dispatch(readDrafts())).map(
-      ({ id, createdAt, title, body, mood, voicePath, take }) => ({
-        id,
-        createdAt,
-        title,
-        body,
-        mood,
-        voicePath: take?.name ?? voicePath,
-      }),
-    );
     await dispatch(exchangeProgress(outbox.link));
     const records = withUnsent(
       await api<ExportedRecords>("POST", "/account/export", {
@@ -57,22 +57,30 @@ function buildExport(signal: AbortSignal): AppThunk<Promise<Export>> {
     );
 
     const recordings = new Map<string, string>();
-    for (const { id, voicePath } of [...drafts, ...records.reflections])
+    for (const { id, voicePath } of [
+      ...unfinished.drafts,
+      ...records.reflections,
+    ])
       if (voicePath) recordings.set(voicePath, id);
     // A copy shares its note with the original, and the server may hold it for only one of them.
     for (const { id, voicePath, voiceStored } of records.reflections)
       if (voicePath && voiceStored) recordings.set(voicePath, id);
-    const text = JSON.stringify({ ...records, drafts }, null, 2);
+    const { breathingSettings } = getState();
+    const text = JSON.stringify(
+      { ...records, ...unfinished, breathingSettings },
+      null,
+      2,
+    );
     const file = {
       name: exportFileName(localDateOf(new Date())),
       mimeType: "application/json",
       bytes: new TextEncoder().encode(text),
     };
-    return { file, recordings };
+    return { file, recordings, takes };
   };
 }
 
-/** Null when neither this device nor the server has it. */
+/** Null when this device lacks it and the server says that it does too. Any other failure fails the export. */
 async function readRecording(
   { api, storage }: OpenAccount,
   [name, reflectionId]: [string, string],
@@ -108,31 +116,35 @@ function untilMemberIsBack(signal: AbortSignal): AppThunk<Promise<void>> {
   };
 }
 
-export function exportData(signal: AbortSignal): AppThunk<Promise<void>> {
+export function exportData(signal: AbortSignal): AppThunk<Promise<Exported>> {
   return async (dispatch) => {
     const { file } = await dispatch(buildExport(signal));
     await dispatch(untilMemberIsBack(signal));
     await shareFile(file);
+    return { name: file.name, missing: 0 };
   };
 }
 
-/** Shares a ZIP of the export and its recordings, holding one at a time. Resolves to how many couldn't be found. */
+/** Shares a ZIP of the export and its recordings, holding one at a time. */
 export function exportWithRecordings(
   signal: AbortSignal,
   onProgress: (progress: ExportProgress) => void,
-): AppThunk<Promise<number>> {
+): AppThunk<Promise<Exported>> {
   return async (dispatch, _getState, { account }) => {
-    const { file, recordings } = await dispatch(buildExport(signal));
+    const { file, recordings, takes } = await dispatch(buildExport(signal));
     const { createZip } = await import("@/src/services/account/zip");
-    const zip = await createZip(file.name.replace(/json$/, "zip"));
+    const name = file.name.replace(/json$/, "zip");
+    const zip = await createZip(name);
     let done = 0;
     let missing = 0;
     try {
       await zip.add(file.name, file.bytes);
       for (const recording of recordings) {
-        onProgress({ done: done++, total: recordings.size });
         dispatch(stopIfCancelled(signal));
-        const bytes = await readRecording(account, recording, signal);
+        onProgress({ done: done++, total: recordings.size });
+        const bytes =
+          takes.get(recording[0]) ??
+          (await readRecording(account, recording, signal));
         if (bytes) await zip.add(recording[0], bytes);
         else missing += 1;
       }
@@ -143,6 +155,6 @@ export function exportWithRecordings(
       throw error;
     }
     await zip.share();
-    return missing;
+    return { name, missing };
   };
 }

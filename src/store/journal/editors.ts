@@ -3,33 +3,38 @@ import { randomUUID } from "expo-crypto";
 import { draftOf, isBlank, newDraft } from "@/src/lib/journal/draft";
 import { Editor } from "@/src/lib/journal/editor";
 import type { EditorStorage } from "@/src/lib/journal/storage";
-import { sameContent } from "@/src/lib/records/content";
+import { sameReflection } from "@/src/lib/records/content";
+import { markEdited } from "@/src/services/journal/editorLock";
 import { toAac } from "@/src/services/journal/toAac";
 
+import { whenAccountCloses } from "../onAction";
 import { selectReflectionRows } from "../records/selectors";
+import { deleteReflection, saveReflection } from "../records/thunks";
 import { notify } from "../slices/statusSlice";
 import type { AppThunk } from "../types";
-import { readDraft, readReflection, removeDraft, writeDraft } from "./drafts";
-import { whenAccountCloses } from "../onAction";
-import { deleteReflection, saveReflection } from "../records/thunks";
 
 /** Bound to the account that is open now, so that a last save still reaches it while it closes. */
 function editorStorage(): AppThunk<EditorStorage> {
-  return (dispatch, getState, { account }) => {
+  return (dispatch, getState, { account: { userId, storage } }) => {
+    const { reflections } = storage.tables;
     return {
-      userId: account.userId,
+      userId,
       now: () => new Date(),
       newId: randomUUID,
       follow(version) {
-        const row = account.storage.tables.reflections.get(version.id);
-        if (row && sameContent(row.record, version)) return version;
+        const row = reflections.get(version.id);
+        if (row && sameReflection(row.record, version)) return version;
         const copy = selectReflectionRows(getState()).find(
           ({ record }) =>
-            record.copyOf === version.id && sameContent(record, version),
+            record.copyOf === version.id && sameReflection(record, version),
         );
         return copy?.record ?? version;
       },
-      readReflection: (id) => dispatch(readReflection(id)),
+      async readReflection(id) {
+        if (!reflections.get(id)) await storage.load();
+        const record = reflections.get(id)?.record;
+        return record && !record.deleted ? record : null;
+      },
       async saveReflection(base, edit) {
         const saved = await dispatch(saveReflection(base, edit));
         if (saved.id !== edit.id && !isBlank(saved))
@@ -41,63 +46,79 @@ function editorStorage(): AppThunk<EditorStorage> {
         return saved;
       },
       deleteReflection: (seen) => dispatch(deleteReflection(seen)),
-      writeDraft: (draft) => dispatch(writeDraft(draft)),
-      removeDraft: (id) => dispatch(removeDraft(id)),
-      voices: account.storage.voices,
+      unfinished: storage.unfinished,
+      releaseVoice: (name) => storage.releaseVoices([name]),
+      voices: storage.voices,
       toAac,
     };
   };
 }
 
-function loadEditor(id?: string): AppThunk<Promise<Editor>> {
-  return async (dispatch) => {
-    const storage = dispatch(editorStorage());
-    if (id === undefined)
-      return new Editor(storage, newDraft(randomUUID(), new Date()), false);
+async function loadEditor(
+  storage: EditorStorage,
+  id?: string,
+  createdAt?: string,
+): Promise<Editor> {
+  if (id === undefined)
+    return new Editor(storage, newDraft(randomUUID(), new Date()), false);
 
-    const draft = await dispatch(readDraft(id));
-    if (draft) return new Editor(storage, draft, true);
-    const record = await dispatch(readReflection(id));
-    if (!record) throw new Error("This reflection has been deleted.");
-    return new Editor(storage, draftOf(record), false);
-  };
+  const draft = await storage.unfinished.readReflection(id);
+  if (draft) return new Editor(storage, draft, true);
+  const record = await storage.readReflection(id);
+  if (record) return new Editor(storage, draftOf(record), false);
+  if (createdAt === undefined)
+    throw new Error("This reflection has been deleted.");
+  return new Editor(storage, newDraft(id, new Date(createdAt)), false);
 }
 
-/** The one editor of a reflection or its draft, or one for a new reflection. Hand it to `closeEditor` afterwards. */
-export function openEditor(id?: string): AppThunk<Promise<Editor>> {
-  return async (dispatch, _getState, { account }) => {
-    const { editors } = account;
-    const inUse = (): Editor | undefined =>
-      [...editors].find(
-        ({ state, abandoned }) => state.draft.id === id && !abandoned,
-      );
-    const loaded = inUse() ?? (await dispatch(loadEditor(id)));
-    const editor = inUse() ?? loaded;
+/** The editor that a screen or a conversion in this tab has for a reflection. */
+export function editorInUse(id?: string): AppThunk<Editor | undefined> {
+  return (_dispatch, _getState, { account }) =>
+    [...account.editors].find(
+      ({ state, abandoned }) => state.draft.id === id && !abandoned,
+    );
+}
+
+export interface OpenEditor {
+  editor: Editor;
+  /** Saves it, and lets it finish its recording with no screen. */
+  close(): Promise<void>;
+}
+
+/**
+ * The one editor of a reflection or its draft, or one for a new reflection. With `createdAt`, a
+ * reflection that isn't there is begun under that id.
+ */
+export function openEditor(
+  id?: string,
+  createdAt?: string,
+): AppThunk<Promise<OpenEditor>> {
+  return async (dispatch, _getState, { account: { editors, closed } }) => {
+    const loaded =
+      dispatch(editorInUse(id)) ??
+      (await loadEditor(dispatch(editorStorage()), id, createdAt));
+    const editor = dispatch(editorInUse(id)) ?? loaded;
     editor.users += 1;
     editors.add(editor);
-    return editor;
-  };
-}
+    const stopListening = closed.aborted
+      ? null
+      : dispatch(
+          whenAccountCloses((erased) =>
+            erased ? editor.abandon() : void editor.save(),
+          ),
+        );
+    // Marked by its time, which stays the same when a conflict gives it a new id.
+    const unmark = await markEdited(editor.state.draft.createdAt);
 
-/** Lets an editor finish its recording with no screen. */
-export function closeEditor(editor: Editor): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { current }) => {
-    if (!current) return;
-    const stopListening = dispatch(
-      whenAccountCloses((erased) => erased && editor.abandon()),
-    );
-    await editor.convertTake();
-    stopListening();
-    if (--editor.users === 0) current.editors.delete(editor);
-  };
-}
-
-/** Moves a draft aside from a newer version, and converts its recording. If that fails, the draft stays as it is. */
-export function tendDraft(id: string): AppThunk<Promise<void>> {
-  return async (dispatch) => {
-    const editor = await dispatch(openEditor(id)).catch(() => null);
-    if (!editor) return;
-    await editor.catchUp();
-    await dispatch(closeEditor(editor));
+    async function close(): Promise<void> {
+      if (!closed.aborted) {
+        await editor.save();
+        await editor.convertTake();
+      }
+      stopListening?.();
+      unmark();
+      if (--editor.users === 0) editors.delete(editor);
+    }
+    return { editor, close };
   };
 }

@@ -1,7 +1,7 @@
-import { localDateOf } from "@/src/lib/calendar";
 import type { Draft } from "@/src/lib/journal/draft";
 import type { Editor } from "@/src/lib/journal/editor";
 import { isTooShort, type Take } from "@/src/lib/journal/take";
+import { ownDate } from "@/src/lib/records/localTime";
 import { shareFile } from "@/src/services/device/shareFile";
 import { exclusively } from "@/src/services/storage/exclusive";
 import { downloadVoice } from "@/src/services/records/voices";
@@ -10,7 +10,6 @@ import type { Recording } from "@/src/services/journal/recording";
 import { keepScreenAwake } from "@/src/services/device/screenAwake";
 
 import type { AppThunk, OpenAccount } from "../types";
-import { labelRecording, unspoolRecording } from "./unfinishedRecordings";
 
 /** Sync fetches only the latest notes. Any other is fetched when it is wanted. */
 async function ensureOnDevice(
@@ -39,13 +38,13 @@ export function openVoiceNote(
 }
 
 export function shareVoiceNote(
-  { id, createdAt }: Draft,
+  { id, createdAt, utcOffsetMin }: Draft,
   name: string,
 ): AppThunk<Promise<void>> {
   return async (_dispatch, _getState, { account }) => {
     await ensureOnDevice(account, id, name);
     await shareFile({
-      name: `voice-note-${localDateOf(new Date(createdAt))}.m4a`,
+      name: `voice-note-${ownDate(createdAt, utcOffsetMin)}.m4a`,
       mimeType: "audio/mp4",
       bytes: await account.storage.voices.read(name),
     });
@@ -54,25 +53,28 @@ export function shareVoiceNote(
 
 /** Starts a recording for an editor. It has ended once the editor has it. */
 export function recordVoiceNote(editor: Editor): AppThunk<Promise<Recording>> {
-  return async (dispatch, _getState, { account }) => {
-    const recording = await startRecording(account.storage.voices);
+  return async (_dispatch, _getState, { account }) => {
+    const { voices, unfinished } = account.storage;
+    const recording = await startRecording(voices);
     const { name } = recording;
     const recorded = recording.ended.finally(keepScreenAwake());
     // Should the app be killed, the next launch finds the text, and what the recording was for.
     const prepared = Promise.allSettled([
-      editor
-        .save()
-        .then(() => dispatch(labelRecording(name, editor.state.draft))),
+      editor.save().then(() => {
+        const { id: reflectionId, createdAt } = editor.state.draft;
+        return unfinished.label({ name, reflectionId, createdAt });
+      }),
       recorded,
     ]);
 
     async function handOver(): Promise<Take> {
       await prepared;
       const take = await recorded;
-      if (!isTooShort(take)) await editor.addVoice(take);
-      await dispatch(unspoolRecording(name));
-      if (isTooShort(take))
+      if (isTooShort(take)) {
+        await unfinished.unspool(name);
         throw new Error("That was too short to keep. Tap Record, then speak.");
+      }
+      await editor.addVoice(take);
       return take;
     }
     return { ...recording, ended: exclusively(name, handOver) };

@@ -6,7 +6,6 @@ import { unzipSync } from "fflate";
 
 import { createApi } from "@/src/services/api/client";
 import { openAccountStorage } from "@/src/services/storage/accountStorage";
-import { writeDraft } from "@/src/store/journal/drafts";
 import { newDraft } from "@/src/lib/journal/draft";
 import { files, fileSystem } from "@/test/__mocks__/expo-file-system";
 import { wakeLocks } from "@/test/__mocks__/expo-keep-awake";
@@ -182,14 +181,15 @@ describe(ZIP, () => {
     const remote = await speakElsewhere(member, { uploaded: true });
     await standIn.fault({ mode: "fail", method: "PUT", path: "/reflections" });
     const unsent = await speak(member);
-    const { voices } = openAccountStorage(member.user.id);
+    const { voices, unfinished } = openAccountStorage(member.user.id);
     const draft = {
       ...newDraft(randomUUID(), new Date()),
+      title: "x".repeat(81),
       voicePath: `${randomUUID()}.m4a`,
       voiceDurationS: 1,
     };
     await voices.write(draft.voicePath, VOICE);
-    await act(() => member.store.dispatch(writeDraft(draft)));
+    await unfinished.writeReflection(draft);
 
     await tap(ZIP);
     const { json, recordings } = await sharedZip();
@@ -252,7 +252,7 @@ describe(ZIP, () => {
     expect(wakeLocks.size).toBe(1);
     await type("Type DELETE", "DELETE");
     await tap("Delete for good");
-    await see("Wait for the export to finish.");
+    await see("Wait for the export to finish, or stop it.");
 
     await tap("Stop export");
     await until(() =>

@@ -2,9 +2,9 @@ import { setImmediate as settle } from "node:timers/promises";
 
 import fc from "fast-check";
 
-import { aDevice, take } from "./device";
+import { aDevice } from "./device";
 
-const NOTHING = { rows: [], drafts: [], files: [] };
+const NOTHING = { rows: [], drafts: [], files: [], spooled: 0 };
 
 test("what is typed during a save is left for the next one", async () => {
   const { open, stored } = aDevice();
@@ -20,12 +20,12 @@ test("what is typed during a save is left for the next one", async () => {
 });
 
 test("text past a limit stays a draft, while its voice note is recorded with the last text that fitted", async () => {
-  const { open, stored } = aDevice();
+  const { open, record, stored } = aDevice();
   const editor = open();
   editor.write({ title: "Fits" });
   await editor.save();
   editor.write({ title: "x".repeat(81) });
-  await editor.addVoice(take(1));
+  await editor.addVoice(record(1));
   await settle();
   expect(stored()).toMatchObject({
     rows: [{ title: "Fits", voiceDurationS: 3 }],
@@ -35,19 +35,20 @@ test("text past a limit stays a draft, while its voice note is recorded with the
 });
 
 test("a recording outlasts a full disk, a missing encoder and a restart", async () => {
-  const { faults, open, stored } = aDevice();
+  const { faults, open, record, stored } = aDevice();
   const editor = open();
   Object.assign(faults, {
     full: true,
     encoder: () => Promise.reject(new Error("Offline.")),
   });
-  await editor.addVoice(take(1));
+  await editor.addVoice(record(1));
   expect(editor.state).toMatchObject({ dirty: true, error: "Full." });
+  expect(stored().spooled).toBe(1);
 
   faults.full = false;
   await editor.save();
   await editor.convertTake();
-  expect(stored()).toMatchObject({ rows: [], files: [1] });
+  expect(stored()).toMatchObject({ rows: [], files: [1], spooled: 0 });
 
   faults.encoder = async () => {};
   await open().convertTake();
@@ -60,18 +61,22 @@ test("a recording outlasts a full disk, a missing encoder and a restart", async 
 
 test.each([
   ["the connection comes back", (editor) => void editor.convertTake(), 101],
-  ["another recording is made", (editor) => editor.addVoice(take(2)), 102],
+  [
+    "another recording is made",
+    (editor, record) => editor.addVoice(record(2)),
+    102,
+  ],
 ])(
   "when %s during a conversion that then fails, it converts again",
   async (_what, happen, file) => {
-    const { faults, open, stored } = aDevice();
+    const { faults, open, record, stored } = aDevice();
     const editor = open();
     let fail;
     faults.encoder = () => new Promise((_done, reject) => (fail = reject));
-    await editor.addVoice(take(1));
+    await editor.addVoice(record(1));
     await settle();
     faults.encoder = async () => {};
-    await happen(editor);
+    await happen(editor, record);
     fail(new Error("Offline."));
     await settle();
     expect(stored()).toMatchObject({ drafts: [], files: [file] });
@@ -82,11 +87,11 @@ test.each([
 test.each(["remove", "removeVoice"])(
   "%s during a conversion leaves nothing behind",
   async (action) => {
-    const { faults, open, stored } = aDevice();
+    const { faults, open, record, stored } = aDevice();
     let encoded;
     faults.encoder = () => new Promise((resolve) => (encoded = resolve));
     const editor = open();
-    await editor.addVoice(take(1));
+    await editor.addVoice(record(1));
     await editor[action]();
     encoded();
     await settle();
@@ -102,13 +107,13 @@ test("after any run of edits and faults, a restart finds just what was last save
     fc.record({ body: fc.constantFrom("", "Rain\n", "y".repeat(10_001)) }),
     fc.record({ mood: fc.constantFrom(null, 4) }),
     fc.constantFrom("save", "record", "unrecord", "disk", "restart", "wait"),
-    fc.constantFrom("save", "record", "wait"),
+    fc.constantFrom("save", "keep", "record", "wait"),
   );
   await fc.assert(
     fc.asyncProperty(
       fc.array(step, { maxLength: 30, size: "max" }),
       async (steps) => {
-        const { faults, open, stored } = aDevice();
+        const { faults, open, record, stored } = aDevice();
         const wanted = { title: "", body: "", mood: null };
         let recorded = false;
         let editor = open();
@@ -124,13 +129,13 @@ test("after any run of edits and faults, a restart finds just what was last save
         for (const next of steps) {
           if (typeof next === "object")
             editor.write({ ...Object.assign(wanted, next) });
-          else if (next === "save") void editor.save();
+          else if (next === "save" || next === "keep") void editor[next]();
           else if (next === "wait") await settle();
           else if (next === "disk") faults.full = !faults.full;
           else if (next === "restart") await restart();
           else if (recorded !== (next === "record")) {
             recorded = !recorded;
-            void (recorded ? editor.addVoice(take(1)) : editor.removeVoice());
+            void (recorded ? editor.addVoice(record(1)) : editor.removeVoice());
           }
         }
         await restart();
@@ -143,14 +148,14 @@ test("after any run of edits and faults, a restart finds just what was last save
         expect(stored()).toEqual(NOTHING);
       },
     ),
-    { numRuns: 500 },
+    { numRuns: 500, seed: 22 },
   );
 });
 
 test("whatever is typed, cleared or deleted, a version from elsewhere goes only after it was shown", async () => {
   const step = fc.oneof(
     fc.record({ body: fc.constantFrom("", "Mine", "y".repeat(10_001)) }),
-    fc.constantFrom("save", "elsewhere", "catchUp", "remove"),
+    fc.constantFrom("save", "keep", "elsewhere", "catchUp", "remove"),
   );
   await fc.assert(
     fc.asyncProperty(fc.array(step, { maxLength: 12 }), async (steps) => {
@@ -179,7 +184,7 @@ test("whatever is typed, cleared or deleted, a version from elsewhere goes only 
         }
       }
     }),
-    { numRuns: 500 },
+    { numRuns: 500, seed: 22 },
   );
 });
 
@@ -201,3 +206,154 @@ test.each([
     expect(stored()).toEqual(NOTHING);
   },
 );
+
+test("a kill at any moment after `keep` loses no typing, and makes no copy", async () => {
+  const step = fc.oneof(
+    fc.record({ body: fc.constantFrom("One", "One two", "y".repeat(10_001)) }),
+    fc.constantFrom("save", "keep"),
+  );
+  await fc.assert(
+    fc.asyncProperty(fc.array(step), fc.nat(40), async (steps, ticks) => {
+      const { faults, open, stored } = aDevice();
+      const editor = open();
+      for (const next of steps)
+        await (typeof next === "object" ? editor.write(next) : editor[next]());
+      editor.write({ body: "Kept" });
+      await editor.keep();
+      editor.write({ body: "Kept, and more" });
+      void editor.save();
+      for (let tick = 0; tick < ticks; tick++) await Promise.resolve();
+      faults.killed = true;
+      await settle();
+      faults.killed = false;
+
+      await open().save();
+      expect(stored()).toMatchObject({
+        rows: [{ body: expect.stringMatching(/^Kept/) }],
+        drafts: [],
+      });
+    }),
+    { numRuns: 300, seed: 22 },
+  );
+});
+
+test("`keep` stores a draft and no record, and none once the typing is undone", async () => {
+  const { open, stored } = aDevice();
+  const editor = open();
+  editor.write({ body: "One" });
+  await editor.keep();
+  expect(stored()).toMatchObject({ rows: [], drafts: [{ body: "One" }] });
+  editor.write({ body: "" });
+  await editor.keep();
+  expect(stored()).toEqual(NOTHING);
+});
+
+test.each(["", "Evening"])(
+  "a body that is erased bit by bit under the title %j comes back as it was opened",
+  async (title) => {
+    const { open, stored } = aDevice();
+    const writing = { title, body: "A long walk by the river" };
+    const first = open();
+    first.write(writing);
+    await first.save();
+
+    const editor = open();
+    for (const body of ["A long walk", "A lo", ""]) {
+      editor.write({ body });
+      await editor.save();
+    }
+    expect(stored().rows).toMatchObject([writing]);
+    editor.undoClearing();
+    expect(editor.state.draft).toMatchObject(writing);
+  },
+);
+
+test("erasing only the title needs no confirming", async () => {
+  const { open, stored } = aDevice();
+  const editor = open();
+  for (const title of ["Evening", ""]) {
+    editor.write({ title, body: "Rain" });
+    await editor.save();
+  }
+  expect(stored().rows).toMatchObject([{ title: "", body: "Rain" }]);
+});
+
+test.each([
+  ["a record", "Saved", []],
+  ["an over-long draft", "y".repeat(10_001), ["y".repeat(10_001)]],
+])(
+  "discarding takes back what was typed over %s, and no more",
+  async (_what, body, drafts) => {
+    const { faults, open, stored } = aDevice();
+    const editor = open();
+    editor.write({ body });
+    await editor.save();
+    editor.write({ body: "Unwanted" });
+    faults.fullForRecords = true;
+    expect(await editor.save()).toBe(false);
+    await editor.discard();
+    expect(stored().drafts.map((draft) => draft.body)).toEqual(drafts);
+    expect(open().state.draft.body).toBe(body);
+  },
+);
+
+test.each(["discard", "remove", "removeVoice"])(
+  "%s takes a recording that a full device couldn't store out of the spool",
+  async (action) => {
+    const { faults, open, record, stored } = aDevice();
+    const editor = open();
+    faults.full = true;
+    expect(await editor.addVoice(record(1))).toBe(false);
+    await editor[action]();
+    expect(stored()).toEqual(NOTHING);
+  },
+);
+
+test("typing in one tab doesn't overwrite the recording that another has in its draft", async () => {
+  const { faults, open, record, stored } = aDevice();
+  faults.encoder = () => Promise.reject(new Error("Offline."));
+  const first = open();
+  first.write({ body: "Rain" });
+  await first.save();
+  const second = open();
+  await first.addVoice(record(1));
+
+  second.write({ body: "Rain, then sun" });
+  await second.keep();
+  await second.save();
+  expect(stored()).toMatchObject({
+    rows: [{ body: "Rain, then sun" }],
+    drafts: [{ body: "Rain", take: { seconds: 3 } }],
+    files: [1],
+  });
+});
+
+test("a recording that another tab has converted becomes that tab's note here too", async () => {
+  const { faults, open, record, stored } = aDevice();
+  faults.encoder = () => Promise.reject(new Error("Offline."));
+  const first = open();
+  first.write({ body: "Rain" });
+  await first.addVoice(record(1));
+  await settle();
+
+  faults.encoder = async () => {};
+  await open().convertTake();
+  await first.catchUp();
+  expect(stored()).toMatchObject({ rows: [{}], drafts: [], files: [101] });
+  expect(first.state.draft).toMatchObject({ take: null, voiceDurationS: 3 });
+});
+
+test("the editor lets go of a voice note that the save found to be gone", async () => {
+  const { files, open, record, rows } = aDevice();
+  const editor = open();
+  await editor.addVoice(record(1));
+  await settle();
+  rows.clear();
+  files.clear();
+  editor.write({ body: "Still wanted" });
+  await editor.save();
+  expect(editor.state).toMatchObject({
+    dirty: false,
+    draft: { body: "Still wanted", voicePath: null },
+  });
+});
