@@ -6,6 +6,7 @@ import { TimePickerModal } from "react-native-paper-dates";
 import { useCovered } from "@/src/hooks/useCovered";
 import { useAppDispatch, useAppSelector } from "@/src/hooks/useStore";
 import { useTask } from "@/src/hooks/useTask";
+import { SUGGESTED_TIME } from "@/src/lib/reminder/words";
 import { partsOfTime, timeInWords, timeOfDay } from "@/src/lib/timeOfDay";
 import { TIMING_NOTE } from "@/src/services/reminder/timing";
 import { openSystemSettings } from "@/src/services/device/systemSettings";
@@ -22,7 +23,6 @@ import ErrorText from "../common/ErrorText";
 import Section from "../common/Section";
 import ToggleRow from "../common/ToggleRow";
 
-const SUGGESTED = "20:00";
 /** The picker's clock face doesn't fit a narrower screen. */
 const CLOCK_WIDTH = 344;
 
@@ -34,7 +34,7 @@ export default function ReminderSettings(): ReactElement {
   const covered = useCovered();
   const { width } = useWindowDimensions();
   const task = useTask();
-  const { hour, minute } = partsOfTime(time ?? SUGGESTED);
+  const { hour, minute } = partsOfTime(time ?? SUGGESTED_TIME);
   useLayoutEffect(() => absorbSecondTap(), [picking]);
 
   function set(chosen: string | null): void {

@@ -8,6 +8,7 @@ import {
   setNotificationChannelAsync,
 } from "expo-notifications";
 
+import { REMINDER_WORDS } from "@/src/lib/reminder/words";
 import { partsOfTime } from "@/src/lib/timeOfDay";
 
 import { exclusively } from "../storage/exclusive";
@@ -48,11 +49,7 @@ export const reminders: Reminders | null = {
       await scheduleNotificationAsync({
         identifier: ID,
         // Without a sound, iOS doesn't vibrate either.
-        content: {
-          title: "A minute for you",
-          body: "Take a slow breath.",
-          sound: true,
-        },
+        content: { ...REMINDER_WORDS, sound: true },
         trigger: {
           type: SchedulableTriggerInputTypes.DAILY,
           channelId: ID,

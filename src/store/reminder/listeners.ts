@@ -13,10 +13,11 @@ import {
 import type { Listen } from "../types";
 import { onChanceToRefresh } from "../refresh";
 
-/** The time zone and the permission can change while the app is away. */
+/** A launch or a return. The notification is scheduled again at each, since the time zone or the permission may have changed. */
 const appArrived = isAnyOf(reminderSlice.loaded, appReturned);
 
 export function listenForReminder(listen: Listen): void {
+  onChanceToRefresh(listen, "reminder", exchangeReminder);
   if (!reminders) return;
   const { schedule } = reminders;
 
@@ -27,8 +28,6 @@ export function listenForReminder(listen: Listen): void {
         selectReminderTime(state) !== selectReminderTime(before)),
     effect: (_action, { dispatch }) => dispatch(scheduleReminder()),
   });
-
-  onChanceToRefresh(listen, "reminder", exchangeReminder);
 
   listen({
     actionCreator: accountClosing,

@@ -9,7 +9,7 @@ import type { AppThunk, RootState } from "../types";
 import { changeDocument } from "../documents";
 import { reminderSlice } from "../slices/reminderSlice";
 
-/** The user stored with the sign-in is as old as the sign-in, so what the device has stored since comes first. */
+/** The time that the device has stored, or else the one that came with the sign-in, which may be older. */
 export function selectReminderTime({
   reminder,
   account,
