@@ -4,7 +4,7 @@ import { useState, type ReactElement } from "react";
 import { useExport } from "./useExport";
 import { useAppSelector } from "@/src/hooks/useStore";
 import { countOf } from "@/src/lib/words";
-import { selectOutboxCounts } from "@/src/store/records/selectors";
+import { selectUnsentCount } from "@/src/store/journal/selectors";
 
 import DeleteAccountDialog from "./DeleteAccountDialog";
 import ExportButtons from "./ExportButtons";
@@ -16,8 +16,7 @@ import SettingRow from "../common/SettingRow";
 
 export default function AccountSettings(): ReactElement {
   const email = useAppSelector((state) => state.account.user?.email ?? "");
-  const unsent = useAppSelector((state) => selectOutboxCounts(state).unsent);
-  const loaded = useAppSelector((state) => state.records.loaded);
+  const unsent = useAppSelector(selectUnsentCount);
   const exporter = useExport();
   const [deleting, setDeleting] = useState(false);
 
@@ -27,11 +26,11 @@ export default function AccountSettings(): ReactElement {
         icon={mdiAccountOutline}
         title={email}
         state={
-          unsent > 0
-            ? `${countOf(unsent, "entry", "entries")} waiting to sync`
-            : loaded
-              ? "Nothing waiting to sync"
-              : "Checking…"
+          unsent === null
+            ? "Checking…"
+            : unsent > 0
+              ? `${countOf(unsent, "entry", "entries")} waiting to sync`
+              : "Nothing waiting to sync"
         }
       />
       {!deleting && <ExportButtons exporter={exporter} />}
