@@ -114,6 +114,6 @@ export default function ReflectScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  top: { paddingHorizontal: 20, paddingBottom: 12, gap: 8 },
+  top: { paddingHorizontal: 20, paddingTop: 2, paddingBottom: 12, gap: 8 },
   list: { flexGrow: 1, paddingHorizontal: 20, paddingBottom: 88 },
 });

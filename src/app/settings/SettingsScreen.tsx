@@ -1,4 +1,5 @@
 import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
 
 import Page from "@/src/components/common/Page";
 import AboutSettings from "@/src/components/settings/AboutSettings";
@@ -16,17 +17,21 @@ import SubscriptionSettings from "@/src/components/premium/SubscriptionSettings"
 export default function SettingsScreen(): ReactElement {
   return (
     <Page intro="Each setting saves itself.">
-      <LockSettings />
-      <BreathingSettings />
-      <ReminderSettings />
-      <HealthSettings />
-      <AppearanceSettings />
-      <InstallSettings />
-      <AudioCacheSettings />
-      <SubscriptionSettings />
-      <PasskeySettings />
-      <AccountSettings />
-      <AboutSettings />
+      <View style={styles.sections}>
+        <LockSettings />
+        <BreathingSettings />
+        <ReminderSettings />
+        <HealthSettings />
+        <AppearanceSettings />
+        <InstallSettings />
+        <AudioCacheSettings />
+        <SubscriptionSettings />
+        <PasskeySettings />
+        <AccountSettings />
+        <AboutSettings />
+      </View>
     </Page>
   );
 }
+
+const styles = StyleSheet.create({ sections: { gap: 36 } });

@@ -28,9 +28,7 @@ export default function Header({ title, left, right }: Props): ReactElement {
           <Text role="heading" variant="titleLarge" style={styles.title}>
             {title}
           </Text>
-          <View style={styles.notice}>
-            <NoticeBar inFront={useIsFocused()} />
-          </View>
+          <NoticeBar inFront={useIsFocused()} style={styles.notice} />
         </View>
         {right}
       </View>
@@ -40,11 +38,10 @@ export default function Header({ title, left, right }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   bar: {
-    minHeight: 56,
     flexDirection: "row",
-    alignItems: "center",
+    alignItems: "flex-start",
     paddingHorizontal: 8,
-    paddingVertical: 2,
+    paddingVertical: 4,
   },
   middle: {
     flex: 1,
@@ -53,7 +50,7 @@ const styles = StyleSheet.create({
     alignItems: "center",
     columnGap: 12,
   },
-  title: { maxWidth: "100%" },
+  title: { maxWidth: "100%", paddingVertical: 10 },
   // With less room than this, a notice goes under the title.
   notice: {
     flexGrow: 1,

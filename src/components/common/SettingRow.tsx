@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { Icon, Text, useTheme } from "react-native-paper";
 
 import { layout, TARGET } from "@/src/ui/styles/layout";
+import { textSize } from "@/src/ui/styles/textSize";
 
 import MutedText from "./MutedText";
 
@@ -25,10 +26,12 @@ export default function SettingRow({
   const { colors } = useTheme();
   return (
     <View style={[layout.row, styles.row]}>
-      <Icon source={icon} size={24} color={colors.onSurfaceVariant} />
-      <View style={styles.words}>
-        <Text variant="bodyLarge">{title}</Text>
-        <MutedText>{state}</MutedText>
+      <View style={styles.subject}>
+        <Icon source={icon} size={24} color={colors.onSurfaceVariant} />
+        <View style={layout.fill}>
+          <Text variant="bodyLarge">{title}</Text>
+          <MutedText>{state}</MutedText>
+        </View>
       </View>
       {children}
     </View>
@@ -37,5 +40,12 @@ export default function SettingRow({
 
 const styles = StyleSheet.create({
   row: { minHeight: TARGET, justifyContent: "flex-end" },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: 120, marginStart: 8 },
+  subject: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: textSize(160),
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 16,
+  },
 });

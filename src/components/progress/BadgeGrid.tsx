@@ -91,6 +91,12 @@ export default memo(BadgeGrid);
 const styles = StyleSheet.create({
   grid: { flexDirection: "row", flexWrap: "wrap", rowGap: 12 },
   // Four across, and fewer with large text.
-  badge: { width: "25%", minWidth: textSize(68), alignItems: "center", gap: 4 },
+  badge: {
+    width: "25%",
+    minWidth: textSize(66),
+    paddingHorizontal: 1,
+    alignItems: "center",
+    gap: 4,
+  },
   disc: { width: 44, height: 44, borderRadius: 22, borderWidth: 2 },
 });

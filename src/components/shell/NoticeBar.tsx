@@ -1,6 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
 import { useEffect, type ReactElement } from "react";
-import { AccessibilityInfo, StyleSheet, View } from "react-native";
+import {
+  AccessibilityInfo,
+  StyleSheet,
+  View,
+  type ViewStyle,
+} from "react-native";
 import { Text, useTheme } from "react-native-paper";
 
 import { useCovered } from "@/src/hooks/useCovered";
@@ -14,6 +19,8 @@ import Button from "../common/Button";
 const SHOWN_MS = 2500;
 const OFFERED_MS = 10_000;
 const MS_PER_CHARACTER = 40;
+/** More than this would need three lines beside a title. */
+const SHORT_CHARACTERS = 36;
 
 function ResetOffer(): ReactElement {
   const dispatch = useAppDispatch();
@@ -37,7 +44,9 @@ function ResetOffer(): ReactElement {
  */
 export default function NoticeBar({
   inFront = true,
+  style,
 }: {
+  style?: ViewStyle;
   /** False while another screen is over this one, and shows the notices itself. */
   inFront?: boolean;
 }): ReactElement {
@@ -61,7 +70,14 @@ export default function NoticeBar({
   }, [text, offers, dispatch]);
 
   return (
-    <View role="status" style={styles.place}>
+    <View
+      role="status"
+      style={[
+        styles.place,
+        style,
+        text !== undefined && text.length > SHORT_CHARACTERS && styles.ownLine,
+      ]}
+    >
       {text ? (
         <View
           style={[
@@ -88,6 +104,7 @@ export default function NoticeBar({
 
 const styles = StyleSheet.create({
   place: { maxWidth: "100%", alignItems: "center" },
+  ownLine: { minWidth: "100%" },
   notice: {
     maxWidth: "100%",
     flexDirection: "row",
