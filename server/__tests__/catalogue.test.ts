@@ -14,6 +14,7 @@ import {
 } from "../../src/lib/breathing/pattern";
 import { ritualSchema, soundSchema } from "../../src/lib/schemas/catalogue";
 import { SOUND_CATEGORIES } from "../../src/lib/vocabulary";
+import { addSigh } from "../db/migrations/009-sigh";
 import { refusal } from "./support/client";
 import { stepsIn } from "./support/docs";
 import { onEachEngine } from "./support/engines";
@@ -33,7 +34,7 @@ onEachEngine("the catalogue", (engine) => {
       await sql.raw(statement).execute(server.context.db.queries);
   };
 
-  it("lists three free rituals and three premium ones", async () => {
+  it("lists four free rituals and three premium ones", async () => {
     const rituals = (await list("/rituals")).map((ritual) =>
       ritualSchema.parse(ritual),
     );
@@ -48,11 +49,41 @@ onEachEngine("the catalogue", (engine) => {
         ["4-7-8", "4-7-8", false],
         ["box", "4-4-4-4", false],
         ["even", "5-5", false],
+        ["sigh", "3+1.5-7.5", false],
         ["long-exhale", "4-8", true],
         ["slow-tide", "5.5-5.5", true],
-        ["still-point", "4-6-2", true],
+        ["still-point", "4-0-6-2", true],
       ],
     );
+  });
+
+  it("says resonance of the ritual that is 5.5 breaths a minute", async () => {
+    assert.match(
+      (await find("/rituals", "slow-tide")).description,
+      /resonance/,
+    );
+  });
+
+  it("gains the Sigh without touching what an editor has added, changed or deleted", async () => {
+    const rowsOf = async (queries) =>
+      (await sql`select * from rituals order by id`.execute(queries)).rows;
+    const upgrading = server.context.db.write(async (queries) => {
+      for (const statement of [
+        "alter table rituals drop column top_up_s",
+        "update rituals set name = 'Our sigh' where id = 'sigh'",
+        "update rituals set description = 'Our words.' where id = 'slow-tide'",
+        "delete from rituals where id = 'box'",
+      ])
+        await sql.raw(statement).execute(queries);
+      const edited = await rowsOf(queries);
+      await addSigh(queries, engine);
+      assert.deepEqual(
+        await rowsOf(queries),
+        edited.map((row) => ({ ...row, top_up_s: null })),
+      );
+      throw new Error("undone");
+    });
+    await assert.rejects(upgrading, /undone/);
   });
 
   it("refuses exactly the patterns that the app does", async () => {
@@ -74,7 +105,11 @@ onEachEngine("the catalogue", (engine) => {
       hold,
       breath,
       hold,
-      async (inhaleS, hold1S, exhaleS, hold2S) => {
+      fc.option(
+        fc.oneof(near(1, 1.5, 3), any).filter((s) => Math.abs(s) > 0.01),
+        { freq: 2, nil: undefined },
+      ),
+      async (inhaleS, hold1S, exhaleS, hold2S, topUpS) => {
         const outcome = await server.context.db
           .write(async (queries) => {
             await queries
@@ -83,6 +118,7 @@ onEachEngine("the catalogue", (engine) => {
                 id: "trial",
                 name: "Trial",
                 inhale_s: inhaleS,
+                top_up_s: topUpS,
                 hold1_s: hold1S,
                 exhale_s: exhaleS,
                 hold2_s: hold2S,
@@ -93,7 +129,7 @@ onEachEngine("the catalogue", (engine) => {
           .catch(({ message }) => message);
         assert.match(
           outcome,
-          isValidPattern({ inhaleS, hold1S, exhaleS, hold2S })
+          isValidPattern({ inhaleS, topUpS, hold1S, exhaleS, hold2S })
             ? /accepted/
             : /check constraint.* must /i,
         );
@@ -104,10 +140,11 @@ onEachEngine("the catalogue", (engine) => {
       numRuns: 600,
       // As floats the first two add up to just under 6, and the third to 6 while its milliseconds don't.
       examples: [
-        [1.9, 1.2, 1.9, 1],
-        [1.7, 1.4, 1.8, 1.1],
-        [2.0004, 2.0003, 1.9993, 0],
-        [4, 0, Infinity, 0],
+        [1.9, 1.2, 1.9, 1, undefined],
+        [1.7, 1.4, 1.8, 1.1, undefined],
+        [2.0004, 2.0003, 1.9993, 0, undefined],
+        [4, 0, Infinity, 0, undefined],
+        [31, 0, 8, 0, 2],
       ],
     });
   });

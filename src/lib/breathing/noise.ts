@@ -9,6 +9,8 @@ const BANDS = {
 
 export type BandName = keyof typeof BANDS;
 
+/** What lies above this would be heard as hiss. */
+const HISS_HZ = 1900;
 /** The filters run in on the loop's own end, so that it joins its start without a seam. */
 const RUN_IN = 256;
 const made = new Map<BandName, Float32Array>();
@@ -44,6 +46,7 @@ function render(name: BandName): Float32Array {
   wave.copyWithin(length, 0, RUN_IN);
   filter(wave, lowHz, "high");
   filter(wave, highHz, "low");
+  filter(wave, HISS_HZ, "low");
   return wave.subarray(RUN_IN);
 }
 

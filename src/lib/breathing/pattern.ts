@@ -98,6 +98,8 @@ export function brokenLimit(
       !(durationMs >= shortestMs(kind) && durationMs <= maxPhase),
   );
   if (wrong) return { kind: wrong.kind, message: limitsOf(wrong.kind) };
+  if (cycleMsOf(breath.filter(({ from, to }) => to > from)) > maxPhase)
+    return { kind: "inhale", message: limitsOf("inhale") };
   return cycleMsOf(breath) < minCycle
     ? { message: `A whole breath lasts at least ${minCycle / 1000} seconds.` }
     : null;

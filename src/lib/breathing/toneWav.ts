@@ -20,7 +20,7 @@ const PHASE_BELLS: Record<PhaseKind, BellName> = {
   holdEmpty: "rest",
 };
 /** Alone, the bells must carry over rain. With the wave they only mark its edges. */
-const FORCE = { bells: 1, breath: 0.5 };
+const FORCE = { bells: 1, breath: 0.45 };
 /** Breaths take this many stretches of noise in turn. */
 const TAKES = 3;
 

@@ -13,10 +13,10 @@ export interface Tone {
 }
 
 /** A bell's peak at full force, of 32,767. It keeps the tones under the tracks' loudness. */
-const BELL_AMPLITUDE = 3400;
+const BELL_AMPLITUDE = 4300;
 /** The two bands' amplitudes at a fullness. The bright one comes in late, so the wave brightens as it swells. */
-const darkAt = (fullness: number): number => 1100 + 3300 * fullness;
-const brightAt = (fullness: number): number => 2300 * fullness * fullness;
+const darkAt = (fullness: number): number => 1500 + 4700 * fullness;
+const brightAt = (fullness: number): number => 3700 * fullness * fullness;
 
 /** The wave rises out from under its bell, and everything is silent again just before the next boundary. */
 const WAVE_ATTACK_MS = 350;

@@ -183,7 +183,6 @@ export function breatheMore(): AppThunk {
     dispatch(begin({ ...setup, plan }, 0));
   };
 }
-export const keepGoing = breatheMore;
 
 const changing =
   (change: Change) =>
