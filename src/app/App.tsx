@@ -4,7 +4,6 @@ import { PaperProvider } from "react-native-paper";
 import { Provider } from "react-redux";
 
 import ErrorBoundary from "@/src/components/shell/ErrorBoundary";
-import Notices from "@/src/components/shell/Notices";
 import PrivacyOnRequest from "@/src/components/shell/PrivacyOnRequest";
 import WindowColour from "@/src/components/shell/WindowColour";
 import { useChosenTheme } from "@/src/hooks/useChosenTheme";
@@ -65,15 +64,9 @@ function Shell(): ReactElement | null {
       >
         <ErrorBoundary>
           {userId ? (
-            <LockGate key={userId}>
-              {NAVIGATOR}
-              <Notices />
-            </LockGate>
+            <LockGate key={userId}>{NAVIGATOR}</LockGate>
           ) : (
-            <>
-              <WelcomeScreen />
-              <Notices />
-            </>
+            <WelcomeScreen />
           )}
           <PrivacyOnRequest />
         </ErrorBoundary>

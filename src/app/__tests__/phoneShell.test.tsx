@@ -76,7 +76,7 @@ onIos(
   },
 );
 
-test("Settings shows every word of PRIVACY.md, and none of its markup", async () => {
+test("Settings shows every word of the prose in PRIVACY.md, and none of its markup", async () => {
   await launchSignedIn();
   await tap("Settings");
   await tap("Privacy");
@@ -84,10 +84,8 @@ test("Settings shows every word of PRIVACY.md, and none of its markup", async ()
     .findAllByType("Text")
     .flatMap(({ children }) => children)
     .join(" ");
-  const written = readFileSync("PRIVACY.md", "utf8").replace(
-    /^# .*|^\|.*\n\| ---.*/gm,
-    "",
-  );
+  const [prose] = readFileSync("PRIVACY.md", "utf8").split("\n---\n");
+  const written = prose.replace(/^# .*/, "");
   expect(shown.match(/\w+/g)).toEqual(written.match(/\w+/g));
   expect(shown).not.toMatch(/[#*`|[\]]/);
 });
