@@ -18,7 +18,7 @@ config.cacheVersion += JSON.stringify([
   extra,
 ]);
 
-// A module is run when it is first used, and not at start-up.
+// A module that is imported by name runs at its first use. A default import runs at start-up.
 config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
 });

@@ -8,7 +8,7 @@ import {
   screen,
 } from "@testing-library/react-native";
 
-import App from "@/src/app/App";
+import { App } from "@/src/app/App";
 import { deviceStorage } from "@/src/services/storage/deviceStorage";
 import { writeCredentials } from "@/src/services/storage/credentials";
 import { launchStore } from "@/src/store/store";

@@ -20,11 +20,9 @@ import { layout } from "@/src/ui/styles/layout";
 import LockGate from "./lock/LockGate";
 import { fetchScreens } from "./navigation/lazyScreen";
 import Navigator from "./navigation/Navigator";
-import WelcomeScreen from "./account/WelcomeScreen";
+import { WelcomeScreen } from "./account/WelcomeScreen";
 
 const PAPER_SETTINGS = { icon: Icon };
-// Named here, the navigation libraries load while storage is being read, and not after.
-const NAVIGATOR = <Navigator />;
 const PREFETCH_AFTER_MS = 400;
 
 /** Fetches the rest of the app, so that each screen opens at once and offline. It waits while a session runs. */
@@ -64,7 +62,9 @@ function Shell(): ReactElement | null {
       >
         <ErrorBoundary>
           {userId ? (
-            <LockGate key={userId}>{NAVIGATOR}</LockGate>
+            <LockGate key={userId}>
+              <Navigator />
+            </LockGate>
           ) : (
             <WelcomeScreen />
           )}
@@ -75,7 +75,7 @@ function Shell(): ReactElement | null {
   );
 }
 
-export default function App({ store }: { store: AppStore }): ReactElement {
+export function App({ store }: { store: AppStore }): ReactElement {
   return (
     <Provider store={store}>
       <Shell />

@@ -12,7 +12,7 @@ import { checkAccountExists } from "@/src/store/account/deleteAccount";
 const CHECK_EVERY_MS = 5000;
 
 /** Covers the app until the server says whether the account is gone, since anything written meanwhile might be erased. */
-export default function UnconfirmedDeletionScreen(): ReactElement {
+export function UnconfirmedDeletionScreen(): ReactElement {
   const dispatch = useAppDispatch();
   const online = useAppSelector((state) => state.status.online);
   const task = useTask();

@@ -5,7 +5,7 @@ import EntryLayout from "@/src/components/account/EntryLayout";
 import EmailSignIn from "@/src/components/account/EmailSignIn";
 import PasskeySignIn from "@/src/components/account/PasskeySignIn";
 
-export default function WelcomeScreen(): ReactElement {
+export function WelcomeScreen(): ReactElement {
   return (
     <EntryLayout
       title="Calmer in about a minute, with your eyes closed."

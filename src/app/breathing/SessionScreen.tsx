@@ -28,7 +28,7 @@ import type { ScreenProps } from "../navigation/routes";
 
 const SessionSheet = lazyScreen("SessionSheet");
 
-export default function SessionScreen({
+export function SessionScreen({
   navigation,
 }: ScreenProps<"Session">): ReactElement | null {
   const dispatch = useAppDispatch();

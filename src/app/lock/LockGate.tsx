@@ -9,9 +9,9 @@ import { hideFromSwitcher } from "@/src/services/lock/appSwitcher";
 import { leaveOnBack } from "@/src/services/lock/backButton";
 import { layout } from "@/src/ui/styles/layout";
 
-import LockScreen from "./LockScreen";
+import { LockScreen } from "./LockScreen";
 import { lazyScreen } from "../navigation/lazyScreen";
-import UnconfirmedDeletionScreen from "../account/UnconfirmedDeletionScreen";
+import { UnconfirmedDeletionScreen } from "../account/UnconfirmedDeletionScreen";
 
 const LockSetupScreen = lazyScreen("LockSetupScreen");
 

@@ -11,7 +11,7 @@ import { useAppDispatch, useAppSelector } from "@/src/hooks/useStore";
 import { lockOpened } from "@/src/store/slices/lockSlice";
 import { reloadLock } from "@/src/store/lock/loadLock";
 
-export default function LockScreen(): ReactElement {
+export function LockScreen(): ReactElement {
   const dispatch = useAppDispatch();
   const unreadable = useAppSelector((state) => state.lock.unreadable);
 

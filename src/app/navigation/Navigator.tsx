@@ -24,7 +24,7 @@ import { APP_NAME } from "@/src/lib/product";
 import { placeInAddress, showPlace } from "@/src/services/device/backButton";
 import { absorbSecondTap } from "@/src/ui/doubleTap";
 
-import SessionScreen from "../breathing/SessionScreen";
+import { SessionScreen } from "../breathing/SessionScreen";
 import { lazyScreen } from "./lazyScreen";
 import { placeOf, stateAt } from "./place";
 import type { StackParams } from "./routes";
@@ -114,7 +114,7 @@ export default function Navigator(): ReactElement {
         />
         <Stack.Screen
           name="Session"
-          component={SessionScreen}
+          getComponent={() => SessionScreen}
           options={{
             headerShown: false,
             animation: "fade",

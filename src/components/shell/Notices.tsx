@@ -1,4 +1,0 @@
-/** @deprecated `NoticeBar` shows the notices. */
-export default function Notices(): null {
-  return null;
-}
