@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState, type ReactElement } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import AdjustSheet from "@/src/components/breathing/AdjustSheet";
 import GuidanceSheet from "@/src/components/breathing/GuidanceSheet";
@@ -17,7 +18,6 @@ import { usePremium } from "@/src/hooks/usePremium";
 import { useShortWindow } from "@/src/hooks/useShortWindow";
 import { useAppDispatch, useAppSelector } from "@/src/hooks/useStore";
 import { MY_PACE } from "@/src/lib/breathing/myPace";
-import { CAUTION } from "@/src/lib/breathing/teaching";
 import type { Ritual } from "@/src/lib/schemas/catalogue";
 import { selectRituals } from "@/src/store/breathing/selectors";
 import { startRitual } from "@/src/store/breathing/session";
@@ -28,6 +28,7 @@ export default function BreatheScreen(): ReactElement {
   const navigation = useNavigation();
   const premium = usePremium();
   const beside = useShortWindow();
+  const { left, right } = useSafeAreaInsets();
   const rituals = useAppSelector(selectRituals);
   const { ritual: chosen } = useRitual("ritualId");
   const [, change] = useBreathingSettings();
@@ -61,7 +62,14 @@ export default function BreatheScreen(): ReactElement {
 
   return (
     <AboveKeyboard>
-      <View style={[layout.fill, beside ? styles.beside : layout.column]}>
+      <View
+        style={[
+          layout.fill,
+          beside
+            ? [styles.beside, { paddingLeft: left, paddingRight: right }]
+            : layout.column,
+        ]}
+      >
         <ScrollView
           keyboardShouldPersistTaps="handled"
           style={layout.fill}
@@ -77,7 +85,7 @@ export default function BreatheScreen(): ReactElement {
             />
           ))}
           <MutedText variant="bodySmall" style={styles.caution}>
-            {CAUTION}
+            {"Stop if you feel dizzy, and don't practise while driving."}
           </MutedText>
         </ScrollView>
         <ScrollView
@@ -105,10 +113,10 @@ export default function BreatheScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   beside: { flexDirection: "row" },
-  list: { paddingHorizontal: 12, gap: 2 },
+  list: { paddingHorizontal: 8, gap: 2 },
   caution: { padding: 12, textAlign: "center" },
   // With large text the panel scrolls too, and leaves some of the list in view.
   panelBelow: { flexGrow: 0, maxHeight: "80%" },
   panelBeside: { flexGrow: 0, width: 380, maxWidth: "56%" },
-  panel: { paddingHorizontal: 12, paddingTop: 4, paddingBottom: 8 },
+  panel: { flexGrow: 1, justifyContent: "flex-end", padding: 8, paddingTop: 4 },
 });

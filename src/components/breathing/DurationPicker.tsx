@@ -7,7 +7,7 @@ import {
   parseMinutes,
   QUICK_MINUTES,
 } from "@/src/lib/breathing/duration";
-import { layout } from "@/src/ui/styles/layout";
+import { layout, TARGET } from "@/src/ui/styles/layout";
 import { useAppTheme } from "@/src/ui/styles/themes";
 
 import Checkable from "../common/Checkable";
@@ -15,19 +15,24 @@ import Field from "../common/Field";
 import { useBreathingSettings } from "./useBreathingSettings";
 import { useTypedSetting } from "./useTypedSetting";
 
-/** A narrower screen can't fit the seven choices in one row, and has four to a row. */
-const ONE_ROW_WIDTH = 380;
+const OPTIONS = [...QUICK_MINUTES, null];
 
 interface OptionProps {
   /** Null is "Other". */
   minutes: number | null;
   checked: boolean;
+  /** Four to a row, where they don't all fit in one. */
+  narrow: boolean;
   onPress(): void;
 }
 
-function Option({ minutes, checked, onPress }: OptionProps): ReactElement {
+function Option({
+  minutes,
+  checked,
+  narrow,
+  onPress,
+}: OptionProps): ReactElement {
   const { colors } = useAppTheme();
-  const narrow = useWindowDimensions().width < ONE_ROW_WIDTH;
   const [ink, quietInk] = checked
     ? [colors.onShape, colors.onShape]
     : [colors.onSurface, colors.onSurfaceVariant];
@@ -71,6 +76,7 @@ export default function DurationPicker({
   const setting = useTypedSetting(settings.minutes, (minutes) =>
     change({ minutes }),
   );
+  const [width, setWidth] = useState(useWindowDimensions().width);
   const [typed, setTyped] = useState(String(settings.minutes));
   const [other, setOther] = useState(!QUICK_MINUTES.includes(settings.minutes));
 
@@ -93,23 +99,31 @@ export default function DurationPicker({
   return (
     <>
       {other && (
-        <Field
-          label="Minutes"
-          value={typed}
-          onChangeText={enter}
-          onBlur={() => setting.settle()}
-          inputMode="numeric"
-          selectTextOnFocus
-          hint="From 1 to 60"
-          error={parseMinutes(typed) === null ? BAD_MINUTES : null}
-        />
+        <View style={styles.field}>
+          <Field
+            label="Minutes"
+            value={typed}
+            onChangeText={enter}
+            onBlur={() => setting.settle()}
+            inputMode="numeric"
+            selectTextOnFocus
+            hint="From 1 to 60"
+            error={parseMinutes(typed) === null ? BAD_MINUTES : null}
+          />
+        </View>
       )}
-      <View role="radiogroup" aria-label="Duration" style={styles.options}>
-        {[...QUICK_MINUTES, null].map((minutes) => (
+      <View
+        role="radiogroup"
+        aria-label="Duration"
+        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+        style={styles.options}
+      >
+        {OPTIONS.map((minutes) => (
           <Option
             key={minutes ?? "other"}
             minutes={minutes}
             checked={minutes === (other ? null : settings.minutes)}
+            narrow={width < OPTIONS.length * TARGET}
             onPress={() => choose(minutes)}
           />
         ))}
@@ -119,6 +133,7 @@ export default function DurationPicker({
 }
 
 const styles = StyleSheet.create({
+  field: { paddingHorizontal: 12 },
   options: { flexDirection: "row", flexWrap: "wrap", justifyContent: "center" },
   option: { borderRadius: 12, borderWidth: 2, borderColor: "transparent" },
   seventh: { flexGrow: 1, maxWidth: "33%" },

@@ -5,17 +5,17 @@ import { Icon, Text, useTheme } from "react-native-paper";
 
 import { BADGES } from "@/src/constants/badges";
 import { useAppSelector } from "@/src/hooks/useStore";
-import type { BadgeCode } from "@/src/lib/vocabulary";
 import { layout } from "@/src/ui/styles/layout";
 
+/** The badges earned since a session began. Older ones may arrive from the server meanwhile, and aren't news. */
 export default function NewBadges({
-  before,
+  since,
 }: {
-  before: BadgeCode[];
+  since: string;
 }): ReactElement[] {
   const { colors } = useTheme();
   return useAppSelector((state) => state.progress.badges)
-    .filter(({ code }) => !before.includes(code))
+    .filter(({ earnedAt }) => Date.parse(earnedAt) >= Date.parse(since))
     .map(({ code }) => (
       <View key={code} style={[layout.row, layout.centred]}>
         <Icon source={mdiMedalOutline} size={20} color={colors.primary} />

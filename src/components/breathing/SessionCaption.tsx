@@ -7,7 +7,6 @@ import { useAppSelector } from "@/src/hooks/useStore";
 import type { Pacing, PauseCause } from "@/src/lib/breathing/pacing";
 import { breathOfPlan } from "@/src/lib/breathing/plan";
 import {
-  CAUTION,
   CUE_MEANINGS,
   instructionFor,
   LESSON_BREATHS,
@@ -20,6 +19,8 @@ import { layout } from "@/src/ui/styles/layout";
 
 import MutedText from "../common/MutedText";
 import { useLeadingCue } from "./useLeadingCue";
+
+const CAUTION = "Stop if you feel dizzy.";
 
 const WHY_PAUSED: Record<PauseCause, string> = {
   member: "Take your time.",
@@ -75,5 +76,5 @@ export default function SessionCaption({
 
 // The caption keeps its height as its words change, so that the circle stays where it is.
 const styles = StyleSheet.create({
-  caption: { minHeight: 72, gap: 2, justifyContent: "center" },
+  caption: { minHeight: 68, gap: 2, justifyContent: "center" },
 });

@@ -46,6 +46,7 @@ export default function SessionClosing({
   const saving = useAppSelector((state) => state.breathing.saving);
   const session = sessionOf(setup, pacing);
   const breaths = breathsBefore(setup.plan, pacing.furthestMs);
+  const length = clockTime(session?.durationS ?? 0);
 
   const controls = (
     <Panel>
@@ -77,10 +78,9 @@ export default function SessionClosing({
         <Text role="heading" variant="headlineSmall" style={layout.centredText}>
           {session?.completed ? "Session complete" : "Session ended"}
         </Text>
-        <MutedText
-          variant="titleMedium"
-          style={layout.centredText}
-        >{`${countOf(breaths, "breath")}, ${clockTime(session?.durationS ?? 0)}`}</MutedText>
+        <MutedText variant="titleMedium" style={layout.centredText}>
+          {breaths > 0 ? `${countOf(breaths, "breath")}, ${length}` : length}
+        </MutedText>
       </View>
       <MutedText aria-live="polite" style={layout.centredText}>
         {saving.status === "saved" ? "Saved." : " "}
@@ -93,7 +93,7 @@ export default function SessionClosing({
         </Callout>
       )}
       {session && isCounted(session) && <StreakCount today={today} />}
-      <NewBadges before={setup.badgesBefore} />
+      <NewBadges since={setup.record.startedAt} />
     </Stage>
   );
 }

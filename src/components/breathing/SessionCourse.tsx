@@ -72,7 +72,7 @@ export function CourseRow(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  heading: { minHeight: TARGET, gap: 0 },
+  heading: { minHeight: TARGET, gap: 0, alignContent: "center" },
   title: { flexShrink: 1 },
   course: { gap: 0, justifyContent: "center" },
   side: { minWidth: "33%" },

@@ -87,9 +87,10 @@ export default function StartPanel({
 }
 
 const styles = StyleSheet.create({
-  panel: { padding: 8, paddingBottom: 12, gap: 6 },
-  inset: { paddingHorizontal: 8 },
+  // At 360 wide, this leaves just the room for seven durations in a row.
+  panel: { paddingHorizontal: 4, paddingTop: 8, paddingBottom: 12, gap: 6 },
+  inset: { paddingHorizontal: 12 },
   tools: { flexDirection: "row", flexWrap: "wrap" },
   summary: { flexGrow: 1, flexShrink: 1, minWidth: "45%" },
-  start: { flexGrow: 1, minWidth: "42%", marginEnd: 4 },
+  start: { flexGrow: 1, minWidth: "38%", marginHorizontal: 8 },
 });

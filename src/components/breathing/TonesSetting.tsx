@@ -5,6 +5,7 @@ import { Icon, useTheme } from "react-native-paper";
 
 import { breathOf } from "@/src/lib/breathing/pattern";
 import { planSample } from "@/src/lib/breathing/plan";
+import { absorbSecondTap } from "@/src/ui/doubleTap";
 import { layout } from "@/src/ui/styles/layout";
 
 import Choice from "../common/Choice";
@@ -50,6 +51,8 @@ export default function TonesSetting({
         }
         value={tones}
         onChange={(on) => {
+          // The rows that come or go move this switch from under the finger.
+          absorbSecondTap();
           change({ tones: on });
           if (on) onTurnedOn?.();
         }}

@@ -27,8 +27,7 @@ export default function Tool({
 }: Props): ReactElement {
   const { colors } = useAppTheme();
   const press = usePress(label, onPress);
-  const quiet = disabled ? colors.onSurfaceDisabled : colors.onSurfaceVariant;
-  const color = on ? colors.onShape : quiet;
+  const color = disabled ? colors.onSurfaceDisabled : colors.onSurfaceVariant;
   return (
     <TouchableRipple
       role={on === undefined ? "button" : "switch"}
@@ -38,13 +37,21 @@ export default function Tool({
       disabled={disabled}
       onPress={press}
       {...(on !== undefined && spaceActivates(press))}
-      style={[
-        styles.tool,
-        on && { backgroundColor: colors.shape, borderColor: colors.shapeEdge },
-      ]}
+      style={styles.tool}
     >
       <View style={[layout.target, layout.centred, styles.content]}>
-        <Icon source={icon} size={22} color={color} />
+        <View
+          style={[
+            layout.centred,
+            styles.pill,
+            on && {
+              backgroundColor: colors.shape,
+              borderColor: colors.shapeEdge,
+            },
+          ]}
+        >
+          <Icon source={icon} size={22} color={on ? colors.onShape : color} />
+        </View>
         <Text variant="labelMedium" style={[layout.centredText, { color }]}>
           {label}
         </Text>
@@ -60,8 +67,13 @@ const styles = StyleSheet.create({
     minWidth: "23%",
     maxWidth: "100%",
     borderRadius: 12,
+  },
+  content: { paddingTop: 2, paddingBottom: 6 },
+  pill: {
+    width: 52,
+    height: 30,
+    borderRadius: 15,
     borderWidth: 2,
     borderColor: "transparent",
   },
-  content: { gap: 2, paddingVertical: 4 },
 });

@@ -5,9 +5,6 @@ import type { Phase } from "./plan";
 /** In a member's first sessions, this many breaths are captioned. */
 export const LESSON_BREATHS = 2;
 
-export const CAUTION =
-  "Stop if you feel dizzy, and don't practise while driving.";
-
 const msOf = (breath: Breath, wanted: PhaseKind): number =>
   cycleMsOf(breath.filter(({ kind }) => kind === wanted));
 
