@@ -12,26 +12,20 @@ import NewButton from "@/src/components/journal/ListControls";
 import PullToRefresh from "@/src/components/journal/PullToRefresh";
 import DataBanners from "@/src/components/records/DataBanners";
 import LoadNotice from "@/src/components/shell/LoadNotice";
-import { useDrafts } from "@/src/components/journal/useDrafts";
 import { useRefresh } from "@/src/components/journal/useRefresh";
 import { useSearch } from "@/src/components/journal/useSearch";
 import { useAppSelector } from "@/src/hooks/useStore";
-import type { Draft } from "@/src/lib/journal/draft";
-import { selectEntries, type Entry } from "@/src/store/journal/selectors";
-import { selectLoadState } from "@/src/store/records/selectors";
+import {
+  selectEntries,
+  selectEntriesLoadState,
+  type Entry,
+} from "@/src/store/journal/selectors";
 import { layout } from "@/src/ui/styles/layout";
-
-const NO_DRAFTS: Draft[] = [];
 
 export default function ReflectScreen(): ReactElement {
   const navigation = useNavigation();
-  const drafts = useDrafts();
-  const load = useAppSelector((state) =>
-    drafts ? selectLoadState(state) : "loading",
-  );
-  const entries = useAppSelector((state) =>
-    selectEntries(state, drafts ?? NO_DRAFTS),
-  );
+  const load = useAppSelector(selectEntriesLoadState);
+  const entries = useAppSelector(selectEntries);
   const refresh = useRefresh();
 
   const list = useRef<FlatList<Entry>>(null);

@@ -4,7 +4,7 @@ import { StyleSheet, Text as NestedText, View } from "react-native";
 import { Text, TouchableRipple, useTheme } from "react-native-paper";
 
 import { useAppSelector } from "@/src/hooks/useStore";
-import { writtenOn } from "@/src/lib/journal/dates";
+import { dateInWords } from "@/src/lib/journal/dates";
 import { excerpt, headingOf } from "@/src/lib/journal/draft";
 import { moodName } from "@/src/lib/journal/moods";
 import { passageOf, type Passage } from "@/src/lib/journal/search";
@@ -58,7 +58,7 @@ function EntryRow({ entry, query, onOpen }: Props): ReactElement {
   const found = passage ? <FoundPassage {...passage} /> : undefined;
   // An untitled entry is headed by its first words, so a match among them is marked there.
   const foundInHeading = !title.trim() && !passage?.before.startsWith("…");
-  const date = writtenOn(new Date(entry.createdMs));
+  const date = dateInWords(entry.localDate);
   const label = [
     heading,
     passage &&

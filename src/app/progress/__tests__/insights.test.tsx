@@ -176,6 +176,7 @@ test("the check-in after a session saves and returns to Home", async () => {
   const app = await launchSignedIn();
   await tap(/^Reset/);
   await pass(80_000);
+  await tap("Yes");
   await tap("Great");
   await tap("Save");
   await see("Streak: 1 day");
