@@ -39,8 +39,6 @@ export const sameReflection = sameIn<RecordOf["reflections"]>(
   ({ title, body, mood, voicePath }) => [title, body, mood, voicePath],
 );
 
-export const sameContent = sameReflection;
-
 /** A session only ever gains time and flags, so its versions combine in any order. */
 export function combineSessions(stored: Session, incoming: Session): Session {
   return {

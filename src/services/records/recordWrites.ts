@@ -74,7 +74,11 @@ export async function writeMood(
       if (stored) conflict = "restored";
       return [unsent({ ...mine, revision }, opened && [opened])];
     }
-    const { checkIn, clashed } = mergeCheckInEdits(mine, stored.record, opened);
+    const { checkIn, clashed } = mergeCheckInEdits(
+      mine,
+      stored.record,
+      opened ?? stored.record,
+    );
     if (clashed) conflict = "combined";
     if (sameCheckIn(checkIn, stored.record)) return [];
     const ancestors = [...(stored.ancestors ?? []), stored.record];

@@ -16,8 +16,6 @@ import type { RowOf } from "../records/row";
 import { Table, type TableEvents } from "../records/table";
 import { WriteGate } from "./writeGate";
 
-export const DRAFT_PREFIX = "draft:";
-
 const voicesOf = (rows: RowOf<"reflections">[]): (string | null)[] =>
   rows.map(({ record }) => voiceOf(record));
 

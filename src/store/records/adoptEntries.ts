@@ -5,7 +5,7 @@ import type { AppThunk } from "../types";
 import { CONFLICT_NOTICES } from "./notices";
 import { loadDocuments } from "../documents";
 import { loadBreathingSettings } from "../breathing/settings";
-import { draftsChanged } from "../journal/drafts";
+import { finishDrafts } from "../journal/finishDrafts";
 
 /** Brings what this device holds of a stranded account into the open one. If it rejects, nothing is lost. */
 export function adoptEntries(userId: string): AppThunk<Promise<void>> {
@@ -19,7 +19,7 @@ export function adoptEntries(userId: string): AppThunk<Promise<void>> {
       for (const conflict of await moveEntries(userId, account.storage))
         dispatch(notify(CONFLICT_NOTICES[conflict]));
     } finally {
-      dispatch(draftsChanged());
+      void dispatch(finishDrafts());
       await dispatch(loadDocuments());
       await dispatch(loadBreathingSettings(Promise.resolve()));
       void account.outbox.syncNow();

@@ -42,10 +42,14 @@ export function saveSession(
 
 type CheckIn = Pick<MoodEntry, "mood" | "tags" | "note">;
 
-export function saveMood(checkIn: CheckIn): AppThunk<Promise<Conflict | null>> {
+/** Saves a new check-in. A second try with the same `id` replaces the first, should that have been stored after all. */
+export function saveMood(
+  checkIn: CheckIn,
+  id: string = randomUUID(),
+): AppThunk<Promise<Conflict | null>> {
   const now = new Date();
   const made = {
-    id: randomUUID(),
+    id,
     createdAt: now.toISOString(),
     localDate: localDateOf(now),
     utcOffsetMin: utcOffsetAt(now),
@@ -66,7 +70,9 @@ export function editMood(
   }: CheckIn & { otherNotes?: string[] },
 ): AppThunk<Promise<Conflict | null>> {
   const edit = { ...opened, mood, tags, note, otherNotes };
-  return save((storage) => writeMood(storage, edit, opened));
+  return save((storage) =>
+    writeMood(storage, { ...edit, userId: storage.userId }, opened),
+  );
 }
 
 /** Resolves to false, and deletes nothing, if it has changed since the member has `seen` it. */

@@ -104,6 +104,13 @@ test("an edit of a check-in that was deleted elsewhere brings it back, and says 
   expect(a.events.conflict).not.toHaveBeenCalled();
 });
 
+test("a new check-in that is saved twice is one check-in, as it was saved last", async () => {
+  const [a] = await twoDevices();
+  const id = await a.checkIn({ note: "First try" });
+  await a.checkIn({ id, note: "Second try" });
+  expect(a.checkIns).toMatchObject([{ note: "Second try", otherNotes: [] }]);
+});
+
 test("an edit between push and pull isn't lost", async () => {
   const [a] = await twoDevices();
   const id = await a.checkIn({ note: "Older" });
