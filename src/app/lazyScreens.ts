@@ -14,3 +14,4 @@ export { default as SoundsScreen } from "./sounds/SoundsScreen";
 
 export { default as StrandedOffers } from "@/src/components/records/StrandedOffers";
 export { default as SessionSheet } from "@/src/components/breathing/SessionSheet";
+export { default as PrivacySheet } from "@/src/components/settings/PrivacySheet";
