@@ -1,6 +1,7 @@
 import { act, screen } from "@testing-library/react-native";
 
 import { allPulses } from "@/src/lib/breathing/pulses";
+import { LEAD_IN_MS } from "@/src/lib/breathing/score";
 import { files, fileSystem } from "@/test/__mocks__/expo-file-system";
 import { wakeLocks } from "@/test/__mocks__/expo-keep-awake";
 import {
@@ -32,6 +33,7 @@ import {
   setBreathing,
 } from "@/test/breathing";
 import { setAppState } from "@/test/device";
+import { recordTones } from "@/test/earpiece";
 import { mindfulMinutes } from "@/test/health";
 import { nativeTimeout, restartJsTimers, stopJsTimers } from "@/test/jsTimers";
 import { Vibration } from "@/test/vibration";
@@ -43,7 +45,7 @@ withApp();
 const tonePlayer = () =>
   [...players].find(({ uri }) => uri?.includes("/guide/"));
 const rain = () => [...players].find((player) => player !== tonePlayer());
-const guideFiles = () => [...files].filter(([uri]) => uri.includes("/guide/"));
+const toneFiles = () => [...files].filter(([uri]) => uri.includes("/guide/"));
 const paceIn = (store) => store.getState().breathing.pacing;
 const breathed = (store) =>
   savedSessions(store).filter(({ kind }) => kind === "breathe");
@@ -107,7 +109,7 @@ test("leaving pauses a session whose tones mix, and that pause offers the switch
   ]);
 });
 
-test("locked, with no timer running, the guide ends on time, one Session is saved, and the streak and health follow", async () => {
+test("locked, with no timer running, the tones end on time, one Session is saved, and the streak and health follow", async () => {
   const { store } = await launchSignedIn();
   await tap("Settings");
   await tap("Health sync", "switch");
@@ -128,14 +130,12 @@ test("locked, with no timer running, the guide ends on time, one Session is save
   await pass(3000);
   expect(store.getState().progress.streak.current).toBe(1);
   expect(mindfulMinutes()).toEqual([190 / 60]);
-  expect([players.size, guideFiles().length, wakeLocks.size]).toEqual([
-    0, 0, 0,
-  ]);
+  expect([players.size, toneFiles().length, wakeLocks.size]).toEqual([0, 0, 0]);
   await unlockPhone();
   await see("10 breaths, 3:10");
 });
 
-test("a phone that is locked straight after Start still gets its guide", async () => {
+test("a phone that is locked straight after Start still gets its tones", async () => {
   const { store } = await launchSignedIn();
   await setBreathing(store, { whenLocked: true, minutes: 1 });
   await tap("Breathe", "tab");
@@ -158,27 +158,29 @@ test.each([
     },
     -1000,
   ],
-  [{ pulses: "sparse", ritualId: "box" }, 2000],
+  [{ pulses: "sparse", ritualId: "box", countHolds: true }, 2000],
+  [{ pulses: "full", ritualId: "sigh", minutes: 6, markFives: true }, 2000],
 ])(
-  "locked, with %j and the tones at zero, Android's pulses go on within 50 ms of the guide, and an iPhone's tones stay audible",
+  "locked, with %j and the tones at zero, Android's pulses go on within 50 ms of the tones, and an iPhone's tones stay audible",
   async (settings, lockMs) => {
     const { store } = await launchSignedIn();
     await until(() =>
       expect(store.getState().catalogue.rituals).not.toEqual([]),
     );
     await start(store, 3, { toneVolume: 0, ...settings });
-    const origin = performance.now() + 3000 - 1000 * tonePlayer().currentTime;
+    const origin =
+      performance.now() + LEAD_IN_MS - 1000 * tonePlayer().currentTime;
     const planned = allPulses(
       store.getState().breathing.setup.plan,
-      settings.pulses,
+      settings,
     ).filter(({ atMs }) => !IOS || atMs <= lockMs);
     await passTo(origin + lockMs);
     await lockPhone();
     expect(tonePlayer().volume > 0).toBe(IOS);
-    await pass(200_000);
-    const errors = feltPulses().map(({ at }, i) =>
-      Math.abs(at - origin - planned[i]?.atMs),
-    );
+    await pass(store.getState().breathing.setup.plan.totalMs + 10_000);
+    const errors = feltPulses()
+      .filter(({ at }) => at > origin - 500)
+      .map(({ at }, i) => Math.abs(at - origin - planned[i]?.atMs));
     expect(errors).toHaveLength(planned.length);
     expect(Math.max(...errors)).toBeLessThanOrEqual(50);
   },
@@ -222,7 +224,7 @@ test("back at minute 12, the label, circle and pulses join at the right place, w
       .map(({ atMs }) => atMs)
       .filter(near),
   );
-  expect(tonePlayer().currentTime).toBeCloseTo(743);
+  expect(tonePlayer().currentTime).toBeCloseTo(744);
 });
 
 test.each([
@@ -246,10 +248,10 @@ test.each([
     });
 
     await outside(resume);
-    expect(tonePlayer()).toMatchObject({ playing: true, currentTime: 19 });
+    expect(tonePlayer()).toMatchObject({ playing: true, currentTime: 1 });
     await pass(2900);
     expect(paceIn(store).status).toBe("countIn");
-    expect(feltPulses()).toHaveLength(pulses);
+    expect(feltPulses()).toHaveLength(pulses + (IOS ? 0 : 3));
     expect(othersSilenced()).toBe(true);
     await pass(56_800);
     expect(savedSessions(store)).toEqual([]);
@@ -259,6 +261,30 @@ test.each([
     ]);
   },
 );
+
+test("locked straight after Easier and Add a minute, the tones change over with no timer, and the session ends at its new length", async () => {
+  const { store } = await launchSignedIn();
+  const origin = await start(store, 1);
+  const heard = recordTones(140_000);
+  await passTo(origin + 12_000);
+  await tap("Easier");
+  await tap("Add a minute");
+  await lockPhone();
+  await passTo(origin + 131_000);
+  // The recording began 2.5 s before the first breath.
+  expect(heard().slice(4)).toEqual([
+    "exhale 13.5",
+    ...[19, 31, 43, 55, 67, 79, 91, 103, 115].flatMap((s) => [
+      `inhale ${s + 2.5}`,
+      `exhale ${s + 6.5}`,
+    ]),
+    "end 129.5",
+  ]);
+  expect(savedSessions(store)).toMatchObject([
+    { durationS: 127, completed: true },
+  ]);
+  expect([players.size, toneFiles().length]).toEqual([0, 0]);
+});
 
 test("Play on the lock screen after a night's pause closes the session", async () => {
   const { store } = await launchSignedIn();
@@ -281,7 +307,7 @@ test("a seek that nobody asked for is undone, and earns nothing", async () => {
   await passTo(origin + 20_000);
   await outside(() => tonePlayer().seekTo(180, 0, 0));
   await pass(20_000);
-  expect(tonePlayer().currentTime).toBeCloseTo(43, 0);
+  expect(tonePlayer().currentTime).toBeCloseTo(44, 0);
   expect(paceIn(store)).toMatchObject({
     status: "running",
     furthestMs: 38_000,
@@ -370,12 +396,12 @@ test("behind the app lock it goes on and can be paused without the PIN, and neit
   await see(/^Stopped at 0:2\d/);
 });
 
-test("killed while locked at minute 40, the next launch saves it within a breath, and removes the guide's file", async () => {
+test("killed while locked at minute 40, the next launch saves it within a breath, and removes the tone file", async () => {
   const { store } = await launchSignedIn();
   const origin = await start(store, 60);
   await lockPhone();
   await passTo(origin + 40 * 60_000);
-  const [[uri, bytes]] = guideFiles();
+  const [[uri, bytes]] = toneFiles();
   await killApp();
   // The test's kill is tidier than the system's.
   files.set(uri, bytes);
@@ -387,10 +413,10 @@ test("killed while locked at minute 40, the next launch saves it within a breath
       { durationS: 2398, completed: false },
     ]),
   );
-  expect(guideFiles()).toHaveLength(0);
+  expect(toneFiles()).toHaveLength(0);
 });
 
-describe("when the guide fails", () => {
+describe("when the tone file fails", () => {
   test.each([
     ["can't be written", () => (fileSystem.full = true), () => {}],
     [
@@ -415,7 +441,7 @@ describe("when the guide fails", () => {
         "inhale 19",
         "holdFull 23",
       ]);
-      expect([players.size, guideFiles().length]).toEqual([0, 0]);
+      expect([players.size, toneFiles().length]).toEqual([0, 0]);
       await lockPhone();
       await pass(120_000);
       await unlockPhone();
