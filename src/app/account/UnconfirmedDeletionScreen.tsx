@@ -5,13 +5,13 @@ import Button from "@/src/components/common/Button";
 import ErrorText from "@/src/components/common/ErrorText";
 import { useAppDispatch, useAppSelector } from "@/src/hooks/useStore";
 import { useTask } from "@/src/hooks/useTask";
-import { deletionDoubted } from "@/src/store/slices/accountSlice";
+import { keepAccount } from "@/src/store/account/deleteAccount";
 import { closeAccount } from "@/src/store/account/lifecycle";
-import { checkAccountExists } from "@/src/store/account/deleteAccount";
+import { checkSignIn } from "@/src/store/account/signIn";
 
 const CHECK_EVERY_MS = 5000;
 
-/** Covers the app until the server says whether the account is gone, since anything written meanwhile might be erased. */
+/** Covers the app after a deletion that got no reply, since anything written meanwhile might be erased. */
 export function UnconfirmedDeletionScreen(): ReactElement {
   const dispatch = useAppDispatch();
   const online = useAppSelector((state) => state.status.online);
@@ -19,47 +19,40 @@ export function UnconfirmedDeletionScreen(): ReactElement {
   const [exists, setExists] = useState(false);
 
   const check = (): Promise<void> =>
-    dispatch(checkAccountExists()).then(() => setExists(true));
+    dispatch(checkSignIn()).then(() => setExists(true));
   const checkQuietly = useEffectEvent(
     () => void check().catch(() => undefined),
   );
   useEffect(() => {
-    if (!online || exists) return;
+    if (!online) return;
     checkQuietly();
     const timer = setInterval(() => checkQuietly(), CHECK_EVERY_MS);
     return () => clearInterval(timer);
-  }, [online, exists]);
+  }, [online]);
 
-  if (exists) {
-    return (
-      <EntryLayout
-        title="Your account wasn't deleted"
-        words="Everything is as it was. You can try again in Settings."
-        reservedHeight={360}
-      >
-        <Button
-          mode="contained"
-          onPress={() => dispatch(deletionDoubted(false))}
-        >
-          Continue
-        </Button>
-      </EntryLayout>
-    );
-  }
   return (
     <EntryLayout
       title="We couldn't confirm the deletion"
-      words="Your account may be gone, so nothing more can be written until the server answers. The app keeps asking."
-      reservedHeight={460}
+      words={
+        exists
+          ? "Your account is there for now. If the request was only held up, it may still arrive, and erase what you write meanwhile."
+          : "Your account may be gone, so nothing more can be written until the server answers. The app keeps asking."
+      }
     >
-      <ErrorText>{task.error}</ErrorText>
-      <Button
-        mode="contained"
-        busy={task.busy}
-        onPress={() => void task.run(check)}
-      >
-        Check again
-      </Button>
+      {exists ? (
+        <Button onPress={() => void dispatch(keepAccount())}>Continue</Button>
+      ) : (
+        <>
+          <ErrorText>{task.error}</ErrorText>
+          <Button
+            mode="contained"
+            busy={task.busy}
+            onPress={() => void task.run(check)}
+          >
+            Check again
+          </Button>
+        </>
+      )}
       <Button
         mode="text"
         onPress={() => void dispatch(closeAccount("signedOut"))}

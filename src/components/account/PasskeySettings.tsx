@@ -20,11 +20,17 @@ import MutedText from "../common/MutedText";
 import Section from "../common/Section";
 import SettingRow from "../common/SettingRow";
 
-const addedOn = ({ createdAt }: Passkey): string =>
-  new Date(createdAt).toLocaleString(undefined, {
+const inWords = (time: string): string =>
+  new Date(time).toLocaleString(undefined, {
     dateStyle: "medium",
     timeStyle: "short",
   });
+
+const addedOn = ({ createdAt }: Passkey): string => inWords(createdAt);
+
+/** Releases before 0.3.0 recorded no use, so a passkey without one may still have been used. */
+const lastUse = ({ lastUsedAt }: Passkey): string =>
+  lastUsedAt ? `Last used ${inWords(lastUsedAt)}` : "No use recorded yet";
 
 export default function PasskeySettings(): ReactElement {
   const dispatch = useAppDispatch();
@@ -49,8 +55,8 @@ export default function PasskeySettings(): ReactElement {
         <SettingRow
           key={passkey.id}
           icon={mdiKeyOutline}
-          title="Passkey"
-          state={`Added ${addedOn(passkey)}`}
+          title={`Added ${addedOn(passkey)}`}
+          state={lastUse(passkey)}
         >
           <Button
             mode="text"
@@ -93,7 +99,7 @@ export default function PasskeySettings(): ReactElement {
       {removing && (
         <Confirm
           title="Remove this passkey?"
-          message={`The passkey added ${addedOn(removing)} will no longer let you in.`}
+          message={`The passkey added ${addedOn(removing)} will no longer let you in, and other devices that signed in with it are signed out.`}
           action="Remove passkey"
           onConfirm={() => change(removePasskey(removing.id))}
           onCancel={() => setRemoving(null)}

@@ -38,7 +38,7 @@ export default function SignOutOthersButton(): ReactElement {
       {step === "asking" && (
         <Confirm
           title="Sign out your other devices?"
-          message="Each one hides your entries when it next connects. If you lost one, remove its passkey first, under Passkeys."
+          message="Each one hides your entries when it next connects. If you lost one, remove its passkey too, under Passkeys."
           action="Sign them out"
           destructive={false}
           busy={task.busy}

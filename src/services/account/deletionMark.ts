@@ -3,7 +3,7 @@ import * as z from "zod/mini";
 import type { Documents } from "../storage/documents";
 import { DELETION_MARK_KEY } from "../storage/keys";
 
-/** Marks a deletion whose outcome isn't known yet, in case the app stops. Full storage doesn't hold a deletion up. */
+/** Marks a deletion whose outcome isn't known yet, in case the app stops. It never rejects, so full storage can't stop a deletion. */
 export function setDeletionMark(
   documents: Documents,
   marked: boolean,

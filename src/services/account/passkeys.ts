@@ -41,7 +41,7 @@ async function ceremony(run: () => Promise<object | null>): Promise<object> {
   }
 }
 
-/** No extension is needed, and the library raises an alert for each one that a browser ignores. */
+/** WebAuthn extensions are left out: none is needed, and the library raises an alert for each one that a browser ignores. */
 export function createPasskey(options: CreationOptions): Promise<object> {
   return ceremony(() => create({ ...options, extensions: undefined }));
 }

@@ -1,32 +1,39 @@
 import { setDeletionMark } from "@/src/services/account/deletionMark";
 import { hasCode, type ApiError } from "@/src/services/api/client";
 
+import { deletionDoubted } from "../slices/accountSlice";
 import type { AppThunk } from "../types";
 import { closeAccount } from "./lifecycle";
+import { checkSignIn } from "./signIn";
 
-/** Resolves if the account is still there. If it isn't, the server's refusal closes and erases it. */
-export function checkAccountExists(): AppThunk<Promise<void>> {
-  return async (_dispatch, _getState, { account: { api, storage } }) => {
-    await api("GET", "/account");
-    await setDeletionMark(storage.documents, false);
-  };
-}
-
-/** The server goes first. Nothing leaves the device until it has agreed. */
+/** The server deletes first. Nothing leaves the device until it has said so. */
 export function deleteAccount(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { account }) => {
-    // Without this, an attempt made offline couldn't be told from one whose reply was lost.
-    await dispatch(checkAccountExists()).catch(nothingDeleted);
+    // Asking first tells an attempt made offline, which deleted nothing, from one whose reply was lost.
+    await dispatch(checkSignIn()).catch(nothingDeleted);
     await setDeletionMark(account.storage.documents, true);
     try {
       await account.api("DELETE", "/account");
     } catch (failure) {
-      return dispatch(checkAccountExists()).then(
-        () => nothingDeleted(failure as ApiError),
-        () => account.doubtDeletion(),
+      const exists = await dispatch(checkSignIn()).then(
+        () => true,
+        () => false,
       );
+      // A request that got no reply may be held up on its way, and delete the account later.
+      if (!exists || hasCode(failure, "unreachable"))
+        return account.doubtDeletion();
+      await dispatch(keepAccount());
+      nothingDeleted(failure as ApiError);
     }
     await dispatch(closeAccount("deleted"));
+  };
+}
+
+/** Stops waiting to hear of a deletion, and gives the app back. */
+export function keepAccount(): AppThunk<Promise<void>> {
+  return (dispatch, _getState, { account }) => {
+    dispatch(deletionDoubted(false));
+    return setDeletionMark(account.storage.documents, false);
   };
 }
 

@@ -53,7 +53,7 @@ function connect(
     if ("kind" in message)
       void storage.tables[message.kind].refresh(message.ids);
     else if ("deletionUnconfirmed" in message) dispatch(deletionDoubted(true));
-    // One token's end says nothing of a later sign-in.
+    // Another tab's token may expire while this tab has a later one, which still works.
     else if (message.closed !== "expired" || message.token === token)
       void dispatch(closeAccount(message.closed, { following: true }));
   });
@@ -116,7 +116,7 @@ function openAccount(
     const markRead = hasDeletionMark(account.storage.documents).then(
       (marked) => marked && account.dispatch(deletionDoubted(true)),
     );
-    // If storage is full, a later launch notes it.
+    // If storage is too full to note the account, a later launch tries again.
     rememberAccount(credentials.user).catch(() => undefined);
     await Promise.all([
       ready,

@@ -3,20 +3,41 @@ import { isAnyOf } from "@reduxjs/toolkit";
 import { removeLeftoverArchives } from "@/src/services/account/leftovers";
 import { watchConnection } from "@/src/services/device/connection";
 import { removeSharedFiles } from "@/src/services/device/shareFile";
-import { onReturn } from "@/src/services/device/presence";
+import { isAway, onReturn } from "@/src/services/device/presence";
 
 import { accountClosed, accountOpened } from "../slices/accountSlice";
 import { appReturned, connectionChanged } from "../slices/statusSlice";
 import { reviewClosedAccounts } from "./closedAccounts";
+import { checkSignIn } from "./signIn";
 import { loadDocuments } from "../documents";
-import type { Listen } from "../types";
+import type { Listen, RootState } from "../types";
 
-/** Looks after the accounts that are closed, and finishes what a stopped app left undone. */
+/** With the 15 s that a call may take, a sign-out is learned of within a minute. */
+const CHECK_SIGN_IN_EVERY_MS = 45_000;
+
+/** A paused session counts too: a sign-out would end it. */
+const isInSession = ({ breathing }: RootState): boolean =>
+  breathing.setup !== null && breathing.pacing?.status !== "finished";
+
+/** Watches the open account's sign-in, looks after the closed accounts, and removes files that a stopped app left. */
 export function listenForAccount(listen: Listen): void {
   listen({
     actionCreator: accountOpened,
     effect: async (_action, { dispatch }) =>
       void (await dispatch(loadDocuments())),
+  });
+
+  // An idle app makes no other call, so it would never hear that it was signed out from another device.
+  listen({
+    actionCreator: accountOpened,
+    effect(_action, { extra }) {
+      const { dispatch, getState, closed } = extra.account;
+      const timer = setInterval(() => {
+        if (getState().status.online && !isAway() && !isInSession(getState()))
+          dispatch(checkSignIn()).catch(() => undefined);
+      }, CHECK_SIGN_IN_EVERY_MS);
+      closed.addEventListener("abort", () => clearInterval(timer));
+    },
   });
 
   listen({

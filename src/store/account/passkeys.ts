@@ -12,6 +12,7 @@ import { signIn } from "./signIn";
 export interface Passkey {
   id: string;
   createdAt: string;
+  lastUsedAt: string | null;
 }
 
 export function signInWithPasskey(): AppThunk<Promise<void>> {

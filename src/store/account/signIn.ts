@@ -13,7 +13,13 @@ export function sendCode(
     createApi()("POST", "/auth/email-code", { data: { email }, signal });
 }
 
-/** Ends a sign-in of any kind: `proof` is the body that `path` needs. */
+export function isByInvitation(): AppThunk<Promise<boolean>> {
+  return async () =>
+    (await createApi()<{ byInvitation: boolean }>("GET", "/auth/sign-up"))
+      .byInvitation;
+}
+
+/** The last step of signing in, by code or by passkey: `proof` is the body that `path` needs. */
 export function signIn(path: string, proof: object): AppThunk<Promise<void>> {
   return async (dispatch) => {
     const { timeZone: timezone } = Intl.DateTimeFormat().resolvedOptions();
@@ -26,4 +32,9 @@ export function signIn(path: string, proof: object): AppThunk<Promise<void>> {
     );
     forgetPendingSignIn();
   };
+}
+
+/** Resolves if this sign-in still works. If it doesn't, the server's 401 closes the account, and erases a deleted one. */
+export function checkSignIn(): AppThunk<Promise<void>> {
+  return (_dispatch, _getState, { account }) => account.api("GET", "/account");
 }

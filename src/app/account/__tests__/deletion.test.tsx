@@ -12,6 +12,7 @@ import { sheet } from "@/test/__mocks__/expo-sharing";
 import {
   launchApp,
   launchSignedIn,
+  pass,
   see,
   signInAs,
   tap,
@@ -182,16 +183,18 @@ describe("a deletion on another device erases what this one had hidden", () => {
 });
 
 describe("a deletion that the server doesn't answer", () => {
-  /** The connection drops as the request leaves. `mode` is what the server does with it. */
+  /** The connection drops as the request leaves. `mode` is what becomes of the request. */
   async function dropDuringDeletion(mode) {
     const member = await launchSignedIn();
     await checkIn(member.store, "sent");
     await synced(member.store);
     await standIn.fault({ mode, method: "DELETE" });
-    const dropping = axios.interceptors.response.use(null, (error) => {
-      if (error.config?.method === "delete") setConnected(false);
-      throw error;
-    });
+    const drop = ({ config }) =>
+      config?.method === "delete" && setConnected(false);
+    const dropping = axios.interceptors.response.use(
+      (reply) => (drop(reply), reply),
+      (error) => (drop(error), Promise.reject(error)),
+    );
     await askToDelete();
     await see("We couldn't confirm the deletion").finally(() =>
       axios.interceptors.response.eject(dropping),
@@ -217,12 +220,44 @@ describe("a deletion that the server doesn't answer", () => {
   test("gives the app back whole if it didn't happen", async () => {
     const { user } = await dropDuringDeletion("fail");
     await goOnline(true);
-    await see("Your account wasn't deleted");
+    await see(/^Your account is there for now/);
     await tap("Continue");
     await see("Delete your account?");
     await launchApp();
     await expectOpen();
     expect(notesStored(user)).toEqual(["sent"]);
+  });
+
+  test("erases nothing on a proxy's 200", async () => {
+    const { store, user, token } = await launchSignedIn();
+    await checkIn(store, "sent");
+    await standIn.fault({ mode: "proxy", method: "DELETE" });
+    await askToDelete();
+    await see("We couldn't confirm the deletion");
+    await see(/^Your account is there for now/);
+    expect(notesStored(user)).toEqual(["sent"]);
+    await standIn.call("GET", "/account", { token });
+  });
+
+  test("stays unconfirmed while its request is held up, and is finished when that arrives", async () => {
+    const member = await launchSignedIn();
+    await checkIn(member.store, "sent");
+    await standIn.fault({
+      mode: "proxy",
+      status: 504,
+      method: "DELETE",
+      times: 1,
+    });
+    await askToDelete();
+    await see(/may still arrive/);
+    await pass(7000);
+    expect(
+      screen.queryByText(/(nothing was|wasn't) deleted/i),
+    ).not.toBeOnTheScreen();
+
+    await standIn.call("DELETE", "/account", member);
+    await see(/have been deleted/);
+    await expectNothingLeft(member.user);
   });
 
   test("is finished after a sign-out too", async () => {
