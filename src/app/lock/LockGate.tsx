@@ -1,8 +1,8 @@
 import { useEffect, type ReactElement, type ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
-import { useTheme } from "react-native-paper";
+import { View } from "react-native";
 
 import { CONCEALED } from "@/src/components/lock/concealed";
+import { Cover } from "@/src/components/lock/Cover";
 import { CoveredContext } from "@/src/hooks/useCovered";
 import { useAppSelector } from "@/src/hooks/useStore";
 import { hideFromSwitcher } from "@/src/services/lock/appSwitcher";
@@ -23,7 +23,6 @@ export default function LockGate({
 }: {
   children: ReactNode;
 }): ReactElement {
-  const { colors } = useTheme();
   const hasLock = useAppSelector((state) => state.lock.settings !== null);
   const locked = useAppSelector((state) => state.lock.locked);
   const away = useAppSelector((state) => state.lock.away);
@@ -41,13 +40,9 @@ export default function LockGate({
   }, [hasLock]);
 
   if (offerSetup && !covered) return <LockSetupScreen />;
-  const cover = [
-    StyleSheet.absoluteFill,
-    { backgroundColor: colors.background },
-  ];
   return (
     <>
-      {/* Never flattened, or locking would move the native screens to a new parent. */}
+      {/* React Native mustn't flatten this view, or locking would move the native screens to a new parent. */}
       <View
         collapsable={false}
         aria-hidden={covered}
@@ -56,11 +51,9 @@ export default function LockGate({
         <CoveredContext value={covered}>{children}</CoveredContext>
       </View>
       {covered && (
-        <View style={cover}>
-          {locked ? <LockScreen /> : <UnconfirmedDeletionScreen />}
-        </View>
+        <Cover>{locked ? <LockScreen /> : <UnconfirmedDeletionScreen />}</Cover>
       )}
-      {away && !locked && <View testID="away-cover" style={cover} />}
+      {away && !locked && <Cover testID="away-cover" />}
     </>
   );
 }

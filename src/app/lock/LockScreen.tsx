@@ -7,6 +7,7 @@ import Panel from "@/src/components/common/Panel";
 import ForgotPinButton from "@/src/components/lock/ForgotPinButton";
 import UnlockForm from "@/src/components/lock/UnlockForm";
 import SessionBehindLock from "@/src/components/breathing/SessionBehindLock";
+import SoundBehindLock from "@/src/components/sounds/SoundBehindLock";
 import { useAppDispatch, useAppSelector } from "@/src/hooks/useStore";
 import { lockOpened } from "@/src/store/slices/lockSlice";
 import { reloadLock } from "@/src/store/lock/loadLock";
@@ -16,8 +17,9 @@ export function LockScreen(): ReactElement {
   const unreadable = useAppSelector((state) => state.lock.unreadable);
 
   return (
-    <EntryLayout title="Locked" reservedHeight={460}>
+    <EntryLayout title="Locked" hidesNotices>
       <SessionBehindLock />
+      <SoundBehindLock />
       <Panel>
         {unreadable ? (
           <>

@@ -13,7 +13,6 @@ export default function LockSetupScreen(): ReactElement {
     <EntryLayout
       title="Keep your journal private"
       words="Lock the app on this device. You can change this later in Settings."
-      reservedHeight={600}
     >
       <Panel>
         <LockSetupForm />

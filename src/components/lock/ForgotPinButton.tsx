@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from "react";
 
 import { useAppDispatch, useAppSelector } from "@/src/hooks/useStore";
-import { closeAccount } from "@/src/store/account/lifecycle";
+import { forgetPin } from "@/src/store/lock/thunks";
 
 import Button from "../common/Button";
 import Confirm from "../common/Confirm";
@@ -23,7 +23,7 @@ export default function ForgotPinButton(): ReactElement {
           message="Nothing is erased. Signing in again needs a connection, and your email or a passkey."
           action="Sign out"
           destructive={false}
-          onConfirm={() => void dispatch(closeAccount("forgotPin"))}
+          onConfirm={() => void dispatch(forgetPin())}
           onCancel={() => setAsking(false)}
         >
           {!online && <ErrorText>This device is offline now.</ErrorText>}

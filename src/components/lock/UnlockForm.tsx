@@ -47,7 +47,7 @@ export default function UnlockForm({
   const tryBiometrics = (): void => attempt(() => dispatch(checkBiometrics()));
 
   function tryPin(): void {
-    // A tap that follows the automatic submit leaves its answer in view.
+    // A tap just after the automatic submit finds the field cleared, and mustn't replace that submit's error.
     if (typed === "" && (task.error || waiting)) return;
     attempt(() => {
       const { data, error } = pinSchema.safeParse(typed);
@@ -62,7 +62,7 @@ export default function UnlockForm({
     tryPin,
   );
 
-  // The prompt is offered once each time the member arrives. Closing it isn't an arrival.
+  // Biometrics are asked for once each time the app comes into view, but not when it returns from that prompt itself.
   const offerBiometrics = useEffectEvent(() => biometric && tryBiometrics());
   useEffect(() => {
     let due = true;
@@ -73,8 +73,7 @@ export default function UnlockForm({
       offerBiometrics();
     }
     onState(currentPresence());
-    const unwatchPresence = watchPresence(onState);
-    return unwatchPresence;
+    return watchPresence(onState);
   }, []);
 
   return (

@@ -15,7 +15,7 @@ export const lockSettingsSchema = z.object({
   pinLength: z.optional(z.int()),
   timeoutMin: z.literal(LOCK_TIMEOUTS),
   failedCount: z.int(),
-  /** Tells one wait from another. The clock can be changed, so this never ends a wait. */
+  /** Set during the wait after wrong PINs. It only names that wait: the clock can be changed, so `waitLeftMs` ends it. */
   lockedUntil: z.nullable(timestamp),
   /** The part of the wait that the app hasn't yet seen pass. */
   waitLeftMs: z.number(),

@@ -1,4 +1,4 @@
-/** A browser's Back can't be taken over. The lock stays above whichever screen it leads to. */
+/** A browser's Back leaves the app by itself, since the navigator offers it no screen to close while covered. */
 export function leaveOnBack(): () => void {
   return () => {};
 }

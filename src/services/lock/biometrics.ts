@@ -18,8 +18,8 @@ export interface Biometrics {
 const PROMPT = "Unlock your journal";
 
 /**
- * A check reads an item that the system voids when its biometrics change, which is the only way to
- * see a change. The item has a service of its own: Android empties the whole service with it.
+ * A biometric check reads a keychain item that the system voids when a face or finger is added or removed,
+ * which is the only way to see such a change. The item has a service of its own: Android empties the whole service with it.
  */
 const GUARDED = {
   keychainService: "biometrics",

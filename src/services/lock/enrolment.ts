@@ -1,6 +1,6 @@
 import { authenticateAsync } from "expo-local-authentication";
 
-/** iOS stores a guarded item without asking, so the member would not know that Face ID was allowed and works. */
+/** Shows one prompt before biometrics are turned on. iOS stores the keychain item without one, so nothing else would show that they work. */
 export async function askBeforeEnrolling(
   promptMessage: string,
 ): Promise<boolean> {

@@ -10,7 +10,7 @@ import {
 } from "../slices/lockSlice";
 import type { AppThunk, OpenAccount } from "../types";
 
-/** Reads the lock of an account that is opening. A sign-in is as good as the PIN. */
+/** Reads the lock of an account that is opening. A member who has just signed in isn't asked for the PIN too. */
 export function loadLock(
   { userId, storage: { documents } }: OpenAccount,
   justSignedIn: boolean,
@@ -31,7 +31,7 @@ export function reloadLock(): AppThunk<Promise<void>> {
   return async (dispatch, getState, { account: { userId } }) => {
     await withLock(userId, async (stored) => {
       const { settings, unreadable } = getState().lock;
-      // A lock that went with Forgot PIN in another tab wasn't turned off.
+      // Forgot PIN in another tab removes the lock too, and that mustn't unlock this tab.
       const lost =
         !stored && (settings || unreadable) && !(await isSignedInHere(userId));
       dispatch(lost ? lockUnreadable() : lockLearned(stored));

@@ -9,7 +9,13 @@ import { countOf } from "@/src/lib/words";
 import { biometrics } from "@/src/services/lock/biometrics";
 import { withLock, type SaveLock } from "@/src/services/lock/lockStore";
 import { hashPin, pinMatches } from "@/src/services/lock/pinHash";
+import {
+  dropKeptTimeout,
+  keepTimeout,
+  readKeptTimeout,
+} from "@/src/services/lock/setupOffer";
 
+import { closeAccount } from "../account/lifecycle";
 import { lockLearned } from "../slices/lockSlice";
 import type { AppThunk } from "../types";
 import { reloadLock } from "./loadLock";
@@ -101,21 +107,34 @@ export function turnLockOn(
   pin: string,
   method: LockSettings["method"],
 ): AppThunk<Promise<void>> {
-  return async (dispatch) => {
+  return async (dispatch, _getState, { account }) => {
+    const { documents } = account.storage;
     if (method === "biometric") await dispatch(enrol());
     const hashed = await hashPin(pin);
+    const timeoutMin =
+      (await readKeptTimeout(documents)) ?? DEFAULT_TIMEOUT_MIN;
     await dispatch(
       editLock(async (existing, save) => {
         if (existing) throw new Error("A lock was just set in another tab.");
         await save({
           enabled: true,
           method,
-          timeoutMin: DEFAULT_TIMEOUT_MIN,
+          timeoutMin,
           ...hashed,
           ...NO_FAILURES,
         });
       }),
     );
+    dropKeptTimeout(documents);
+  };
+}
+
+/** Signs out and removes the lock, all but its timeout. */
+export function forgetPin(): AppThunk<Promise<void>> {
+  return (dispatch, getState, { account }) => {
+    const { settings } = getState().lock;
+    if (settings) keepTimeout(account.storage.documents, settings.timeoutMin);
+    return dispatch(closeAccount("forgotPin"));
   };
 }
 

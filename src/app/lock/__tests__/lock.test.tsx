@@ -2,7 +2,9 @@ import { act, screen } from "@testing-library/react-native";
 import { BackHandler, StyleSheet } from "react-native";
 
 import { duringOwnPrompt } from "@/src/services/device/ownPrompt";
+import { dimChanged } from "@/src/store/slices/breathingSlice";
 import { notify } from "@/src/store/slices/statusSlice";
+import { buildTheme } from "@/src/ui/styles/themes";
 import { appSwitcher } from "@/test/__mocks__/expo-screen-capture";
 import { keychain, keychainFaults } from "@/test/__mocks__/expo-secure-store";
 import { launchApp, pass, see, tap, type, until, withApp } from "@/test/app";
@@ -208,6 +210,30 @@ describe("behind the lock", () => {
     await enterPin(PIN);
     await until(() => screen.getByRole("button", { name: "End" }));
     await see("Something private");
+  });
+
+  test("a dimmed session stays black, under the cover and under the lock", async () => {
+    const { store } = await launchWithLock(1);
+    await tap(/Reset/);
+    await pass(4000);
+    await act(async () => store.dispatch(dimChanged(true)));
+    await goTo("background");
+    expect(screen.getByTestId("away-cover")).toHaveStyle({
+      backgroundColor: "#000000",
+    });
+
+    await pass(60_000);
+    await goTo("active");
+    await expectLocked();
+    const { colors } = buildTheme(
+      store.getState().deviceSettings.palette,
+      true,
+    );
+    expect(screen.getByText("Locked")).toHaveStyle({ color: colors.onSurface });
+    expect(screen.getByLabelText("PIN")).toHaveProp(
+      "keyboardAppearance",
+      "dark",
+    );
   });
 
   test("an open editor is out of sight, and its native views aren't destroyed", async () => {

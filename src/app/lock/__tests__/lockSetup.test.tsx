@@ -19,7 +19,7 @@ import {
   withApp,
 } from "@/test/app";
 
-import { goOnline } from "@/test/account";
+import { goOnline, rowsOf } from "@/test/account";
 import {
   enterPin,
   expectLocked,
@@ -30,6 +30,8 @@ import {
   leaveFor,
   PIN,
 } from "@/test/lock";
+
+import keptTimeout from "./samples/kept-timeout-1.json";
 
 withApp();
 
@@ -83,6 +85,30 @@ describe("Lock setup", () => {
     await launchApp();
     await type("PIN", "99887");
     await expectOpen();
+  });
+
+  test("keeps the forgotten lock's timeout, for the lock that replaces it alone", async () => {
+    const { user } = await launchWithLock(0);
+    await leaveFor(1);
+    await forgetPin();
+    await see(/Sign in again to set a new PIN/);
+    await launchApp();
+    await signInAs(user.email);
+    await choosePin(PIN);
+    await expectOpen();
+    await leaveFor(1);
+    await expectLocked();
+    expect(rowsOf(user).has("lockTimeout")).toBe(false);
+  });
+
+  test("takes a kept timeout as 0.3.0 stored it", async () => {
+    const { user } = await launchSignedIn();
+    for (const [key, text] of Object.entries(keptTimeout))
+      rowsOf(user).set(key, text);
+    await tap("Settings");
+    await tap("App lock", "switch");
+    await choosePin(PIN);
+    await see("Locks after 5 minutes away");
   });
 
   test("takes 4 to 6 digits, entered twice", async () => {
