@@ -1,20 +1,33 @@
-import type { ReactElement } from "react";
+import { type ReactElement } from "react";
 
 import ClosedNotice from "@/src/components/account/ClosedNotice";
+import CodeForm from "@/src/components/account/CodeForm";
+import EmailForm from "@/src/components/account/EmailForm";
 import EntryLayout from "@/src/components/account/EntryLayout";
-import EmailSignIn from "@/src/components/account/EmailSignIn";
 import PasskeySignIn from "@/src/components/account/PasskeySignIn";
+import { useCodeRequest } from "@/src/components/account/useCodeRequest";
+import { hasMotor } from "@/src/services/breathing/hapticSupport";
 
+/** Two steps: the address or a passkey, and then the code. */
 export function WelcomeScreen(): ReactElement {
+  const request = useCodeRequest();
+
+  if (request.address !== null) {
+    return (
+      <EntryLayout title="Enter your code">
+        <CodeForm address={request.address} request={request} />
+      </EntryLayout>
+    );
+  }
+  const cue = hasMotor() ? "Gentle pulses" : "Soft tones";
   return (
     <EntryLayout
       title="Calmer in about a minute, with your eyes closed."
-      words="Gentle pulses pace your breath. A private journal and quiet sounds are here when you want them."
-      reservedHeight={580}
+      words={`${cue} pace your breath. A private journal and quiet sounds are here when you want them.`}
     >
       <ClosedNotice />
-      <EmailSignIn />
-      <PasskeySignIn />
+      <EmailForm request={request} />
+      <PasskeySignIn onStart={request.clearError}>{null}</PasskeySignIn>
     </EntryLayout>
   );
 }

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from "react";
 import { View } from "react-native";
 
 import { useAutoSubmit } from "@/src/hooks/useAutoSubmit";
-import type { CodeRequest, Delivery } from "./useCodeRequest";
+import { useBackCloses } from "@/src/hooks/useBackCloses";
 import { useAppDispatch } from "@/src/hooks/useStore";
 import { useTask } from "@/src/hooks/useTask";
 import { codeSchema } from "@/src/lib/schemas/account";
@@ -11,16 +11,23 @@ import { signIn } from "@/src/store/account/signIn";
 import { layout } from "@/src/ui/styles/layout";
 
 import Button from "../common/Button";
-import Callout from "../common/Callout";
 import Field from "../common/Field";
 import MutedText from "../common/MutedText";
+import Panel from "../common/Panel";
+import Failure from "./Failure";
+import type { CodeRequest } from "./useCodeRequest";
 
-const DELIVERY_WORDS: Record<Delivery, (address: string) => string> = {
-  sending: (address) => `Sending 6 digits to ${address}…`,
-  sent: (address) => `We sent 6 digits to ${address}.`,
-  sentAgain: (address) => `We sent a new code to ${address}. Use the newest.`,
-  unknown: (address) => `If 6 digits have reached ${address}, enter them here.`,
-};
+/** A server that is by invitation never says whether it mailed an address, so the app can't either. */
+function describe({ address, delivery, byInvitation }: CodeRequest): string {
+  if (delivery === "sending") return `Sending 6 digits to ${address}…`;
+  if (delivery === "sentAgain")
+    return byInvitation
+      ? `If a new code reaches ${address}, use the newest.`
+      : `We sent a new code to ${address}. Use the newest.`;
+  return delivery === "sent" && !byInvitation
+    ? `We sent 6 digits to ${address}.`
+    : `If 6 digits have reached ${address}, enter them here.`;
+}
 
 const REFUSALS = ["code_wrong", "code_expired"] as const;
 
@@ -37,6 +44,7 @@ export default function CodeForm({ address, request }: Props): ReactElement {
   const [refusal, setRefusal] = useState<(typeof REFUSALS)[number]>();
   const [fieldKey, setFieldKey] = useState(0);
   const { data: code, error: invalid } = codeSchema.safeParse(typed);
+  useBackCloses(true, request.abandon);
 
   async function verify(): Promise<void> {
     request.clearError();
@@ -45,14 +53,14 @@ export default function CodeForm({ address, request }: Props): ReactElement {
     } catch (error) {
       const refused = REFUSALS.find((each) => hasCode(error, each));
       setRefusal(refused);
-      // Sending it again could only use up the real code's tries.
+      // A refused code is cleared, since sending it again would only use up the right one's tries.
       if (refused) setTyped((now) => (now === typed ? "" : now));
       throw error;
     }
   }
 
   function submit(): void {
-    // A tap that follows the automatic submit leaves its answer in view.
+    // A tap just after the automatic submit finds the field cleared, and mustn't replace that submit's error.
     if (typed === "" && task.error) return;
     setMistake(invalid?.issues[0]?.message);
     if (invalid) task.clearError();
@@ -66,7 +74,7 @@ export default function CodeForm({ address, request }: Props): ReactElement {
     task.clearError();
   }
 
-  /** A new field takes the focus. */
+  /** Empties the field, and mounts it again so that it takes the focus. */
   function startOver(): void {
     edit("");
     setFieldKey(fieldKey + 1);
@@ -79,10 +87,15 @@ export default function CodeForm({ address, request }: Props): ReactElement {
 
   const retries = { code_wrong: startOver, code_expired: sendAgain };
   return (
-    <>
-      <MutedText aria-live="polite">
-        {DELIVERY_WORDS[request.delivery](address)}
-      </MutedText>
+    <Panel>
+      <MutedText aria-live="polite">{describe(request)}</MutedText>
+      {/* When the request itself has failed, the address isn't the reason. */}
+      {request.byInvitation && !request.error && (
+        <MutedText>
+          This server is by invitation. If no email comes, ask whoever runs it
+          to add you.
+        </MutedText>
+      )}
       <Field
         key={fieldKey}
         label="Code"
@@ -95,13 +108,11 @@ export default function CodeForm({ address, request }: Props): ReactElement {
         blurOnSubmit={false}
         onSubmitEditing={submit}
       />
-      {task.error && (
-        <Callout message={task.error}>
-          <Button mode="text" onPress={refusal ? retries[refusal] : submit}>
-            Retry
-          </Button>
-        </Callout>
-      )}
+      <Failure
+        message={task.error}
+        onRetry={refusal ? retries[refusal] : submit}
+      />
+      <Failure message={request.error} onRetry={sendAgain} />
       <Button mode="contained" busy={task.busy} onPress={submit}>
         Sign in
       </Button>
@@ -113,6 +124,6 @@ export default function CodeForm({ address, request }: Props): ReactElement {
           Change address
         </Button>
       </View>
-    </>
+    </Panel>
   );
 }

@@ -1,25 +1,23 @@
 import { HeaderHeightContext } from "@react-navigation/elements";
 import type { ReactElement, ReactNode } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
-import { Text, useTheme } from "react-native-paper";
+import { StyleSheet, View } from "react-native";
+import { Text } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useKeyboardOpen } from "./useKeyboardOpen";
 import { APP_NAME } from "@/src/lib/product";
 import { layout } from "@/src/ui/styles/layout";
 
-import Emblem from "../common/Emblem";
 import Page from "../common/Page";
 import MutedText from "../common/MutedText";
-
-const SMALLEST_EMBLEM = 48;
-const LARGEST_EMBLEM = 144;
+import NoticeBar from "../shell/NoticeBar";
+import SpareEmblem from "./SpareEmblem";
 
 interface Props {
   title: string;
   words?: string;
-  /** The height that the words and the controls need. The emblem gives way to them. */
-  reservedHeight: number;
+  /** Set where the screen is a lock, so that notices wait until the app is open. */
+  hidesNotices?: boolean;
   children: ReactNode;
 }
 
@@ -27,26 +25,20 @@ interface Props {
 export default function EntryLayout({
   title,
   words,
-  reservedHeight,
+  hidesNotices,
   children,
 }: Props): ReactElement {
-  const { colors } = useTheme();
   const { top } = useSafeAreaInsets();
   // Above a small phone's keyboard, only the title and the controls fit.
   const typing = useKeyboardOpen();
-  const room = useWindowDimensions().height - reservedHeight;
   return (
     <View style={[layout.fill, { paddingTop: top }]}>
-      {/* The status bar is all that stands above the page. */}
+      {!hidesNotices && <NoticeBar />}
+      {/* Page allows for a header when the keyboard opens. Here, only the status bar is above it. */}
       <HeaderHeightContext value={top}>
         <Page>
           <View style={[layout.centred, styles.hero]}>
-            {!typing && room >= SMALLEST_EMBLEM && (
-              <Emblem
-                size={Math.min(room, LARGEST_EMBLEM)}
-                color={colors.primary}
-              />
-            )}
+            {!typing && <SpareEmblem />}
             {!typing && <MutedText variant="labelLarge">{APP_NAME}</MutedText>}
             <Text
               role="heading"
@@ -69,6 +61,6 @@ export default function EntryLayout({
 }
 
 const styles = StyleSheet.create({
-  hero: { flexGrow: 1, gap: 12, paddingHorizontal: 12, paddingTop: 24 },
+  hero: { flexGrow: 1, gap: 12, paddingHorizontal: 12 },
   controls: { gap: 8 },
 });

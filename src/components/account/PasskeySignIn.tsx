@@ -1,32 +1,50 @@
 import { mdiKeyOutline } from "@mdi/js";
-import type { ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
+import { View } from "react-native";
 
 import { useAppDispatch } from "@/src/hooks/useStore";
 import { useTask } from "@/src/hooks/useTask";
 import { passkeysSupported } from "@/src/services/account/passkeys";
 import { signInWithPasskey } from "@/src/store/account/passkeys";
+import { layout } from "@/src/ui/styles/layout";
 
 import Button from "../common/Button";
-import Callout from "../common/Callout";
+import Failure from "./Failure";
 
-export default function PasskeySignIn(): ReactElement | null {
+interface Props {
+  onStart(): void;
+  /** Other buttons of the same row. */
+  children: ReactNode;
+}
+
+export default function PasskeySignIn({
+  onStart,
+  children,
+}: Props): ReactElement {
   const dispatch = useAppDispatch();
   const task = useTask();
-  if (!passkeysSupported()) return null;
 
-  const start = (): void => void task.run(() => dispatch(signInWithPasskey()));
+  function start(): void {
+    onStart();
+    void task.run(() => dispatch(signInWithPasskey()));
+  }
+
   return (
     <>
-      <Button mode="text" icon={mdiKeyOutline} busy={task.busy} onPress={start}>
-        Use a passkey
-      </Button>
-      {task.error && (
-        <Callout message={task.error}>
-          <Button mode="text" onPress={start}>
-            Try again
+      <Failure message={task.error} action="Try again" onRetry={start} />
+      <View style={[layout.row, layout.centred]}>
+        {passkeysSupported() && (
+          <Button
+            mode="text"
+            icon={mdiKeyOutline}
+            busy={task.busy}
+            onPress={start}
+          >
+            Use a passkey
           </Button>
-        </Callout>
-      )}
+        )}
+        {children}
+      </View>
     </>
   );
 }

@@ -6,64 +6,78 @@ import {
   readPendingSignIn,
 } from "@/src/services/account/pendingSignIn";
 import { ApiError } from "@/src/services/api/client";
-import { sendCode } from "@/src/store/account/signIn";
+import { isByInvitation, sendCode } from "@/src/store/account/signIn";
 
 import { useAppDispatch } from "@/src/hooks/useStore";
 import { useTask, type Task } from "@/src/hooks/useTask";
 
-/** A slow mail server can deliver the code well before the request is answered. */
+/** The Code field opens after this long without a reply, since a slow mail server may have delivered already. */
 const SLOW_MS = 2000;
 
-export type Delivery = "sending" | "sent" | "sentAgain" | "unknown";
+type Delivery = "sending" | "sent" | "sentAgain" | "unknown";
 
 export interface CodeRequest extends Omit<Task, "run"> {
   /** Where a code may have gone. While there is one, a code can be typed. */
   address: string | null;
+  /** The address that was last asked for, for the email step to show again. */
+  lastAddress: string;
   delivery: Delivery;
+  /** Whether this server mails only the addresses that its operator has invited. */
+  byInvitation: boolean;
   send(email: string): void;
   abandon(): void;
 }
 
-/** With no reply or a gateway's timeout, the mail may be on its way. Past the rate limit, an earlier code may still work. */
+/** With no reply, the mail may be on its way. Past the rate limit, an earlier code may still work. */
 function mayHaveCode(error: unknown): boolean {
-  return error instanceof ApiError && [null, 504, 429].includes(error.status);
+  return error instanceof ApiError && [null, 429].includes(error.status);
 }
 
 /** The request for a sign-in code, which outlasts a restart. */
 export function useCodeRequest(): CodeRequest {
   const dispatch = useAppDispatch();
   const { run, ...task } = useTask();
-  const [address, setAddress] = useState<string | null>(null);
+  const [step, setStep] = useState({ address: "", open: false });
+  const [byInvitation, setByInvitation] = useState<boolean>();
   const [delivery, setDelivery] = useState<Delivery>("unknown");
   const request = useRef<AbortController>(null);
+  const openCodeStep = (address: string): void =>
+    setStep({ address, open: true });
 
   useEffect(() => {
     void readPendingSignIn().then((pending) => {
-      if (!request.current) setAddress(pending);
+      if (pending && !request.current) openCodeStep(pending);
     });
   }, []);
+
+  // Asked alongside the request for a code. If that fails, it is asked again with the next.
+  const shouldAsk = byInvitation === undefined && (step.open || task.busy);
+  useEffect(() => {
+    if (shouldAsk)
+      dispatch(isByInvitation()).then(setByInvitation, () => undefined);
+  }, [dispatch, shouldAsk, delivery]);
 
   function abandon(): void {
     request.current?.abort();
     forgetPendingSignIn();
-    setAddress(null);
+    setStep(({ address }) => ({ address, open: false }));
     task.clearError();
   }
 
   async function send(email: string): Promise<void> {
-    const again = address !== null;
+    const again = step.open;
     const { signal } = (request.current = new AbortController());
-    const slow = setTimeout(() => setAddress(email), SLOW_MS);
+    const slow = setTimeout(() => openCodeStep(email), SLOW_MS);
     notePendingSignIn(email);
     setDelivery("sending");
     try {
       await dispatch(sendCode(email, signal));
       setDelivery(again ? "sentAgain" : "sent");
-      setAddress(email);
+      openCodeStep(email);
     } catch (error) {
       if (signal.aborted) return;
       setDelivery("unknown");
-      if (again || mayHaveCode(error)) setAddress(email);
+      if (again || mayHaveCode(error)) openCodeStep(email);
       else abandon();
       throw error;
     } finally {
@@ -73,8 +87,10 @@ export function useCodeRequest(): CodeRequest {
 
   return {
     ...task,
-    address,
+    address: step.open ? step.address : null,
+    lastAddress: step.address,
     delivery,
+    byInvitation: byInvitation ?? false,
     send: (email) => void run(() => send(email)),
     abandon,
   };

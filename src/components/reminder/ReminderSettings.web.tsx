@@ -40,12 +40,12 @@ export default function ReminderSettings(): ReactElement {
   return (
     <Section
       title="Reminder"
-      hint="Your calendar gives the reminder. Change or remove it there."
+      hint="Once it is in your calendar, change or remove it there."
     >
       <SettingRow
         icon={mdiBellOutline}
         title="Daily reminder"
-        state="Every day at"
+        state="Through your calendar"
       >
         <input
           type="time"
