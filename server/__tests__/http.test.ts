@@ -9,6 +9,7 @@ import { describe, it } from "node:test";
 import { brotliCompressSync, gzipSync } from "node:zlib";
 
 import { LIMITS } from "../../src/lib/limits";
+import { API_HEADER } from "../../src/lib/product";
 import { refusal } from "./support/client";
 import { onEachEngine } from "./support/engines";
 import { tempFolder } from "./support/folders";
@@ -48,6 +49,13 @@ describe("the web app's files", () => {
         assert.match(headers.get("content-type"), type);
       }
     }
+  });
+
+  it("leave the API's header off the page, to which a proxy may redirect any call", async () => {
+    const marks = ["/", "/health", "/account", "/nowhere"].map(async (path) =>
+      (await server.get(path)).headers.get(API_HEADER),
+    );
+    assert.deepEqual(await Promise.all(marks), [null, "1", "1", "1"]);
   });
 
   it("give a JSON 404 for any other path", async () => {

@@ -19,8 +19,8 @@ import { loadSample } from "./support/samples";
 import { serverFor, startServer } from "./support/testServer";
 
 const SAMPLES = {
-  sqlite: ["database-1", "sqlite-1", "sqlite-2"],
-  postgres: ["postgres-1", "postgres-2"],
+  sqlite: ["database-1", "sqlite-1", "sqlite-2", "sqlite-3"],
+  postgres: ["postgres-1", "postgres-2", "postgres-3"],
 };
 
 const SCHEMA_QUERIES = {
@@ -140,7 +140,7 @@ onEachEngine("a stored database", (engine) => {
         );
       });
 
-      it("ends its sign-in with the passkey that may have made it, and not with a later one", async () => {
+      it("ends its sign-in with the passkey that made it or may have, and not with a later one", async () => {
         const { user, passkeys } = sample.exported;
         const [remover, byCode] = [
           await server.signIn(user.email),
