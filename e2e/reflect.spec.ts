@@ -2,12 +2,13 @@ import { aReflection, several } from "../server/__tests__/support/records";
 import { expect, expectAccessible, test } from "./support/fixtures";
 import {
   bodyField,
+  crash,
   entry,
   newReflection,
   put,
   titleField,
 } from "./support/journal";
-import { button, tab } from "./support/pages";
+import { button, openSignedIn, tab } from "./support/pages";
 
 const onServer = async (server, member) =>
   (await server.call("GET", "/reflections", member)).records;
@@ -102,6 +103,67 @@ test("a reload with unsaved text asks first, and saves meanwhile", async ({
     timeout: 5000,
   });
   await expect(bodyField(page)).toHaveValue("Almost gone");
+});
+
+test("a tab that crashes a second after typing loses nothing", async ({
+  page,
+  context,
+  server,
+  member,
+}) => {
+  await newReflection(page);
+  await bodyField(page).fill("The last sentence");
+  await page.waitForTimeout(1000);
+  await crash(page);
+
+  await (await context.newPage()).goto(server.url);
+  await expect
+    .poll(() => onServer(server, member))
+    .toMatchObject([{ body: "The last sentence" }]);
+});
+
+test("a second tab shows a draft, and leaves it to the tab that is typing", async ({
+  page,
+  context,
+  server,
+  member,
+}) => {
+  await newReflection(page);
+  const second = await context.newPage();
+  await bodyField(page).fill("One");
+  await second.goto(server.url);
+  await tab(second, "Reflect").tap();
+  await expect(entry(second, "One")).toBeVisible();
+
+  await bodyField(page).fill("One two");
+  await button(page, "Done").tap();
+  await expect(entry(second, "One two", "Synced")).toBeVisible();
+  expect(await onServer(server, member)).toHaveLength(1);
+});
+
+test.describe("in New York", () => {
+  test.use({ timezoneId: "America/New_York", locale: "en-GB" });
+
+  test("a reflection of 23:50 on the 7th keeps that date in London", async ({
+    page,
+    browser,
+    server,
+    member,
+  }) => {
+    await page.clock.setFixedTime("2026-01-08T04:50:00Z");
+    await newReflection(page);
+    await bodyField(page).fill("Late");
+    await button(page, "Done").tap();
+    await expect(entry(page, "Late", "7 Jan 2026, Synced")).toBeVisible();
+
+    const london = await browser.newPage({ timezoneId: "Europe/London" });
+    await openSignedIn(london, server, member);
+    await tab(london, "Reflect").click();
+    await entry(london, "Late", "7 Jan 2026, Synced").click();
+    await expect(bodyField(london)).toHaveValue("Late");
+    await expect(london.getByText("7 Jan 2026").last()).toBeVisible();
+    await london.close();
+  });
 });
 
 test("a search after scrolling starts at the top and keeps the focus, and a new reflection is in view", async ({

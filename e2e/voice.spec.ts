@@ -1,10 +1,11 @@
 import { existsSync, readdirSync, readFileSync } from "node:fs";
 import { join } from "node:path";
 
-import { BufferSource, Input, MP4 } from "mediabunny";
+import { unzipSync } from "fflate";
+import { BufferSource, Input, MP4, WEBM } from "mediabunny";
 
 import { expect, expectAccessible, test } from "./support/fixtures";
-import { bodyField, entry, newReflection } from "./support/journal";
+import { bodyField, crash, entry, newReflection } from "./support/journal";
 import { button, openSignedIn, tab } from "./support/pages";
 
 const SYNCED_NOTE = "voice note, Synced";
@@ -124,6 +125,36 @@ test.describe("with the microphone allowed", () => {
     expect(await deviceFiles(page, member)).toBe(1);
   });
 
+  test("a recording that waits for the encoder is counted, is exported as audio, and is sent at the next launch", async ({
+    page,
+    context,
+    server,
+    member,
+  }) => {
+    await context.route("**/aacEncoder*", (route) => route.abort());
+    await newReflection(page);
+    await recordFor(page, 2);
+    await button(page, "Done").tap();
+    await entry(page, "Untitled", "Draft on this device").waitFor();
+    await button(page, "Settings").tap();
+    await expect(page.getByText("1 entry waiting to sync")).toBeVisible();
+    const download = page.waitForEvent("download");
+    await button(page, "Export with voice notes").tap();
+    const files = unzipSync(readFileSync(await (await download).path()));
+    const name = Object.keys(files).find((each) => each.endsWith(".webm"));
+    const source = new BufferSource(files[name!]);
+    expect(
+      await new Input({ source, formats: [WEBM] }).computeDuration(),
+    ).toBeGreaterThan(1);
+
+    await context.unrouteAll();
+    await page.reload();
+    await expect(page.getByText("Nothing waiting to sync")).toBeVisible({
+      timeout: 30_000,
+    });
+    expect(serverFiles(server, member)).toHaveLength(1);
+  });
+
   test("a recording survives a killed tab, all but its last seconds", async ({
     page,
     context,
@@ -133,11 +164,7 @@ test.describe("with the microphone allowed", () => {
     await newReflection(page);
     await bodyField(page).fill("Cut off");
     await recordFor(page, 6);
-    const devtools = await context.newCDPSession(page);
-    const crashed = page.waitForEvent("crash");
-    devtools.send("Page.crash").catch(() => undefined);
-    await crashed;
-    await page.close();
+    await crash(page);
 
     const next = await context.newPage();
     await next.goto(server.url);

@@ -1,5 +1,10 @@
 import { act, screen } from "@testing-library/react-native";
 
+import {
+  aMood,
+  aReflection,
+  several,
+} from "@/server/__tests__/support/records";
 import { refreshRecords } from "@/src/store/records/thunks";
 
 import { launchSignedIn, pass, tap, type, until } from "./app";
@@ -31,6 +36,14 @@ export async function leaveBy(name) {
   );
 }
 
+/** Taps each in turn, and waits for the check-in form to go. */
+export async function closeBy(...names) {
+  for (const name of names) await tap(name);
+  await until(() =>
+    expect(screen.queryByLabelText(NOTE)).not.toBeOnTheScreen(),
+  );
+}
+
 /** Two taps from Home. */
 export async function logMood(face) {
   await tap(face);
@@ -38,13 +51,25 @@ export async function logMood(face) {
   await until(() => expect(screen.queryByText("Save")).not.toBeOnTheScreen());
 }
 
-const live = (records) => records.filter(({ deleted }) => !deleted);
+const LONG_AGO = {
+  createdAt: "2020-01-01T09:00:00.000Z",
+  localDate: "2020-01-01",
+};
+
+/** Without the deleted ones, and without the history that `aMemberWithHistory` gives. */
+export const live = (records) =>
+  records.filter(
+    ({ deleted, createdAt }) => !deleted && createdAt !== LONG_AGO.createdAt,
+  );
 
 export const onDevice = ({ store }) =>
   live(store.getState().records.reflections.map(({ record }) => record));
 
 export const onServer = async ({ token }) =>
   live(await standIn.records("reflections", token));
+
+export const moodsOnServer = async ({ token }) =>
+  live(await standIn.records("moods", token));
 
 /** Stores records on the server, as another device would. */
 export const put = ({ token, user }, kind, records) =>
@@ -55,6 +80,23 @@ export const put = ({ token, user }, kind, records) =>
     },
   });
 
+/** An empty account hides the faults that depend on the size of a table. */
+export async function aMemberWithHistory() {
+  const member = await standIn.signIn();
+  const old = { ...LONG_AGO, title: "Long ago" };
+  await put(
+    member,
+    "moods",
+    several(40, () => aMood(LONG_AGO)),
+  );
+  await put(
+    member,
+    "reflections",
+    several(40, () => aReflection(old)),
+  );
+  return member;
+}
+
 export const bodies = (records) => records.map(({ body }) => body).sort();
 
 /** Those of the synced rows that the Reflect list has drawn. */
@@ -64,8 +106,8 @@ export const headings = () =>
     .map(({ props }) => props.accessibilityLabel.split(",")[0]);
 
 /** Opens Reflect on a new device, for an account that has these. */
-export async function launchWith(reflections) {
-  const member = await standIn.signIn();
+export async function launchWith(reflections, signIn = standIn.signIn) {
+  const member = await signIn();
   await put(member, "reflections", reflections);
   const app = await launchSignedIn(member);
   await tap("Reflect", "tab");

@@ -34,3 +34,12 @@ export async function logMood(page: Page, face: string): Promise<void> {
   await button(page, "Save").click();
   await button(page, "Save").waitFor({ state: "hidden" });
 }
+
+/** Ends a tab with no chance to save. */
+export async function crash(page: Page): Promise<void> {
+  const devtools = await page.context().newCDPSession(page);
+  const crashed = page.waitForEvent("crash");
+  devtools.send("Page.crash").catch(() => undefined);
+  await crashed;
+  await page.close();
+}

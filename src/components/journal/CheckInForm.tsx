@@ -1,4 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
+import { randomUUID } from "expo-crypto";
 import { useEffect, useEffectEvent, useState, type ReactElement } from "react";
 import { useForm, useWatch } from "react-hook-form";
 
@@ -59,6 +60,8 @@ export default function CheckInForm({
     ? !sameCheckIn(opened, { ...opened, mood: mood!, tags, note, otherNotes })
     : noteChanged;
 
+  // A stalled save may land after it was reported as failed, so a second Save must name the same check-in.
+  const [newId] = useState(() => randomUUID());
   const task = useTask();
   const stuck = useStuck(task.busy ? 1 : null);
   const [done, setDone] = useState(false);
@@ -108,7 +111,7 @@ export default function CheckInForm({
       const met = await dispatch(editMood(opened, { ...values, otherNotes }));
       return close(met ? CONFLICT_NOTICES[met] : SAVED);
     }
-    await dispatch(saveMood(values));
+    await dispatch(saveMood(values, newId));
     close(isLow(values.mood) ? { text: SAVED, offer: "reset" } : SAVED);
   });
 

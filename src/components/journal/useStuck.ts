@@ -1,6 +1,6 @@
 import { useEffect, useState } from "react";
 
-const STUCK_MS = 4000;
+const STUCK_MS = 5000;
 
 export const STUCK_MESSAGE =
   "This isn't saved yet: the device's storage isn't answering. What you wrote is still here, so copy it before you close the app.";

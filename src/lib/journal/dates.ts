@@ -1,5 +1,3 @@
-import { localDateOf } from "../calendar";
-
 /** A formatter stays in the zone that it was made in, so it is given the local date and told that it is UTC. */
 const FORMAT = new Intl.DateTimeFormat(undefined, {
   weekday: "short",
@@ -12,8 +10,4 @@ const FORMAT = new Intl.DateTimeFormat(undefined, {
 /** "Wed, 10 Mar 2027", in the device's own order. */
 export function dateInWords(localDate: string): string {
   return FORMAT.format(new Date(localDate));
-}
-
-export function writtenOn(instant: Date): string {
-  return dateInWords(localDateOf(instant));
 }

@@ -6,7 +6,7 @@ import type {
   Session,
 } from "../schemas/records";
 import type { RecordKind } from "../vocabulary";
-import { isLive } from "./content";
+import { isLive, type Live } from "./content";
 import { MERGE } from "./merge";
 import type { Author } from "./versions";
 
@@ -36,17 +36,23 @@ export function listVoiceNotes(
     }));
 }
 
+/** A record that the server lacks, with the versions that it was edited from. */
+interface Unsent<K extends RecordKind> {
+  record: RecordOf[K];
+  ancestors?: Live<RecordOf[K]>[];
+}
+
 function merged<K extends RecordKind>(
   kind: K,
   exported: RecordOf[K][],
-  unsent: RecordOf[K][],
+  unsent: Unsent<K>[],
   author: Author,
 ): RecordOf[K][] {
   const records = new Map(exported.map((record) => [record.id, record]));
-  for (const local of unsent) {
+  for (const { record: local, ancestors } of unsent) {
     const remote = records.get(local.id);
     const merged = remote
-      ? MERGE[kind](local, remote, author)
+      ? MERGE[kind](local, remote, author, { ancestors })
       : [{ record: local }];
     for (const { record } of merged) records.set(record.id, record);
   }
@@ -56,7 +62,7 @@ function merged<K extends RecordKind>(
 /** The export as it would be once the unsent records had synced. */
 export function withUnsent(
   file: ExportedRecords,
-  unsent: { [K in RecordKind]: RecordOf[K][] },
+  unsent: { [K in RecordKind]: Unsent<K>[] },
   author: Author,
 ): ExportedRecords {
   const reflections = merged(

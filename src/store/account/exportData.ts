@@ -42,9 +42,9 @@ function buildExport(signal: AbortSignal): AppThunk<Promise<Export>> {
     // An entry moves from a draft to the outbox to the server. They are read in that order, so that one which moves meanwhile isn't missed.
     const { takes, ...unfinished } = await readExportedDrafts(storage);
     const unsent = {
-      sessions: storage.tables.sessions.unsent(),
-      moods: storage.tables.moods.unsent(),
-      reflections: storage.tables.reflections.unsent(),
+      sessions: storage.tables.sessions.unsentRows(),
+      moods: storage.tables.moods.unsentRows(),
+      reflections: storage.tables.reflections.unsentRows(),
     };
     await dispatch(exchangeProgress(outbox.link));
     const records = withUnsent(

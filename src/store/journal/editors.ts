@@ -6,6 +6,7 @@ import type { EditorStorage } from "@/src/lib/journal/storage";
 import { sameReflection } from "@/src/lib/records/content";
 import { markEdited } from "@/src/services/journal/editorLock";
 import { toAac } from "@/src/services/journal/toAac";
+import { failedToWrite } from "@/src/services/storage/storageError";
 
 import { whenAccountCloses } from "../onAction";
 import { selectReflectionRows } from "../records/selectors";
@@ -48,7 +49,11 @@ function editorStorage(): AppThunk<EditorStorage> {
       deleteReflection: (seen) => dispatch(deleteReflection(seen)),
       unfinished: storage.unfinished,
       releaseVoice: (name) => storage.releaseVoices([name]),
-      voices: storage.voices,
+      voices: {
+        ...storage.voices,
+        write: (name, bytes) =>
+          storage.voices.write(name, bytes).catch(failedToWrite),
+      },
       toAac,
     };
   };

@@ -64,7 +64,7 @@ const entryOfDraft = (draft: Draft): Entry =>
   });
 
 const NO_DRAFTS: Draft[] = [];
-const selectDrafts = (state: RootState, _unused?: Draft[]): Draft[] =>
+const selectDrafts = (state: RootState): Draft[] =>
   state.unfinished?.reflections ?? NO_DRAFTS;
 
 /** Newest first. A draft takes the place of its reflection. */

@@ -8,6 +8,13 @@ export const disk = {
   full: false,
   /** Awaited for each key that is read: it may stall or throw. */
   onRead: null as null | ((key: string) => unknown),
+  stalled: null as null | Promise<void>,
+  /** Holds every write up. Returns the way to let them go. */
+  stallWrites() {
+    let resume;
+    disk.stalled = new Promise((resolve) => (resume = resolve));
+    return resume;
+  },
   rows(name) {
     if (!disk.databases.has(name)) disk.databases.set(name, new Map());
     return disk.databases.get(name)!;
@@ -15,7 +22,12 @@ export const disk = {
 };
 
 onNewDevice(() =>
-  Object.assign(disk, { databases: new Map(), full: false, onRead: null }),
+  Object.assign(disk, {
+    databases: new Map(),
+    full: false,
+    onRead: null,
+    stalled: null,
+  }),
 );
 
 export function createAsyncStorage(name) {
@@ -31,6 +43,7 @@ export function createAsyncStorage(name) {
     );
   }
   async function setMany(entries) {
+    if (disk.stalled) await disk.stalled;
     if (disk.full)
       throw new Error("database or disk is full (code 13 SQLITE_FULL)");
     for (const key in entries) rows().set(key, entries[key]);

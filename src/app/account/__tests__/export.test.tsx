@@ -7,6 +7,8 @@ import { unzipSync } from "fflate";
 import { createApi } from "@/src/services/api/client";
 import { openAccountStorage } from "@/src/services/storage/accountStorage";
 import { newDraft } from "@/src/lib/journal/draft";
+import { breathingSettingsChanged } from "@/src/store/slices/breathingSettingsSlice";
+import { finishDrafts } from "@/src/store/journal/finishDrafts";
 import { files, fileSystem } from "@/test/__mocks__/expo-file-system";
 import { wakeLocks } from "@/test/__mocks__/expo-keep-awake";
 import { keychain } from "@/test/__mocks__/expo-secure-store";
@@ -21,7 +23,7 @@ import {
   until,
   withApp,
 } from "@/test/app";
-import { leaveBy, newReflection, put } from "@/test/journal";
+import { leaveBy, newReflection, NOTE, put } from "@/test/journal";
 import { standIn } from "@/test/standIn";
 
 import {
@@ -126,11 +128,18 @@ describe("Export my data", () => {
     expect(copiesOf(".json")).toEqual([]);
   });
 
-  test("holds a draft whole", async () => {
+  test("holds both kinds of draft whole, and the breathing settings", async () => {
     const long = "word ".repeat(2100);
     await launchSignedIn();
     await newReflection(long);
     await leaveBy("Back");
+    await tap("Home", "tab");
+    await tap("Low");
+    await type(NOTE, "Half a thought");
+    const store = await launchApp();
+    await act(async () =>
+      store.dispatch(breathingSettingsChanged({ tones: true })),
+    );
     await tap("Settings");
     await tap("Export my data");
     await until(() => expect(sheet.shared).toHaveLength(1));
@@ -139,7 +148,21 @@ describe("Export my data", () => {
     ).toMatchObject({
       reflections: [],
       drafts: [{ body: long }],
+      checkInDrafts: [{ mood: 2, note: "Half a thought" }],
+      breathingSettings: { tones: true },
     });
+  });
+
+  test("can be stopped while the server is still answering", async () => {
+    await launchSignedIn();
+    await standIn.fault({ mode: "delay", path: "/account/export", ms: 1000 });
+    await tap("Settings");
+    await tap("Export my data");
+    await tap("Stop export");
+    await act(() => realSleep(1500));
+    await pass(1000);
+    expect(screen.queryByText(/^(Gathering|Exported)/)).not.toBeOnTheScreen();
+    expect(sheet.shared).toEqual([]);
   });
 
   test("says when the server can't be reached", async () => {
@@ -204,6 +227,25 @@ describe(ZIP, () => {
     expect(copiesOf(".zip")).toEqual([]);
   });
 
+  test("holds a recording under a name that plays, although its conversion ends during the export", async () => {
+    const member = await launchWithNote();
+    const { voices, unfinished } = openAccountStorage(member.user.id);
+    await voices.write("a1.take", VOICE);
+    await unfinished.writeReflection({
+      ...newDraft(randomUUID(), new Date()),
+      take: { name: "a1.take", seconds: 1 },
+    });
+    await standIn.fault({ mode: "delay", path: "/account/export", ms: 1500 });
+    await tap(ZIP);
+    await act(() => realSleep(100));
+    await act(() => member.store.dispatch(finishDrafts()));
+    expect([await voices.sizeOf("a1.take"), sheet.shared]).toEqual([null, []]);
+
+    const { json, recordings } = await sharedZip();
+    expect(json.drafts).toMatchObject([{ voicePath: "a1.m4a" }]);
+    expect(VOICE.equals(recordings["a1.m4a"])).toBe(true);
+  });
+
   test("says how many recordings nobody could give it", async () => {
     const member = await launchWithNote();
     await speakElsewhere(member, { uploaded: false });
@@ -220,6 +262,12 @@ describe(ZIP, () => {
       /server is unavailable/,
       ({ id }) => standIn.fault({ mode: "fail", path: `/reflections/${id}` }),
     ],
+    ...[200, 404].map((status) => [
+      `a proxy answers ${status} for a note`,
+      /server can't be reached/,
+      ({ id }) =>
+        standIn.fault({ mode: "proxy", status, path: `/reflections/${id}` }),
+    ]),
     [
       "the device is full",
       /storage may be full/,
@@ -262,6 +310,7 @@ describe(ZIP, () => {
         0,
       ]),
     );
+    expect(screen.queryByText(/^Wait for the export/)).not.toBeOnTheScreen();
   });
 
   test("outlasts the deletion that follows it, for the app that is still reading it, but not the next launch", async () => {
@@ -271,7 +320,11 @@ describe(ZIP, () => {
     expect(Object.keys((await sharedZip()).recordings)).toEqual([
       note.voicePath,
     ]);
+    await see(/^Exported as .*\.zip\./);
+    await tap("Delete for good");
+    await see(/^Type DELETE in capitals/);
     await type("Type DELETE", "DELETE");
+    expect(screen.queryByText(/in capitals/)).not.toBeOnTheScreen();
     await tap("Delete for good");
     await see(/have been deleted/);
     await until(() => expect(keychain.size).toBe(0));

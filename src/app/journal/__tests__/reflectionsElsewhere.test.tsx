@@ -4,6 +4,7 @@ import { aDeletion, aReflection } from "@/server/__tests__/support/records";
 import { setConnected } from "@/test/__mocks__/@react-native-community/netinfo";
 import { pass, see, tap, type, until, withApp } from "@/test/app";
 import {
+  aMemberWithHistory,
   bodies,
   BODY,
   entry,
@@ -14,6 +15,7 @@ import {
   onServer,
   pull,
   put,
+  recordFor,
   valueOf,
 } from "@/test/journal";
 
@@ -27,7 +29,7 @@ const expectBody = (text) =>
 /** Opens a reflection. Resolves with the way to have another device's edit of it arrive. */
 async function openShared() {
   const original = aReflection();
-  const app = await launchWith([original]);
+  const app = await launchWith([original], aMemberWithHistory);
   await tap(entry("Morning"));
   await labelled(BODY);
   async function editElsewhere(change = {}) {
@@ -116,6 +118,30 @@ test("an editor says when its reflection is deleted elsewhere, and an edit bring
   );
 });
 
+test("a voice note that was deleted elsewhere is said to be gone, and the edit syncs without it", async () => {
+  const { app, original } = await openShared();
+  await recordFor(3);
+  await tap("Stop recording");
+  await until(async () =>
+    expect(await onServer(app)).toMatchObject([{ voiceStored: true }]),
+  );
+  const [{ revision }] = await onServer(app);
+  await put(app, "reflections", [
+    aDeletion(original.id, { ...revision, phone: 2 }),
+  ]);
+  await pull(app);
+  await see(/was deleted elsewhere, and its voice note is gone/);
+  expect(screen.queryByLabelText("Play voice note")).not.toBeOnTheScreen();
+
+  await type(BODY, "Still wanted");
+  await pass(10_000);
+  await see("Synced");
+  await labelled("Record");
+  expect(await onServer(app)).toMatchObject([
+    { body: "Still wanted", voicePath: null },
+  ]);
+});
+
 test("the copy of an offline edit is marked and told of, until its original goes", async () => {
   const { app, original } = await openShared();
   setConnected(false);
@@ -140,7 +166,7 @@ test.each(["before", "after"])(
   "an edit from elsewhere that arrives %s a save leaves two versions, not three",
   async (when) => {
     const original = aReflection();
-    const app = await launchWith([original]);
+    const app = await launchWith([original], aMemberWithHistory);
     await tap(entry("Morning"));
     await type(BODY, "Mine");
     if (when === "after") {

@@ -1,8 +1,9 @@
 import { screen } from "@testing-library/react-native";
 
+import { selectUnsentCount } from "@/src/store/journal/selectors";
 import { disk } from "@/test/__mocks__/@react-native-async-storage/async-storage";
 import { setConnected } from "@/test/__mocks__/@react-native-community/netinfo";
-import { files } from "@/test/__mocks__/expo-file-system";
+import { files, fileSystem } from "@/test/__mocks__/expo-file-system";
 import {
   killApp,
   launchSignedIn,
@@ -94,6 +95,26 @@ test("one that can't be stored at a launch is there for the next, offline too", 
   await launchSignedIn(app);
   await tap("Reflect", "tab");
   await labelled(entry("Aloud", "voice note, Local, not synced yet"));
+});
+
+test("Stop on a full device leaves the recording in the spool, where it is counted, for the next launch", async () => {
+  const app = await launchSignedIn();
+  await newReflection("Aloud");
+  await recordFor(3);
+  fileSystem.full = true;
+  await tap("Stop recording");
+  await see(/storage may be full/);
+  expect(selectUnsentCount(app.store.getState())).toBe(1);
+  await killApp();
+
+  fileSystem.full = false;
+  await launchSignedIn(app);
+  await until(async () =>
+    expect(await onServer(app)).toMatchObject([
+      { body: "Aloud", voiceDurationS: 3, voiceStored: true },
+    ]),
+  );
+  await expectOnlyTheNote();
 });
 
 test("no other account is given it", async () => {
