@@ -21,9 +21,7 @@ export async function mergePage<K extends RecordKind>(
   const { kind } = table;
   const { spoken, isCopy } = KINDS[kind];
   const author = await storage.author();
-  const voiceFiles = new Set(
-    kind === "reflections" ? await storage.voices.names() : [],
-  );
+  let voiceFiles = new Set<string>();
   const remotes = new Map(records.map((record) => [record.id, record]));
   const earlierVoices: (string | null)[] = [];
   const conflicts = new Set<Conflict>();
@@ -58,7 +56,12 @@ export async function mergePage<K extends RecordKind>(
   }
 
   await link.mayContinue();
-  await table.update([...remotes.keys()], merge, alongside);
+  await table.update([...remotes.keys()], merge, async (read) => {
+    // Listed under the table's lock, so that a note which was recorded just now isn't taken for lost.
+    if (kind === "reflections")
+      voiceFiles = new Set(await storage.voices.names());
+    return alongside(read);
+  });
   await storage.releaseVoices(earlierVoices);
   return conflicts;
 }

@@ -30,7 +30,7 @@ import type { RecordKind } from "@/src/lib/vocabulary";
 
 import type { AccountStorage } from "../storage/accountStorage";
 import { unsent, type RowOf } from "./row";
-import { unreadable } from "../storage/storageError";
+import { StorageStalled, unreadable } from "../storage/storageError";
 import type { Table } from "./table";
 
 // Each of these checks its record, and resolves only once the device has stored it.
@@ -40,7 +40,12 @@ async function updateOne<K extends RecordKind>(
   id: string,
   change: (stored?: RowOf<K>) => RowOf<K>[],
 ): Promise<void> {
-  if ((await table.update([id], change)).length > 0) throw unreadable();
+  let stalled = false;
+  const left = await table.update([id], change, async ({ missed }) => {
+    stalled = missed;
+    return {};
+  });
+  if (left.length > 0) throw stalled ? new StorageStalled() : unreadable();
 }
 
 /** Saving the same id again can only add time or flags to the one session. */
