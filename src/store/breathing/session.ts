@@ -111,7 +111,6 @@ function begin(programme: Programme, countInMs: number): AppThunk {
   return (dispatch, getState, { account }) => {
     const { breathingSettings, progress } = getState();
     const start = new Date(Date.now() + countInMs);
-    const badgesBefore = progress.badges.map(({ code }) => code);
     const setup = {
       ...programme,
       title: titleOf(programme.ritual, programme.plan),
@@ -124,8 +123,7 @@ function begin(programme: Programme, countInMs: number): AppThunk {
       teaches:
         breathingSettings.lessonsLeft > 0 &&
         !programme.forSleep &&
-        !badgesBefore.includes("minutes_100"),
-      badgesBefore,
+        !progress.badges.some(({ code }) => code === "minutes_100"),
     };
     dispatch(sessionBegun(setup));
     account.breathing?.dispose();

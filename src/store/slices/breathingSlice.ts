@@ -4,7 +4,6 @@ import { isUnderWay, type Pacing } from "@/src/lib/breathing/pacing";
 import type { Plan } from "@/src/lib/breathing/plan";
 import type { Ritual } from "@/src/lib/schemas/catalogue";
 import type { Session } from "@/src/lib/schemas/records";
-import type { BadgeCode } from "@/src/lib/vocabulary";
 
 /** What is played. Only Easier, Deeper and Add a minute change it: no setting or edit to the catalogue can. */
 export interface Programme {
@@ -21,7 +20,6 @@ export interface SessionSetup extends Programme {
   record: Pick<Session, "id" | "startedAt" | "localDate">;
   /** Whether its first breaths are captioned. */
   teaches: boolean;
-  badgesBefore: BadgeCode[];
 }
 
 interface BreathingState {
