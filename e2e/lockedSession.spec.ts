@@ -50,6 +50,7 @@ test("hidden, with no timers, the tones go on, are joined at the right place, an
   await expect
     .poll(async () => (await server.call("GET", "/sessions", member)).records)
     .toMatchObject([{ ritualId: "even", durationS: 60, completed: true }]);
+  await tab(page, "Home").tap();
   await expect(page.getByText("Streak: 1 day")).toBeVisible();
 });
 
@@ -71,12 +72,13 @@ test("the lock screen pauses the tones and the rain, and its Play counts in to t
     "Breathing",
   );
 
-  await page.evaluate("remote.pause()");
+  await page.evaluate("window.tones = guide; remote.pause()");
   await isPlaying(page).toBe(false);
   await isPlaying(page, "rain").toBe(false);
   await page.evaluate("remote.play()");
-  await expect.poll(() => tonesAt(page)).toBeLessThan(0);
   await isPlaying(page, "rain").toBe(true);
+  await page.evaluate("void (window.guide = tones)");
+  await expect.poll(() => tonesAt(page)).toBeLessThan(0);
   await reach(page, 0.5);
   await setLocked(page, false);
   await expect(page.getByRole("alert")).toHaveText("Inhale, 5 seconds");
