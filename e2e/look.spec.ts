@@ -72,6 +72,20 @@ test("saving Low offers Reset in a notice that covers and moves nothing", async 
   await expect(button(page, "Pause")).toBeVisible();
 });
 
+test("a notice ends on time however often the screen changes", async ({
+  page,
+  member: _,
+}) => {
+  await logMood(page, "Good");
+  const notice = page.getByText("Check-in saved.");
+  await expect(notice).toBeVisible();
+  await expect(async () => {
+    await tab(page, "Reflect").tap();
+    await tab(page, "Home").tap();
+    expect(await notice.count()).toBe(0);
+  }).toPass({ intervals: [400], timeout: 10_000 });
+});
+
 test("the editor takes the cursor, grows and shrinks with the text, and counts only near a limit", async ({
   page,
   member: _,

@@ -11,7 +11,7 @@ import { Text, useTheme } from "react-native-paper";
 import { useCovered } from "@/src/hooks/useCovered";
 import { useAppDispatch, useAppSelector } from "@/src/hooks/useStore";
 import { startReset } from "@/src/store/breathing/session";
-import { noticeDismissed } from "@/src/store/slices/statusSlice";
+import { noticeDismissed, noticeShown } from "@/src/store/slices/statusSlice";
 
 import { useRitual } from "../breathing/useRitual";
 import Button from "../common/Button";
@@ -56,18 +56,27 @@ export default function NoticeBar({
   const notice = useAppSelector((state) =>
     inView && !state.breathing.dimmed ? state.status.notices[0] : undefined,
   );
-  const offers = typeof notice === "object";
-  const text = offers ? notice.text : notice;
+  const shownMs = useAppSelector((state) => state.status.noticeShownMs);
+  const inSession = useAppSelector((state) => state.breathing.setup !== null);
+  const text = typeof notice === "object" ? notice.text : notice;
+  const offers = typeof notice === "object" && !inSession;
 
   useEffect(() => {
     if (!text) return;
-    AccessibilityInfo.announceForAccessibility(text);
+    if (shownMs === null) {
+      AccessibilityInfo.announceForAccessibility(text);
+      dispatch(noticeShown(Date.now()));
+      return;
+    }
+    const lastsMs = offers
+      ? OFFERED_MS
+      : SHOWN_MS + text.length * MS_PER_CHARACTER;
     const timer = setTimeout(
       () => dispatch(noticeDismissed()),
-      offers ? OFFERED_MS : SHOWN_MS + text.length * MS_PER_CHARACTER,
+      lastsMs - Math.max(0, Date.now() - shownMs),
     );
     return () => clearTimeout(timer);
-  }, [text, offers, dispatch]);
+  }, [text, offers, shownMs, dispatch]);
 
   return (
     <View

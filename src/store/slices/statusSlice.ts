@@ -17,6 +17,8 @@ interface StatusState {
   online: boolean;
   /** Oldest first. */
   notices: Notice[];
+  /** When the first of them came into view. Its time runs on from screen to screen. */
+  noticeShownMs: number | null;
   unreadableRows: boolean;
   /** Whether the device's settings or the open account's can't be read. */
   unreadableSettings: boolean;
@@ -33,6 +35,7 @@ interface StatusState {
 const initialState: StatusState = {
   online: true,
   notices: [],
+  noticeShownMs: null,
   unreadableRows: false,
   unreadableSettings: false,
   unreadableDeviceSettings: false,
@@ -55,7 +58,11 @@ export const statusSlice = createSlice({
       if (!state.notices.some((each) => sameJson(each, payload)))
         state.notices.push(payload);
     },
+    noticeShown(state, { payload }: PayloadAction<number>) {
+      state.noticeShownMs = payload;
+    },
     noticeDismissed(state) {
+      state.noticeShownMs = null;
       state.notices.shift();
     },
     unreadableRowsChanged(state, { payload }: PayloadAction<boolean>) {
@@ -76,6 +83,7 @@ export const statusSlice = createSlice({
       .addCase(accountClosed, (state) => ({
         ...state,
         notices: [],
+        noticeShownMs: null,
         unreadableSettings: state.unreadableDeviceSettings,
         unreadableRows: false,
         recordsPassedOver: false,
@@ -105,6 +113,7 @@ export const {
   connectionChanged,
   notify,
   noticeDismissed,
+  noticeShown,
   recordsPassedOverChanged,
   reminderBlocked,
   syncRefusalChanged,

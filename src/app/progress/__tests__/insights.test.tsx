@@ -172,13 +172,16 @@ test("closing a check-in asks before its note is lost", async () => {
   expect(moodsOf(app)).toEqual([]);
 });
 
-test("the check-in after a session saves and returns to Home", async () => {
+test("the check-in after a session saves and returns to Home, where a low one offers Reset", async () => {
   const app = await launchSignedIn();
   await tap(/^Reset/);
   await pass(80_000);
   await tap("Yes");
-  await tap("Great");
+  await tap("Low");
   await tap("Save");
   await see("Streak: 1 day");
-  expect(moodsOf(app)).toMatchObject([{ mood: 5 }]);
+  await see("Today: Low");
+  expect(moodsOf(app)).toMatchObject([{ mood: 2 }]);
+  await tap("Reset now");
+  await see("Inhale");
 });
