@@ -122,7 +122,7 @@ test("a check-in outlasts a reload unfinished, and is then read, corrected and d
   await button(page, /^Check-in, Good/).tap();
   await button(page, "Delete check-in").tap();
   await button(page, "Delete").tap();
-  await expect(fact(page, "Check-ins: 0")).toBeVisible();
+  await expect(button(page, /^Check-in, /)).toHaveCount(0);
   await expect(fact(page, "Current streak: 1 day")).toBeVisible();
   await expect
     .poll(async () => (await server.call("GET", "/moods", member)).records)
