@@ -4,6 +4,7 @@ import { launchOptions } from "./scripts/browser.mjs";
 
 export default defineConfig({
   testDir: "e2e",
+  testMatch: "*.spec.ts",
   timeout: 60_000,
   expect: { timeout: 10_000 },
   fullyParallel: true,
