@@ -10,7 +10,7 @@ export class ApiError extends Error {
   }
 }
 
-/** A reason not to start, in one line that the operator can act on. */
+/** Why the command stops, in one line that the operator can act on. */
 export class StartupError extends Error {}
 
 export const unauthorized = (): ApiError =>

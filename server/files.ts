@@ -23,13 +23,14 @@ export async function makePrivateFolder(path: string): Promise<void> {
   await mkdir(path, { recursive: true, mode: 0o700 });
 }
 
-async function flushFolder(path: string): Promise<void> {
+/** Resolves once a file, or the names in a folder, are on the disk. */
+export async function flush(path: string): Promise<void> {
   if (process.platform === "win32") return;
-  const folder = await open(path, "r");
+  const handle = await open(path, "r");
   try {
-    await folder.sync();
+    await handle.sync();
   } finally {
-    await folder.close();
+    await handle.close();
   }
 }
 
@@ -49,8 +50,7 @@ export async function writeDurably(
   } finally {
     await rm(partial, { force: true });
   }
-  for (const folder of new Set([dirname(path), root]))
-    await flushFolder(folder);
+  for (const folder of new Set([dirname(path), root])) await flush(folder);
 }
 
 /** A file without a name, so that nothing is left of it once it is closed or the process dies. */

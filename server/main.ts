@@ -5,6 +5,7 @@ import { fileURLToPath } from "node:url";
 import { version } from "../package.json";
 import { APP_SLUG } from "../src/lib/product";
 import { createMailer, describeMailFailure } from "./auth/mail";
+import { runBackupCommand } from "./backup/command";
 import { isPublic, readConfig } from "./config";
 import { orLate } from "./deadline";
 import { StartupError } from "./errors";
@@ -12,16 +13,22 @@ import { serve } from "./serve";
 import { openStorage } from "./storage";
 import { createTrackMaker } from "./synthesis/maker";
 
-const HELP = `Usage: ${APP_SLUG} [--help] [--version]
+const HELP = `Usage: ${APP_SLUG} [backup FOLDER | restore FOLDER | --help | --version]
 
-Serves the app and its API on one port. Settings come from the environment:
+With no arguments, serves the app and its API on one port.
 
-  PORT          3000 by default; 0 takes any free port
-  HOST          127.0.0.1 by default; 0.0.0.0 lets other devices in
-  DATA_DIR      where the database and the media folder live
-  DATABASE_URL  PostgreSQL, in place of SQLite
-  SMTP_URL      sends sign-in codes; without it they are printed here
-  PUBLIC_URL    the address at which members reach the server
+  backup FOLDER   copies the data to a new folder, while the server runs or not
+  restore FOLDER  puts a backup in the data's place, once the server is stopped
+
+Settings come from the environment:
+
+  PORT            3000 by default; 0 takes any free port
+  HOST            127.0.0.1 by default; 0.0.0.0 lets other devices in
+  DATA_DIR        where the database and the media folder live
+  DATABASE_URL    PostgreSQL, in place of SQLite
+  SMTP_URL        sends sign-in codes; without it they are printed here
+  PUBLIC_URL      the address at which members reach the server
+  ALLOWED_EMAILS  the addresses and @domains that may join; without it, anyone
 
 docs/server.md has the rest.`;
 
@@ -78,14 +85,23 @@ async function start(): Promise<void> {
   tracks.start();
 }
 
-async function main([option]: string[]): Promise<void> {
+async function main([option, ...rest]: string[]): Promise<void> {
   if (option === undefined) return start();
-  if (option === "--help" || option === "-h") return print(HELP);
+  if ([option, ...rest].some((word) => word === "--help" || word === "-h"))
+    return print(HELP);
   if (option === "--version" || option === "-v") return print(version);
+  if (option === "backup" || option === "restore") {
+    const [folder] = rest;
+    if (rest.length !== 1 || !folder || folder.startsWith("-"))
+      throw new StartupError(`Name one folder: ${APP_SLUG} ${option} FOLDER`);
+    return print(
+      await runBackupCommand(option, folder, readConfig(process.env)),
+    );
+  }
   throw new StartupError(`Unknown option ${option}. Try ${APP_SLUG} --help.`);
 }
 
-// Members are still served after whatever reads the terminal's lines has gone.
+// A failed write to a closed terminal or pipe would otherwise end the server.
 for (const stream of [process.stdout, process.stderr])
   stream.on("error", () => {});
 

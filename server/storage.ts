@@ -4,7 +4,7 @@ import { join } from "node:path";
 import type { Config } from "./config";
 import type { Database } from "./db/database";
 import { openPostgres } from "./db/postgres";
-import { openSqlite } from "./db/sqlite";
+import { openSqlite, SQLITE_FILE } from "./db/sqlite";
 import { codeOf, StartupError } from "./errors";
 import { makePrivateFolder } from "./files";
 
@@ -28,23 +28,27 @@ function explain(what: string): (error: unknown) => never {
 }
 
 async function openFile(path: string): Promise<Database> {
-  // SQLite gives its log the same permissions.
+  // The file is made here so that it is private. SQLite gives its log the same permissions.
   await writeFile(path, "", { flag: "a", mode: 0o600 });
   return openSqlite(path);
 }
 
-/** Makes the folders and opens the database, migrated. */
-export async function openStorage(config: Config): Promise<Database> {
+export async function makeFolders(config: Config): Promise<void> {
   const { dataDir, mediaDir, databaseUrl } = config;
   const mediaIsInside = mediaDir === join(dataDir, "media");
   if (mediaIsInside || !databaseUrl) await requireFolder(dataDir, "DATA_DIR");
   await requireFolder(mediaDir, "MEDIA_DIR");
+}
 
+/** Makes the folders and opens the database, migrated. */
+export async function openStorage(config: Config): Promise<Database> {
+  const { dataDir, databaseUrl } = config;
+  await makeFolders(config);
   if (databaseUrl) {
     return openPostgres(databaseUrl).catch(
       explain("The database at DATABASE_URL"),
     );
   }
-  const path = join(dataDir, "database.sqlite");
+  const path = join(dataDir, SQLITE_FILE);
   return openFile(path).catch(explain(`The database ${path}`));
 }

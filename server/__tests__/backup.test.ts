@@ -1,133 +1,201 @@
 import assert from "node:assert/strict";
-import { spawnSync } from "node:child_process";
-import { join } from "node:path";
-import { it } from "node:test";
-
-import { clientOf, refusal } from "./support/client";
-import { backupSteps } from "./support/docs";
 import {
-  createPostgresDatabase,
-  isSuperuser,
-  onEachEngine,
-} from "./support/engines";
+  chownSync,
+  cpSync,
+  existsSync,
+  mkdirSync,
+  readdirSync,
+  rmSync,
+  statSync,
+  symlinkSync,
+  truncateSync,
+  writeFileSync,
+} from "node:fs";
+import { join } from "node:path";
+import { describe, it } from "node:test";
+
+import { anInstallation, filesIn } from "./support/backups";
+import { startCommand } from "./support/command";
+import { needsPostgres, onEachEngine, queryPostgres } from "./support/engines";
 import { tempFolder } from "./support/folders";
 import { aRecording } from "./support/recordings";
-import { aReflection } from "./support/records";
-import { loadSample } from "./support/samples";
-import { startServer } from "./support/testServer";
+import { aReflection, idsOf } from "./support/records";
 
-const has = (program) => spawnSync(program, ["--version"]).status === 0;
+const everythingIn = (folder) =>
+  [".", ...readdirSync(folder, { recursive: true })].map((name) =>
+    statSync(join(folder, name)),
+  );
 
-onEachEngine("the manual's backup and restore", (engine) => {
-  const { backUp, restore } = backupSteps(engine);
+onEachEngine("the backup and restore commands", (engine) => {
+  const databaseName =
+    engine === "postgres" ? "database.dump" : "database.sqlite";
 
-  /** The variables that the steps use, unless this machine can't run them. */
-  async function prepare(t) {
-    const onPostgres = engine === "postgres";
-    const program = onPostgres ? "pg_dump" : "sqlite3";
-    if (!has(program)) return t.skip(`needs ${program}`);
-    if (onPostgres && !(await isSuperuser()))
-      return t.skip("needs a superuser");
+  it("copy a server that is taking and deleting notes, to a private folder that a new machine can restore", async (t) => {
+    const here = await anInstallation(t, engine);
+    const there = await anInstallation(t, engine, { MEDIA_DIR: tempFolder() });
+    if (!here) return;
+    const member = await (await here.start()).signIn();
+    const audio = await aRecording(1);
+    async function speak() {
+      const reflection = aReflection({ voicePath: "a1.m4a" });
+      assert.deepEqual(await member.save("reflections", reflection), ["saved"]);
+      const path = `/reflections/${reflection.id}`;
+      assert.ok((await member.put(`${path}/voice`, audio)).status < 300);
+      return path;
+    }
+    const kept = await speak();
+    let backup;
+    const backingUp = here.backUp().then((folder) => (backup = folder));
+    let ended = false;
+    void backingUp.finally(() => (ended = true)).catch(() => {});
+    while (!ended) await member.delete(await speak());
+    await backingUp;
 
-    const database = onPostgres
-      ? await createPostgresDatabase("login")
-      : undefined;
-    const folder = tempFolder();
-    const env = {
-      DATA_DIR: join(folder, "data"),
-      BACKUP: join(folder, "backup"),
-      DATABASE_URL: database?.url,
-      ADMIN_URL: database?.adminUrl,
-    };
-    return { env, database };
-  }
-
-  it("bring back a backup that was made before an upgrade", async (t) => {
-    const { env, database } = (await prepare(t)) ?? {};
-    if (!env) return;
-    const { exported } = await loadSample(`${engine}-1`, env);
-    await backUp(env);
-    let server = await startServer(env);
-    t.after(() => server.stop().then(database?.drop));
-    await (await server.signIn(exported.user.email)).delete("/account");
-
-    await server.stop();
-    await restore(env);
-    server = await startServer(env);
-    const member = await server.signIn(exported.user.email);
-    assert.deepEqual(
-      (await member.post("/account/export")).body.reflections,
-      exported.reflections,
+    assert.deepEqual(readdirSync(backup).sort(), [databaseName, "media"]);
+    assert.ok(everythingIn(backup).every(({ mode }) => (mode & 0o077) === 0));
+    assert.match(
+      await there.restore(backup),
+      /^Restored .*signed out\.\n.* may be back for 1 account: .*\n$/,
     );
+    assert.deepEqual(readdirSync(there.env.MEDIA_DIR).sort(), [
+      "sounds",
+      "voice",
+    ]);
+    const moved = await (await there.start()).signIn(member.user.email);
+    assert.deepEqual((await moved.get(`${kept}/voice`)).bytes, audio);
+    assert.ok((await moved.get("/sounds")).bytes.includes("gentle-rain"));
   });
 
-  it("bring back records and voice notes, sign everyone out, and devices notice what was lost", async (t) => {
-    const { env, database } = (await prepare(t)) ?? {};
-    if (!env) return;
-    let server = await startServer(env);
-    t.after(() => server.stop().then(database?.drop));
+  it("refuse bad input in one line, and change nothing", async (t) => {
+    const site = await anInstallation(t, engine);
+    if (!site) return;
+    const { DATA_DIR } = site.env;
+    const unmade = join(tempFolder(), "new", "backup");
+    await site.refuses(["backup", unmade], /no database|isn't a database/);
+    assert.ok(!existsSync(join(unmade, "..")));
 
-    const phone = await server.signIn();
-    const [kept, lost] = [aReflection({ voicePath: "a1.m4a" }), aReflection()];
-    const audio = await aRecording(1);
-    await phone.save("reflections", kept);
-    await phone.put(`/reflections/${kept.id}/voice`, audio);
-    const early = await phone.pull("reflections");
-    const { email } = phone.user;
-    const stolen = await server.signIn(email);
-    const left = await server.signIn();
-    await left.delete("/account");
-    await server.post("/auth/email-code", { email });
-    const usedCode = { email, code: server.codes.get(email) };
-    await backUp(env);
-    await server.post("/auth/verify", usedCode);
-    await phone.post("/auth/sign-out-others");
-    const newcomer = await server.signIn();
-    await phone.save("reflections", lost);
-    await phone.delete(`/reflections/${kept.id}/voice`);
-    const late = await phone.pull("reflections");
+    const member = await (await site.start()).signIn();
+    const backup = await site.backUp();
+    const later = aReflection();
+    await member.save("reflections", later);
+    await site.refuses(["restore", backup], /has the database open/);
+    await site.stop();
 
-    await server.stop();
-    await restore(env);
-    server = await startServer(env);
-
-    for (const [{ token, user }, code, status] of [
-      [stolen, "unauthorized", "active"],
-      [phone, "unauthorized", "active"],
-      [left, "account_deleted", "deleted"],
-      [newcomer, "unauthorized", "unknown"],
-    ]) {
-      assert.deepEqual(
-        refusal(await clientOf(server.origin, token).get("/account")),
-        [401, code],
-      );
-      assert.deepEqual(
-        (await server.post("/auth/account-status", { userId: user.id })).body,
-        { status },
-      );
+    function spoiled(spoil) {
+      const copy = tempFolder();
+      cpSync(backup, copy, { recursive: true });
+      spoil(join(copy, databaseName), copy);
+      return copy;
     }
-    assert.equal((await server.post("/auth/verify", usedCode)).status, 400);
+    const other = engine === "postgres" ? "database.sqlite" : "database.dump";
+    const before = [filesIn(DATA_DIR), readdirSync(DATA_DIR), filesIn(backup)];
+    for (const [args, message] of [
+      [["backup"], /Name one folder/],
+      [["restore", backup, "now"], /Name one folder/],
+      [["backup", backup], /isn't empty/],
+      [["backup", join(backup, databaseName)], /No backup was made/],
+      [["backup", join(DATA_DIR, "media", "copy")], /inside the media/],
+      [["restore", unmade], /doesn't exist/],
+    ])
+      await site.refuses(args, message);
+    for (const [spoil, message] of [
+      [(file) => rmSync(file), /has no database/],
+      [
+        (_, copy) => rmSync(join(copy, "media"), { recursive: true }),
+        /has no media/,
+      ],
+      [(file) => truncateSync(file), /isn't a database|too short/],
+      [
+        (file) => truncateSync(file, statSync(file).size - 600),
+        /damaged|could not read/,
+      ],
+      [
+        (file, copy) => {
+          rmSync(file);
+          writeFileSync(join(copy, other), "");
+        },
+        /is a backup of/,
+      ],
+      // This one fails last, once the database has been staged.
+      [
+        (_, copy) => symlinkSync("loop", join(copy, "media/sounds/loop")),
+        /ELOOP/,
+      ],
+    ])
+      await site.refuses(["restore", spoiled(spoil)], message);
 
-    const member = await server.signIn(email);
-    assert.deepEqual(await member.pull("reflections"), early);
     assert.deepEqual(
-      (await member.get(`/reflections/${kept.id}/voice`)).bytes,
-      audio,
+      [filesIn(DATA_DIR), readdirSync(DATA_DIR), filesIn(backup)],
+      before,
     );
-    for (let i = 0; i < 4; i++) {
-      assert.deepEqual(
-        refusal(await member.get(`/reflections?cursor=${late.cursor}`)),
-        [410, "cursor_unknown"],
-      );
-      await member.save("reflections", aReflection());
+    const server = await startCommand(site.env);
+    const { records } = await server.as(member).pull("reflections");
+    await server.stop();
+    assert.deepEqual(idsOf(records), [later.id]);
+  });
+
+  it(
+    "leave the files to the server's user when root runs them",
+    { skip: process.getuid?.() !== 0 && "needs root" },
+    async (t) => {
+      const [here, there] = [
+        await anInstallation(t, engine),
+        await anInstallation(t, engine),
+      ];
+      if (!here) return;
+      await here.start();
+      mkdirSync(there.env.DATA_DIR);
+      chownSync(there.env.DATA_DIR, 61_234, 61_234);
+      const backup = await here.backUp();
+      for (let i = 0; i < 2; i++) await there.restore(backup);
+      const owners = everythingIn(there.env.DATA_DIR).map(({ uid }) => uid);
+      assert.deepEqual(new Set(owners), new Set([61_234]));
+    },
+  );
+});
+
+describe("the backup and restore commands on PostgreSQL", needsPostgres, () => {
+  it("name what is missing, and leave another program's database alone", async (t) => {
+    const [site, foreign] = [
+      await anInstallation(t, "postgres"),
+      await anInstallation(t, "postgres"),
+    ];
+    if (!site) return;
+    await site.start();
+    const backup = await site.backUp();
+    await site.stop();
+    const folder = join(tempFolder(), "backup");
+    for (const args of [
+      ["backup", folder],
+      ["restore", backup],
+    ]) {
+      await site.refuses(args, /Set ADMIN_URL/, { ADMIN_URL: "" });
+      await site.refuses(args, /pg_\w+ was not found/, { PATH: tempFolder() });
     }
-    assert.equal(
-      (await member.pull("reflections", early.cursor)).records.length,
-      4,
+    await site.refuses(["backup", folder], /ADMIN_URL isn't a database/, {
+      ADMIN_URL: foreign.env.ADMIN_URL,
+    });
+    assert.deepEqual(
+      await queryPostgres(
+        site.env.ADMIN_URL,
+        "select nspname from pg_namespace where nspname like 'mindfulness%'",
+      ),
+      [],
     );
-    assert.deepEqual(await member.save("reflections", ...late.records), [
-      "saved",
-      "saved",
-    ]);
+
+    await queryPostgres(foreign.env.DATABASE_URL, "create table users ()");
+    await foreign.refuses(["restore", backup], /DATABASE_URL isn't a database/);
+  });
+
+  it("need no ADMIN_URL when the server's login is a superuser", async (t) => {
+    const site = await anInstallation(t, "postgres");
+    if (!site) return;
+    site.env.DATABASE_URL = site.env.ADMIN_URL;
+    delete site.env.ADMIN_URL;
+    const member = await (await site.start()).signIn();
+    await member.save("reflections", aReflection());
+    await site.restore(await site.backUp());
+    const again = await (await site.start()).signIn(member.user.email);
+    assert.equal((await again.pull("reflections")).records.length, 1);
   });
 });

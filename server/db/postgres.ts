@@ -1,7 +1,13 @@
-import { CompiledQuery, Kysely, PostgresDialect, sql } from "kysely";
+import {
+  CompiledQuery,
+  Kysely,
+  PostgresDialect,
+  type RawBuilder,
+  sql,
+} from "kysely";
 import type { Pool, PoolClient } from "pg";
 
-import type { Database, Queries } from "./database";
+import type { Database, Queries, Work } from "./database";
 import { migrate } from "./migrate";
 import type { Tables } from "./tables";
 
@@ -27,6 +33,8 @@ async function createPool(url: string, max: number): Promise<Pool> {
   const { default: pg } = await import("pg");
   const pool = new pg.Pool({
     connectionString: url,
+    // One connection stays open while idle, and by it a restore knows that a server is running.
+    min: 1,
     max,
     connectionTimeoutMillis: TIMEOUT_MS,
   });
@@ -77,27 +85,34 @@ async function limitedRole(owner: Queries): Promise<string | undefined> {
   return LIMITED_ROLE;
 }
 
-/** Migrates as the login itself, one server at a time. The lock goes with the connection. */
-async function prepare(url: string): Promise<string | undefined> {
+/** Runs `work` on one connection, as the login itself, while no other server migrates or restores. */
+export async function withSetUpLock<T>(url: string, work: Work<T>): Promise<T> {
   const owner = queriesOn(await createPool(url, 1));
   try {
-    await sql`select pg_advisory_lock(hashtext('mindfulness set-up'))`.execute(
-      owner,
-    );
-    await migrate(owner, "postgres");
-    return await limitedRole(owner);
+    return await owner.connection().execute(async (db) => {
+      // The lock ends with the connection.
+      await sql`select pg_advisory_lock(hashtext('mindfulness set-up'))`.execute(
+        db,
+      );
+      return work(db);
+    });
   } finally {
     await owner.destroy();
   }
 }
 
+/** SQL that opens one member's rows to the rest of the transaction. */
+export const scopeTo = (userId: string): RawBuilder<unknown> =>
+  sql`set_config('app.user_id', ${userId}, true)`;
+
 export async function openPostgres(url: string): Promise<Database> {
-  const role = await prepare(url);
+  const role = await withSetUpLock(url, async (owner) => {
+    await migrate(owner, "postgres");
+    return limitedRole(owner);
+  });
   const pool = await createPool(url, 10);
   endStuckConnections(pool);
   const queries = queriesOn(pool, role);
-  const scope = (userId: string) =>
-    sql`set_config('app.user_id', ${userId}, true)`;
 
   return {
     queries,
@@ -107,7 +122,7 @@ export async function openPostgres(url: string): Promise<Database> {
         .setIsolationLevel("repeatable read")
         .setAccessMode("read only")
         .execute(async (transaction) => {
-          if (userId) await sql`select ${scope(userId)}`.execute(transaction);
+          if (userId) await sql`select ${scopeTo(userId)}`.execute(transaction);
           return work(transaction);
         }),
     write: (work, userId) =>
@@ -117,7 +132,7 @@ export async function openPostgres(url: string): Promise<Database> {
         .execute(async (transaction) => {
           // Held until the commit, so a member's changes become visible in the order of their numbers.
           if (userId) {
-            await sql`select ${scope(userId)}, pg_advisory_xact_lock(hashtextextended(${userId}, 0))`.execute(
+            await sql`select ${scopeTo(userId)}, pg_advisory_xact_lock(hashtextextended(${userId}, 0))`.execute(
               transaction,
             );
           }

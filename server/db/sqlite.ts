@@ -18,6 +18,8 @@ import { groupCommits } from "./groupCommit";
 import { migrate } from "./migrate";
 import type { Tables } from "./tables";
 
+export const SQLITE_FILE = "database.sqlite";
+
 /** Longer statements are batches, whose text differs with their size. */
 const MAX_CACHED_STATEMENT = 600;
 

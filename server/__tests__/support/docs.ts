@@ -1,7 +1,5 @@
-import { execFile } from "node:child_process";
 import { readFileSync } from "node:fs";
 import { join } from "node:path";
-import { promisify } from "node:util";
 
 import { ROOT } from "./command";
 
@@ -16,14 +14,4 @@ export function stepsIn(page: string, heading: string) {
   return [...section!.matchAll(/^```\w+\n(.*?)^```/gms)].map(
     ([, code]) => code!,
   );
-}
-
-/** The manual's shell steps for a backup and for a restore. */
-export function backupSteps(engine: string) {
-  const heading = engine === "postgres" ? "On PostgreSQL" : "On SQLite";
-  const run = (index: number) => (env: NodeJS.Dict<string>) =>
-    promisify(execFile)("sh", ["-ec", stepsIn("server.md", heading)[index]!], {
-      env: { ...process.env, ...env },
-    });
-  return { backUp: run(0), restore: run(1) };
 }
