@@ -99,6 +99,18 @@ test("Android compiles expo-audio from a source that pauses when headphones disc
   );
 });
 
+test("iOS compiles expo-audio from its patched source", () => {
+  const { configuration, modules } = autolinking("resolve", "apple");
+  assert.deepEqual(configuration.buildFromSource, ["expo-audio"]);
+  const [{ podspecDir }] = modules.find(
+    ({ packageName }) => packageName === "expo-audio",
+  ).pods;
+  assert.match(
+    read(podspecDir, "AudioPlayer.swift"),
+    /"currentOffsetFromLive": nil,/,
+  );
+});
+
 describe("prebuild", () => {
   const project = scratchFolder();
   const ios = (pattern) => {

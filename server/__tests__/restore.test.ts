@@ -33,7 +33,7 @@ onEachEngine("a restore", (engine) => {
   /** Runs SQL as an operator's console would. */
   const execute = async ({ env }, text) =>
     engine === "postgres"
-      ? queryPostgres(env.ADMIN_URL, text)
+      ? queryPostgres(env.DATABASE_URL, text)
       : new Sqlite(join(env.DATA_DIR, "database.sqlite")).exec(text).close();
 
   for (const [release, sample] of [
@@ -157,7 +157,7 @@ onEachEngine("a restore", (engine) => {
     for (const { id } of [gone, goneLater])
       await stayer.delete(`/reflections/${id}`);
     await stayer.save("moods", aDeletion(goneMood.id, { a: 2 }));
-    await stayer.delete(`/auth/passkeys/${goneKey}`);
+    await stayer.delete(`/account/passkeys/${goneKey}`);
 
     for (const backup of [older, newer, older]) {
       assert.doesNotMatch(await site.restore(backup), /may be back/);
