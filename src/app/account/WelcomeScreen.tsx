@@ -1,4 +1,4 @@
-import { type ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 
 import ClosedNotice from "@/src/components/account/ClosedNotice";
 import CodeForm from "@/src/components/account/CodeForm";
@@ -6,11 +6,17 @@ import EmailForm from "@/src/components/account/EmailForm";
 import EntryLayout from "@/src/components/account/EntryLayout";
 import PasskeySignIn from "@/src/components/account/PasskeySignIn";
 import { useCodeRequest } from "@/src/components/account/useCodeRequest";
+import Button from "@/src/components/common/Button";
 import { hasMotor } from "@/src/services/breathing/hapticSupport";
+
+import { lazyScreen } from "../navigation/lazyScreen";
+
+const PrivacySheet = lazyScreen("PrivacySheet");
 
 /** Two steps: the address or a passkey, and then the code. */
 export function WelcomeScreen(): ReactElement {
   const request = useCodeRequest();
+  const [reading, setReading] = useState(false);
 
   if (request.address !== null) {
     return (
@@ -27,7 +33,12 @@ export function WelcomeScreen(): ReactElement {
     >
       <ClosedNotice />
       <EmailForm request={request} />
-      <PasskeySignIn onStart={request.clearError}>{null}</PasskeySignIn>
+      <PasskeySignIn onStart={request.clearError}>
+        <Button mode="text" onPress={() => setReading(true)}>
+          Privacy
+        </Button>
+      </PasskeySignIn>
+      {reading && <PrivacySheet onClose={() => setReading(false)} />}
     </EntryLayout>
   );
 }

@@ -72,13 +72,17 @@ describe("Welcome", () => {
     await until(() => expect(store.getState().account.user?.id).toBe(user.id));
   });
 
-  test("speaks of pulses only where there is a motor", async () => {
+  test("speaks of pulses only where there is a motor, and links to Privacy", async () => {
     await launchApp();
     await see(/^Gentle pulses/);
     motor.present = false;
     await launchApp();
     await see(/^Soft tones pace your breath/);
     expect(screen.queryByText(/pulses/i)).not.toBeOnTheScreen();
+
+    await tap("Privacy");
+    await tap("Close");
+    await seeButton("Send code");
   });
 
   test("says that a server is by invitation, and neither claims a mail nor blames the address for its own failure", async () => {
