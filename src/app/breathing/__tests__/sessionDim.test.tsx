@@ -149,10 +149,9 @@ test("For sleep starts dimmed, fades its cues, and ends with no pattern, chime o
   expect(cover()).toHaveStyle({ backgroundColor: "#000000" });
   await pass(1000);
   const heard = decodeTones(readWav(files.get([...players][0].uri)));
-  expect(heard.map(({ name }) => name).slice(9)).toEqual([
-    "inhale",
-    "holdFull",
-    "exhale",
+  expect(heard.map(({ name }) => name)).toEqual([
+    ...Array(3).fill("tick"),
+    ...Array(4).fill(["inhale", "holdFull", "exhale"]).flat(),
   ]);
 
   await pass(85_000);

@@ -13,6 +13,7 @@ import {
   feltPulses,
   setBreathing,
 } from "@/test/breathing";
+import { recordTones } from "@/test/earpiece";
 import { vibration } from "@/test/vibration";
 
 withApp();
@@ -26,17 +27,14 @@ describe("without haptics", () => {
     async (_, arrange, notice) => {
       arrange();
       await launchSignedIn();
+      const heard = recordTones(22_000);
       await tap("Reset");
-      const start = performance.now();
       await see(notice);
       await pass(5000);
       await tap("Play soft tones");
-      await pass(10_000);
-      const [tonePlayer] = players;
-      expect(tonePlayer).toMatchObject({ playing: true, volume: 0.8 });
-      expect(tonePlayer.currentTime - 3).toBeCloseTo(
-        (performance.now() - start) / 1000,
-      );
+      await pass(17_000);
+      expect([...players]).toMatchObject([{ playing: true, volume: 0.8 }]);
+      expect(heard().slice(-2)).toEqual(["exhale 11", "inhale 19"]);
       expect(audioSession.mode).toMatchObject({
         interruptionMode: "mixWithOthers",
         allowsRecording: false,
