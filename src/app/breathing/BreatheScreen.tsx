@@ -88,10 +88,11 @@ export default function BreatheScreen(): ReactElement {
             {"Stop if you feel dizzy, and don't practise while driving."}
           </MutedText>
         </ScrollView>
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          style={beside ? styles.panelBeside : styles.panelBelow}
-          contentContainerStyle={styles.panel}
+        <View
+          style={[
+            styles.panel,
+            beside ? styles.panelBeside : styles.panelBelow,
+          ]}
         >
           <StartPanel
             validMinutes={validMinutes}
@@ -100,7 +101,7 @@ export default function BreatheScreen(): ReactElement {
             onGuidance={() => setSheet("guidance")}
             onStart={needsSleepOffer ? () => setSheet("sleep") : start}
           />
-        </ScrollView>
+        </View>
       </View>
       {sheet === "adjust" && (
         <AdjustSheet onFeelPattern={feelPattern} onClose={close} />
@@ -115,8 +116,8 @@ const styles = StyleSheet.create({
   beside: { flexDirection: "row" },
   list: { paddingHorizontal: 8, gap: 2 },
   caution: { padding: 12, textAlign: "center" },
-  // With large text the panel scrolls too, and leaves some of the list in view.
-  panelBelow: { flexGrow: 0, maxHeight: "80%" },
-  panelBeside: { flexGrow: 0, width: 380, maxWidth: "56%" },
-  panel: { flexGrow: 1, justifyContent: "flex-end", padding: 8, paddingTop: 4 },
+  // Even with large text, some of the list stays in view.
+  panelBelow: { maxHeight: "80%" },
+  panelBeside: { width: 380, maxWidth: "56%" },
+  panel: { justifyContent: "flex-end", padding: 8, paddingTop: 4 },
 });

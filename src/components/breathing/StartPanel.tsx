@@ -1,6 +1,6 @@
 import { mdiPlay, mdiTuneVariant, mdiWaveform, mdiWeatherNight } from "@mdi/js";
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
 
 import { useAppSelector } from "@/src/hooks/useStore";
@@ -26,7 +26,7 @@ interface Props {
   onStart(): void;
 }
 
-/** The Breathe list's controls: how long, in what way, and Start. */
+/** The Breathe list's controls: how long, in what way, and Start. Short of room, the choices scroll and Start stays. */
 export default function StartPanel({
   validMinutes,
   onValidMinutes,
@@ -47,22 +47,27 @@ export default function StartPanel({
 
   return (
     <Panel style={styles.panel}>
-      {notes.length > 0 && (
-        <MutedText variant="bodySmall" style={styles.inset}>
-          {notes.join(" ")}
-        </MutedText>
-      )}
-      <DurationPicker onValid={onValidMinutes} />
-      <View style={styles.tools}>
-        <Tool
-          icon={mdiWeatherNight}
-          label="For sleep"
-          on={forSleep}
-          onPress={() => change({ forSleep: !forSleep })}
-        />
-        <Tool icon={mdiTuneVariant} label="Adjust" onPress={onAdjust} />
-        <Tool icon={mdiWaveform} label="Guidance" onPress={onGuidance} />
-      </View>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.choices}
+      >
+        {notes.length > 0 && (
+          <MutedText variant="bodySmall" style={styles.inset}>
+            {notes.join(" ")}
+          </MutedText>
+        )}
+        <DurationPicker onValid={onValidMinutes} />
+        <View style={styles.tools}>
+          <Tool
+            icon={mdiWeatherNight}
+            label="For sleep"
+            on={forSleep}
+            onPress={() => change({ forSleep: !forSleep })}
+          />
+          <Tool icon={mdiTuneVariant} label="Adjust" onPress={onAdjust} />
+          <Tool icon={mdiWaveform} label="Guidance" onPress={onGuidance} />
+        </View>
+      </ScrollView>
       <View style={layout.row}>
         <View style={[styles.summary, styles.inset]}>
           <Text variant="titleMedium">{ritual.name}</Text>
@@ -88,7 +93,14 @@ export default function StartPanel({
 
 const styles = StyleSheet.create({
   // At 360 wide, this leaves just the room for seven durations in a row.
-  panel: { paddingHorizontal: 4, paddingTop: 8, paddingBottom: 12, gap: 6 },
+  panel: {
+    flexShrink: 1,
+    paddingHorizontal: 4,
+    paddingTop: 8,
+    paddingBottom: 12,
+    gap: 6,
+  },
+  choices: { gap: 6 },
   inset: { paddingHorizontal: 12 },
   tools: { flexDirection: "row", flexWrap: "wrap" },
   summary: { flexGrow: 1, flexShrink: 1, minWidth: "45%" },
