@@ -13,8 +13,8 @@ interface Props<T> {
   /** One value makes radio buttons, and a list makes checkboxes. */
   value: T | readonly T[] | null;
   onChoose(value: T): void;
-  /** Segments suit two or three options. Chips wrap. A grid lines short ones up, four to a row. */
-  look?: "segments" | "chips" | "grid";
+  /** Segments suit two or three options. Chips wrap. */
+  look?: "segments" | "chips";
 }
 
 /** Segmented buttons or chips. Paper's own don't tell a browser's screen reader which one is chosen. */
@@ -36,7 +36,7 @@ export default function Choice<T extends string | number>({
       style={
         segments
           ? [styles.segments, { borderColor: colors.outlineVariant }]
-          : [layout.row, look === "grid" && styles.grid]
+          : layout.row
       }
     >
       {options.map((option) => {
@@ -54,7 +54,6 @@ export default function Choice<T extends string | number>({
               layout.target,
               layout.centred,
               segments ? styles.segment : styles.chip,
-              look === "grid" && styles.cell,
               chosen
                 ? {
                     backgroundColor: colors.shape,
@@ -96,8 +95,5 @@ const styles = StyleSheet.create({
     borderWidth: 2,
     borderRadius: TARGET / 2,
   },
-  chip: { borderWidth: 2, borderRadius: 8, paddingHorizontal: 14 },
-  grid: { columnGap: "2.5%" },
-  // A little under a quarter, so that rounding never pushes the fourth down. Large text widens it.
-  cell: { minWidth: "23%", paddingHorizontal: 2 },
+  chip: { borderWidth: 2, borderRadius: 8, paddingHorizontal: 10 },
 });

@@ -105,6 +105,33 @@ function indexBeforeFolding(text: string, foldedIndex: number): number {
   return /[\udc00-\udfff]/.test(text.charAt(low)) ? low - 1 : low;
 }
 
+const STEP = 200;
+
+/** The start and end in `body` of a folded word. Halving folds its text many times over, so the right stretch is found first. */
+function placeOf(
+  word: string,
+  body: string,
+  lookFrom: number,
+): [number, number] | null {
+  // Written with its marks, a word may be several times as long.
+  const overlap = 40 + 4 * word.length;
+  for (let from = lookFrom; from < body.length; from += STEP) {
+    if (!foldForSearch(body.slice(from, from + STEP + overlap)).includes(word))
+      continue;
+    const stretch = body.slice(from, from + STEP + 2 * overlap);
+    const at = foldForSearch(stretch).indexOf(word);
+    if (at < 0) continue;
+    const inBody = (index: number): number =>
+      from + indexBeforeFolding(stretch, at + index);
+    const last = inBody(word.length - 1);
+    // One letter may fold to two, and a match may end between them.
+    const afterLast =
+      last + String.fromCodePoint(body.codePointAt(last)!).length;
+    return [inBody(0), Math.max(inBody(word.length), afterLast)];
+  }
+  return null;
+}
+
 export interface Passage {
   /** Begins with "…" unless it is the start of the body. */
   before: string;
@@ -134,14 +161,11 @@ export function passageOf(entry: Searchable, query: string): Passage | null {
   if (!word) return null;
 
   const { body } = entry;
-  const at = foldedBody.indexOf(word);
-  const start = indexBeforeFolding(body, at);
-  const last = indexBeforeFolding(body, at + word.length - 1);
-  // One letter may fold to two, and a match may end between them.
-  const end = Math.max(
-    indexBeforeFolding(body, at + word.length),
-    last + String.fromCodePoint(body.codePointAt(last)!).length,
-  );
+  // Folding seldom lengthens a text, so the word is usually at its folded place or a little after.
+  const near = Math.max(0, foldedBody.indexOf(word) - STEP / 2);
+  const place = placeOf(word, body, near) ?? placeOf(word, body, 0);
+  if (!place) return null;
+  const [start, end] = place;
   const rest = lettersOf(body.slice(end, end + 4 * CHARACTERS_AFTER));
   return {
     before: leadIn(body.slice(0, start)),

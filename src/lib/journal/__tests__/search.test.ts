@@ -107,13 +107,20 @@ test.each([
   expect(passage(query, body)).toBe(shown),
 );
 
+test("a passage is found after text that folds longer or shorter", () => {
+  for (const filler of ["ß", "e\u0301\u0301", " \n"])
+    expect(passage("heron", `${filler.repeat(2000)} Heron.`)).toMatch(
+      /\[Heron\]\.$/,
+    );
+});
+
 test("there is no passage without a query, or where only the title matches", () => {
   expect(passage(" ", "Walked.")).toBeNull();
   expect(passage("river", "Walked.", "River\nbank")).toBeNull();
 });
 
 test("a passage marks the word wherever it stands, and splits no character", () => {
-  const text = fc.string({ unit: "grapheme", size: "medium" });
+  const text = fc.string({ unit: "grapheme", maxLength: 500, size: "max" });
   fc.assert(
     fc.property(text, text, (before, after) => {
       const body = `${before} Ǆé🌊ßq ${after}`;
