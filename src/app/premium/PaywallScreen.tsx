@@ -1,11 +1,11 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { Text, useTheme } from "react-native-paper";
+import { Text } from "react-native-paper";
 
 import Emblem from "@/src/components/common/Emblem";
-import Page from "@/src/components/common/Page";
 import MutedText from "@/src/components/common/MutedText";
 import PlanOffer from "@/src/components/premium/PlanOffer";
+import { useShortWindow } from "@/src/hooks/useShortWindow";
 import { useAppDispatch, useAppSelector } from "@/src/hooks/useStore";
 import { useUnlock } from "@/src/components/premium/useUnlock";
 import { selectRituals } from "@/src/store/breathing/selectors";
@@ -23,7 +23,7 @@ export default function PaywallScreen({
   route: { params },
 }: ScreenProps<"Paywall">): ReactElement {
   const dispatch = useAppDispatch();
-  const { colors } = useTheme();
+  const short = useShortWindow();
   const ritual = useAppSelector((state) =>
     selectRituals(state).find(({ id }) => id === params?.ritualId),
   );
@@ -54,9 +54,9 @@ export default function PaywallScreen({
   const unlock = useUnlock(() => void goOn());
 
   return (
-    <Page>
+    <PlanOffer onUnlocked={unlock}>
       <View style={[layout.centred, styles.calm]}>
-        <Emblem size={104} color={colors.primary} />
+        {!short && <Emblem size={104} />}
         <Text variant="headlineSmall" style={layout.centredText}>
           {wanted ? `Unlock ${wanted}` : "More ways to unwind"}
         </Text>
@@ -65,8 +65,7 @@ export default function PaywallScreen({
           ends.
         </MutedText>
       </View>
-      <PlanOffer onUnlocked={unlock} />
-    </Page>
+    </PlanOffer>
   );
 }
 

@@ -7,13 +7,7 @@ import { useAppTheme } from "@/src/ui/styles/themes";
 const EDGE_WIDTH = 2;
 
 /** The mark, in the theme's accent. What is drawn on its centre takes `colors.onShape`. */
-export default function Emblem({
-  size,
-}: {
-  size: number;
-  /** @deprecated The theme gives it. */
-  color?: string;
-}): ReactElement {
+export default function Emblem({ size }: { size: number }): ReactElement {
   const { colors } = useAppTheme();
   return (
     <Svg width={size} height={size} viewBox="0 0 100 100" aria-hidden>

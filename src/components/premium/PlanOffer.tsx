@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactElement } from "react";
+import { useEffect, useState, type ReactElement, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { useAppDispatch } from "@/src/hooks/useStore";
@@ -17,12 +17,15 @@ import Button from "../common/Button";
 import Callout from "../common/Callout";
 import ErrorText from "../common/ErrorText";
 import MutedText from "../common/MutedText";
+import Page from "../common/Page";
 import PlanChoice from "./PlanChoice";
 
-/** The plans, with Buy and Restore. */
+/** A page with the plans under `children`, and Buy and Restore under the thumb. */
 export default function PlanOffer({
+  children,
   onUnlocked,
 }: {
+  children: ReactNode;
   onUnlocked(): void;
 }): ReactElement {
   const dispatch = useAppDispatch();
@@ -53,8 +56,29 @@ export default function PlanOffer({
     });
   }
 
-  return (
+  const footer = (
     <>
+      <ErrorText>{task.error}</ErrorText>
+      {outcome && <Callout message={outcome} />}
+      <View style={layout.row}>
+        <Button busy={task.busy && restoring} onPress={() => attempt(null)}>
+          Restore
+        </Button>
+        <Button
+          mode="contained"
+          disabled={!chosen}
+          busy={task.busy && !restoring}
+          onPress={() => chosen && attempt(chosen)}
+          style={styles.buy}
+        >
+          Buy
+        </Button>
+      </View>
+    </>
+  );
+  return (
+    <Page footer={footer}>
+      {children}
       {plansError && (
         <Callout message={plansError}>
           <Button mode="text" onPress={() => setPlansError(null)}>
@@ -65,28 +89,11 @@ export default function PlanOffer({
       {chosen && (
         <PlanChoice plans={plans} chosen={chosen} onChoose={setPicked} />
       )}
-      <View style={styles.actions}>
-        <ErrorText>{task.error}</ErrorText>
-        {outcome && <Callout message={outcome} />}
-        <MutedText style={layout.centredText}>
-          This version takes no payment. Buy unlocks Premium free of charge.
-        </MutedText>
-        <Button
-          mode="contained"
-          disabled={!chosen}
-          busy={task.busy && !restoring}
-          onPress={() => chosen && attempt(chosen)}
-        >
-          Buy
-        </Button>
-        <Button busy={task.busy && restoring} onPress={() => attempt(null)}>
-          Restore
-        </Button>
-      </View>
-    </>
+      <MutedText style={layout.centredText}>
+        This version takes no payment. Buy unlocks Premium free of charge.
+      </MutedText>
+    </Page>
   );
 }
 
-const styles = StyleSheet.create({
-  actions: { flexGrow: 1, justifyContent: "flex-end", gap: 12 },
-});
+const styles = StyleSheet.create({ buy: { flexGrow: 1 } });
