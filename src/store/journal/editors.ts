@@ -4,7 +4,7 @@ import { draftOf, isBlank, newDraft } from "@/src/lib/journal/draft";
 import { Editor } from "@/src/lib/journal/editor";
 import type { EditorStorage } from "@/src/lib/journal/storage";
 import { sameReflection } from "@/src/lib/records/content";
-import { markEdited } from "@/src/services/journal/editorLock";
+import { isMarkedEdited, markEdited } from "@/src/services/journal/editorLock";
 import { toAac } from "@/src/services/journal/toAac";
 import { failedToWrite } from "@/src/services/storage/storageError";
 
@@ -76,12 +76,15 @@ async function loadEditor(
   return new Editor(storage, newDraft(id, new Date(createdAt)), false);
 }
 
-/** The editor that a screen or a conversion in this tab has for a reflection. */
-export function editorInUse(id?: string): AppThunk<Editor | undefined> {
-  return (_dispatch, _getState, { account }) =>
-    [...account.editors].find(
-      ({ state, abandoned }) => state.draft.id === id && !abandoned,
-    );
+/** Where a reflection has an editor. It goes by its time, which stays the same when a conflict gives it a new id. */
+export function whereEdited(
+  createdAt: string,
+): AppThunk<Promise<"here" | "otherTab" | "nowhere">> {
+  return async (_dispatch, _getState, { account: { editors } }) => {
+    if ([...editors].some(({ state }) => state.draft.createdAt === createdAt))
+      return "here";
+    return (await isMarkedEdited(createdAt)) ? "otherTab" : "nowhere";
+  };
 }
 
 export interface OpenEditor {
@@ -99,12 +102,16 @@ export function openEditor(
   createdAt?: string,
 ): AppThunk<Promise<OpenEditor>> {
   return async (dispatch, _getState, { account: { editors, closed } }) => {
+    const inUse = (): Editor | undefined =>
+      [...editors].find(
+        ({ state, abandoned }) => state.draft.id === id && !abandoned,
+      );
     const loaded =
-      dispatch(editorInUse(id)) ??
-      (await loadEditor(dispatch(editorStorage()), id, createdAt));
-    const editor = dispatch(editorInUse(id)) ?? loaded;
+      inUse() ?? (await loadEditor(dispatch(editorStorage()), id, createdAt));
+    const editor = inUse() ?? loaded;
     editor.users += 1;
     editors.add(editor);
+    // A closed account's `dispatch` registers nothing.
     const stopListening = closed.aborted
       ? null
       : dispatch(
@@ -112,7 +119,6 @@ export function openEditor(
             erased ? editor.abandon() : void editor.save(),
           ),
         );
-    // Marked by its time, which stays the same when a conflict gives it a new id.
     const unmark = await markEdited(editor.state.draft.createdAt);
 
     async function close(): Promise<void> {

@@ -1,11 +1,10 @@
 import { isTooShort } from "@/src/lib/journal/take";
 import { whenNotPacing } from "@/src/services/backgroundWork";
-import { isMarkedEdited } from "@/src/services/journal/editorLock";
 import { exclusively } from "@/src/services/storage/exclusive";
 
 import { notify, unreadableRowsChanged } from "../slices/statusSlice";
 import type { AppThunk } from "../types";
-import { editorInUse, openEditor, type OpenEditor } from "./editors";
+import { openEditor, whereEdited, type OpenEditor } from "./editors";
 
 /** Reads the unfinished work into the store, or reports that it can't. */
 export function showUnfinished(): AppThunk<Promise<void>> {
@@ -23,7 +22,7 @@ function openLeftDrafts(): AppThunk<Promise<OpenEditor[]>> {
       await dispatch(showUnfinished());
       const left = [];
       for (const { id, createdAt } of getState().unfinished?.reflections ?? [])
-        if (!dispatch(editorInUse(id)) && !(await isMarkedEdited(createdAt)))
+        if ((await dispatch(whereEdited(createdAt))) === "nowhere")
           left.push(id);
       const opened = await Promise.all(
         left.map((id) => dispatch(openEditor(id)).catch(() => null)),
@@ -62,7 +61,7 @@ function recover(name: string): AppThunk<Promise<void>> {
 
     const { reflectionId: id, createdAt } = label;
     // An editor in another tab may be holding it until there is room.
-    if (!dispatch(editorInUse(id)) && (await isMarkedEdited(createdAt))) return;
+    if ((await dispatch(whereEdited(createdAt))) === "otherTab") return;
     let opened = await dispatch(openEditor(id, createdAt));
     const { draft } = opened.editor.state;
     if (draft.voicePath || (draft.take && draft.take.name !== name)) {
