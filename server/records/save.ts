@@ -30,8 +30,8 @@ const TIMED_BY: Record<RecordKind, string> = {
 };
 
 /**
- * Fills in what a client may leave out. The date and the UTC offset are the stored record's, and
- * are derived from the user's time zone only for a new one.
+ * Fills in what a client may leave out. A missing date or UTC offset is the stored record's, and is
+ * derived from the user's time zone only for a new one.
  */
 function withDefaults<K extends RecordKind>(
   { id: userId, timezone }: { id: string; timezone: string },

@@ -23,7 +23,7 @@ export const IS_EARNED: Record<BadgeCode, (practice: Practice) => boolean> = {
   checkins_30: ({ checkIns }) => checkIns >= 30,
 };
 
-/** The badges that `practice` earns beyond those already `held`. */
+/** The badges that `practice` earns beyond those already `awarded`. */
 export function newBadges(
   awarded: readonly Badge[],
   practice: Practice,

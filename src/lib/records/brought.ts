@@ -1,13 +1,14 @@
-import type { RecordOf, Reflection } from "../schemas/records";
+import type { RecordOf } from "../schemas/records";
 import type { RecordKind } from "../vocabulary";
-import { isLive, sameReflection, voiceOf } from "./content";
-import { MERGE, withVoiceOf, type Held } from "./merge";
-import { revisionOfEdit, type Author, type Merged } from "./versions";
+import { isLive, sameReflection } from "./content";
+import { MERGE, type OnDevice } from "./merge";
+import type { Author, Merged } from "./versions";
+import { withFoundVoice, withVoiceOf } from "./voice";
 
 // Each of a member's devices can bring its version of a record from an account that the server lost.
 // It meets the version that the new account has as an unsent edit meets the server's.
 
-interface Account<T> extends Held<T> {
+interface Account<T> extends OnDevice<T> {
   voiceFiles: ReadonlySet<string>;
   /** The copies that earlier conflicts made. */
   copies: readonly T[];
@@ -27,32 +28,6 @@ function asPulled<K extends RecordKind>(kind: K): BroughtRule<RecordOf[K]> {
       : [{ record: brought, onServer: false }];
 }
 
-/** A recording that this device lacks went with the old account. Its length stays, by which `withFoundVoice` knows it. */
-function withHeldVoice(
-  brought: Reflection,
-  stored: RecordOf["reflections"] | undefined,
-  voiceFiles: ReadonlySet<string>,
-): Reflection {
-  const name = brought.voicePath;
-  const held =
-    name !== null &&
-    (voiceFiles.has(name) || (stored && voiceOf(stored) === name));
-  return withVoiceOf(stored, held ? brought : { ...brought, voicePath: null });
-}
-
-/** `stored` with its recording, if it came from a device that lacked the one that `brought` has. */
-function withFoundVoice(
-  stored: Reflection,
-  brought: Reflection,
-): Reflection | null {
-  const found =
-    stored.voicePath === null &&
-    brought.voicePath !== null &&
-    stored.voiceDurationS !== null &&
-    stored.voiceDurationS === brought.voiceDurationS;
-  return found ? { ...stored, voicePath: brought.voicePath } : null;
-}
-
 const bringReflection: BroughtRule<RecordOf["reflections"]> = (
   brought,
   stored,
@@ -62,22 +37,22 @@ const bringReflection: BroughtRule<RecordOf["reflections"]> = (
   const merge = asPulled("reflections");
   if (!isLive(brought)) return merge(brought, stored, author, account);
 
-  const mine = withHeldVoice(brought, stored, account.voiceFiles);
+  // A recording that this device lacks went with the old account, unless another device brings it.
+  const name = brought.voicePath;
+  const missing = name !== null &&
+    !account.voiceFiles.has(name) && {
+      voicePath: null,
+      voiceDurationS: null,
+      missingVoicePath: name,
+    };
+  const mine = withVoiceOf(stored, { ...brought, ...missing });
   const isCopied = account.copies.some(
     (copy) =>
-      isLive(copy) && copy.copyOf === mine.id && sameReflection(copy, mine),
+      isLive(copy) &&
+      copy.copyOf === mine.id &&
+      sameReflection(copy, withFoundVoice(mine, copy)),
   );
-  if (isCopied) return [];
-
-  const mended = stored && isLive(stored) ? withFoundVoice(stored, mine) : null;
-  return merge(mine, mended ?? stored, author, account).map((each) =>
-    each.record === mended
-      ? {
-          record: { ...mended, revision: revisionOfEdit(author, mended) },
-          onServer: false,
-        }
-      : each,
-  );
+  return isCopied ? [] : merge(mine, stored, author, account);
 };
 
 /** What the account holds once a brought record has met the `stored` one. A result that is `onServer` is the stored one, unchanged. */

@@ -6,7 +6,6 @@ import {
   combineSessions,
   sameCheckIn,
   sameReflection,
-  voiceOf,
   type Live,
 } from "./content";
 import { nextRevision } from "./revision";
@@ -17,6 +16,7 @@ import {
   type Conflict,
   type Merged,
 } from "./versions";
+import { withFoundVoice, withoutLostVoice, withVoiceOf } from "./voice";
 
 /** A reflection under a new id, for an edit that can't take the original's place. */
 export function splitOff(
@@ -32,34 +32,6 @@ export function splitOff(
   };
 }
 
-/** `next`, saying whether the server has its voice note. It does only if it had that same file for `stored`. */
-export function withVoiceOf(
-  stored: RecordOf["reflections"] | undefined,
-  next: Reflection,
-): Reflection {
-  const voiceStored =
-    stored !== undefined &&
-    !stored.deleted &&
-    stored.voiceStored &&
-    stored.voicePath === next.voicePath;
-  return { ...next, voiceStored };
-}
-
-/**
- * `edit`, without its voice note if that can't be had any more. The server removes a file that
- * `other`, the version which the edit met, no longer names, and then only a device can have it.
- */
-export function withoutLostVoice(
-  edit: Reflection,
-  other: RecordOf["reflections"],
-  voiceFiles: ReadonlySet<string>,
-): Reflection {
-  const name = edit.voicePath;
-  return name === null || name === voiceOf(other) || voiceFiles.has(name)
-    ? edit
-    : { ...edit, voicePath: null, voiceDurationS: null };
-}
-
 /** What the server holds once `incoming` has met what it holds now. */
 export const RECONCILE: {
   [K in RecordKind]: (
@@ -71,7 +43,11 @@ export const RECONCILE: {
     stored ? combineSessions(stored, incoming) : incoming,
   moods: (stored, incoming) => acceptVersion(stored, incoming, sameCheckIn),
   reflections(stored, incoming) {
-    const next = acceptVersion(stored, incoming, sameReflection);
+    const next = acceptVersion(
+      stored,
+      withFoundVoice(incoming, stored),
+      sameReflection,
+    );
     return next === "conflict" || next === stored || next.deleted
       ? next
       : withVoiceOf(stored, next);
@@ -79,7 +55,7 @@ export const RECONCILE: {
 };
 
 /** What a device has beside its version of a record. */
-export interface Held<T> {
+export interface OnDevice<T> {
   /** The versions that an unsent check-in was made from, oldest first. */
   ancestors?: readonly Live<T>[];
   /** The voice notes on the device. Without them, no note is given up. */
@@ -92,7 +68,7 @@ export const MERGE: {
     local: RecordOf[K],
     remote: RecordOf[K],
     author: Author,
-    held?: Held<RecordOf[K]>,
+    onDevice?: OnDevice<RecordOf[K]>,
   ) => Merged<RecordOf[K]>[];
 } = {
   sessions(local, remote) {
@@ -135,14 +111,30 @@ export const MERGE: {
         conflict: record === edit ? conflict : "voiceGone",
       };
     }
-    return mergeVersions(local, remote, author, {
-      same: sameReflection,
-      metEdit: (mine, theirs) => [
-        { record: theirs, onServer: true },
-        toSend(splitOff(mine, author), "copied"),
-      ],
-      metDeletion: (mine, revision) =>
-        toSend({ ...mine, revision, voiceStored: false }, "restored"),
-    });
+    const mended = withFoundVoice(remote, local);
+    const merged = mergeVersions(
+      withFoundVoice(local, remote),
+      mended,
+      author,
+      {
+        same: sameReflection,
+        metEdit: (mine, theirs) => [
+          { record: theirs, onServer: true },
+          toSend(splitOff(mine, author), "copied"),
+        ],
+        metDeletion: (mine, revision) =>
+          toSend({ ...mine, revision, voiceStored: false }, "restored"),
+      },
+    );
+    if (mended === remote) return merged;
+
+    // Giving the server's version its voice note back is an edit, which has to be sent.
+    const edit = {
+      ...mended,
+      revision: nextRevision(author.writer, remote.revision),
+    };
+    return merged.map((each) =>
+      each.record === mended ? { record: edit, onServer: false } : each,
+    );
   },
 };

@@ -104,6 +104,8 @@ export const reflectionSchema = z.extend(reflectionFormSchema, {
   ),
   /** Whether the server holds the file that `voicePath` names. Only the server sets it. */
   voiceStored: z._default(z.boolean(), false),
+  /** The voice note that it had, if a device without that file brought it from a lost account. */
+  missingVoicePath: z.optional(voicePathSchema),
   /** The reflection that this one was split from when two edits met. */
   copyOf: z._default(z.nullable(id), null),
   createdAt: timestamp,

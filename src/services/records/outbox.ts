@@ -156,7 +156,7 @@ export class Outbox {
         .all()
         .some(
           ({ syncState, record }) =>
-            syncState === "local" && !this.rounds?.uploads.holds(record),
+            syncState === "local" && !this.rounds?.uploads.isWaitingFor(record),
         ),
     );
   }

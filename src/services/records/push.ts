@@ -10,7 +10,7 @@ import type { Table } from "./table";
 import type { SyncLink } from "./link";
 import { isRefusal, MAX_TRIES, waitAskedBy } from "./retries";
 
-/** A full batch of long reflections is megabytes, which a weak connection can't send before the timeout. */
+/** The most text in one batch. A full batch of long reflections is megabytes, which a weak connection can't send before the timeout. */
 const BATCH_CHARACTERS = 250_000;
 
 function* batchesOf<K extends RecordKind>(

@@ -9,12 +9,9 @@ import {
   sameCheckIn,
   sameReflection,
 } from "@/src/lib/records/content";
-import {
-  splitOff,
-  withoutLostVoice,
-  withVoiceOf,
-} from "@/src/lib/records/merge";
+import { splitOff } from "@/src/lib/records/merge";
 import { revisionOfEdit, type Conflict } from "@/src/lib/records/versions";
+import { withoutLostVoice, withVoiceOf } from "@/src/lib/records/voice";
 import { sameJson } from "@/src/lib/sameJson";
 import {
   moodSchema,

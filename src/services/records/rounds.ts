@@ -97,13 +97,13 @@ export class Rounds {
     const { link, uploads } = this;
     const sent = table
       .unsentRows()
-      .filter(({ record }) => !uploads.holds(record));
+      .filter(({ record }) => !uploads.isWaitingFor(record));
     const unconfirmed = (): RowOf<K>[] =>
       sent.filter(
         (row) =>
           row.syncState === "local" &&
           table.get(row.record.id) === row &&
-          !uploads.holds(row.record),
+          !uploads.isWaitingFor(row.record),
       );
     async function pullAndCount(): Promise<void> {
       await pull(link, table);

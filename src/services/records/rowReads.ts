@@ -12,7 +12,7 @@ export interface Found<T> {
   missed: boolean;
 }
 
-/** One bad row spoils a whole read, so that is tried again row by row. `onLate` gets a slow row when it comes. */
+/** Reads and decodes rows. One bad row spoils a whole read, so a failed read is tried again row by row. `onLate` gets a slow row when it comes. */
 export async function readRows<T>(
   storage: Database,
   keys: string[],

@@ -1,6 +1,5 @@
 import { chunks } from "@/src/lib/chunks";
 import { sameJson } from "@/src/lib/sameJson";
-import type { RecordOf } from "@/src/lib/schemas/records";
 import type { RecordKind } from "@/src/lib/vocabulary";
 
 import { whenNotPacing } from "../backgroundWork";
@@ -59,10 +58,6 @@ export class Table<K extends RecordKind> {
     return this.all().filter(({ syncState }) => syncState !== "synced");
   }
 
-  unsent(): RecordOf[K][] {
-    return this.unsentRows().map(({ record }) => record);
-  }
-
   get(id: string): RowOf<K> | undefined {
     return this.rows.get(this.key(id));
   }
@@ -80,7 +75,7 @@ export class Table<K extends RecordKind> {
     this.isWhole = await this.loadKeys(await this.storage.keys(this.key("")));
   }
 
-  /** Each announcement makes the screens walk every row, so during `work` they come only as the table grows by a share. */
+  /** Runs `work`, announcing its writes only as they add up to a share of the table, since each announcement makes the screens walk every row. */
   async inBulk(work: () => Promise<void>): Promise<void> {
     const ids: string[] = (this.unannounced = []);
     await work().finally(() => {
@@ -150,7 +145,7 @@ export class Table<K extends RecordKind> {
     return rowKey(this.kind, id);
   }
 
-  /** The rows appear together. A slow one is reported and passed, and shown when it comes. Resolves to whether none was. */
+  /** Reads rows into memory and announces them together. A slow one is reported, and announced when it comes. Resolves to whether none was slow. */
   private async loadKeys(keys: string[]): Promise<boolean> {
     const show = (...reads: Found<RowOf<K>>[]): void => {
       // A row already in memory was written since its read began.

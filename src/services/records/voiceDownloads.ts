@@ -2,7 +2,7 @@ import { ApiError } from "../api/client";
 import type { SyncLink } from "./link";
 import { downloadVoice, fetchVoice, spokenReflections } from "./voices";
 
-/** The others are fetched when they are played. */
+/** How many of the newest voice notes a device fetches unasked. The others are fetched when they are played. */
 const LATEST_NOTES = 20;
 
 /** A note that has gone or been replaced doesn't hold up the others. */

@@ -47,7 +47,7 @@ export class VoiceUploads {
   }
 
   /** Whether this version waits only for its note, so that its text needn't be sent again. */
-  holds(record: AnyRecord): boolean {
+  isWaitingFor(record: AnyRecord): boolean {
     const upload = this.uploads.get(record.id);
     return upload !== undefined && sameJson(upload.record, record);
   }

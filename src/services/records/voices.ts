@@ -6,7 +6,7 @@ import type { Api } from "../api/client";
 import type { AccountStorage } from "../storage/accountStorage";
 import type { SyncLink } from "./link";
 
-/** Generous, since the system reports an upload's last bytes as sent while they are still in its buffers. */
+/** How long a transfer may go without moving a byte. It is generous, since the system reports an upload's last bytes as sent while they are still in its buffers. */
 export const STALL_MS = 120_000;
 
 export function spokenReflections({ tables }: AccountStorage): Spoken[] {
@@ -23,7 +23,7 @@ export function awaitsUpload(
   return spoken !== null && !spoken.voiceStored && files.has(spoken.voicePath);
 }
 
-/** A note takes minutes on a weak connection, so it is given up only when its bytes stop moving. */
+/** Uploads or fetches a voice note. That takes minutes on a weak connection, so it is given up only when its bytes stop moving. */
 export async function transferVoice<T>(
   api: Api,
   method: "GET" | "PUT",
@@ -81,6 +81,6 @@ export async function downloadVoice(
   );
   const bytes = await fetchVoice(api, reflection?.id ?? id, name, cancelled);
   await storage.voices.write(name, bytes);
-  // It may have been deleted while it was on its way.
+  // Removes the file again if its reflection was deleted during the download.
   await storage.releaseVoices([name]);
 }

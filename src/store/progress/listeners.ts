@@ -54,8 +54,8 @@ export function listenForProgress(listen: Listen): void {
         checkIns: moods.length,
         reflections: selectReflectionRows(state).length,
       };
-      const { badges: held, fetched } = state.progress;
-      const badges = fetched ? newBadges(held, practice, new Date()) : [];
+      const { badges: awarded, fetched } = state.progress;
+      const badges = fetched ? newBadges(awarded, practice, new Date()) : [];
       dispatch(progressLearned({ streak, badges, fetched }));
 
       // A session's closing screen shows its own new badges. With nothing unsent, they were earned on another device.

@@ -10,11 +10,6 @@ import { finishDrafts } from "../journal/finishDrafts";
 /** Brings what this device holds of a stranded account into the open one. If it rejects, nothing is lost. */
 export function adoptEntries(userId: string): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { account }) => {
-    // They are merged with what another device may have brought, so that must be here first.
-    if (!(await account.outbox.refresh()))
-      throw new Error(
-        "The server can't be reached, so nothing was brought. Check your connection and try again.",
-      );
     try {
       for (const conflict of await moveEntries(userId, account.storage))
         dispatch(notify(CONFLICT_NOTICES[conflict]));

@@ -113,7 +113,11 @@ test("an export takes in unsent edits, conflicts and deletions as a sync would",
   ];
   const file = withUnsent(
     { sessions: [], moods: [], reflections: exported, voiceNotes: [] },
-    { sessions: [], moods: [], reflections },
+    {
+      sessions: [],
+      moods: [],
+      reflections: reflections.map((record) => ({ record })),
+    },
     author,
   );
   expect(file.reflections.map(({ body }) => body)).toEqual([

@@ -43,7 +43,7 @@ describe.each([
   ],
   ["unreadable", (device, key) => device.disk.set(key, "x".repeat(3_000_000))],
   ["slow", (_device, key) => (disk.onRead = (read) => read === key && never())],
-])("a row that is %s", (_what, spoil) => {
+])("a row that is %s", (what, spoil) => {
   test("isn't overwritten, is reported, and holds up no other row, save, pull or sign-out", async () => {
     const { a, b, good, bad, key } = await twoRows();
     await b.edit(bad.id, "Bad, edited");
@@ -58,7 +58,11 @@ describe.each([
 
     await expect(
       inTime(writeReflection(device.storage, bad, { ...bad, body: "Over it" })),
-    ).rejects.toThrow("left as it is");
+    ).rejects.toThrow(
+      ["slow", "unreadable"].includes(what)
+        ? "isn't answering"
+        : "left as it is",
+    );
     await device.edit(good.id, "Good, edited");
     await inTime(device.sync());
     expect(device.bodies).toEqual(["From B", "Good, edited"]);

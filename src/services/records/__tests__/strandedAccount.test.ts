@@ -56,86 +56,88 @@ test("with a row that can't be read, the rest moves and nothing is erased", asyn
   expect([a.bodies.length, old.disk.get("moods:1")]).toEqual([2, "{"]);
 });
 
-describe("entries brought from two devices meet as in a pull", () => {
-  /** Strands both devices, and brings their entries into one new account in the order given. */
-  async function bring(...old) {
-    const devices = await twoDevices();
-    const conflicts: string[] = [];
-    for (const [index, device] of devices.entries()) {
-      await device.sync();
-      conflicts.push(
-        ...(await moveEntries(await old[index].strand(), device.storage)),
-      );
-      await device.sync();
+describe.each(["one after the other", "both offline"])(
+  "entries brought from two devices, %s, meet as in a pull",
+  (how) => {
+    /** Strands both devices, and brings their entries into one new account in the order given. */
+    async function bring(...old) {
+      const devices = await twoDevices();
+      const conflicts: string[] = [];
+      for (const [index, device] of devices.entries()) {
+        if (how !== "both offline") await syncAll(...devices);
+        conflicts.push(
+          ...(await moveEntries(await old[index].strand(), device.storage)),
+        );
+      }
+      await syncAll(...devices);
+      const [first] = devices;
+      const marks = {};
+      for (const { body, voicePath } of first.reflections)
+        marks[body] =
+          voicePath && (await first.storage.voices.read(voicePath)).at(-1);
+      return { marks, conflicts, checkIns: first.checkIns };
     }
-    await syncAll(...devices);
-    const [first] = devices;
-    const marks = {};
-    for (const { body, voicePath } of first.reflections)
-      marks[body] =
-        voicePath && (await first.storage.voices.read(voicePath)).at(-1);
-    return { marks, conflicts, checkIns: first.checkIns };
-  }
 
-  test.each(["stale", "newer"])(
-    "newer text, voice notes and deletions win when the %s device is first",
-    async (first) => {
-      const [stale, newer] = await twoDevices();
-      const edited = await newer.write("Old", await newer.record(1));
-      const doomed = await newer.write("Doomed");
-      const [kept, dropped] = [
-        await newer.checkIn({ note: "Old" }),
-        await newer.checkIn(),
-      ];
-      await syncAll(newer, stale);
-      await newer.edit(edited.id, "New", await newer.record(2));
-      await newer.delete(doomed.id);
-      await newer.editCheckIn(kept, { note: "New" });
-      await newer.delete(dropped);
+    test.each(["stale", "newer"])(
+      "newer text, voice notes and deletions win when the %s device is first",
+      async (first) => {
+        const [stale, newer] = await twoDevices();
+        const edited = await newer.write("Old", await newer.record(1));
+        const doomed = await newer.write("Doomed");
+        const [kept, dropped] = [
+          await newer.checkIn({ note: "Old" }),
+          await newer.checkIn(),
+        ];
+        await syncAll(newer, stale);
+        await newer.edit(edited.id, "New", await newer.record(2));
+        await newer.delete(doomed.id);
+        await newer.editCheckIn(kept, { note: "New" });
+        await newer.delete(dropped);
 
-      expect(
-        await (first === "stale" ? bring(stale, newer) : bring(newer, stale)),
-      ).toEqual({
-        marks: { New: 2 },
-        checkIns: [expect.objectContaining({ note: "New", otherNotes: [] })],
-        conflicts: [],
-      });
-    },
-  );
+        expect(
+          await (first === "stale" ? bring(stale, newer) : bring(newer, stale)),
+        ).toEqual({
+          marks: { New: 2 },
+          checkIns: [expect.objectContaining({ note: "New", otherNotes: [] })],
+          conflicts: [],
+        });
+      },
+    );
 
-  test.each([
-    ["first", "Spoken"],
-    ["first", "Edited"],
-    ["second", "Spoken"],
-    ["second", "Edited"],
-  ])(
-    "a recording survives when the device that lacks it is %s, with the text %s",
-    async (turn, body) => {
-      const [has, lacks] = await twoDevices();
-      const { id } = await has.write("Spoken", await has.record(1));
-      await syncAll(has, lacks);
-      await lacks.storage.voices.clear();
-      await lacks.edit(id, body);
-      const { marks } = await (turn === "first"
-        ? bring(lacks, has)
-        : bring(has, lacks));
-      expect(marks).toEqual({ [body]: 1 });
-    },
-  );
+    test.each([
+      ["first", "Spoken"],
+      ["first", "Edited"],
+      ["second", "Spoken"],
+      ["second", "Edited"],
+    ])(
+      "a recording survives when the device that lacks it is %s, with the text %s",
+      async (turn, body) => {
+        const [has, lacks] = await twoDevices();
+        const { id } = await has.write("Spoken", await has.record(1));
+        await syncAll(has, lacks);
+        await lacks.storage.voices.clear();
+        await lacks.edit(id, body);
+        const { marks } = await (turn === "first"
+          ? bring(lacks, has)
+          : bring(has, lacks));
+        expect(marks).toEqual({ [body]: 1 });
+      },
+    );
+  },
+);
 
-  test("edits on both are both kept, and a move that is made again adds no second copy", async () => {
-    const [one, other] = await twoDevices();
-    const { id } = await one.write("Shared");
-    await syncAll(one, other);
-    await one.edit(id, "One");
-    await other.edit(id, "Other");
+test("edits brought from two devices are both kept, and a move that is made again adds no second copy", async () => {
+  const [one, other] = await twoDevices();
+  const { id } = await one.write("Shared");
+  await syncAll(one, other);
+  await one.edit(id, "One");
+  await other.edit(id, "Other");
 
-    const [a] = await twoDevices();
-    await moveEntries(await one.strand(), a.storage);
-    expect([...(await moveEntries(await other.strand(), a.storage))]).toEqual([
-      "copied",
-    ]);
-    await moveEntries(await other.strand(), a.storage);
-    expect(a.bodies).toEqual(["One", "Other"]);
-  });
+  const [a] = await twoDevices();
+  await moveEntries(await one.strand(), a.storage);
+  expect([...(await moveEntries(await other.strand(), a.storage))]).toEqual([
+    "copied",
+  ]);
+  await moveEntries(await other.strand(), a.storage);
+  expect(a.bodies).toEqual(["One", "Other"]);
 });
