@@ -48,8 +48,8 @@ export default function SessionClosing({
   const breaths = breathsBefore(setup.plan, pacing.furthestMs);
   const length = clockTime(session?.durationS ?? 0);
 
-  const controls = (
-    <Panel>
+  const panel = (
+    <Panel style={styles.panel}>
       {!setup.forSleep && (
         <ClosingQuestion onNotFelt={onNotFelt} onCheckIn={onCheckIn} />
       )}
@@ -67,7 +67,7 @@ export default function SessionClosing({
     <Stage
       figure={(size) => <Emblem size={size / 2} />}
       reservedHeight={400}
-      controls={controls}
+      foot={panel}
     >
       <View
         ref={useTakesFocus()}
@@ -101,5 +101,6 @@ export default function SessionClosing({
 const styles = StyleSheet.create({
   // It takes the focus only to be read out, so it shows no focus ring.
   summary: { marginTop: 8, outlineStyle: "solid", outlineWidth: 0 },
+  panel: { marginVertical: 12 },
   half: { flexGrow: 1, minWidth: "45%" },
 });

@@ -20,13 +20,16 @@ interface Props {
   /** About how much height everything else needs. */
   reservedHeight: number;
   children: ReactNode;
-  /** A last row, just above the controls. */
+  /** At the bottom of what scrolls. */
   foot?: ReactNode;
-  controls: ReactNode;
+  /** Always in view. */
+  controls?: ReactNode;
 }
 
 const [SMALLEST, LARGEST] = [120, 340];
 const MARGIN = 24;
+/** The least that the words and controls get beside the figure. */
+const RIGHT_HALF = 340;
 
 /**
  * One calm thing, its words, and the controls under the thumb. With large text the rest scrolls and
@@ -44,7 +47,8 @@ export default function Stage({
   const { width, height } = useWindowDimensions();
   const beside = useShortWindow();
   const room = Math.min(
-    (beside ? width / 2 : width) - 2 * MARGIN,
+    (beside ? width - Math.max(width / 2, RIGHT_HALF) - left - right : width) -
+      2 * MARGIN,
     height - top - bottom - (beside ? 2 * MARGIN : reservedHeight),
   );
   const size = Math.round(Math.max(SMALLEST, Math.min(LARGEST, room)));
@@ -65,7 +69,7 @@ export default function Stage({
       {beside && (
         <View style={[layout.fill, layout.centred]}>{figure(size)}</View>
       )}
-      <View style={layout.fill}>
+      <View style={beside ? styles.rightHalf : layout.fill}>
         <NoticeBar inFront={useIsFocused()} />
         <ScrollView contentContainerStyle={styles.page}>
           {heading}
@@ -75,7 +79,7 @@ export default function Stage({
           </View>
           {foot}
         </ScrollView>
-        <View style={styles.controls}>{controls}</View>
+        {controls && <View style={styles.controls}>{controls}</View>}
       </View>
     </View>
   );
@@ -83,7 +87,8 @@ export default function Stage({
 
 const styles = StyleSheet.create({
   beside: { flexDirection: "row" },
-  page: { flexGrow: 1, paddingHorizontal: 16 },
+  rightHalf: { width: "50%", minWidth: RIGHT_HALF },
+  page: { flexGrow: 1, paddingHorizontal: 12 },
   centre: {
     flexGrow: 1,
     gap: 8,
