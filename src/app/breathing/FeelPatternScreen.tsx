@@ -35,10 +35,7 @@ export default function FeelPatternScreen(): ReactElement {
     </Button>
   );
   return (
-    <Page
-      intro={`${ritual.name}: ${spellOut(breath)}, and the ending.`}
-      footer={footer}
-    >
+    <Page intro={`${ritual.name}: ${spellOut(breath)}`} footer={footer}>
       <HapticsNotice />
       <BreathCircle phase={phase} label="Ready" size={size} />
       {cue ? (

@@ -76,5 +76,10 @@ export default function SessionCaption({
 
 // The caption keeps its height as its words change, so that the circle stays where it is.
 const styles = StyleSheet.create({
-  caption: { minHeight: 68, gap: 2, justifyContent: "center" },
+  caption: {
+    minHeight: 68,
+    gap: 2,
+    paddingHorizontal: 12,
+    justifyContent: "center",
+  },
 });
