@@ -2,6 +2,7 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import { randomUUID } from "expo-crypto";
 import { useEffect, useEffectEvent, useState, type ReactElement } from "react";
 import { useForm, useWatch } from "react-hook-form";
+import { useStore } from "react-redux";
 
 import { useLeaveGuard } from "@/src/hooks/useLeaveGuard";
 import { useAppDispatch, useAppSelector } from "@/src/hooks/useStore";
@@ -17,6 +18,7 @@ import { selectCheckIn } from "@/src/store/journal/selectors";
 import { CONFLICT_NOTICES } from "@/src/store/records/notices";
 import { editMood, saveMood } from "@/src/store/records/thunks";
 import { notify, type Notice } from "@/src/store/slices/statusSlice";
+import type { RootState } from "@/src/store/types";
 
 import Button from "../common/Button";
 import Callout from "../common/Callout";
@@ -75,13 +77,14 @@ export default function CheckInForm({
   useUnloadGuard(unsaved);
 
   // An untouched form follows an edit from elsewhere.
-  const followed = unsaved ? undefined : latest;
-  const follow = useEffectEvent((version: MoodEntry) => {
-    if (version === opened) return;
+  const store = useStore<RootState>();
+  const follow = useEffectEvent(() => {
+    const version = selectCheckIn(store.getState(), opened?.id);
+    if (!version || version === opened || unsaved) return;
     setOpened(version);
     reset(version);
   });
-  useEffect(() => followed && follow(followed), [followed]);
+  useEffect(() => store.subscribe(() => follow()), [store]);
 
   // A note is stored as it is typed, since the sign-in or the app may end first.
   const drafts = useCheckInDrafts(opened);
