@@ -8,6 +8,7 @@ import { disk } from "@/test/__mocks__/@react-native-async-storage/async-storage
 import { setConnected } from "@/test/__mocks__/@react-native-community/netinfo";
 import { impacts } from "@/test/__mocks__/expo-haptics";
 import {
+  killApp,
   launchApp,
   launchSignedIn,
   pass,
@@ -278,14 +279,21 @@ test("when Premium ends under a My pace Reset, Home says so once", async () => {
   await tap("Use for Reset");
   await tap("Close");
   await act(async () => setConnected(false));
-  jest.setSystemTime(Date.now() + 34 * DAY_MS);
-  await launchApp();
+  async function launchNextMonth() {
+    // A kill sets the test's clock back, so it comes first.
+    await killApp();
+    jest.setSystemTime(Date.now() + 34 * DAY_MS);
+    return launchApp();
+  }
+
+  await launchNextMonth();
   await see(ended);
   await pass(10_000);
   await tap("OK");
   expect(screen.queryByText(ended)).not.toBeOnTheScreen();
-  const store = await launchApp();
+  const store = await launchNextMonth();
   await until(() => expect(store.getState().entitlement.loaded).toBe(true));
+  await see("Breathe 1 min 4-7-8");
   expect(screen.queryByText(ended)).not.toBeOnTheScreen();
 });
 

@@ -155,7 +155,8 @@ test("For sleep starts dimmed, fades its cues, and ends with no pattern, chime o
   ]);
 
   await pass(85_000);
-  const [first, ...pulses] = feltPulses();
+  // The first three are the count-in.
+  const [first, ...pulses] = feltPulses().slice(3);
   const lastBreath = pulses.filter(({ at }) => at - first.at >= 57_000);
   expect(new Set(lastBreath.map(({ strength }) => strength))).toEqual(
     new Set([1]),

@@ -27,14 +27,14 @@ describe("without haptics", () => {
     async (_, arrange, notice) => {
       arrange();
       await launchSignedIn();
-      const heard = recordTones(22_000);
+      const heard = recordTones(33_000);
       await tap("Reset");
       await see(notice);
-      await pass(5000);
+      await pass(16_000);
       await tap("Play soft tones");
       await pass(17_000);
       expect([...players]).toMatchObject([{ playing: true, volume: 0.8 }]);
-      expect(heard().slice(-2)).toEqual(["exhale 11", "inhale 19"]);
+      expect(heard()).toEqual(["inhale 19", "holdFull 23", "exhale 30"]);
       expect(audioSession.mode).toMatchObject({
         interruptionMode: "mixWithOthers",
         allowsRecording: false,
