@@ -123,6 +123,9 @@ for (const [width, height, colorScheme] of SIZES) {
 
       await page.goto(server.url);
       await check("welcome", button(page, "Send code"));
+      await button(page, "Privacy").click();
+      await check("welcome-privacy", page.getByText("Export and deletion"));
+      await button(page, "Close").click();
       await signInAs(page, server, email);
       await check("lock-setup", button(page, "Skip"));
       await choosePin(page);

@@ -84,7 +84,7 @@ export default function NoticeBar({
       style={[
         styles.place,
         style,
-        text !== undefined && text.length > SHORT_CHARACTERS && styles.ownLine,
+        text !== undefined && text.length > SHORT_CHARACTERS && styles.whole,
       ]}
     >
       {text ? (
@@ -113,7 +113,8 @@ export default function NoticeBar({
 
 const styles = StyleSheet.create({
   place: { maxWidth: "100%", alignItems: "center" },
-  ownLine: { minWidth: "100%" },
+  // It stays beside a title only if it fits there on one line.
+  whole: { flexBasis: "auto" },
   notice: {
     maxWidth: "100%",
     flexDirection: "row",
