@@ -142,7 +142,7 @@ for (const [width, height, colorScheme] of SIZES) {
       await check("feel", button(page, "Play one breath"));
       await button(page, "Close").click();
       await button(page, "Guidance").click();
-      await check("guidance", page.getByRole("radio", { name: "Sparse" }));
+      await check("guidance", page.getByRole("switch", { name: "Soft tones" }));
       await button(page, "Close").click();
       await button(page, "Start").click();
       await check(
