@@ -4,6 +4,9 @@ import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { after } from "node:test";
 
+/** The setting with which the phone apps are built. */
+export const SERVER = { EXPO_PUBLIC_API_URL: "https://calm.example.com" };
+
 /** A folder that lasts until this test file ends. */
 export function scratchFolder() {
   const folder = mkdtempSync(join(tmpdir(), "mindfulness-release-"));
@@ -11,7 +14,7 @@ export function scratchFolder() {
   return folder;
 }
 
-/** Resolves to what the command printed. A failure throws, with all its output. */
+/** Returns what the command printed. A failure throws, with all its output. */
 export function run(cwd, command, args, env = {}) {
   return execFileSync(command, args, {
     cwd,

@@ -38,7 +38,7 @@ export async function serve(context: Context): Promise<RunningServer> {
     port: (app.server.address() as AddressInfo).port,
     async drain() {
       stopping.abort();
-      // A kept-alive connection goes idle once it is answered, and a stalled download never does.
+      // `app.close` waits for every connection, so idle ones are closed as they come and the rest at the deadline.
       const timers = [
         setInterval(() => app.server.closeIdleConnections(), IDLE_CHECK_MS),
         setTimeout(() => app.server.closeAllConnections(), DRAIN_MS),

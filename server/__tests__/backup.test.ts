@@ -14,12 +14,17 @@ import {
 import { join } from "node:path";
 import { describe, it } from "node:test";
 
+import { postgresBackups } from "../backup/postgres";
+import { restore } from "../backup/restore";
+import { sqliteBackups } from "../backup/sqlite";
+import { readConfig } from "../config";
 import { anInstallation, filesIn } from "./support/backups";
-import { startCommand } from "./support/command";
+import { runCommand, startCommand } from "./support/command";
 import { needsPostgres, onEachEngine, queryPostgres } from "./support/engines";
 import { tempFolder } from "./support/folders";
 import { aRecording } from "./support/recordings";
 import { aReflection, idsOf } from "./support/records";
+import { until } from "./support/until";
 
 const everythingIn = (folder) =>
   [".", ...readdirSync(folder, { recursive: true })].map((name) =>
@@ -44,12 +49,14 @@ onEachEngine("the backup and restore commands", (engine) => {
       return path;
     }
     const kept = await speak();
-    let backup;
-    const backingUp = here.backUp().then((folder) => (backup = folder));
     let ended = false;
-    void backingUp.finally(() => (ended = true)).catch(() => {});
-    while (!ended) await member.delete(await speak());
-    await backingUp;
+    async function keepBusy() {
+      while (!ended) await member.delete(await speak());
+    }
+    const [backup] = await Promise.all([
+      here.backUp().finally(() => (ended = true)),
+      keepBusy(),
+    ]);
 
     assert.deepEqual(readdirSync(backup).sort(), [databaseName, "media"]);
     assert.ok(everythingIn(backup).every(({ mode }) => (mode & 0o077) === 0));
@@ -132,6 +139,44 @@ onEachEngine("the backup and restore commands", (engine) => {
     const { records } = await server.as(member).pull("reflections");
     await server.stop();
     assert.deepEqual(idsOf(records), [later.id]);
+  });
+
+  it("put the media back when the last step fails", async (t) => {
+    const site = await anInstallation(t, engine);
+    if (!site) return;
+    await site.start();
+    const folder = await site.backUp();
+    await site.stop();
+    const config = readConfig(site.env);
+    writeFileSync(join(config.mediaDir, "sounds", "newer.flac"), "Newer.");
+    const before = filesIn(config.dataDir);
+
+    const { signal } = new AbortController();
+    const real = config.databaseUrl
+      ? postgresBackups(config.databaseUrl, config.adminUrl, signal)
+      : sqliteBackups(config);
+    const commit = () => Promise.reject(new Error("Lost the disk."));
+    const replace = (work) =>
+      real.replace((steps) => work({ ...steps, commit }));
+    await assert.rejects(
+      restore({ config, engine: { ...real, replace }, folder, signal }),
+      /Lost the disk/,
+    );
+    assert.deepEqual(filesIn(config.dataDir), before);
+  });
+
+  it("clean up after Ctrl-C", async (t) => {
+    const site = await anInstallation(t, engine);
+    if (!site) return;
+    await site.start();
+    for (let i = 0; i < 2000; i++)
+      writeFileSync(join(site.env.DATA_DIR, "media/sounds", `${i}.flac`), "");
+    const folder = join(tempFolder(), "backup");
+    const { stop, output } = runCommand(site.env, "backup", folder);
+    await until(() => existsSync(folder));
+    assert.equal(await stop("SIGINT"), 1);
+    assert.equal(output.stderr, "No backup was made. It was interrupted.\n");
+    assert.ok(!existsSync(folder));
   });
 
   it(

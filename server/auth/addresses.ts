@@ -1,6 +1,6 @@
 import { domainToASCII, domainToUnicode } from "node:url";
 
-/** A domain that can't be converted stays as it is. */
+/** The address with its domain converted. One that can't be converted stays as it is. */
 const withDomain = (
   email: string,
   convert: (domain: string) => string,

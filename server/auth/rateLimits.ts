@@ -12,7 +12,7 @@ import { hashOf } from "./hash";
 
 export const WINDOW_MS = 15 * 60_000;
 
-/** The day's limit keeps patient guessing of one address's codes hopeless. */
+/** An address gets `CODES_PER_ADDRESS` codes in 15 minutes, and four times that in a day, so that even slow guessing is hopeless. */
 const ADDRESS_WINDOWS = [
   { windowMs: WINDOW_MS, allowances: 1 },
   { windowMs: DAY_MS, allowances: 4 },
@@ -32,7 +32,7 @@ export function rateLimited(reason: string, waitMs: number): ApiError {
 const tooManyTries = (waitMs: number): ApiError =>
   rateLimited("Too many sign-in attempts.", waitMs);
 
-/** Counts in the database, so that restarts and further servers share the count. */
+/** Adds one to the key's count. It is kept in the database, so that it outlasts a restart and all servers share it. */
 async function countHit(
   queries: Queries,
   key: string,
