@@ -131,6 +131,35 @@ test("a launch on a connection that hangs opens every screen", async ({
   await expect(button(page, "Start")).toBeVisible();
 });
 
+test("a file that fails on the first visit is tried again, and only then is a track saved offline", async ({
+  page,
+  server,
+}) => {
+  test.slow();
+  const front = await startFront(server.url);
+  try {
+    front.missing = "aacEncoder";
+    const member = await server.signIn();
+    await server.call("GET", "/sounds", member);
+    await openSignedIn(page, front, member);
+    await tab(page, "Sounds").tap();
+    await button(page, /^Gentle rain,/).tap();
+    await expect(page.getByText("Downloaded").last()).toBeVisible();
+    await expect(page.getByText("Saved offline")).toHaveCount(0);
+
+    front.missing = "";
+    await expect(page.getByText("Saved offline").last()).toBeVisible({
+      timeout: 60_000,
+    });
+  } finally {
+    front.stop();
+  }
+  await page.reload();
+  await tab(page, "Sounds").tap();
+  await button(page, /^Gentle rain,.*Saved offline/).tap();
+  await expect(button(page, "Pause")).toBeVisible();
+});
+
 test.describe("a new release", () => {
   test.use({ permissions: ["microphone"] });
 

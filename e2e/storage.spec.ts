@@ -1,8 +1,8 @@
 import { readFileSync } from "node:fs";
 
 import { expect, test } from "./support/fixtures";
-import { entry, logMood } from "./support/journal";
-import { tab } from "./support/pages";
+import { bodyField, entry, logMood, newReflection } from "./support/journal";
+import { button, tab } from "./support/pages";
 
 const storesOf = async (page, { user }) =>
   (
@@ -32,6 +32,36 @@ test("a deleted account's database is deleted, also with a second tab open", asy
   await other.reload();
   await expect(other.getByLabel("Email", { exact: true })).toBeVisible();
   expect(await storesOf(other, member)).toEqual([]);
+});
+
+test("a save that another tab holds up says so within seconds, and keeps its text", async ({
+  page,
+  context,
+  server,
+  member,
+}) => {
+  await logMood(page, "Good");
+  await newReflection(page);
+  const other = await context.newPage();
+  await other.goto(`${server.url}/health`);
+  await other.evaluate(`new Promise((holding) => {
+    indexedDB.open("account-${member.user.id}").onsuccess = ({ target }) => {
+      const store = target.result.transaction("entries", "readwrite").objectStore("entries");
+      const keepOpen = () => (store.count().onsuccess = () => setTimeout(holding) && keepOpen());
+      keepOpen();
+    };
+  })`);
+
+  await page.bringToFront();
+  await bodyField(page).fill("Worth keeping");
+  await button(page, "Done").click();
+  await expect(page.getByText(/storage isn't answering/).first()).toBeVisible();
+  await expect(button(page, "Done")).not.toHaveAttribute("aria-busy", "true");
+  await expect(bodyField(page)).toHaveValue("Worth keeping");
+
+  await other.close();
+  await button(page, "Done").click();
+  await expect(entry(page, "Worth keeping", "Synced")).toBeVisible();
 });
 
 test("the first save asks the browser not to evict it", async ({

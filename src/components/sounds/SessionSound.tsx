@@ -91,5 +91,5 @@ export default function SessionSound(): ReactElement {
 const styles = StyleSheet.create({
   controls: { gap: 8 },
   // As high with no sound as with one, so that the choices stay under the finger.
-  open: { minHeight: TARGET },
+  open: { minHeight: TARGET, alignContent: "center" },
 });

@@ -1,11 +1,14 @@
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { Icon, Text, TouchableRipple } from "react-native-paper";
 
 import { layout } from "@/src/ui/styles/layout";
 import { useAppTheme } from "@/src/ui/styles/themes";
 
 import MutedText from "../common/MutedText";
+
+/** In a narrower window, as at 200% zoom, the words need the disc's room. */
+const DISC_FROM_WIDTH = 300;
 
 interface Props {
   icon: string;
@@ -29,6 +32,7 @@ export default function SoundLine({
   onPress,
 }: Props): ReactElement {
   const { colors } = useAppTheme();
+  const hasDisc = useWindowDimensions().width >= DISC_FROM_WIDTH;
   return (
     <TouchableRipple
       role="button"
@@ -38,26 +42,28 @@ export default function SoundLine({
       style={styles.shape}
     >
       <View style={styles.line}>
-        <View
-          style={[
-            layout.centred,
-            styles.disc,
-            {
-              backgroundColor: active
-                ? colors.shape
-                : colors.secondaryContainer,
-              borderColor: active
-                ? colors.shapeEdge
-                : colors.secondaryContainer,
-            },
-          ]}
-        >
-          <Icon
-            source={icon}
-            size={22}
-            color={active ? colors.onShape : colors.onSecondaryContainer}
-          />
-        </View>
+        {hasDisc && (
+          <View
+            style={[
+              layout.centred,
+              styles.disc,
+              {
+                backgroundColor: active
+                  ? colors.shape
+                  : colors.secondaryContainer,
+                borderColor: active
+                  ? colors.shapeEdge
+                  : colors.secondaryContainer,
+              },
+            ]}
+          >
+            <Icon
+              source={icon}
+              size={22}
+              color={active ? colors.onShape : colors.onSecondaryContainer}
+            />
+          </View>
+        )}
         <View style={layout.fill}>
           <Text variant="bodyLarge">{title}</Text>
           {detail !== "" && <MutedText>{detail}</MutedText>}
