@@ -117,7 +117,8 @@ for (const [name, startBrowser] of Object.entries(BROWSERS))
       await page.see(/Saved offline/);
 
       front.stop();
-      await page.driver.navigate().refresh();
+      // Firefox's driver would pass the service worker by on a reload.
+      await page.driver.get(front.url);
       await page.openTab("Sounds");
       await page.see(/Available when online/);
       await hearAfter(() => page.click("Gentle rain,"));

@@ -24,6 +24,7 @@ export class TrackFeed {
   private loadedAt = 0;
   private positionS = 0;
   private troubleSince: number | null = null;
+  private hasFileFailed = false;
   /** A reload that is planned or under way. */
   private reloading: { timer?: ReturnType<typeof setTimeout> } | null = null;
 
@@ -53,7 +54,10 @@ export class TrackFeed {
   noteSound(positionS: number): void {
     this.positionS = positionS;
     this.cancelReload();
-    if (Date.now() - this.loadedAt > STEADY_MS) this.troubleSince = null;
+    if (Date.now() - this.loadedAt > STEADY_MS) {
+      this.troubleSince = null;
+      this.hasFileFailed = false;
+    }
     if (this.source.isSaveDue) this.saveOffline();
   }
 
@@ -66,6 +70,11 @@ export class TrackFeed {
   noteFailure(): void {
     this.isLoaded = false;
     this.cancelReload();
+    // A decoder can fail once on a good file, and offline there is no other copy.
+    if (this.speaker.readsFile() && !this.hasFileFailed) {
+      this.hasFileFailed = true;
+      return void this.reopen();
+    }
     if (this.troubleSince === null) return void this.reload();
     this.events.reconnecting();
     const waitMs = Math.min(RETRY_MS, this.loadedAt + RETRY_MS - Date.now());
@@ -101,16 +110,24 @@ export class TrackFeed {
     this.reloading = null;
   }
 
-  private async reload(): Promise<void> {
-    const attempt = (this.reloading = {});
-    this.troubleSince ??= Date.now();
-    try {
-      if (Date.now() - this.troubleSince > GIVE_UP_MS)
+  /** Counts as trouble: it discards a file that failed, and gives up in the end. */
+  private reload(): Promise<void> {
+    const since = (this.troubleSince ??= Date.now());
+    return this.reopen(async () => {
+      if (Date.now() - since > GIVE_UP_MS)
         throw new Error(
           "This sound couldn't be loaded. Check your connection and try again.",
         );
       if (!this.isLoaded && this.speaker.readsFile())
         await this.source.discardFile();
+    });
+  }
+
+  /** Finds the track again, and goes on from the same place. */
+  private async reopen(first?: () => Promise<void>): Promise<void> {
+    const attempt = (this.reloading = {});
+    try {
+      await first?.();
       const place = await this.source.locate();
       if (this.reloading === attempt) this.start(place);
       else revokeUri(place.uri);

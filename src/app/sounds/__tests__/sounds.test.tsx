@@ -127,6 +127,14 @@ test("a cached file that won't play is fetched again", async () => {
   await sounding(/^file:/);
 });
 
+test("a cached file that fails only once is kept, and plays on offline", async () => {
+  await playRain();
+  await act(async () => setConnected(false));
+  await act(async () => lockScreenPlayer().fail());
+  await sounding(/^file:/);
+  expect([files.size, downloads.count]).toEqual([1, 1]);
+});
+
 test("a cached track whose audio the server has replaced is downloaded again", async () => {
   await playRain();
   const [[uri, bytes]] = files;
