@@ -1,4 +1,5 @@
 import { replan } from "./change";
+import type { Clock, PacerOutput, Timekeeper } from "./pacerPorts";
 import {
   isUnderWay,
   phaseOf,
@@ -8,36 +9,7 @@ import {
 } from "./pacing";
 import { breathStartAt, phaseIndexAt, type Course, type Plan } from "./plan";
 import { PulseQueue } from "./pulseQueue";
-import type { Feel, Pulse } from "./pulses";
-
-/** A monotonic clock. `after` returns the way to cancel. */
-export interface Clock {
-  now(): number;
-  after(delayMs: number, callback: () => void): () => void;
-}
-
-/**
- * What moves the pacer on. With "timer", a timer that is very late pauses the session. With "both", the
- * tones have gone on meanwhile, so their player's next report takes over. With "tones", only its reports count.
- */
-export type Timekeeper = "timer" | "both" | "tones";
-
-export interface Cue {
-  positionMs: number;
-  /** The pulse to play now. */
-  due: Pulse | undefined;
-  /** Those that follow, as far as the end of their phase. */
-  upcoming: Pulse[];
-}
-
-export interface PacerOutput {
-  /** Each time that the pacer moves on. */
-  cue(cue: Cue): void;
-  /** Once for each phase, each second, each pause and the finish, and after any pulse due with it. */
-  pacingChanged(pacing: Pacing): void;
-  /** Before anything of the new plan is cued or reported. */
-  planChanged(plan: Plan): void;
-}
+import type { Feel } from "./pulses";
 
 /** A timer later than this means that the process was frozen. */
 const FROZEN_MS = 2000;
@@ -63,8 +35,8 @@ export class Pacer {
   /** The last position that the session is known to have reached. */
   private wokeMs = 0;
   private tickMs = 0;
+  private changed = false;
   private readonly pulses: PulseQueue;
-  private readonly firstCourse: Course;
   private cancelTimer: (() => void) | null = null;
 
   constructor(
@@ -73,7 +45,6 @@ export class Pacer {
     private readonly output: PacerOutput,
   ) {
     this.pulses = new PulseQueue(plan);
-    this.firstCourse = plan.course;
   }
 
   get plan(): Plan {
@@ -102,8 +73,8 @@ export class Pacer {
     if (this.pacing.status !== "paused") return;
     const fromMs = breathStartAt(this.plan, this.pacing.positionMs);
     this.pulses.fromMs = fromMs;
-    // That breath was under way, so it may not have followed the latest change.
-    if (this.plan.course !== this.firstCourse)
+    // Easier or Deeper may have come in the middle of that breath. This time it follows them whole.
+    if (this.changed)
       this.adopt(replan(this.plan, fromMs - 1, this.plan.course));
     this.dueMs = this.wokeMs = this.tickMs = fromMs - countInMs;
     this.pulses.skipTo(this.wokeMs - 1);
@@ -177,6 +148,7 @@ export class Pacer {
 
   private adopt(plan: Plan): void {
     this.pulses.plan = plan;
+    this.changed = true;
     // A breath that is begun again may now end before the point that it had reached.
     const furthestMs = Math.min(this.pacing.furthestMs, plan.totalMs);
     this.pacing = { ...this.pacing, furthestMs };

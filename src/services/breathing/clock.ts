@@ -1,4 +1,4 @@
-import type { Clock } from "@/src/lib/breathing/pacer";
+import type { Clock } from "@/src/lib/breathing/pacerPorts";
 import type { Moment } from "@/src/lib/moment";
 
 /** Monotonic, so setting the phone's clock changes nothing. */

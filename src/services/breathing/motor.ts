@@ -1,4 +1,4 @@
-import type { Cue } from "@/src/lib/breathing/pacer";
+import type { Cue } from "@/src/lib/breathing/pacerPorts";
 import type { Pulse } from "@/src/lib/breathing/pulses";
 import { impactFor, type HapticStrength } from "@/src/lib/breathing/strength";
 import { vibrationPattern, WIDEST_MS } from "@/src/lib/breathing/vibration";
