@@ -1,4 +1,5 @@
 import { COUNT_IN_MS } from "./pacing";
+import { isHold } from "./pattern";
 import { endOf, phaseIndexAt, type Plan } from "./plan";
 import type { ToneCues } from "./settings";
 
@@ -56,7 +57,8 @@ export function changeover(
       !was ||
       !phase ||
       was.kind !== phase.kind ||
-      was.durationMs !== phase.durationMs;
+      was.durationMs !== phase.durationMs ||
+      was.fiveUp !== phase.fiveUp;
     if (startMs <= positionMs) {
       // Only a hold is ever cut short, and its file would go on counting.
       if (differs)
@@ -64,4 +66,41 @@ export function changeover(
     } else if (differs || startMs >= positionMs + WRITING_MS)
       return { fromMs: startMs, leaveMs: startMs - CHANGEOVER_MS };
   }
+}
+
+/** A hold this long has a silent end to land in, once its bell has died away. */
+const SKIPPABLE_MS = 1700;
+
+/**
+ * A hold that goes at short notice leaves no time to write a long file, but the old file has the
+ * next phase further on. This is the old score as it sounds with the rest of that hold skipped, or
+ * null if there is time enough or it wouldn't help.
+ */
+export function skippingHold(
+  old: Score,
+  plan: Plan,
+  positionMs: number,
+): Score | null {
+  const { fromMs } = changeover(old, plan, positionMs);
+  const index = phaseIndexAt(old.plan, fromMs);
+  const hold = old.plan.phases[index];
+  if (fromMs >= positionMs + WRITING_MS || !hold || !isHold(hold.kind))
+    return null;
+  if (hold.durationMs < SKIPPABLE_MS) return null;
+
+  const skippedMs = endOf(hold) - fromMs;
+  const phases = [
+    ...plan.phases.slice(0, phaseIndexAt(plan, fromMs)),
+    ...old.plan.phases
+      .slice(index + 1)
+      .map((phase) => ({ ...phase, startMs: phase.startMs - skippedMs })),
+  ];
+  const skipping = {
+    ...old,
+    plan: { ...old.plan, phases, totalMs: old.plan.totalMs - skippedMs },
+    fromMs: old.fromMs - skippedMs,
+  };
+  return changeover(skipping, plan, positionMs).fromMs > fromMs
+    ? skipping
+    : null;
 }

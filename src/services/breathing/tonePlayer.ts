@@ -1,6 +1,4 @@
-import type { Plan } from "@/src/lib/breathing/plan";
 import {
-  changeover,
   LEAD_IN_MS,
   openingOf,
   scoreAt,
@@ -12,15 +10,8 @@ import { ToneClock } from "@/src/lib/breathing/toneClock";
 import { createPlayer } from "../audio/player";
 import type { Player, PlayerState } from "../audio/types";
 import { monotonicClock, thisMoment } from "./clock";
-import { FADE_MS, Fader } from "./fader";
-import { writeToneFile, type ToneFile } from "./toneFile";
-
-/** Where the session is, and where its present stretch of breathing begins. */
-export interface Place {
-  readonly plan: Plan;
-  readonly positionMs: number;
-  readonly fromMs: number;
-}
+import { Fader } from "./fader";
+import { FileChanger, type Place, type Recording } from "./fileChanger";
 
 export interface TonePlayerOwner {
   /** It is playing, and was at the session's position 0 when the monotonic clock read `origin`. */
@@ -30,15 +21,6 @@ export interface TonePlayerOwner {
   resumedOutside(): void;
   /** It has run out, or couldn't be written or played, or the system stopped it. */
   stopped(): void;
-}
-
-/** A file on its way to the player. It is loaded once it is written and the one before it has been left. */
-interface Next {
-  score: Score;
-  writing: AbortController;
-  file?: ToneFile;
-  leaveMs: number;
-  old: "sounding" | "fading" | "left";
 }
 
 /** In Android's background the motor is handed each phase in the rest before it, which is at least 350 ms. */
@@ -56,8 +38,8 @@ const WAIT_MS = { countIn: 900, breath: 250 };
 export class TonePlayer {
   private readonly player: Player;
   private readonly fader = new Fader((volume) => this.player.setVolume(volume));
-  private loaded: { score: Score; file: ToneFile } | null = null;
-  private next: Next | null = null;
+  private readonly changer: FileChanger;
+  private loaded: Recording | null = null;
   /** "preparing" lasts from `play` until the player has been given that stretch's first file. */
   private state: "paused" | "preparing" | "playing" = "paused";
   /** Null until the player has found the session's position. */
@@ -81,6 +63,11 @@ export class TonePlayer {
       },
       (state, positionS) => this.hear(state, positionS),
     );
+    this.changer = new FileChanger(place, this.fader, {
+      load: (recording) => void this.load(recording),
+      skip: (score, cues) => this.skip(score, cues),
+      failed: () => owner.stopped(),
+    });
   }
 
   /** Joins the session where it is, as soon as the file is ready. */
@@ -88,27 +75,19 @@ export class TonePlayer {
     const { plan, positionMs, fromMs } = this.place;
     this.state = "preparing";
     this.loseTrack();
-    this.prepare(scoreAt(plan, cues, positionMs, fromMs), positionMs, "left");
+    this.changer.open(scoreAt(plan, cues, positionMs, fromMs));
   }
 
   /** Goes over to a changed plan or sound, at a boundary. */
   follow(cues: ToneCues): void {
-    const { loaded, next, state } = this;
-    const { plan, positionMs } = this.place;
-    if (state === "preparing") return this.play(cues);
-    if (state === "paused" || !loaded) return;
-    const change = changeover(loaded.score, plan, positionMs);
-    // A changeover that has begun keeps its boundary.
-    const begun = next && next.old !== "sounding" ? next : null;
-    const fromMs = Math.min(change.fromMs, begun?.score.fromMs ?? Infinity);
-    const score = { plan, cues, fromMs, countsIn: false };
-    this.prepare(score, change.leaveMs, begun?.old ?? "sounding");
-    this.leaveIfDue();
+    if (this.state === "preparing") this.play(cues);
+    else if (this.state === "playing" && this.loaded)
+      this.changer.change(this.loaded.score, cues);
   }
 
   pause(): void {
     this.state = "paused";
-    this.dropNext();
+    this.changer.cancel();
     this.loseTrack();
     this.player.pause();
     this.fader.finish();
@@ -127,61 +106,32 @@ export class TonePlayer {
 
   close(): void {
     this.state = "paused";
-    this.dropNext();
+    this.changer.cancel();
     this.loseTrack();
     this.player.close();
     this.fader.finish();
     this.loaded?.file.remove();
   }
 
-  private prepare(score: Score, leaveMs: number, old: Next["old"]): void {
-    this.dropNext();
-    const next: Next = { score, leaveMs, old, writing: new AbortController() };
-    this.next = next;
-    writeToneFile(score, next.writing.signal).then(
-      (file) => {
-        if (next !== this.next) return file.remove();
-        next.file = file;
-        void this.loadIfReady();
-      },
-      () => next === this.next && this.owner.stopped(),
-    );
-  }
-
-  private dropNext(): void {
-    this.next?.writing.abort();
-    this.next?.file?.remove();
-    this.next = null;
-  }
-
-  /** The old file is silenced and not paused, so that it keeps time until the new one is there. */
-  private leaveIfDue(): void {
-    const { next } = this;
-    const { positionMs } = this.place;
-    if (next?.old !== "sounding" || positionMs < next.leaveMs) return;
-    next.old = "fading";
-    this.fader.fadeTo(false, () => {
-      if (this.next) this.next.old = "left";
-      void this.loadIfReady();
-    });
-    // So near the boundary the old file is almost silent, and a fade would run into its next cue.
-    if (next.score.fromMs - positionMs < 2 * FADE_MS) this.fader.finish();
-  }
-
-  private async loadIfReady(): Promise<void> {
-    const { next, loaded, state } = this;
-    if (!next?.file || next.old !== "left") return;
-    this.next = null;
-    this.loaded = { score: next.score, file: next.file };
+  private async load(recording: Recording): Promise<void> {
+    const { loaded, state } = this;
+    this.loaded = recording;
     this.state = "playing";
     const join = this.loseTrack();
-    this.player.load(next.file.uri);
+    this.player.load(recording.file.uri);
     loaded?.file.remove();
     // iOS Safari loads no audio until it is told to play.
     this.player.play();
     // This seek waits for the load, so that the one which joins the session isn't stale by that long.
     await this.player.seekTo(0);
-    if (join === this.joins) await this.join(next.score, state === "preparing");
+    if (join === this.joins)
+      await this.join(recording.score, state === "preparing");
+  }
+
+  private skip(score: Score, cues: ToneCues): void {
+    this.loaded &&= { ...this.loaded, score };
+    void this.join(score);
+    this.follow(cues);
   }
 
   /** Stops trusting the player's position, and any seek under way. */
@@ -201,13 +151,12 @@ export class TonePlayer {
       score.fromMs === fromMs &&
       positionMs - openingMs <= WAIT_MS[score.countsIn ? "countIn" : "breath"];
     const atMs = waits ? openingMs : positionMs;
-    const isWanted = (): boolean =>
-      (this.next?.old ?? "sounding") === "sounding";
-    if (isWanted()) this.fader.cut(atMs <= openingMs);
+    // A seek into the middle of a sound would click, so that one is made in silence and faded in.
+    if (!this.changer.hasLeft) this.fader.cut(atMs <= openingMs);
     await this.player.seekTo((atMs - score.fromMs + LEAD_IN_MS) / 1000);
     if (join !== this.joins) return;
     this.clock = new ToneClock(atMs, thisMoment());
-    if (isWanted()) this.fader.fadeTo(true);
+    if (!this.changer.hasLeft) this.fader.fadeTo(true);
   }
 
   private hear(state: PlayerState, positionS: number): void {
@@ -230,7 +179,7 @@ export class TonePlayer {
       const leftMs = this.place.plan.totalMs - positionMs;
       const atEnd = this.away && leftMs > 0 && leftMs <= REPORT_MS / 2;
       this.owner.heard(origin, atEnd);
-      this.leaveIfDue();
+      this.changer.advance();
     }
     if (state === "paused") this.owner.pausedOutside();
     if (state === "ended" && clock) this.owner.stopped();

@@ -9,8 +9,8 @@ import {
 } from "@/server/__tests__/support/acoustics";
 import { decodeTones, listen, readWav } from "@/test/toneDecoder";
 
-import { endOf } from "../plan";
-import { changeover, LEAD_IN_MS, scoreAt } from "../score";
+import { endOf, phaseIndexAt } from "../plan";
+import { changeover, LEAD_IN_MS, scoreAt, skippingHold } from "../score";
 import { TONE_SOUNDS } from "../settings";
 import { toneWav } from "../toneWav";
 import {
@@ -227,4 +227,28 @@ test("after any tap the old file is left before its first wrong cue, and the new
     }),
     { seed: 19, numRuns: 100 },
   );
+});
+
+test("a skip in the old file lands on the very phase that the new plan has next", () => {
+  let skips = 0;
+  fc.assert(
+    fc.property(anyPlan(), anyTaps, (plan, taps) => {
+      for (const { atMs, before, after } of changesBy(taps, plan)) {
+        const old = scoreAt(before, EVERY_CUE, 0, 0);
+        const skipping = skippingHold(old, after, atMs);
+        if (!skipping) continue;
+        skips += 1;
+        const { fromMs } = changeover(old, after, atMs);
+        const { kind, durationMs } = after.phases[phaseIndexAt(after, fromMs)];
+        const inFileMs = fromMs - skipping.fromMs;
+        expect(before.phases[phaseIndexAt(before, inFileMs)]).toMatchObject({
+          kind,
+          durationMs,
+          startMs: inFileMs,
+        });
+      }
+    }),
+    { seed: 19, numRuns: 300 },
+  );
+  expect(skips).toBeGreaterThan(20);
 });

@@ -1,7 +1,7 @@
 import { act } from "@testing-library/react-native";
 
 import { allPulses } from "@/src/lib/breathing/pulses";
-import { files } from "@/test/__mocks__/expo-file-system";
+import { files, fileSystem } from "@/test/__mocks__/expo-file-system";
 import {
   killApp,
   launchApp,
@@ -104,6 +104,22 @@ test("Easier a moment before the hold lets nothing of it be heard, and a change 
   const expected = ["inhale 0", "exhale 4", "inhale 12", "exhale 16"];
   expect(felt()).toEqual(expected);
   expect(heard()).toEqual(expected);
+});
+
+test("when the disk has no room for the changed tones, the session says so and goes on by touch", async () => {
+  const { at, passTo, felt } = await reset();
+  await passTo(1);
+  fileSystem.full = true;
+  await at(6, makeEasier);
+  await passTo(20);
+  await see(/The tones couldn't be played/);
+  expect(felt()).toEqual([
+    "inhale 0",
+    "holdFull 4",
+    "exhale 6.9",
+    "inhale 14.9",
+    "exhale 18.9",
+  ]);
 });
 
 test("Resume is counted in by ear and by touch, with nothing of the breath before, and follows a change made in the pause", async () => {
