@@ -27,8 +27,9 @@ export function recordTones(forMs) {
   take(0);
 
   /** Each cue with its time in seconds, to a tenth. */
-  return () =>
+  const heard = () =>
     decodeTones({ samples, rate: RATE }).map(
       ({ name, at }) => `${name} ${Math.round(at / 100) / 10}`,
     );
+  return { samples, heard };
 }

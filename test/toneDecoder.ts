@@ -117,3 +117,13 @@ export function decodeTones(audio) {
     lastsMs: sound.lastsMs,
   }));
 }
+
+/** A click has power at every pitch. Repeated differences leave only what is far above any tone's. */
+export function sharpestOf(wave) {
+  const samples = wave.slice();
+  for (let pass = 0; pass < 24; pass++)
+    for (let i = samples.length - 1; i > 0; i--)
+      samples[i] = (samples[i] - samples[i - 1]) / 2;
+  return samples.reduce((most, value) => (value > most ? value : most), 0);
+}
+export const CLICK = 0.0003;

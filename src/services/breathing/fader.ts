@@ -1,40 +1,47 @@
 import { isAway } from "../device/presence";
 import { monotonicClock } from "./clock";
 
-const STEPS = 8;
-const STEP_MS = 15;
-export const FADE_MS = STEPS * STEP_MS;
+export const FADE_MS = 120;
+/** As fine as timers go, since each step of the volume is a small step in the wave. */
+const STEP_MS = 4;
 
 /** A player's volume, which can be faded out and in so that a sound cut in the middle doesn't click. */
 export class Fader {
   private volume = 1;
-  private step = STEPS;
-  private fade: { cancel(): void; done?(): void; goal: number } | null = null;
+  /** From 0, faded out, to 1. */
+  private level = 1;
+  private fade: { goal: number; done?(): void } | null = null;
+  private cancelStep = (): void => {};
 
   constructor(private readonly apply: (volume: number) => void) {}
 
   /** The volume when fully faded in. */
   setVolume(volume: number): void {
     this.volume = volume;
-    this.moveTo(this.step);
+    this.moveTo(this.level);
   }
 
   /** At once. A fade under way is dropped, with its callback. */
   cut(audible: boolean): void {
-    this.fade?.cancel();
+    this.cancelStep();
     this.fade = null;
-    this.moveTo(audible ? STEPS : 0);
+    this.moveTo(Number(audible));
   }
 
+  /** It goes by the clock, so late timers make it coarser and no longer. */
   fadeTo(audible: boolean, done?: () => void): void {
-    this.fade?.cancel();
-    const goal = audible ? STEPS : 0;
-    this.moveTo(this.step + Math.sign(goal - this.step));
-    const cancel = monotonicClock.after(STEP_MS, () =>
-      this.fadeTo(audible, done),
-    );
-    this.fade = { cancel, done, goal };
-    if (this.step === goal || isAway()) this.finish();
+    this.cancelStep();
+    const goal = Number(audible);
+    const gap = goal - this.level;
+    const endsAt = monotonicClock.now() + FADE_MS * Math.abs(gap);
+    this.fade = { goal, done };
+    const step = (): void => {
+      const left = (endsAt - monotonicClock.now()) / FADE_MS;
+      if (left <= 0 || isAway()) return this.finish();
+      this.moveTo(goal - Math.sign(gap) * left);
+      this.cancelStep = monotonicClock.after(STEP_MS, step);
+    };
+    step();
   }
 
   /** Android's background runs no timers, so there a fade must end at once. */
@@ -45,8 +52,8 @@ export class Fader {
     fade.done?.();
   }
 
-  private moveTo(step: number): void {
-    this.step = step;
-    this.apply((this.volume * step) / STEPS);
+  private moveTo(level: number): void {
+    this.level = Math.min(1, Math.max(0, level));
+    this.apply(this.volume * this.level);
   }
 }

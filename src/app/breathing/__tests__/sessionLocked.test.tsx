@@ -265,7 +265,7 @@ test.each([
 test("locked straight after Easier and Add a minute, the tones change over with no timer, and the session ends at its new length", async () => {
   const { store } = await launchSignedIn();
   const origin = await start(store, 1);
-  const heard = recordTones(140_000);
+  const { heard } = recordTones(140_000);
   await passTo(origin + 12_000);
   await tap("Easier");
   await tap("Add a minute");

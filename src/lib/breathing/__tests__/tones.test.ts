@@ -7,7 +7,13 @@ import {
   loudnessOf,
   speakerLossOf,
 } from "@/server/__tests__/support/acoustics";
-import { decodeTones, listen, readWav } from "@/test/toneDecoder";
+import {
+  CLICK,
+  decodeTones,
+  listen,
+  readWav,
+  sharpestOf,
+} from "@/test/toneDecoder";
 
 import { endOf, phaseIndexAt } from "../plan";
 import { changeover, LEAD_IN_MS, scoreAt, skippingHold } from "../score";
@@ -125,16 +131,6 @@ describe.each(TONE_SOUNDS)("%s", (toneSound) => {
     },
   );
 });
-
-/** A click has power at every pitch. Repeated differences leave only what is far above any tone's. */
-function sharpestOf(wave) {
-  const samples = wave.slice();
-  for (let pass = 0; pass < 24; pass++)
-    for (let i = samples.length - 1; i > 0; i--)
-      samples[i] = (samples[i] - samples[i - 1]) / 2;
-  return samples.reduce((most, value) => (value > most ? value : most), 0);
-}
-const CLICK = 0.0003;
 
 test("the measure of clicks finds a bell that is cut off", () => {
   const wave = partOf(

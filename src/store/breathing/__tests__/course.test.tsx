@@ -15,6 +15,7 @@ import {
 import { feltPulses, savedSessions, setBreathing } from "@/test/breathing";
 import { recordTones } from "@/test/earpiece";
 import { decodePulses } from "@/test/pulseDecoder";
+import { CLICK, sharpestOf } from "@/test/toneDecoder";
 
 import { addMinute, makeDeeper, makeEasier } from "../session";
 
@@ -24,7 +25,7 @@ withApp();
 async function reset(settings = {}) {
   const { store } = await launchSignedIn();
   await setBreathing(store, { tones: true, ...settings });
-  const heard = recordTones(140_000);
+  const { heard, samples } = recordTones(140_000);
   const origin = performance.now();
   await tap("Reset");
   const passTo = (seconds) => pass(origin + 1000 * seconds - performance.now());
@@ -32,6 +33,7 @@ async function reset(settings = {}) {
     store,
     origin,
     heard,
+    samples,
     passTo,
     felt: () =>
       decodePulses(feltPulses()).map(
@@ -47,7 +49,7 @@ async function reset(settings = {}) {
 test.each(["medium", "strong"])(
   "at %s, Easier, Deeper and Add a minute are felt and heard alike, drop no pulse, and leave one Session and no changed setting",
   async (hapticStrength) => {
-    const { store, origin, at, passTo, felt, heard } = await reset({
+    const { store, origin, at, passTo, felt, heard, samples } = await reset({
       hapticStrength,
       countHolds: true,
     });
@@ -69,6 +71,7 @@ test.each(["medium", "strong"])(
     ];
     expect(felt()).toEqual(expected);
     expect(heard()).toEqual(expected);
+    expect(sharpestOf(samples)).toBeLessThan(CLICK);
     expect(feltPulses().map((pulse) => Math.round(pulse.at - origin))).toEqual(
       allPulses(store.getState().breathing.setup.plan, breathingSettings).map(
         ({ atMs }) => atMs,
@@ -111,7 +114,7 @@ test("when the disk has no room for the changed tones, the session says so and g
   await passTo(1);
   fileSystem.full = true;
   await at(6, makeEasier);
-  await passTo(20);
+  await passTo(26.5);
   await see(/The tones couldn't be played/);
   expect(felt()).toEqual([
     "inhale 0",
