@@ -3,11 +3,11 @@ export const SAMPLE_RATE = 8000;
 export const SAMPLES_A_MS = SAMPLE_RATE / 1000;
 
 /** A multiple of the pitch, its weight, and the seconds in which it falls to 1/e. */
-type Partial = [ratio: number, weight: number, decayS: number];
+type BellPartial = [ratio: number, weight: number, decayS: number];
 
 interface Bell {
   hz: number;
-  partials: Partial[];
+  partials: BellPartial[];
   attackMs: number;
   lengthMs: number;
 }

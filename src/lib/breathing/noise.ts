@@ -7,7 +7,8 @@ const BANDS = {
   bright: { lowHz: 700, highHz: 1500, length: 32 * 1009, seed: 2 },
 };
 
-export type BandName = keyof typeof BANDS;
+type BandName = keyof typeof BANDS;
+export const BAND_NAMES = Object.keys(BANDS) as BandName[];
 
 /** What lies above this would be heard as hiss. */
 const HISS_HZ = 1900;
@@ -23,7 +24,8 @@ function filter(wave: Float32Array, hz: number, pass: "low" | "high"): void {
   const b0 = (1 - sign * cos) / 2 / (1 + alpha);
   const b1 = 2 * sign * b0;
   const [a1, a2] = [(-2 * cos) / (1 + alpha), (1 - alpha) / (1 + alpha)];
-  let [z1, z2] = [0, 0];
+  let z1 = 0;
+  let z2 = 0;
   for (let i = 0; i < wave.length; i++) {
     const input = wave[i]!;
     const output = b0 * input + z1;
@@ -36,7 +38,7 @@ function filter(wave: Float32Array, hz: number, pass: "low" | "high"): void {
 function render(name: BandName): Float32Array {
   const { lowHz, highHz, length, seed } = BANDS[name];
   const wave = new Float32Array(RUN_IN + length);
-  let state = seed * 0x9e3779b9;
+  let state = Math.imul(seed, 0x9e3779b9);
   for (let i = 0; i < length; i++) {
     state ^= state << 13;
     state ^= state >>> 17;

@@ -1,4 +1,5 @@
 import { SAMPLE_RATE, SAMPLES_A_MS, type BellName } from "./bells";
+import { BAND_NAMES, noiseLoop } from "./noise";
 import { COUNT_IN_MS } from "./pacing";
 import { isHold, type PhaseKind } from "./pattern";
 import { phaseIndexAt, type Phase } from "./plan";
@@ -101,6 +102,11 @@ export function* toneWav<Piece>(
 
   const lengthMs = LEAD_IN_MS + plan.totalMs - fromMs + ENDING_MS;
   yield wrap(wavHeader(2 * SAMPLES_A_MS * lengthMs));
+  // An empty piece after each loop lets the caller pause between the two costliest steps.
+  for (const band of cues.toneSound === "breath" ? BAND_NAMES : []) {
+    noiseLoop(band);
+    yield piece();
+  }
   const second = countsIn ? tick(1000) : silence(1000);
   yield piece(
     silence(LEAD_IN_MS - COUNT_IN_MS),

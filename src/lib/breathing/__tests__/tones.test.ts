@@ -188,8 +188,8 @@ test("an hour renders each distinct breath once", () => {
   };
   const sizes = [...toneWav(score, wrap)];
   expect(sizes.reduce((a, b) => a + b)).toBe(44 + 16 * 3_617_000);
-  // The header, the lead-in, three takes each of in and out, the hold and the ending.
-  expect(wrap).toHaveBeenCalledTimes(10);
+  // The header, the empty piece, the lead-in, three takes each of in and out, the hold and the ending.
+  expect(wrap).toHaveBeenCalledTimes(11);
 });
 
 test("a file that takes over mid-session is silent until its first boundary", () => {
