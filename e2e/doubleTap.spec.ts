@@ -48,6 +48,8 @@ test("a double tap on Start, Pause, End or Done is one action", async ({
   await tab(page, "Breathe").tap();
   await doubleTap(button(page, "Start"));
   await expect(page.getByText("Hold", { exact: true })).toBeVisible();
+  // A session that ends in its first 5 s isn't kept.
+  await page.waitForTimeout(1500);
   await doubleTap(button(page, "Pause"));
   await expect(button(page, "Resume")).toBeVisible();
   await doubleTap(button(page, "End"));
@@ -110,6 +112,7 @@ test("quick taps on a stepper all count", async ({ page, member: _ }) => {
   await tab(page, "Breathe").tap();
   await button(page, /^My pace/).tap();
   await button(page, /^Buy/).tap();
+  await button(page, "Adjust").tap();
   await tapQuickly(button(page, /inhale/i).last(), 4);
   await expect(page.getByLabel("Inhale seconds", { exact: true })).toHaveValue(
     "4.4",

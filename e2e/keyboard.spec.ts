@@ -51,7 +51,7 @@ test("a new member gets through the app by keyboard, and sees where the focus is
   await press("5 min", "radio");
   await press(/^Box/);
   await press("Guidance");
-  await press("Sparse", "radio");
+  await press("Soft tones", "switch");
   await press("Keep going when locked", "switch");
   await expect(
     page.getByRole("switch", { name: "Keep going when locked" }),
@@ -59,15 +59,19 @@ test("a new member gets through the app by keyboard, and sees where the focus is
   await press("Close");
   await press(/^My pace/);
   await press(/^Buy/);
+  await press("Adjust");
   await write("Inhale seconds", "4,4");
+  await press("Close");
   await press("Start");
   await page
     .getByText("Exhale", { exact: true })
     .filter({ visible: true })
     .waitFor();
   await press("Guidance");
-  await press("Full", "radio");
+  await press("Bells", "radio");
   await page.keyboard.press("Escape");
+  // A session that ends in its first 5 s isn't kept.
+  await page.waitForTimeout(1500);
   await press("End");
   await press("End and save");
   await press("Okay");
