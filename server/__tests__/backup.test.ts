@@ -19,7 +19,7 @@ import { restore } from "../backup/restore";
 import { sqliteBackups } from "../backup/sqlite";
 import { readConfig } from "../config";
 import { anInstallation, filesIn } from "./support/backups";
-import { runCommand, startCommand } from "./support/command";
+import { quietDataDir, runCommand, startCommand } from "./support/command";
 import { needsPostgres, onEachEngine, queryPostgres } from "./support/engines";
 import { tempFolder } from "./support/folders";
 import { aRecording } from "./support/recordings";
@@ -198,6 +198,30 @@ onEachEngine("the backup and restore commands", (engine) => {
     },
   );
 });
+
+it(
+  "a restore refuses while a server runs on a damaged SQLite database, until that is killed",
+  { skip: process.platform !== "linux" && "needs Linux" },
+  async (t) => {
+    const site = await anInstallation(t, "sqlite", {
+      DATA_DIR: quietDataDir(),
+    });
+    const server = await startCommand(site.env);
+    t.after(() => server.stop("SIGKILL"));
+    const backup = await site.backUp();
+    const file = join(site.env.DATA_DIR, "database.sqlite");
+    await until(() => statSync(`${file}-wal`).size === 0);
+    for (const spoil of [
+      () => writeFileSync(file, "x".repeat(8192)),
+      () => rmSync(file),
+    ]) {
+      spoil();
+      await site.refuses(["restore", backup], /has the database open/);
+    }
+    await server.stop("SIGKILL");
+    assert.match(await site.restore(backup), /^Restored/);
+  },
+);
 
 describe("the backup and restore commands on PostgreSQL", needsPostgres, () => {
   it("name what is missing, and leave another program's database alone", async (t) => {

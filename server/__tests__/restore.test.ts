@@ -1,6 +1,6 @@
 import Sqlite from "better-sqlite3";
 import assert from "node:assert/strict";
-import { readFileSync, writeFileSync } from "node:fs";
+import { readFileSync, rmSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
 import { it } from "node:test";
 
@@ -9,7 +9,13 @@ import { anInstallation, filesIn, has } from "./support/backups";
 import { clientOf, refusal } from "./support/client";
 import { onEachEngine, queryPostgres } from "./support/engines";
 import { aRecording } from "./support/recordings";
-import { aDeletion, aMood, aReflection, idsOf } from "./support/records";
+import {
+  aDeletion,
+  aMood,
+  aReflection,
+  idsOf,
+  several,
+} from "./support/records";
 import { loadSample } from "./support/samples";
 
 const keptBy = (printed) => /is kept in (.*)/.exec(printed)[1];
@@ -183,6 +189,26 @@ onEachEngine("a restore", (engine) => {
     );
     // A device that missed the deletion can't bring the reflection back either.
     assert.deepEqual(await member.save("reflections", gone), ["conflict"]);
+  });
+
+  it("takes a voice note that the backup lacks from the server, and says when neither has it", async (t) => {
+    const site = await anInstallation(t, engine);
+    if (!site) return;
+    const member = await (await site.start()).signIn();
+    const [stored, unsent] = several(2, () =>
+      aReflection({ voicePath: "a1.m4a" }),
+    );
+    await member.save("reflections", stored, unsent);
+    await member.put(`/reflections/${stored.id}/voice`, await aRecording(1));
+    const backup = await site.backUp();
+    const voices = join(site.env.DATA_DIR, "media", "voice");
+    const files = filesIn(voices);
+
+    rmSync(join(backup, "media", "voice"), { recursive: true });
+    assert.doesNotMatch(await site.restore(backup), /lacks/);
+    assert.deepEqual([files.size, filesIn(voices)], [1, files]);
+    rmSync(voices, { recursive: true });
+    assert.match(await site.restore(backup), /lacks the audio of 1 voice note/);
   });
 
   it("knows an account that 0.1.0 deleted by its tokens", async (t) => {

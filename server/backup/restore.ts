@@ -7,15 +7,13 @@ import type { Config } from "../config";
 import type { Queries } from "../db/database";
 import { SQLITE_FILE } from "../db/sqlite";
 import { StartupError } from "../errors";
-import { flush, makePrivateFolder, namesIn } from "../files";
-import { findRecords } from "../records/store";
+import { makePrivateFolder, namesIn } from "../files";
 import { makeFolders } from "../storage";
-import { voiceFileOf } from "../voice/discard";
-import { listVoiceFiles, voiceFolder, voiceRoot } from "../voice/files";
-import { copyDurably, copyFolder, handOver, MEDIA_PARTS, remove } from "./copy";
+import { copyFolder, handOver, MEDIA_PARTS, remove } from "./copy";
 import { carryDeletions } from "./deletions";
-import type { Job, Replacement, Transact } from "./engine";
+import type { Job, Replacement } from "./engine";
 import { POSTGRES_FILE } from "./postgres";
+import { copyVoiceNotes } from "./voiceNotes";
 
 function checkFolder({ config, engine, folder }: Job): void {
   const holds = (name: string): boolean => existsSync(join(folder, name));
@@ -44,41 +42,6 @@ async function signEveryoneOut(queries: Queries): Promise<void> {
   await queries.deleteFrom("tokens").where("user_id", "is not", null).execute();
   await queries.deleteFrom("sign_in_codes").execute();
   await queries.deleteFrom("passkey_challenges").execute();
-}
-
-/** Copies the voice notes that a staged reflection names, each from the first source that has it. */
-async function copyVoiceNotes(
-  staged: Transact,
-  sources: Config[],
-  target: Config,
-  signal: AbortSignal,
-): Promise<void> {
-  await makePrivateFolder(voiceRoot(target));
-  const users = await staged((queries) =>
-    queries.selectFrom("users").select("id").execute(),
-  );
-  for (const { id: userId } of users) {
-    const folder = voiceFolder(target, userId);
-    for (const source of sources) {
-      for (const { reflectionId } of await listVoiceFiles(source, userId)) {
-        signal.throwIfAborted();
-        const [reflection] = await staged(
-          (queries) =>
-            findRecords({ queries, userId }, "reflections", [reflectionId]),
-          userId,
-        );
-        const name = voiceFileOf(reflection);
-        if (!name || existsSync(join(folder, name))) continue;
-        await makePrivateFolder(folder);
-        await copyDurably(
-          join(voiceFolder(source, userId), name),
-          join(folder, name),
-        );
-      }
-    }
-    if (existsSync(folder)) await flush(folder);
-  }
-  await flush(voiceRoot(target));
 }
 
 /** Where the restore makes its folders. Media is moved by renaming, so this is on the media's disk. */
@@ -115,14 +78,14 @@ const mediaIn = (folder: string, part = ""): string =>
 
 /**
  * Stages the database, and fills `scratch` with the media that goes with it and `keeping` with a
- * copy of the current database. Returns how many accounts' deletions are unknown.
+ * copy of the current database. Returns what the operator should be warned of.
  */
 async function prepare(
   { config, engine, folder, signal }: Job,
   database: Replacement,
   scratch: string,
   keeping: string,
-): Promise<number> {
+): Promise<string[]> {
   await makePrivateFolder(mediaIn(keeping));
   const staged = await database.stage(join(folder, engine.fileName), scratch);
   const unknown = await carryDeletions(database.current, staged);
@@ -130,7 +93,12 @@ async function prepare(
   await database.keep(join(keeping, engine.fileName));
 
   const at = (root: string): Config => ({ ...config, mediaDir: mediaIn(root) });
-  await copyVoiceNotes(staged, [at(folder), config], at(scratch), signal);
+  const missing = await copyVoiceNotes(
+    staged,
+    [at(folder), config],
+    at(scratch),
+    signal,
+  );
   await copyFolder(
     mediaIn(folder, "sounds"),
     mediaIn(scratch, "sounds"),
@@ -138,7 +106,17 @@ async function prepare(
   );
   await handOver(scratch, dirname(scratch));
   signal.throwIfAborted();
-  return unknown;
+
+  const warnings = [];
+  if (unknown > 0)
+    warnings.push(
+      `What was deleted after the backup may be back for ${countOf(unknown, "account")}: the replaced database can't be read, or doesn't know ${unknown === 1 ? "it" : "them"}.`,
+    );
+  if (missing > 0)
+    warnings.push(
+      `The backup lacks the audio of ${countOf(missing, "voice note")}. Members' devices will upload what they have.`,
+    );
+  return warnings;
 }
 
 /**
@@ -163,12 +141,12 @@ export async function restore(job: Job): Promise<string> {
     [mediaIn(scratch, part), join(mediaDir, part)],
   ]);
 
-  const unknown = await engine.replace(async (database) => {
+  const warnings = await engine.replace(async (database) => {
     await remove(scratch);
     try {
-      const count = await prepare(job, database, scratch, keeping);
+      const found = await prepare(job, database, scratch, keeping);
       await moveThenCommit([[keeping, kept], ...moves], database.commit);
-      return count;
+      return found;
     } finally {
       await remove(scratch).catch(() => {});
     }
@@ -180,10 +158,7 @@ export async function restore(job: Job): Promise<string> {
   if (isEmpty) await remove(kept);
   return [
     `Restored ${folder}. Everyone is signed out.`,
-    !isEmpty && `What it replaced is kept in ${kept}`,
-    unknown > 0 &&
-      `What was deleted after the backup may be back for ${countOf(unknown, "account")}: the replaced database can't be read, or doesn't know ${unknown === 1 ? "it" : "them"}.`,
-  ]
-    .filter(Boolean)
-    .join("\n");
+    ...(isEmpty ? [] : [`What it replaced is kept in ${kept}`]),
+    ...warnings,
+  ].join("\n");
 }

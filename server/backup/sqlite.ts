@@ -1,4 +1,4 @@
-import { existsSync } from "node:fs";
+import { existsSync, readFileSync, statSync } from "node:fs";
 import { rename } from "node:fs/promises";
 import { join } from "node:path";
 import Sqlite from "better-sqlite3";
@@ -15,16 +15,30 @@ import { type BackupEngine, inUse, notOurs } from "./engine";
 const isDamage = (error: unknown): boolean =>
   /^SQLITE_(NOTADB|CORRUPT)/.test(codeOf(error) ?? "");
 
+/**
+ * SQLite can't lock a database whose header is gone, and so can't tell whether a server has it open.
+ * That server still holds a lock on the log's index, which Linux lists.
+ */
+function refuseIfIndexIsLocked(path: string): undefined {
+  const index = statSync(`${path}-shm`, {
+    throwIfNoEntry: false,
+    bigint: true,
+  });
+  if (!index || !existsSync("/proc/locks")) return;
+  if (readFileSync("/proc/locks", "utf8").includes(`:${index.ino} `))
+    throw inUse();
+}
+
 /** Opens the database so that no other process can. Undefined when it is missing or damaged. */
 function lock(path: string): Sqlite.Database | undefined {
-  if (!existsSync(path)) return undefined;
+  if (!existsSync(path)) return refuseIfIndexIsLocked(path);
   const file = new Sqlite(path, { timeout: 0 });
   try {
     file.exec("pragma locking_mode = exclusive; begin exclusive; rollback");
     return file;
   } catch (error) {
     file.close();
-    if (isDamage(error)) return undefined;
+    if (isDamage(error)) return refuseIfIndexIsLocked(path);
     throw codeOf(error)?.startsWith("SQLITE_BUSY") ? inUse() : error;
   }
 }
