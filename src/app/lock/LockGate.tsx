@@ -6,7 +6,7 @@ import { Cover } from "@/src/components/lock/Cover";
 import { CoveredContext } from "@/src/hooks/useCovered";
 import { useAppSelector } from "@/src/hooks/useStore";
 import { hideFromSwitcher } from "@/src/services/lock/appSwitcher";
-import { leaveOnBack } from "@/src/services/lock/backButton";
+import { leaveOnBack } from "@/src/services/device/backButton";
 import { layout } from "@/src/ui/styles/layout";
 
 import { LockScreen } from "./LockScreen";

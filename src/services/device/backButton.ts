@@ -14,3 +14,7 @@ export function showPlace(_names: string[], _goBack?: () => void): void {}
 
 /** No link opens a screen. */
 export const placeInAddress = (): string[] => [];
+
+/** Makes Back leave the app, and not close the screen behind the lock. Returns the way to stop. */
+export const leaveOnBack = (): (() => void) =>
+  onBack(() => BackHandler.exitApp());

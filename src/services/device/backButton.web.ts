@@ -70,3 +70,6 @@ export function showPlace(names: string[], goBack?: () => void): void {
 }
 
 export const placeInAddress = (): string[] => address.split(/[?&]/).slice(1);
+
+/** Back leaves by itself over the lock, where the navigator offers it no screen to close. */
+export const leaveOnBack = (): (() => void) => () => {};
