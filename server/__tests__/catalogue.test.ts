@@ -67,22 +67,27 @@ onEachEngine("the catalogue", (engine) => {
   it("gains the Sigh without touching what an editor has added, changed or deleted", async () => {
     const rowsOf = async (queries) =>
       (await sql`select * from rituals order by id`.execute(queries)).rows;
-    const upgrading = server.context.db.write(async (queries) => {
-      for (const statement of [
-        "alter table rituals drop column top_up_s",
-        "update rituals set name = 'Our sigh' where id = 'sigh'",
-        "update rituals set description = 'Our words.' where id = 'slow-tide'",
-        "delete from rituals where id = 'box'",
-      ])
-        await sql.raw(statement).execute(queries);
-      const edited = await rowsOf(queries);
-      await addSigh(queries, engine);
-      assert.deepEqual(
-        await rowsOf(queries),
-        edited.map((row) => ({ ...row, top_up_s: null })),
-      );
-      throw new Error("undone");
-    });
+    const upgrading = server.context.db.queries
+      .transaction()
+      .execute(async (queries) => {
+        // Migrations run as the login itself, which owns the tables.
+        if (engine === "postgres")
+          await sql`set local role none`.execute(queries);
+        for (const statement of [
+          "alter table rituals drop column top_up_s",
+          "update rituals set name = 'Our sigh' where id = 'sigh'",
+          "update rituals set description = 'Our words.' where id = 'slow-tide'",
+          "delete from rituals where id = 'box'",
+        ])
+          await sql.raw(statement).execute(queries);
+        const edited = await rowsOf(queries);
+        await addSigh(queries, engine);
+        assert.deepEqual(
+          await rowsOf(queries),
+          edited.map((row) => ({ ...row, top_up_s: null })),
+        );
+        throw new Error("undone");
+      });
     await assert.rejects(upgrading, /undone/);
   });
 
