@@ -14,8 +14,6 @@ interface Props {
   icon: string;
   title: string;
   detail: string;
-  /** A small figure at the row's end. */
-  aside?: string;
   /** Its accessible name, where the title and the detail don't say what it does. */
   label?: string;
   active?: boolean;
@@ -26,7 +24,6 @@ export default function SoundLine({
   icon,
   title,
   detail,
-  aside,
   label,
   active,
   onPress,
@@ -41,7 +38,7 @@ export default function SoundLine({
       onPress={() => onPress()}
       style={styles.shape}
     >
-      <View style={styles.line}>
+      <View style={[layout.target, styles.line]}>
         {hasDisc && (
           <View
             style={[
@@ -66,9 +63,8 @@ export default function SoundLine({
         )}
         <View style={layout.fill}>
           <Text variant="bodyLarge">{title}</Text>
-          {detail !== "" && <MutedText>{detail}</MutedText>}
+          <MutedText>{detail}</MutedText>
         </View>
-        {aside && <MutedText>{aside}</MutedText>}
       </View>
     </TouchableRipple>
   );
@@ -76,13 +72,6 @@ export default function SoundLine({
 
 const styles = StyleSheet.create({
   shape: { borderRadius: 12, marginHorizontal: -6 },
-  // As high with a detail as without, so that rows stay put when one appears.
-  line: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: 12,
-    padding: 6,
-    minHeight: 56,
-  },
+  line: { flexDirection: "row", alignItems: "center", gap: 12, padding: 6 },
   disc: { width: 40, height: 40, borderRadius: 20, borderWidth: 2 },
 });

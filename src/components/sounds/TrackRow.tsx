@@ -34,8 +34,7 @@ export default function TrackRow({ sound }: { sound: Sound }): ReactElement {
     <SoundLine
       icon={playing ? mdiVolumeHigh : idle}
       title={sound.title}
-      detail={facts.join(" · ")}
-      aside={clockTime(sound.durationS)}
+      detail={[clockTime(sound.durationS), ...facts].join(" · ")}
       label={[
         sound.title,
         lengthLabel(sound),
