@@ -63,6 +63,8 @@ export function launchPhone({ platform, bundle, appConfig, startsAt, reach }) {
     RN$Bridgeless: true,
     RN$registerCallableModule: (name, load) => callable.set(name, load),
     __nativeComponentRegistry__hasComponent: () => true,
+    RN$LegacyInterop_UIManager_getConstants: () => ({}),
+    RN$LegacyInterop_UIManager_getConstantsForViewManager: () => ({}),
     nativeLoggingHook: (text, level) => level >= 3 && device.faults.push(text),
     nativeFabricUIManager: screen.uiManager,
     nativeModuleProxy: turboModules(device),
