@@ -1,3 +1,5 @@
+import { enableScreens } from "react-native-screens";
+
 import { FONT_FILES } from "./styles/fonts";
 
 /**
@@ -9,6 +11,8 @@ export function startApp(start: () => void): void {
     const face = new FontFace(family, `url("${file}")`, { display: "swap" });
     document.fonts.add(face);
   }
+  // A phone has this by default. Without it hidden tabs stay laid out, and the Tab key walks through them.
+  enableScreens();
   queueMicrotask(start);
 }
 

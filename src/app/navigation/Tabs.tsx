@@ -8,7 +8,6 @@ import {
 } from "@mdi/js";
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import type { ComponentType, ReactElement } from "react";
-import { enableScreens } from "react-native-screens";
 
 import Header from "@/src/components/common/Header";
 import IconButton from "@/src/components/common/IconButton";
@@ -18,9 +17,6 @@ import Icon from "@/src/ui/Icon";
 import HomeScreen from "../HomeScreen";
 import { lazyScreen } from "./lazyScreen";
 import type { ScreenProps, TabParams } from "./routes";
-
-// Already on for phones. Without it a browser keeps hidden tabs laid out, and the Tab key walks through them.
-enableScreens();
 
 const Tab = createBottomTabNavigator<TabParams>();
 

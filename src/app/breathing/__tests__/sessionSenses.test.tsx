@@ -27,7 +27,7 @@ describe("without haptics", () => {
     async (_, arrange, notice) => {
       arrange();
       await launchSignedIn();
-      const heard = recordTones(33_000);
+      const { heard } = recordTones(33_000);
       await tap("Reset");
       await see(notice);
       await pass(16_000);
