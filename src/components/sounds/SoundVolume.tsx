@@ -16,6 +16,10 @@ export default function SoundVolume(): ReactElement {
   const volume = useAppSelector(({ sounds }) => sounds.volume);
   return (
     <View>
+      {/* Above the slider, which then stays under the finger in a panel that grows upwards. */}
+      {volume === 0 && (
+        <MutedText>{MUTED}. Slide it up to hear the sound.</MutedText>
+      )}
       <View style={styles.row}>
         <Icon
           source={volume === 0 ? mdiVolumeOff : mdiVolumeHigh}
@@ -28,9 +32,6 @@ export default function SoundVolume(): ReactElement {
           onChange={(level) => dispatch(volumeChosen(level))}
         />
       </View>
-      {volume === 0 && (
-        <MutedText>{MUTED}. Slide it up to hear the sound.</MutedText>
-      )}
     </View>
   );
 }

@@ -10,7 +10,7 @@ import { StorageStalled } from "./storageError";
 
 /** The layout is AsyncStorage's. That library never closes a database, so none that it opens can be deleted. */
 const STORE = "entries";
-const WRITE_TIMEOUT_MS = 4000;
+const LONGEST_WAIT_MS = 4000;
 
 type Store<Mode extends IDBTransactionMode> = IDBPObjectStore<
   unknown,
@@ -30,6 +30,19 @@ async function transact<Mode extends IDBTransactionMode, T>(
   const answers = Promise.all(request(transaction.store));
   transaction.commit();
   return (await Promise.all([answers, transaction.done]))[0];
+}
+
+/** `transact` with a time limit, since a frozen tab of an earlier release can still hold the database. */
+function transactSoon<Mode extends IDBTransactionMode, T>(
+  opening: Promise<IDBPDatabase | null>,
+  mode: Mode,
+  request: (store: Store<Mode>) => Promise<T>[],
+): Promise<T[]> {
+  return withTimeLimit(
+    opening.then((db) => transact(db, mode, request)),
+    LONGEST_WAIT_MS,
+    () => new StorageStalled(),
+  );
 }
 
 export function openDatabase(name: string): Database {
@@ -77,34 +90,27 @@ export function openDatabase(name: string): Database {
     return exists && !erased ? orCreated() : null;
   }
 
-  /** A write can still be held up, as by a frozen tab of an earlier release. */
-  async function write(
-    opening: Promise<IDBPDatabase | null>,
-    request: (store: Store<"readwrite">) => Promise<unknown>[],
-  ): Promise<void> {
-    await withTimeLimit(
-      opening.then((db) => transact(db, "readwrite", request)),
-      WRITE_TIMEOUT_MS,
-      () => new StorageStalled(),
-    );
-  }
-
   return {
+    // Its callers set their own limit, and some still use an answer that comes late.
     async getMany(keys) {
       const texts = await transact(await ifExists(), "readonly", (store) =>
         keys.map((key) => store.get(key)),
       );
       return Object.fromEntries(keys.map((key, i) => [key, texts[i] ?? null]));
     },
-    setMany: (entries) =>
-      write(orCreated(), (store) =>
+    async setMany(entries) {
+      await transactSoon(orCreated(), "readwrite", (store) =>
         Object.entries(entries).map(([key, text]) => store.put(text, key)),
-      ),
-    removeMany: (keys) =>
-      write(ifExists(), (store) => keys.map((key) => store.delete(key))),
+      );
+    },
+    async removeMany(keys) {
+      await transactSoon(ifExists(), "readwrite", (store) =>
+        keys.map((key) => store.delete(key)),
+      );
+    },
     async keys(prefix) {
       const range = IDBKeyRange.bound(prefix, `${prefix}\uffff`);
-      const [keys] = await transact(await ifExists(), "readonly", (store) => [
+      const [keys] = await transactSoon(ifExists(), "readonly", (store) => [
         store.getAllKeys(range),
       ]);
       return (keys ?? []) as string[];

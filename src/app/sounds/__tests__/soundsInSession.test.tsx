@@ -58,6 +58,7 @@ test("the rain that unplugged headphones paused comes back with the session, but
 
 test("a rain that one session paused isn't started by a later one", async () => {
   const store = await resetOverRain();
+  await pass(25_000);
   await outside(() => remote("toggle"));
   await endSession();
   await tap("Done");
