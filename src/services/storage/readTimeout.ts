@@ -1,4 +1,4 @@
-import { unreadable } from "./storageError";
+import { StorageStalled, unreadable } from "./storageError";
 
 export const READ_TIMEOUT_MS = 3000;
 const STEP_MS = 50;
@@ -28,6 +28,6 @@ export function withReadTimeout<T>(
   return withTimeLimit(
     read.catch((cause) => Promise.reject(unreadable(cause))),
     waitMs,
-    unreadable,
+    () => new StorageStalled(),
   );
 }

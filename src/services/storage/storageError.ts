@@ -1,8 +1,8 @@
-/** A write hasn't finished. It may still land, as when another tab lets go of the database. */
+/** A read or a write hasn't finished. A write may still land, as when another tab lets go of the database. */
 export class StorageStalled extends Error {
   constructor() {
     super(
-      "This device's storage isn't answering, so this may not be saved. Close the app's other tabs and try again.",
+      "This device's storage isn't answering, so changes may not be saved. Close any other tabs of the app, and try again.",
     );
   }
 }

@@ -8,7 +8,7 @@ test("a read is given up after 3 s", async () => {
     ({ message }) => message,
   );
   await jest.advanceTimersByTimeAsync(3000);
-  expect(await outcome).toMatch(/couldn't be read/);
+  expect(await outcome).toMatch(/storage isn't answering/);
 });
 
 test("a read survives a freeze, after which every overdue timer fires first", async () => {
