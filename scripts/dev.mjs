@@ -4,8 +4,9 @@ import { spawn } from "node:child_process";
 import { createRequire } from "node:module";
 
 const require = createRequire(import.meta.url);
+const PORT = process.env.PORT || "3000";
 // Its own data, so that a half-written migration can't touch a real journal.
-const { PORT = "3000", DATA_DIR = "data" } = process.env;
+const DATA_DIR = process.env.DATA_DIR || "data";
 
 const run = (script, args, env, input) =>
   spawn(process.execPath, [require.resolve(script), ...args], {
