@@ -11,9 +11,11 @@ export function startApp(start: () => void): void {
     const face = new FontFace(family, `url("${file}")`, { display: "swap" });
     document.fonts.add(face);
   }
-  // A phone has this by default. Without it hidden tabs stay laid out, and the Tab key walks through them.
-  enableScreens();
-  queueMicrotask(start);
+  queueMicrotask(() => {
+    start();
+    // A phone has this by default. Without it hidden tabs stay laid out, and the Tab key walks through them.
+    enableScreens();
+  });
 }
 
 /** What shows until the font arrives. */
