@@ -1,4 +1,4 @@
-import { SAMPLE_RATE, SAMPLES_A_MS, type BellName } from "./bells";
+import { bellWave, SAMPLE_RATE, SAMPLES_A_MS, type BellName } from "./bells";
 import { BAND_NAMES, noiseLoop } from "./noise";
 import { COUNT_IN_MS } from "./pacing";
 import { isHold, type PhaseKind } from "./pattern";
@@ -83,6 +83,14 @@ function wavHeader(dataBytes: number): Bytes {
   return bytes;
 }
 
+/** Makes the noise and the bells that a session's tones are mixed from, one at a time. They are kept once made. */
+export function* sourceWaves({ toneSound }: ToneCues): Generator<Float32Array> {
+  if (toneSound === "breath")
+    for (const band of BAND_NAMES) yield noiseLoop(band);
+  for (const bell of [...Object.values(PHASE_BELLS), "middle" as const])
+    yield bellWave(bell);
+}
+
 /**
  * A score as one WAV file, a piece at a time: the lead-in, each phase, and the ending.
  * A piece that recurs is rendered, and given to `wrap`, only once.
@@ -102,11 +110,8 @@ export function* toneWav<Piece>(
 
   const lengthMs = LEAD_IN_MS + plan.totalMs - fromMs + ENDING_MS;
   yield wrap(wavHeader(2 * SAMPLES_A_MS * lengthMs));
-  // An empty piece after each loop lets the caller pause between the two costliest steps.
-  for (const band of cues.toneSound === "breath" ? BAND_NAMES : []) {
-    noiseLoop(band);
-    yield piece();
-  }
+  // An empty piece after each wave lets the caller pause between the costliest steps.
+  for (const _ of sourceWaves(cues)) yield piece();
   const second = countsIn ? tick(1000) : silence(1000);
   yield piece(
     silence(LEAD_IN_MS - COUNT_IN_MS),

@@ -5,23 +5,28 @@ import type { ToneFile } from "./toneFile";
 import { inSlices } from "./slices";
 
 /** Joining an hour's parts at once would hold a slow phone up for over 100 ms. */
-const PARTS_AT_ONCE = 40;
+const PARTS_AT_ONCE = 24;
 
-/** A Blob that is repeated shares its bytes, so an hour takes no more memory than its distinct breaths. */
+/**
+ * Gives a piece as bytes the first time, and as one Blob from then on. A repeated Blob shares its bytes,
+ * so an hour takes little memory, but making one waits on the browser, and most pieces are used once.
+ */
+function asPart(bytes: Uint8Array<ArrayBuffer>): () => BlobPart {
+  let uses = 0;
+  let blob: Blob | undefined;
+  return () => (uses++ === 0 ? bytes : (blob ??= new Blob([bytes])));
+}
+
 export async function writeToneFile(
   score: Score,
   signal: AbortSignal,
 ): Promise<ToneFile> {
   const joined: Blob[] = [];
-  const parts: Blob[] = [];
-  await inSlices(
-    toneWav(score, (bytes) => new Blob([bytes])),
-    signal,
-    (part) => {
-      if (parts.push(part) === PARTS_AT_ONCE)
-        joined.push(new Blob(parts.splice(0)));
-    },
-  );
+  const parts: BlobPart[] = [];
+  await inSlices(toneWav(score, asPart), signal, (part) => {
+    if (parts.push(part()) === PARTS_AT_ONCE)
+      joined.push(new Blob(parts.splice(0)));
+  });
   const uri = URL.createObjectURL(
     new Blob([...joined, ...parts], { type: "audio/wav" }),
   );

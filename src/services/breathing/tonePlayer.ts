@@ -6,12 +6,14 @@ import {
 } from "@/src/lib/breathing/score";
 import type { ToneCues } from "@/src/lib/breathing/settings";
 import { ToneClock } from "@/src/lib/breathing/toneClock";
+import { sourceWaves } from "@/src/lib/breathing/toneWav";
 
 import { createPlayer } from "../audio/player";
 import type { Player, PlayerState } from "../audio/types";
 import { monotonicClock, thisMoment } from "./clock";
 import { Fader } from "./fader";
 import { FileChanger, type Place, type Recording } from "./fileChanger";
+import { inSlices } from "./slices";
 
 export interface TonePlayerOwner {
   /** It is playing, and was at the session's position 0 when the monotonic clock read `origin`. */
@@ -48,6 +50,11 @@ export class TonePlayer {
   private away = false;
   private stepsLeft = 0;
   private cancelWatch = (): void => {};
+
+  /** Does ahead of a session the work that would otherwise hold up its first tones. */
+  static prepare(cues: ToneCues, signal: AbortSignal): Promise<void> {
+    return inSlices(sourceWaves(cues), signal, () => {});
+  }
 
   /** One that plays `inBackground` takes the lock screen and stops other apps' audio. The other kind mixes with it. */
   constructor(

@@ -13,6 +13,9 @@ import {
 import { storeBreathingSettings } from "./settings";
 import type { Listen } from "../types";
 
+/** Lets the screen that is opening appear first. */
+const SETTLE_MS = 150;
+
 export function listenForBreathingSettings(listen: Listen): void {
   listen({
     matcher: isAnyOf(
@@ -27,11 +30,14 @@ export function listenForBreathingSettings(listen: Listen): void {
 
   listen({
     matcher: isAnyOf(breathingSettingsLoaded, breathingSettingsChanged),
-    effect(_action, { getState, extra }) {
+    async effect(_action, { getState, extra, delay, signal }) {
       const settings = getState().breathingSettings;
       extra.current?.breathing?.setSettings(settings);
+      if (!settings.tones) return;
       // If this fails, a session tries again, and says so.
-      if (settings.tones) toneCode.load().catch(() => undefined);
+      await toneCode.load().catch(() => undefined);
+      await delay(SETTLE_MS);
+      await toneCode.TonePlayer?.prepare(settings, signal);
     },
   });
 }
