@@ -60,9 +60,10 @@ onEachEngine("the backup and restore commands", (engine) => {
 
     assert.deepEqual(readdirSync(backup).sort(), [databaseName, "media"]);
     assert.ok(everythingIn(backup).every(({ mode }) => (mode & 0o077) === 0));
+    // The one note in flight may have been deleted between the copies of the database and of the media.
     assert.match(
       await there.restore(backup),
-      /^Restored .*signed out\.\n.* may be back for 1 account: .*\n$/,
+      /^Restored .*signed out\.\n.* may be back for 1 account: .*\n(.* lacks the audio of 1 voice note\..*\n)?$/,
     );
     assert.deepEqual(readdirSync(there.env.MEDIA_DIR).sort(), [
       "sounds",
