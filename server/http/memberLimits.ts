@@ -26,7 +26,7 @@ function cutWhenStalled(socket: Socket): () => void {
     stillMs = bytesMoved() === bytes ? stillMs + STALL_CHECK_MS : 0;
     bytes = bytesMoved();
     if (stillMs >= STALLED_MS) socket.destroy();
-  }, STALL_CHECK_MS);
+  }, STALL_CHECK_MS).unref();
   return () => clearInterval(watch);
 }
 
