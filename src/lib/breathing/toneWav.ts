@@ -111,7 +111,8 @@ export function* toneWav<Piece>(
   const lengthMs = LEAD_IN_MS + plan.totalMs - fromMs + ENDING_MS;
   yield wrap(wavHeader(2 * SAMPLES_A_MS * lengthMs));
   // An empty piece after each wave lets the caller pause between the costliest steps.
-  for (const _ of sourceWaves(cues)) yield piece();
+  const waves = sourceWaves(cues);
+  while (!waves.next().done) yield piece();
   const second = countsIn ? tick(1000) : silence(1000);
   yield piece(
     silence(LEAD_IN_MS - COUNT_IN_MS),
