@@ -191,6 +191,44 @@ onEachEngine("a restore", (engine) => {
     assert.deepEqual(await member.save("reflections", gone), ["conflict"]);
   });
 
+  it("brings back no voice note that was deleted or replaced, and loses none that is newer", async (t) => {
+    const site = await anInstallation(t, engine);
+    if (!site) return;
+    let member = await (await site.start()).signIn();
+    const audio = await aRecording(1);
+    const speak = ({ id }) => member.put(`/reflections/${id}/voice`, audio);
+    const [deleted, replaced, added] = several(3, () => aReflection());
+    await member.save("reflections", deleted, replaced, added);
+    for (const reflection of [deleted, replaced]) await speak(reflection);
+    const older = await site.backUp();
+
+    for (const { id } of [deleted, replaced])
+      await member.delete(`/reflections/${id}/voice`);
+    for (const reflection of [replaced, added]) await speak(reflection);
+    const { records } = await member.pull("reflections");
+    const now = (id) => records.find((each) => each.id === id);
+    const fileOf = ({ id }) =>
+      join(member.user.id, `${id}.${now(id).voicePath}`);
+    const newer = await site.backUp();
+
+    const voices = join(site.env.DATA_DIR, "media", "voice");
+    await site.restore(older);
+    assert.deepEqual([...filesIn(voices).keys()], [fileOf(replaced)]);
+    await site.restore(newer);
+    assert.deepEqual(
+      new Set(filesIn(voices).keys()),
+      new Set([replaced, added].map(fileOf)),
+    );
+    await site.restore(older);
+    member = await (await site.start()).signIn(member.user.email);
+    const restored = (await member.pull("reflections")).records;
+    for (const { id } of [deleted, replaced])
+      assert.deepEqual(
+        restored.find((each) => each.id === id),
+        now(id),
+      );
+  });
+
   it("takes a voice note that the backup lacks from the server, and says when neither has it", async (t) => {
     const site = await anInstallation(t, engine);
     if (!site) return;

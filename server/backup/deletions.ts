@@ -10,7 +10,9 @@ import {
   rowsOf,
   storeChanges,
 } from "../records/store";
+import { voiceFileOf } from "../voice/discard";
 import type { Transact } from "./engine";
+import { notesOf, type NamedNote } from "./voiceNotes";
 
 type Deletable = "moods" | "reflections";
 
@@ -19,6 +21,8 @@ interface Standing {
   closed: boolean;
   passkeyIds: string[];
   markers: [Deletable, RecordOf[Deletable]][];
+  /** The reflections that no longer have the voice note which the backup gives them. */
+  silenced: RecordOf["reflections"][];
 }
 
 // The current database isn't migrated, and may be of any version. So these three read only columns
@@ -35,7 +39,7 @@ const tokensOfDeleted = (queries: Queries) =>
     .where("user_id", "is", null)
     .execute();
 
-async function standingOf(scope: Scope): Promise<Standing> {
+async function standingOf(scope: Scope, notes: NamedNote[]): Promise<Standing> {
   const { queries, userId } = scope;
   const user = await queries
     .selectFrom("users")
@@ -56,16 +60,23 @@ async function standingOf(scope: Scope): Promise<Standing> {
       .execute();
     for (const { data } of rows) markers.push([kind, parseRecord(kind, data)]);
   }
+  const silenced = [];
+  for (const { id, name } of notes) {
+    const [reflection] = await findRecords(scope, "reflections", [id]);
+    if (reflection && voiceFileOf(reflection) !== name)
+      silenced.push(reflection);
+  }
   return {
     closed: user.deleted_requested_at !== null,
     passkeyIds: passkeys.map(({ id }) => id),
     markers,
+    silenced,
   };
 }
 
 async function deleteAgain(
   scope: Scope,
-  { passkeyIds, markers }: Standing,
+  { passkeyIds, markers, silenced }: Standing,
 ): Promise<void> {
   await scope.queries
     .deleteFrom("passkeys")
@@ -78,6 +89,11 @@ async function deleteAgain(
     const order = stored && compareRevisions(stored.revision, marker.revision);
     if (order !== "newer" && !(order === "same" && stored?.deleted))
       await storeChanges(scope, kind, [marker]);
+  }
+  for (const reflection of silenced) {
+    const [stored] = await findRecords(scope, "reflections", [reflection.id]);
+    if (compareRevisions(stored!.revision, reflection.revision) === "older")
+      await storeChanges(scope, "reflections", [reflection]);
   }
 }
 
@@ -105,8 +121,12 @@ export async function carryDeletions(
 
   let unknown = 0;
   for (const { id: userId, deleted_requested_at } of users) {
+    const notes = await staged(
+      (queries) => notesOf({ queries, userId }),
+      userId,
+    );
     const standing = await current(
-      (queries) => standingOf({ queries, userId }),
+      (queries) => standingOf({ queries, userId }, notes),
       userId,
     ).catch(() => undefined);
     await staged(async (queries) => {

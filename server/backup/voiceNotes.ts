@@ -10,10 +10,15 @@ import { voiceFolder, voiceRoot } from "../voice/files";
 import { copyDurably } from "./copy";
 import type { Transact } from "./engine";
 
+export interface NamedNote {
+  /** Its reflection's. */
+  id: string;
+  name: string;
+  wasUploaded: boolean;
+}
+
 /** The files that a member's reflections name. Their text can be gigabytes, so one is read at a time. */
-async function notesOf(
-  scope: Scope,
-): Promise<{ name: string; wasUploaded: boolean }[]> {
+export async function notesOf(scope: Scope): Promise<NamedNote[]> {
   const spoken = await rowsOf(scope, "reflections")
     .select("id")
     .where("data", "like", '%"voicePath":"%')
@@ -23,7 +28,7 @@ async function notesOf(
     const [reflection] = await findRecords(scope, "reflections", [id]);
     const name = voiceFileOf(reflection);
     if (name && reflection && !reflection.deleted)
-      notes.push({ name, wasUploaded: reflection.voiceStored });
+      notes.push({ id, name, wasUploaded: reflection.voiceStored });
   }
   return notes;
 }
