@@ -81,38 +81,38 @@ export async function authenticate(
   return memberOf(context.db, userId);
 }
 
-export async function revokeToken(
+/** The deletion of the caller's own token ("="), or of the account's others ("<>"). */
+const deleteTokens = (
   { queries, userId }: Scope,
+  which: "=" | "<>",
   authorization: string | undefined,
-): Promise<void> {
-  await queries
+) =>
+  queries
     .deleteFrom("tokens")
     .where("user_id", "=", userId)
-    .where("hash", "=", tokenHashOf(authorization))
-    .execute();
+    .where("hash", which, tokenHashOf(authorization));
+
+export async function revokeToken(
+  scope: Scope,
+  authorization: string | undefined,
+): Promise<void> {
+  await deleteTokens(scope, "=", authorization).execute();
 }
 
 export async function revokeOtherTokens(
-  { queries, userId }: Scope,
+  scope: Scope,
   authorization: string | undefined,
 ): Promise<void> {
-  await queries
-    .deleteFrom("tokens")
-    .where("user_id", "=", userId)
-    .where("hash", "<>", tokenHashOf(authorization))
-    .execute();
+  await deleteTokens(scope, "<>", authorization).execute();
 }
 
 /** Revokes the tokens that a passkey made, or may have made, except the caller's own. */
 export async function revokeTokensOfPasskey(
-  { queries, userId }: Scope,
+  scope: Scope,
   authorization: string | undefined,
   passkey: { id: string; untracked: 0 | 1 },
 ): Promise<void> {
-  await queries
-    .deleteFrom("tokens")
-    .where("user_id", "=", userId)
-    .where("hash", "<>", tokenHashOf(authorization))
+  await deleteTokens(scope, "<>", authorization)
     .where((token) => {
       const made = token("made_with", "=", madeWith(passkey.id));
       return passkey.untracked ? made.or("made_with", "is", null) : made;
