@@ -164,6 +164,7 @@ describe("the recipe, behind Caddy", needs("caddy", "version"), () => {
       const asked = await call("POST", "/auth/email-code", { email: address });
       assert.equal(asked.status, 204);
     }
+    await until(() => smtp.inbox.length > 0);
     assert.deepEqual(
       smtp.inbox.map(({ from, to }) => [from, to]),
       [["you@example.com", [email]]],

@@ -75,7 +75,7 @@ async function start(): Promise<void> {
       "Anyone who finds this server may join. Set ALLOWED_EMAILS to make it by invitation.",
     );
   const mailCheck = mailer
-    .dryRunMail()
+    .checkMail()
     .catch((error: unknown) =>
       report(`Sign-in codes can't be sent. ${describeMailFailure(error)}`),
     );

@@ -80,7 +80,7 @@ async function main() {
     db: await openSqlite(":memory:"),
     now: () => new Date(),
     sendCode: async (email, code) => void codes.set(email, code),
-    dryRunMail: async () => {},
+    checkMail: async () => {},
     report: console.error,
     trackSettled: async () => {},
   };

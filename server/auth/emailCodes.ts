@@ -66,16 +66,35 @@ async function withdrawCode(
   if (withdrawn?.tries === 0) await uncountCodeRequest(queries, email);
 }
 
+function reportFailure({ report }: Context, error: unknown): void {
+  report(`A sign-in code could not be sent. ${describeMailFailure(error)}`);
+}
+
+/**
+ * Mails the code, if the address is admitted. On a server that is by invitation, it settles by the
+ * mail server's login alone: how the mail itself went, or how long it took, would show who is invited.
+ */
+async function mailCode(
+  context: Context,
+  email: string,
+  digits: string,
+): Promise<void> {
+  const { config, sendCode, checkMail } = context;
+  if (!config.allowedEmails) return sendCode(email, digits);
+  if (await isAdmitted(context, email))
+    sendCode(email, digits).catch((error) => reportFailure(context, error));
+  await checkMail();
+}
+
 /**
  * The code works from before it is sent, since a slow mail server delivers before it says so, and
  * may still be at it when this resolves. A mail that fails puts the address's earlier code back.
- * An address that isn't invited goes through every step but the mail, so that no reply shows who is.
  */
 export async function sendNewCode(
   context: Context,
   email: string,
 ): Promise<void> {
-  const { db, now, sendCode, dryRunMail, report } = context;
+  const { db, now } = context;
   const digits = String(randomInt(1_000_000)).padStart(6, "0");
   const code = {
     address_hash: addressHashOf(email),
@@ -90,11 +109,8 @@ export async function sendNewCode(
     return storeCode(queries, code);
   }, code.address_hash);
 
-  const mailing = (await isAdmitted(context, email))
-    ? sendCode(email, digits)
-    : dryRunMail();
-  const sending = mailing.catch(async (error: unknown) => {
-    report(`A sign-in code could not be sent. ${describeMailFailure(error)}`);
+  const sending = mailCode(context, email, digits).catch(async (error) => {
+    reportFailure(context, error);
     await db.write(
       (queries) => withdrawCode(queries, email, code, earlier),
       code.address_hash,

@@ -1,5 +1,3 @@
-import { setTimeout as sleep } from "node:timers/promises";
-
 import { LIMITS } from "../../src/lib/limits";
 import { APP_NAME } from "../../src/lib/product";
 import type { Config } from "../config";
@@ -8,11 +6,8 @@ import { mailboxOf } from "./addresses";
 
 export interface Mailer {
   sendCode(email: string, code: string): Promise<void>;
-  /**
-   * Logs in to the mail server and sends nothing. It takes at least as long as the last mail did,
-   * so that it can stand in for one without showing.
-   */
-  dryRunMail(): Promise<void>;
+  /** Logs in to the mail server, and sends nothing. */
+  checkMail(): Promise<void>;
 }
 
 /** How long the mail server may take over each of its replies. */
@@ -44,7 +39,7 @@ export async function createMailer(
     return {
       sendCode: async (email, code) =>
         print(`Sign-in code for ${email}: ${code}`),
-      dryRunMail: async () => {},
+      checkMail: async () => {},
     };
   }
 
@@ -55,10 +50,8 @@ export async function createMailer(
     greetingTimeout: SMTP_TIMEOUT_MS,
     socketTimeout: SMTP_TIMEOUT_MS,
   });
-  let lastMailMs = 0;
   return {
     async sendCode(email, code) {
-      const start = performance.now();
       await transport.sendMail({
         from: mailFrom,
         to: { name: "", address: mailboxOf(email) },
@@ -69,10 +62,9 @@ export async function createMailer(
           "If you didn't ask for it, you can ignore this email.",
         ].join("\n\n"),
       });
-      lastMailMs = performance.now() - start;
     },
-    async dryRunMail() {
-      await Promise.all([transport.verify(), sleep(lastMailMs)]);
+    async checkMail() {
+      await transport.verify();
     },
   };
 }

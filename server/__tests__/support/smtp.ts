@@ -1,6 +1,5 @@
 import { once } from "node:events";
 import { text } from "node:stream/consumers";
-import { setTimeout as sleep } from "node:timers/promises";
 import { SMTPServer } from "smtp-server";
 
 /** A real mail server on loopback, which asks for a login and keeps what it is sent. */
@@ -21,7 +20,7 @@ export async function startSmtp() {
         to: envelope.rcptTo.map(({ address }) => address),
         text: await text(stream),
       });
-      await sleep(smtp.delayMs);
+      await smtp.mayAccept;
       done();
     },
   });
@@ -32,8 +31,8 @@ export async function startSmtp() {
     inbox: [],
     /** The recipients that it turns away. */
     refused: new Set(),
-    /** How long it takes to accept a mail. */
-    delayMs: 0,
+    /** It accepts no mail until this has resolved. */
+    mayAccept: Promise.resolve(),
     lastCode: () => /code is (\d{6})/.exec(smtp.inbox.at(-1).text)[1],
     close: () => new Promise((closed) => server.close(closed)),
   };

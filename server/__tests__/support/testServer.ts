@@ -23,7 +23,7 @@ export async function startServer(settings = {}, overrides = {}) {
     db: await openStorage(config),
     now: () => new Date(nowMs),
     sendCode: async (email, code) => void codes.set(email, code),
-    dryRunMail: async () => {},
+    checkMail: async () => {},
     report: (line) => reports.push(line),
     trackSettled: async () => {},
     ...overrides,

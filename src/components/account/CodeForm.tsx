@@ -92,8 +92,7 @@ export default function CodeForm({ address, request }: Props): ReactElement {
       {/* When the request itself has failed, the address isn't the reason. */}
       {request.byInvitation && !request.error && (
         <MutedText>
-          This server is by invitation. If no email comes, ask whoever runs it
-          to add you.
+          This server is by invitation. If no email comes, ask whoever runs it.
         </MutedText>
       )}
       <Field
