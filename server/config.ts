@@ -3,7 +3,7 @@ import { join, resolve } from "node:path";
 import * as z from "zod/mini";
 
 import { APP_NAME, APP_SLUG } from "../src/lib/product";
-import { emailSchema } from "../src/lib/schemas/account";
+import { emailSchema } from "../src/lib/schemas/signIn";
 import { plain } from "../src/lib/typed";
 import { mailboxOf } from "./auth/addresses";
 import { StartupError } from "./errors";

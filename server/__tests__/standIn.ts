@@ -5,7 +5,7 @@
 import { readdir, rm } from "node:fs/promises";
 import { setTimeout as sleep } from "node:timers/promises";
 
-import { emailSchema } from "../../src/lib/schemas/account";
+import { emailSchema } from "../../src/lib/schemas/signIn";
 import { buildApp } from "../app";
 import { readConfig } from "../config";
 import { openSqlite } from "../db/sqlite";

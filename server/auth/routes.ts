@@ -1,6 +1,6 @@
 import * as z from "zod/mini";
 
-import { codeSchema, emailSchema } from "../../src/lib/schemas/account";
+import { codeSchema, emailSchema } from "../../src/lib/schemas/signIn";
 import { findOrCreateUser } from "../account/users";
 import type { Context } from "../context";
 import { memberOf } from "../db/member";

@@ -6,6 +6,7 @@ import {
 import { persistStore } from "redux-persist";
 
 import { messageOf } from "@/src/lib/errors";
+import { deviceStorage } from "@/src/services/storage/deviceStorage";
 
 import { bindThunksToAccount, contextFor } from "./account/accountGuard";
 import { LISTENERS } from "./listeners";
@@ -19,6 +20,7 @@ export type AppStore = Store<RootState> & { dispatch: AppDispatch };
 
 /** Makes the store, reads the device's settings into it, and opens the account that was signed in. */
 export function launchStore(): AppStore {
+  deviceStorage.open();
   const slot: AccountSlot = {
     open: null,
     closing: Promise.resolve(),

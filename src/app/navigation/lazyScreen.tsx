@@ -6,10 +6,7 @@ import {
   type ReactElement,
 } from "react";
 
-import Button from "@/src/components/common/Button";
-import Callout from "@/src/components/common/Callout";
-import Dialog from "@/src/components/common/Dialog";
-import Page from "@/src/components/common/Page";
+import { NotLoaded } from "./NotLoaded";
 
 type Screens = typeof import("../lazyScreens");
 
@@ -36,20 +33,8 @@ export function lazyScreen<Name extends keyof Screens>(
       const Screen = screens[name] as ComponentType<object>;
       return <Screen {...props} />;
     }
-    if (!failed) return null;
-    const retry = (
-      <Callout message="This screen couldn't be loaded. Check your connection.">
-        <Button mode="text" onPress={() => setFailed(false)}>
-          Retry
-        </Button>
-      </Callout>
-    );
-    return props.onClose ? (
-      <Dialog sheet title="Not loaded" onDismiss={props.onClose}>
-        {retry}
-      </Dialog>
-    ) : (
-      <Page>{retry}</Page>
-    );
+    return failed ? (
+      <NotLoaded onRetry={() => setFailed(false)} onClose={props.onClose} />
+    ) : null;
   };
 }

@@ -5,7 +5,7 @@ import { useAutoSubmit } from "@/src/hooks/useAutoSubmit";
 import { useBackCloses } from "@/src/hooks/useBackCloses";
 import { useAppDispatch } from "@/src/hooks/useStore";
 import { useTask } from "@/src/hooks/useTask";
-import { codeSchema } from "@/src/lib/schemas/account";
+import { codeSchema } from "@/src/lib/schemas/signIn";
 import { hasCode } from "@/src/services/api/client";
 import { signIn } from "@/src/store/account/signIn";
 import { layout } from "@/src/ui/styles/layout";
@@ -14,7 +14,7 @@ import Button from "../common/Button";
 import Field from "../common/Field";
 import MutedText from "../common/MutedText";
 import Panel from "../common/Panel";
-import Failure from "./Failure";
+import Failure from "../common/Failure";
 import type { CodeRequest } from "./useCodeRequest";
 
 /** A server that is by invitation never says whether it mailed an address, so the app can't either. */

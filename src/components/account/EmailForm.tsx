@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from "react";
 
-import { emailSchema } from "@/src/lib/schemas/account";
+import { emailSchema } from "@/src/lib/schemas/signIn";
 
 import Button from "../common/Button";
 import Field from "../common/Field";
 import Panel from "../common/Panel";
-import Failure from "./Failure";
+import Failure from "../common/Failure";
 import type { CodeRequest } from "./useCodeRequest";
 
 export default function EmailForm({

@@ -9,7 +9,7 @@ import { signInWithPasskey } from "@/src/store/account/passkeys";
 import { layout } from "@/src/ui/styles/layout";
 
 import Button from "../common/Button";
-import Failure from "./Failure";
+import Failure from "../common/Failure";
 
 interface Props {
   onStart(): void;

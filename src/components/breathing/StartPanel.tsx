@@ -1,7 +1,7 @@
 import { mdiPlay, mdiTuneVariant, mdiWaveform, mdiWeatherNight } from "@mdi/js";
 import type { ReactElement } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
-import { Text, useTheme } from "react-native-paper";
+import { Text } from "react-native-paper";
 
 import { useAppSelector } from "@/src/hooks/useStore";
 import { planSession, secondsLeft } from "@/src/lib/breathing/plan";
@@ -12,6 +12,7 @@ import { layout } from "@/src/ui/styles/layout";
 
 import Button from "../common/Button";
 import MutedText from "../common/MutedText";
+import Panel from "../common/Panel";
 import DurationPicker from "./DurationPicker";
 import Tool from "./Tool";
 import { useBreathingSettings } from "./useBreathingSettings";
@@ -33,7 +34,6 @@ export default function StartPanel({
   onGuidance,
   onStart,
 }: Props): ReactElement {
-  const { colors } = useTheme();
   const { ritual, breath } = useRitual("ritualId");
   const [settings, change] = useBreathingSettings();
   const { minutes, forSleep } = settings;
@@ -46,8 +46,7 @@ export default function StartPanel({
   ].filter(Boolean);
 
   return (
-    // Not a Panel: on iOS, Paper's Surface wraps its content in a view that never shrinks.
-    <View style={[styles.panel, { backgroundColor: colors.elevation.level2 }]}>
+    <Panel style={styles.panel}>
       <ScrollView
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.choices}
@@ -88,7 +87,7 @@ export default function StartPanel({
           Start
         </Button>
       </View>
-    </View>
+    </Panel>
   );
 }
 
@@ -96,7 +95,6 @@ const styles = StyleSheet.create({
   // At 360 wide, this leaves just the room for seven durations in a row.
   panel: {
     flexShrink: 1,
-    borderRadius: 12,
     paddingHorizontal: 4,
     paddingTop: 8,
     paddingBottom: 12,

@@ -1,18 +1,11 @@
 import type { ReactElement } from "react";
-import { StyleSheet, type ViewProps } from "react-native";
-import { Surface } from "react-native-paper";
+import { StyleSheet, View, type ViewProps } from "react-native";
+import { useTheme } from "react-native-paper";
 
-/** The rounded, tinted surface that holds a group of controls or a card's content. */
-export default function Panel({
-  style,
-  children,
-  ...props
-}: ViewProps): ReactElement {
-  return (
-    <Surface mode="flat" elevation={2} style={[styles.panel, style]} {...props}>
-      {children}
-    </Surface>
-  );
+/** The rounded, tinted surface that holds a group of controls or a card's content. Paper's is an animated view, which on iOS never shrinks. */
+export default function Panel({ style, ...props }: ViewProps): ReactElement {
+  const backgroundColor = useTheme().colors.elevation.level2;
+  return <View style={[styles.panel, { backgroundColor }, style]} {...props} />;
 }
 
 const styles = StyleSheet.create({

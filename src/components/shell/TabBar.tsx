@@ -1,7 +1,7 @@
 import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
 import type { ReactElement } from "react";
 import { Pressable, StyleSheet, useWindowDimensions, View } from "react-native";
-import { Surface, Text, useTheme } from "react-native-paper";
+import { Text, useTheme } from "react-native-paper";
 
 import { useShortWindow } from "@/src/hooks/useShortWindow";
 import { spaceActivates } from "@/src/ui/keyboard";
@@ -23,7 +23,12 @@ export default function TabBar({
   const named = useWindowDimensions().width >= WIDTH_FOR_NAMES;
   const short = useShortWindow();
   return (
-    <Surface mode="flat" elevation={2} style={{ paddingBottom: insets.bottom }}>
+    <View
+      style={{
+        paddingBottom: insets.bottom,
+        backgroundColor: colors.elevation.level2,
+      }}
+    >
       <View role="tablist" style={[layout.column, styles.bar]}>
         {state.routes.map(({ key, name }, index) => {
           const focused = index === state.index;
@@ -78,7 +83,7 @@ export default function TabBar({
           );
         })}
       </View>
-    </Surface>
+    </View>
   );
 }
 

@@ -1,5 +1,5 @@
 import { StatusBar } from "expo-status-bar";
-import { useEffect, type ReactElement } from "react";
+import { useLayoutEffect, type ReactElement } from "react";
 import { useTheme } from "react-native-paper";
 
 import { useAppSelector } from "@/src/hooks/useStore";
@@ -10,6 +10,6 @@ export default function WindowColour(): ReactElement {
   const { dark, colors } = useTheme();
   const dimmed = useAppSelector((state) => state.breathing.dimmed);
   const background = dimmed ? "#000000" : colors.background;
-  useEffect(() => colourWindow(background, dark), [background, dark]);
+  useLayoutEffect(() => colourWindow(background, dark), [background, dark]);
   return <StatusBar style={dark ? "light" : "dark"} />;
 }

@@ -52,6 +52,11 @@ export class AccountStorage {
     };
   }
 
+  /** For the account that is signed in. Any other's database may have been erased, and must stay so. */
+  open(): void {
+    this.storage.open();
+  }
+
   /** Reads the few rows that the first screens show. Resolves to false when it isn't known yet which they are. */
   async loadRecent(): Promise<boolean> {
     const reads = RECORD_KINDS.map((kind) => this.tables[kind].loadRecent());

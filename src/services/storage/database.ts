@@ -8,6 +8,8 @@ export interface Database extends Pick<
   AsyncStorage,
   "getMany" | "setMany" | "removeMany"
 > {
+  /** Starts to open it, and creates it if need be. A first read is then quicker. */
+  open(): void;
   keys(prefix: string): Promise<string[]>;
   erase(): Promise<void>;
 }
@@ -15,6 +17,7 @@ export interface Database extends Pick<
 export function openDatabase(name: string): Database {
   const storage = createAsyncStorage(name);
   return {
+    open() {},
     getMany: (keys) => storage.getMany(keys),
     setMany: (entries) => storage.setMany(entries),
     removeMany: (keys) => storage.removeMany(keys),

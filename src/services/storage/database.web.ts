@@ -91,6 +91,8 @@ export function openDatabase(name: string): Database {
   }
 
   return {
+    // The first read or write meets any failure again, and reports it.
+    open: () => void orCreated().catch(() => undefined),
     // Its callers set their own limit, and some still use an answer that comes late.
     async getMany(keys) {
       const texts = await transact(await ifExists(), "readonly", (store) =>

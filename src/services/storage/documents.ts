@@ -30,7 +30,7 @@ export function decode<T>(text: string, schema: z.ZodMiniType<T>): T {
   throw unreadable();
 }
 
-type KeyValues = Omit<Database, "keys" | "erase">;
+type KeyValues = Omit<Database, "open" | "keys" | "erase">;
 
 /** Values that aren't synced records, such as a draft or the streak. */
 export class Documents<S extends KeyValues = Database> {

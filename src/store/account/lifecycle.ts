@@ -109,6 +109,7 @@ function openAccount(
 ): AppThunk<Promise<void>> {
   return async (dispatch, getState, { slot }) => {
     const account = connect(credentials, { dispatch, getState }, slot);
+    account.storage.open();
     const progressShown = readProgress(account.storage.documents).then(
       (progress) => progress && account.dispatch(progressLearned(progress)),
       () => account.dispatch(unreadableRowsChanged(true)),
