@@ -1,6 +1,6 @@
 import { decodePulses } from "../test/pulseDecoder";
 import { expect, expectAccessible, test } from "./support/fixtures";
-import { endSession, watchGuide } from "./support/guide";
+import { endSession, watchTones } from "./support/tones";
 import {
   button,
   openSignedIn,
@@ -347,7 +347,7 @@ test.describe("in a desktop browser", () => {
     page,
     member: _,
   }) => {
-    await watchGuide(page);
+    await watchTones(page);
     await page.reload();
     await button(page, "Reset").click();
     await button(page, "Play soft tones").click();
@@ -357,7 +357,7 @@ test.describe("in a desktop browser", () => {
     await expect(label(page, "Exhale")).toBeVisible({ timeout: 15_000 });
     // Wherever the file joined, the 1:05 that are left end with it, but for the closing bells.
     const { paused, left } = await page.evaluate(
-      "({ paused: guide.paused, left: guide.duration - guide.currentTime })",
+      "({ paused: audio.paused, left: audio.duration - audio.currentTime })",
     );
     expect(paused).toBe(false);
     expect(left).toBeGreaterThan(63);

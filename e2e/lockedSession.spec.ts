@@ -1,14 +1,14 @@
 import { LEAD_IN_MS } from "../src/lib/breathing/score";
 import { expect, expectAccessible, test } from "./support/fixtures";
-import { flipInGuidance, setLocked, watchGuide } from "./support/guide";
+import { flipInGuidance, setLocked, watchTones } from "./support/tones";
 import { lockAtOnce, lockScreen } from "./support/lock";
 import { button, tab } from "./support/pages";
 
-test.beforeEach(({ page }) => watchGuide(page));
+test.beforeEach(({ page }) => watchTones(page));
 
 /** Seconds since the first breath of the tone file that is playing. */
 const tonesAt = async (page) =>
-  (await page.evaluate(() => window.guide?.currentTime ?? 0)) -
+  (await page.evaluate(() => window.audio?.currentTime ?? 0)) -
   LEAD_IN_MS / 1000;
 const reach = (page, seconds) =>
   expect
@@ -17,14 +17,14 @@ const reach = (page, seconds) =>
       intervals: [100],
     })
     .toBeGreaterThan(seconds);
-const isPlaying = (page, name = "guide") =>
+const isPlaying = (page, name = "audio") =>
   expect.poll(() => page.evaluate(`!${name}.paused`));
 
 async function start(page) {
   await flipInGuidance(page, "Keep going when locked");
   await button(page, /^Even/).tap();
   await page.getByRole("radio", { name: "1 min", exact: true }).tap();
-  await page.evaluate("window.guide = null");
+  await page.evaluate("window.audio = null");
   await button(page, "Start").tap();
   await reach(page, -2.9);
 }
@@ -63,7 +63,7 @@ test("the lock screen pauses the tones and the rain, and its Play counts in to t
   await button(page, /^Gentle rain/).tap({ timeout: 90_000 });
   await expect(button(page, "Pause")).toBeVisible();
   await reach(page, -3.9);
-  await page.evaluate("void (window.rain = guide)");
+  await page.evaluate("void (window.rain = audio)");
   await button(page, "Close").tap();
   await start(page);
   await setLocked(page, true);
@@ -72,12 +72,12 @@ test("the lock screen pauses the tones and the rain, and its Play counts in to t
     "Breathing",
   );
 
-  await page.evaluate("window.tones = guide; remote.pause()");
+  await page.evaluate("window.tones = audio; remote.pause()");
   await isPlaying(page).toBe(false);
   await isPlaying(page, "rain").toBe(false);
   await page.evaluate("remote.play()");
   await isPlaying(page, "rain").toBe(true);
-  await page.evaluate("void (window.guide = tones)");
+  await page.evaluate("void (window.audio = tones)");
   await expect.poll(() => tonesAt(page)).toBeLessThan(0);
   await reach(page, 0.5);
   await setLocked(page, false);
@@ -99,7 +99,7 @@ test("when the system pauses the tones, as for a call, the session pauses, and a
   await start(page);
   await setLocked(page, true);
   await reach(page, 5.5);
-  await page.evaluate("guide.pause()");
+  await page.evaluate("audio.pause()");
   await setLocked(page, false);
   await expect(page.getByText(/^Stopped at 0:0[5-8]\. A call/)).toBeVisible();
   await page.waitForTimeout(3000);
@@ -122,16 +122,16 @@ test("Easier in a hold skips the tones to the exhale, and a new file takes over 
   await tab(page, "Home").tap();
   await button(page, "Reset").tap();
   await reach(page, 5);
-  const oldFile = await page.evaluate("guide.src");
+  const oldFile = await page.evaluate("audio.src");
   await button(page, "Easier").tap();
   await expect(page.getByRole("alert")).toHaveText("Exhale, 8 seconds");
   await setLocked(page, true);
   expect(await tonesAt(page)).toBeCloseTo(11.5, -0.3);
 
   // The new file begins with the next breath, which has no hold.
-  await expect.poll(() => page.evaluate("guide.src")).not.toBe(oldFile);
+  await expect.poll(() => page.evaluate("audio.src")).not.toBe(oldFile);
   await reach(page, 4.3);
-  expect(await page.evaluate("[guide.volume, guide.muted]")).toEqual([
+  expect(await page.evaluate("[audio.volume, audio.muted]")).toEqual([
     0.8,
     false,
   ]);

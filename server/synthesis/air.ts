@@ -9,7 +9,7 @@ import {
   sway,
   whiteNoise,
 } from "./signal";
-import { arch, glide, place } from "./voices";
+import { arch, glide, place } from "./sources";
 
 /** Gusts, which sound higher as they blow harder. */
 export function addWind(mix: Stereo, random: Random, level: number): Envelope {

@@ -10,7 +10,7 @@ import {
   type Stereo,
   sway,
 } from "./signal";
-import { hzOf, place, ring, tone } from "./voices";
+import { hzOf, place, ring, tone } from "./sources";
 
 /** A body's modes, as multiples of its pitch, with their gains and decays. */
 type Body = [ratio: number, gain: number, decayS: number][];

@@ -16,7 +16,7 @@ import {
   type Stereo,
   sway,
 } from "./signal";
-import { arch, glide, place, plop, ring } from "./voices";
+import { arch, glide, place, plop, ring } from "./sources";
 
 const VARIANTS = 300;
 

@@ -8,7 +8,7 @@ import Field from "@/src/components/common/Field";
 import LongList from "@/src/components/common/LongList";
 import EmptyState from "@/src/components/journal/EmptyState";
 import EntryRow from "@/src/components/journal/EntryRow";
-import NewButton from "@/src/components/journal/ListControls";
+import NewButton from "@/src/components/journal/NewButton";
 import PullToRefresh from "@/src/components/journal/PullToRefresh";
 import DataBanners from "@/src/components/records/DataBanners";
 import LoadNotice from "@/src/components/shell/LoadNotice";

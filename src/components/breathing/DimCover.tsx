@@ -13,7 +13,7 @@ import { useAppDispatch, useAppSelector } from "@/src/hooks/useStore";
 import { phaseOf } from "@/src/lib/breathing/pacing";
 import { secondsLeft } from "@/src/lib/breathing/plan";
 import { clockTime } from "@/src/lib/words";
-import { monotonicClock } from "@/src/services/breathing/clock";
+import { monotonicClock } from "@/src/services/device/clock";
 import { dimChanged } from "@/src/store/slices/breathingSlice";
 import type { RootState } from "@/src/store/types";
 import { layout } from "@/src/ui/styles/layout";

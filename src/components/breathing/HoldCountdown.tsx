@@ -2,7 +2,7 @@ import { useEffect, useState, type ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { Text } from "react-native-paper";
 
-import { monotonicClock } from "@/src/services/breathing/clock";
+import { monotonicClock } from "@/src/services/device/clock";
 import { useAppTheme } from "@/src/ui/styles/themes";
 
 interface Props {

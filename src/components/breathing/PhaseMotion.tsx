@@ -2,7 +2,7 @@ import { useEffect, useState, type ReactElement } from "react";
 import { Animated } from "react-native";
 
 import { breathEasing } from "@/src/lib/breathing/motion";
-import { monotonicClock } from "@/src/services/breathing/clock";
+import { monotonicClock } from "@/src/services/device/clock";
 
 import { SETTLE_MS, type MotionProps } from "./motionProps";
 

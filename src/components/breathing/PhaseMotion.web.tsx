@@ -1,6 +1,6 @@
 import { useLayoutEffect, useRef, type ReactElement } from "react";
 
-import { monotonicClock } from "@/src/services/breathing/clock";
+import { monotonicClock } from "@/src/services/device/clock";
 
 import { SETTLE_MS, type MotionProps } from "./motionProps";
 

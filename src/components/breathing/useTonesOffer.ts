@@ -1,5 +1,5 @@
 import { DEFAULT_BREATHING_SETTINGS } from "@/src/lib/breathing/settings";
-import { tonesStopOtherAudio } from "@/src/services/audio/session";
+import { tonesStopOtherAudio } from "@/src/services/audio/mode";
 
 import { useBreathingSettings } from "./useBreathingSettings";
 

@@ -1,7 +1,7 @@
 import { useRef, useState } from "react";
 
 import { revokeUri } from "@/src/services/storage/folder";
-import { playVoice } from "@/src/services/journal/playback";
+import { playVoice } from "@/src/services/journal/playVoice";
 import { openVoiceNote } from "@/src/store/journal/voice";
 
 import { useAppDispatch } from "@/src/hooks/useStore";

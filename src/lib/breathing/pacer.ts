@@ -5,7 +5,7 @@ import {
   phaseOf,
   type Pacing,
   type PauseCause,
-  type Stage,
+  type Status,
 } from "./pacing";
 import { breathStartAt, phaseIndexAt, type Course, type Plan } from "./plan";
 import { PulseQueue } from "./pulseQueue";
@@ -235,13 +235,13 @@ export class Pacer {
     else if (ticked) this.report({ status: "running", phase });
   }
 
-  private report(stage: Stage, atMs = this.wokeMs): void {
+  private report(status: Status, atMs = this.wokeMs): void {
     const positionMs = Math.min(
       Math.max(Math.floor(atMs), this.fromMs),
       this.plan.totalMs,
     );
     this.pacing = {
-      ...stage,
+      ...status,
       positionMs,
       furthestMs: Math.max(this.pacing.furthestMs, positionMs),
     };

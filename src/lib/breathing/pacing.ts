@@ -6,14 +6,14 @@ export type PauseCause = "member" | "away" | "frozen" | "outside" | "silenced";
 /** A phase under way. `startedAt` is on the pacer's clock. */
 export type LivePhase = Phase & { startedAt: number };
 
-export type Stage =
+export type Status =
   | { status: "countIn"; secondsToGo: number }
   | { status: "running"; phase: LivePhase }
   | { status: "paused"; cause: PauseCause }
   | { status: "finished"; completed: boolean };
 
 /** `furthestMs` is the furthest point reached in the plan. A breath that is begun again doesn't add to it. */
-export type Pacing = Stage & { positionMs: number; furthestMs: number };
+export type Pacing = Status & { positionMs: number; furthestMs: number };
 
 export const COUNT_IN_MS = 3000;
 /** A longer pause closes the session, so that what follows counts for its own day. */

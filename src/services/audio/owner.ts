@@ -1,4 +1,4 @@
-import { applyMode, yieldToOtherApps } from "./session";
+import { applyMode, yieldToOtherApps } from "./mode";
 import type { AudioMode, AudioUse } from "./types";
 
 // The one owner of the device's audio. Each player and the recorder makes a claim on it, and the

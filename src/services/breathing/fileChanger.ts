@@ -11,20 +11,20 @@ import { FADE_MS, type Fader } from "./fader";
 import { writeToneFile, type ToneFile } from "./toneFile";
 
 /** Where the session is, and where its present stretch of breathing begins. */
-export interface Place {
+export interface SessionPosition {
   readonly plan: Plan;
   readonly positionMs: number;
   readonly fromMs: number;
 }
 
-export interface Recording {
+export interface WrittenScore {
   score: Score;
   file: ToneFile;
 }
 
 interface FileChangerOwner {
   /** The new file is written and the old one is silent. */
-  load(recording: Recording): void;
+  load(written: WrittenScore): void;
   /** The old file is silent, and is to go on as this score until one with `cues` has been written. */
   skip(score: Score, cues: ToneCues): void;
   failed(): void;
@@ -42,7 +42,7 @@ export class FileChanger {
   private pending: Pending | null = null;
 
   constructor(
-    private readonly place: Place,
+    private readonly session: SessionPosition,
     private readonly fader: Fader,
     private readonly owner: FileChangerOwner,
   ) {}
@@ -60,7 +60,7 @@ export class FileChanger {
 
   /** From the score that is playing to the session's present plan, at a boundary. */
   change(playing: Score, cues: ToneCues): void {
-    const { plan, positionMs } = this.place;
+    const { plan, positionMs } = this.session;
     const due = changeover(playing, plan, positionMs);
     // A changeover that has begun keeps its boundary.
     const begun = this.hasLeft ? this.pending : null;
@@ -80,7 +80,7 @@ export class FileChanger {
   /** Call as the session moves on. The old file is silenced and not paused, so that it keeps time until the new one is there. */
   advance(): void {
     const { pending } = this;
-    const { positionMs } = this.place;
+    const { positionMs } = this.session;
     if (pending?.old === "left" && pending.finish) {
       this.pending = null;
       pending.finish();

@@ -15,7 +15,7 @@ import { watchPresence, type Presence } from "@/src/services/device/presence";
 
 import { deferBackgroundWork } from "../backgroundWork";
 import { keepScreenAwake } from "../device/screenAwake";
-import { monotonicClock, thisMoment } from "./clock";
+import { monotonicClock, thisMoment } from "../device/clock";
 import type { TonePlayer } from "./tonePlayer";
 import { toneCode } from "./toneCode";
 import { Motor } from "./motor";

@@ -3,7 +3,7 @@ import type { Pulse } from "@/src/lib/breathing/pulses";
 import { impactFor, type HapticStrength } from "@/src/lib/breathing/strength";
 import { vibrationPattern, WIDEST_MS } from "@/src/lib/breathing/vibration";
 
-import { monotonicClock } from "./clock";
+import { monotonicClock } from "../device/clock";
 import { playImpact } from "./haptics";
 import { vibrator, type Vibrator } from "./vibrator";
 

@@ -5,7 +5,7 @@ import type { Score } from "@/src/lib/breathing/score";
 import { toneWav } from "@/src/lib/breathing/toneWav";
 
 import { toneFolder, removeQuietly } from "./toneFolder";
-import { inSlices } from "./slices";
+import { inBursts } from "./bursts";
 
 export interface ToneFile {
   uri: string;
@@ -21,7 +21,7 @@ export async function writeToneFile(
   try {
     file.create({ intermediates: true });
     const handle = file.open();
-    await inSlices(
+    await inBursts(
       toneWav(score, (bytes) => bytes),
       signal,
       (bytes) => handle.writeBytes(bytes),

@@ -2,7 +2,7 @@ import type { Score } from "@/src/lib/breathing/score";
 import { toneWav } from "@/src/lib/breathing/toneWav";
 
 import type { ToneFile } from "./toneFile";
-import { inSlices } from "./slices";
+import { inBursts } from "./bursts";
 
 /** Joining an hour's parts at once would hold a slow phone up for over 100 ms. */
 const PARTS_AT_ONCE = 24;
@@ -23,7 +23,7 @@ export async function writeToneFile(
 ): Promise<ToneFile> {
   const joined: Blob[] = [];
   const parts: BlobPart[] = [];
-  await inSlices(toneWav(score, asPart), signal, (part) => {
+  await inBursts(toneWav(score, asPart), signal, (part) => {
     if (parts.push(part()) === PARTS_AT_ONCE)
       joined.push(new Blob(parts.splice(0)));
   });

@@ -10,10 +10,10 @@ import { sourceWaves } from "@/src/lib/breathing/toneWav";
 
 import { createPlayer } from "../audio/player";
 import type { Player, PlayerState } from "../audio/types";
-import { monotonicClock, thisMoment } from "./clock";
+import { monotonicClock, thisMoment } from "../device/clock";
 import { Fader } from "./fader";
-import { FileChanger, type Place, type Recording } from "./fileChanger";
-import { inSlices } from "./slices";
+import { FileChanger, type SessionPosition, type WrittenScore } from "./fileChanger";
+import { inBursts } from "./bursts";
 
 export interface TonePlayerOwner {
   /** It is playing, and was at the session's position 0 when the monotonic clock read `origin`. */
@@ -41,7 +41,7 @@ export class TonePlayer {
   private readonly player: Player;
   private readonly fader = new Fader((volume) => this.player.setVolume(volume));
   private readonly changer: FileChanger;
-  private loaded: Recording | null = null;
+  private loaded: WrittenScore | null = null;
   /** "preparing" lasts from `play` until the player has been given that stretch's first file. */
   private state: "paused" | "preparing" | "playing" = "paused";
   /** Null until the player has found the session's position. */
@@ -53,12 +53,12 @@ export class TonePlayer {
 
   /** Does ahead of a session the work that would otherwise hold up its first tones. */
   static prepare(cues: ToneCues, signal: AbortSignal): Promise<void> {
-    return inSlices(sourceWaves(cues), signal, () => {});
+    return inBursts(sourceWaves(cues), signal, () => {});
   }
 
   /** One that plays `inBackground` takes the lock screen and stops other apps' audio. The other kind mixes with it. */
   constructor(
-    private readonly place: Place,
+    private readonly session: SessionPosition,
     readonly inBackground: boolean,
     private readonly owner: TonePlayerOwner,
   ) {
@@ -70,8 +70,8 @@ export class TonePlayer {
       },
       (state, positionS) => this.hear(state, positionS),
     );
-    this.changer = new FileChanger(place, this.fader, {
-      load: (recording) => void this.load(recording),
+    this.changer = new FileChanger(session, this.fader, {
+      load: (written) => void this.load(written),
       skip: (score, cues) => this.skip(score, cues),
       failed: () => owner.stopped(),
     });
@@ -79,7 +79,7 @@ export class TonePlayer {
 
   /** Joins the session where it is, as soon as the file is ready. */
   play(cues: ToneCues): void {
-    const { plan, positionMs, fromMs } = this.place;
+    const { plan, positionMs, fromMs } = this.session;
     this.state = "preparing";
     this.loseTrack();
     this.changer.open(scoreAt(plan, cues, positionMs, fromMs));
@@ -120,19 +120,19 @@ export class TonePlayer {
     this.loaded?.file.remove();
   }
 
-  private async load(recording: Recording): Promise<void> {
+  private async load(written: WrittenScore): Promise<void> {
     const { loaded, state } = this;
-    this.loaded = recording;
+    this.loaded = written;
     this.state = "playing";
     const join = this.loseTrack();
-    this.player.load(recording.file.uri);
+    this.player.load(written.file.uri);
     loaded?.file.remove();
     // iOS Safari loads no audio until it is told to play.
     this.player.play();
     // This seek waits for the load, so that the one which joins the session isn't stale by that long.
     await this.player.seekTo(0);
     if (join === this.joins)
-      await this.join(recording.score, state === "preparing");
+      await this.join(written.score, state === "preparing");
   }
 
   private skip(score: Score, cues: ToneCues): void {
@@ -152,7 +152,7 @@ export class TonePlayer {
   private async join(score: Score, isFirst = false): Promise<void> {
     const join = this.loseTrack();
     const openingMs = openingOf(score);
-    const { positionMs, fromMs } = this.place;
+    const { positionMs, fromMs } = this.session;
     const waits =
       isFirst &&
       score.fromMs === fromMs &&
@@ -183,7 +183,7 @@ export class TonePlayer {
     if (typeof origin === "number") {
       this.stepsLeft = STEPS_ALLOWED.playing;
       // With no timers, the session ends on whichever report is nearest to its end.
-      const leftMs = this.place.plan.totalMs - positionMs;
+      const leftMs = this.session.plan.totalMs - positionMs;
       const atEnd = this.away && leftMs > 0 && leftMs <= REPORT_MS / 2;
       this.owner.heard(origin, atEnd);
       this.changer.advance();

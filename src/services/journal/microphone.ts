@@ -11,7 +11,7 @@ import { LIMITS } from "@/src/lib/limits";
 import { claimAudio, type AudioClaim } from "../audio/owner";
 import { duringOwnPrompt } from "../device/ownPrompt";
 import type { Folder } from "../storage/folder";
-import { ADTS_FORMAT } from "./format";
+import { ADTS_FORMAT } from "./recorderFormat";
 import {
   microphoneFailed,
   MicrophoneRefused,

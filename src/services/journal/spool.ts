@@ -1,7 +1,7 @@
 import type { Take } from "@/src/lib/journal/take";
 
 import { openFolder, type Folder } from "../storage/folder";
-import { RECORDER_FOLDER } from "./format";
+import { RECORDER_FOLDER } from "./recorderFormat";
 import { VOICE_BIT_RATE } from "./recording";
 
 /** Where recordings are written while they are made, so that they outlast a killed app. */

@@ -1,5 +1,5 @@
 import { revokeUri } from "../storage/folder";
-import type { Place, TrackSource } from "./source";
+import type { TrackAddress, TrackSource } from "./source";
 import type { Speaker } from "./speaker";
 
 interface FeedEvents {
@@ -34,9 +34,9 @@ export class TrackFeed {
     private readonly events: FeedEvents,
   ) {}
 
-  start(place: Place): void {
+  start(address: TrackAddress): void {
     this.cancelReload();
-    this.speaker.open(place, this.positionS);
+    this.speaker.open(address, this.positionS);
     this.isLoaded = true;
     this.loadedAt = Date.now();
     this.speaker.play();
@@ -128,9 +128,9 @@ export class TrackFeed {
     const attempt = (this.reloading = {});
     try {
       await first?.();
-      const place = await this.source.locate();
-      if (this.reloading === attempt) this.start(place);
-      else revokeUri(place.uri);
+      const address = await this.source.locate();
+      if (this.reloading === attempt) this.start(address);
+      else revokeUri(address.uri);
     } catch (error) {
       if (this.reloading === attempt) this.events.gaveUp(error);
     }

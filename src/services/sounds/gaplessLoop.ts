@@ -14,7 +14,7 @@ export class GaplessLoop {
   private readonly direct: GainNode;
   private buffer: AudioBuffer | null = null;
   private file: { uri: string; asked: boolean } | null = null;
-  private voice: { source: AudioBufferSourceNode; gain: GainNode } | null =
+  private looping: { source: AudioBufferSourceNode; gain: GainNode } | null =
     null;
 
   /** `onSounding` is told the file's address each time that the buffer takes over. */
@@ -63,21 +63,21 @@ export class GaplessLoop {
   }
 
   private takeOver(buffer: AudioBuffer, uri: string): void {
-    if (this.voice) return;
+    if (this.looping) return;
     const { context } = this.output;
     const source = new AudioBufferSourceNode(context, { buffer, loop: true });
     const gain = new GainNode(context, { gain: 0 });
     source.connect(gain).connect(this.output);
     source.start(0, this.element.currentTime % buffer.duration);
     this.crossfade(this.direct, gain);
-    this.voice = { source, gain };
+    this.looping = { source, gain };
     this.onSounding(uri);
   }
 
   private handBack(): void {
-    if (!this.voice) return;
-    const { source, gain } = this.voice;
-    this.voice = null;
+    if (!this.looping) return;
+    const { source, gain } = this.looping;
+    this.looping = null;
     this.crossfade(gain, this.direct);
     source.onended = () => gain.disconnect();
     source.stop(this.output.context.currentTime + 6 * FALL_S);

@@ -12,7 +12,7 @@ import type { Failure, PlayerState } from "../audio/types";
 import { revokeUri } from "../storage/folder";
 import { TrackFeed } from "./feed";
 import { SleepCountdown } from "./sleepCountdown";
-import { TrackSource, type Place } from "./source";
+import { TrackSource, type TrackAddress } from "./source";
 import { createSpeaker, type Speaker } from "./speaker";
 
 export type PlayState =
@@ -106,9 +106,9 @@ export class Playback {
     const locating = source.locate();
     try {
       // Made while the tap is fresh, or a browser may not let it play.
-      const [place] = await Promise.all([locating, this.openSpeaker().ready]);
-      if (this.next === source) this.begin(source, place);
-      else revokeUri(place.uri);
+      const [address] = await Promise.all([locating, this.openSpeaker().ready]);
+      if (this.next === source) this.begin(source, address);
+      else revokeUri(address.uri);
       return this.next === source;
     } catch (error) {
       if (this.next === source) throw error;
@@ -175,7 +175,7 @@ export class Playback {
     this.owner.requested(source?.sound.id ?? null);
   }
 
-  private begin(source: TrackSource, place: Place): void {
+  private begin(source: TrackSource, address: TrackAddress): void {
     const { owner } = this;
     this.leaveTrack(false);
     this.track?.feed.source.abandon();
@@ -195,8 +195,8 @@ export class Playback {
     this.track = { feed, log };
     speaker.setTitle(source.sound.title);
     this.applySettings();
-    feed.start(place);
-    owner.opened(source.sound, !place.local);
+    feed.start(address);
+    owner.opened(source.sound, !address.local);
     this.enter("loading");
   }
 

@@ -4,7 +4,7 @@ import { ApiError, type Api } from "../api/client";
 import { serverUrl } from "../api/serverUrl";
 import { soundCache, type SoundLink } from "./cache";
 
-export interface Place {
+export interface TrackAddress {
   uri: string;
   local: boolean;
 }
@@ -38,7 +38,7 @@ export class TrackSource {
   }
 
   /** A link is signed anew each time, which renews an expired one. While the server is away, the last one serves. */
-  async locate(): Promise<Place> {
+  async locate(): Promise<TrackAddress> {
     this.file = await soundCache.find(this.sound.id).catch(() => null);
     if (this.file) return { uri: this.file.url, local: true };
     try {

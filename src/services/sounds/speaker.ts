@@ -1,10 +1,10 @@
 import { createPlayer } from "../audio/player";
 import type { Player, StatusListener } from "../audio/types";
-import type { Place } from "./source";
+import type { TrackAddress } from "./source";
 
 /** The player of tracks. */
 export interface Speaker extends Omit<Player, "load" | "seekTo"> {
-  open(place: Place, atS: number): void;
+  open(address: TrackAddress, atS: number): void;
   /** Goes on from the open track's downloaded file, so that a loop needs no connection. */
   switchToFile(uri: string, atS: number): void;
   readsFile(): boolean;
@@ -20,7 +20,7 @@ export function createSpeaker(onStatus: StatusListener): Speaker {
   }
 
   return Object.assign(player, {
-    open: ({ uri }: Place, atS: number) => load(uri, atS),
+    open: ({ uri }: TrackAddress, atS: number) => load(uri, atS),
     switchToFile: load,
     readsFile: () => loaded.startsWith("file:"),
   });

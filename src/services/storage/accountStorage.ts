@@ -35,7 +35,7 @@ export class AccountStorage {
     voices: Folder,
     private readonly events: TableEvents,
   ) {
-    const gated: Database = {
+    const stoppable: Database = {
       ...storage,
       setMany: (entries) => this.gate.pass(() => storage.setMany(entries)),
     };
@@ -43,12 +43,12 @@ export class AccountStorage {
       ...voices,
       write: (name, bytes) => this.gate.pass(() => voices.write(name, bytes)),
     };
-    this.documents = new Documents(gated);
+    this.documents = new Documents(stoppable);
     this.unfinished = new UnfinishedWork(this);
     this.tables = {
-      sessions: new Table("sessions", gated, userId, events),
-      moods: new Table("moods", gated, userId, events),
-      reflections: new Table("reflections", gated, userId, events),
+      sessions: new Table("sessions", stoppable, userId, events),
+      moods: new Table("moods", stoppable, userId, events),
+      reflections: new Table("reflections", stoppable, userId, events),
     };
   }
 

@@ -4,7 +4,7 @@ import { draftOf, isBlank, newDraft } from "@/src/lib/journal/draft";
 import { Editor } from "@/src/lib/journal/editor";
 import type { EditorStorage } from "@/src/lib/journal/storage";
 import { sameReflection } from "@/src/lib/records/content";
-import { isMarkedEdited, markEdited } from "@/src/services/journal/editorLock";
+import { isMarkedEdited, markEdited } from "@/src/services/journal/editedMark";
 import { toAac } from "@/src/services/journal/toAac";
 import { failedToWrite } from "@/src/services/storage/storageError";
 

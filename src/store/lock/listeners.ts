@@ -2,7 +2,7 @@ import { Keyboard } from "react-native";
 
 import { locksAfter, type Departure } from "@/src/lib/lock/absence";
 import type { Moment } from "@/src/lib/moment";
-import { thisMoment } from "@/src/services/breathing/clock";
+import { thisMoment } from "@/src/services/device/clock";
 import { isOwnPromptOpen } from "@/src/services/device/ownPrompt";
 import { isAway, watchPresence } from "@/src/services/device/presence";
 

@@ -3,11 +3,11 @@ import type { Sound } from "@/src/lib/schemas/catalogue";
 
 import { notify } from "../slices/statusSlice";
 import type { AppThunk } from "../types";
-import type { PlayOutcome } from "./listening";
+import type { PlayOutcome } from "./player";
 
 /** The one way to the player's code, so that on web it is one file, fetched after Home. */
-export function loadPlayer(): Promise<typeof import("./listening")> {
-  return import("./listening").catch(() => {
+export function loadPlayer(): Promise<typeof import("./player")> {
+  return import("./player").catch(() => {
     throw new Error("The player couldn't be loaded. Check your connection.");
   });
 }

@@ -1,9 +1,9 @@
 import { isAway, watchPresence } from "@/src/services/device/presence";
 
-import { monotonicClock } from "./clock";
+import { monotonicClock } from "../device/clock";
 
 /** Under a frame, so that neither a pulse nor a tap waits for it. */
-const SLICE_MS = 10;
+const BURST_MS = 10;
 
 /** Android's background runs no timers, and has nothing to draw, so there the work goes straight on. */
 function letOthersRun(): Promise<void> | undefined {
@@ -20,17 +20,17 @@ function letOthersRun(): Promise<void> | undefined {
 }
 
 /** Takes each item in turn, a few milliseconds' worth at a time. Rejects once `signal` aborts. */
-export async function inSlices<T>(
+export async function inBursts<T>(
   items: Iterable<T>,
   signal: AbortSignal,
   take: (item: T) => void,
 ): Promise<void> {
-  let sliceEnd = -Infinity;
+  let burstEnd = -Infinity;
   for (const item of items) {
     take(item);
-    if (monotonicClock.now() < sliceEnd) continue;
+    if (monotonicClock.now() < burstEnd) continue;
     await letOthersRun();
     if (signal.aborted) throw new Error("It is no longer wanted.");
-    sliceEnd = monotonicClock.now() + SLICE_MS;
+    burstEnd = monotonicClock.now() + BURST_MS;
   }
 }

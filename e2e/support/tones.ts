@@ -2,11 +2,11 @@ import type { Page } from "@playwright/test";
 
 import { button, setVisibility, tab } from "./pages";
 
-/** Keeps the audio element that last played as `guide`, the lock screen's buttons as `remote`, and can stop the page's timers. */
+/** Keeps the audio element that last played as `audio`, the lock screen's buttons as `remote`, and can stop the page's timers. */
 const WATCH = `(() => {
   const { play } = HTMLMediaElement.prototype;
   HTMLMediaElement.prototype.play = function () {
-    return play.call((window.guide = this));
+    return play.call((window.audio = this));
   };
   window.remote = {};
   navigator.mediaSession.setActionHandler = (action, handler) => (remote[action] = handler);
@@ -27,7 +27,7 @@ const WATCH = `(() => {
 })()`;
 
 /** Call before the page loads. */
-export async function watchGuide(page: Page): Promise<void> {
+export async function watchTones(page: Page): Promise<void> {
   await page.addInitScript(WATCH);
 }
 
