@@ -46,7 +46,7 @@ function Shell(): ReactElement | null {
     return () => clearTimeout(timer);
   }, [ready]);
 
-  // Welcome has no address, so a sign-in begins at Home.
+  // Signing out empties the address bar, so that the next sign-in begins at Home.
   useEffect(() => {
     if (ready && !userId) showPlace([]);
   }, [ready, userId]);

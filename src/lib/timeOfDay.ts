@@ -8,11 +8,3 @@ export function timeOfDay(hour: number, minute: number): string {
 export function partsOfTime(time: string): { hour: number; minute: number } {
   return { hour: Number(time.slice(0, 2)), minute: Number(time.slice(3)) };
 }
-
-/** "8:30 PM" or "20:30", as the device's language has it. */
-export function timeInWords(instant: Date): string {
-  return instant.toLocaleTimeString(undefined, {
-    hour: "numeric",
-    minute: "2-digit",
-  });
-}

@@ -43,7 +43,7 @@ export default function BreatheScreen(): ReactElement {
 
   function choose(ritual: Ritual): void {
     const ritualId = ritual.id;
-    // A purchase starts the ritual, unless something must be settled first.
+    // After a purchase the ritual starts, unless its duration, the sleep offer or My pace needs the member first.
     const start = validMinutes && !needsSleepOffer && ritualId !== MY_PACE.id;
     if (isGated(ritual)) navigation.navigate("Paywall", { ritualId, start });
     else change({ ritualId });

@@ -41,7 +41,7 @@ export default function ReflectScreen(): ReactElement {
     [navigation],
   );
   const openNew = useCallback(() => {
-    // It will be at the top of the whole list.
+    // The search is cleared, so that the new reflection shows at the top of the list.
     searchFor("");
     open();
   }, [searchFor, open]);
@@ -92,7 +92,7 @@ export default function ReflectScreen(): ReactElement {
         windowSize={3}
         refreshControl={<PullToRefresh {...refresh} />}
         keyboardShouldPersistTaps="handled"
-        // In a browser, `keyboardDismissMode` also acts on the scroll that a search causes.
+        // Not `keyboardDismissMode`: a browser would also close the keyboard when a search scrolls the list.
         onScrollBeginDrag={Keyboard.dismiss}
         contentContainerStyle={styles.list}
         ListEmptyComponent={load === "ready" ? nothing : null}

@@ -22,7 +22,7 @@ import { useRefresh } from "@/src/components/journal/useRefresh";
 import { useNow } from "@/src/hooks/useNow";
 import { useAppSelector } from "@/src/hooks/useStore";
 import { localDateOf, monthOf } from "@/src/lib/calendar";
-import { dateInWords } from "@/src/lib/journal/dates";
+import { dateInWords } from "@/src/lib/dateWords";
 import { historyLines, type HistoryLine } from "@/src/lib/progress/history";
 import { monthName, monthSpan } from "@/src/lib/progress/months";
 import {
@@ -36,7 +36,7 @@ import {
 import { moveFocus } from "@/src/ui/focus";
 import { layout } from "@/src/ui/styles/layout";
 
-/** A browser measures a row that has moved only if it is a new one. */
+/** The key holds the row's place, since a browser doesn't measure a row again when it only moves. */
 const keyOf = (line: HistoryLine, index: number): string =>
   `${index} ${line.kind === "day" ? line.date : line.record.id}`;
 

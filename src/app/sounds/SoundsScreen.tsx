@@ -3,8 +3,7 @@ import { useCallback, useMemo, useState, type ReactElement } from "react";
 import { SectionList, StyleSheet, View } from "react-native";
 import { Icon, Text, useTheme } from "react-native-paper";
 
-import Button from "@/src/components/common/Button";
-import Callout from "@/src/components/common/Callout";
+import Failure from "@/src/components/common/Failure";
 import Footer from "@/src/components/common/Footer";
 import MutedText from "@/src/components/common/MutedText";
 import SoundBar from "@/src/components/sounds/SoundBar";
@@ -17,7 +16,7 @@ import { refreshSounds } from "@/src/store/catalogue/thunks";
 import { loadPlayer, readSoundCache } from "@/src/store/sounds/thunks";
 import { layout } from "@/src/ui/styles/layout";
 
-// This screen is fetched soon after Home. The player comes with it, to be ready for a tap on either.
+// This file is fetched soon after Home appears. Fetching the player's code with it lets the first tap on a sound play at once.
 loadPlayer().catch(() => undefined);
 
 /** Fills a tall screen, counting each category's header and footer. */
@@ -52,11 +51,10 @@ export default function SoundsScreen(): ReactElement {
   ) : reachable ? (
     <MutedText variant="bodyLarge">This server has no sounds yet.</MutedText>
   ) : (
-    <Callout message="The sounds couldn't be loaded. Check your connection.">
-      <Button mode="text" onPress={refresh}>
-        Retry
-      </Button>
-    </Callout>
+    <Failure
+      message="The sounds couldn't be loaded. Check your connection."
+      onRetry={refresh}
+    />
   );
 
   return (

@@ -13,7 +13,7 @@ import {
 import type { AppThunk } from "@/src/store/types";
 
 import Button from "../common/Button";
-import Callout from "../common/Callout";
+import Failure from "../common/Failure";
 import Confirm from "../common/Confirm";
 import ErrorText from "../common/ErrorText";
 import MutedText from "../common/MutedText";
@@ -75,17 +75,11 @@ export default function PasskeySettings(): ReactElement {
       {!passkeys && !listing.error && (
         <MutedText>Looking for passkeys…</MutedText>
       )}
-      {listing.error && (
-        <Callout message={listing.error}>
-          <Button
-            mode="text"
-            label="Retry listing passkeys"
-            onPress={() => void list()}
-          >
-            Retry
-          </Button>
-        </Callout>
-      )}
+      <Failure
+        message={listing.error}
+        label="Retry listing passkeys"
+        onRetry={() => void list()}
+      />
       {passkeys && passkeysSupported() && (
         <Button
           icon={mdiPlus}

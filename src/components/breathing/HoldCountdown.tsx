@@ -20,7 +20,7 @@ export default function HoldCountdown({
   const [now, setNow] = useState(() => monotonicClock.now());
   const seconds = Math.max(1, Math.ceil((endsAt - now) / 1000));
 
-  // The session's own ticks fall on its whole seconds, which need not be the hold's.
+  // It keeps its own timer: the store changes on the session's whole seconds, which need not be the hold's.
   useEffect(() => {
     if (seconds === 1) return undefined;
     const nextAt = endsAt - (seconds - 1) * 1000;

@@ -22,7 +22,7 @@ interface Props {
   onEnd(): void;
 }
 
-/** Of the title, the caption, the clock's row and the controls. */
+/** The height that the title, the caption, the clock's row and the controls take. */
 const RESERVED_HEIGHT = 336;
 
 export default function RunningSession({

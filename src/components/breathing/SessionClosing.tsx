@@ -14,7 +14,7 @@ import type { SessionSetup } from "@/src/store/slices/breathingSlice";
 import { layout } from "@/src/ui/styles/layout";
 
 import Button from "../common/Button";
-import Callout from "../common/Callout";
+import Failure from "../common/Failure";
 import Emblem from "../common/Emblem";
 import MutedText from "../common/MutedText";
 import Panel from "../common/Panel";
@@ -86,11 +86,10 @@ export default function SessionClosing({
         {saving.status === "saved" ? "Saved." : " "}
       </MutedText>
       {saving.status === "failed" && (
-        <Callout message={saving.message}>
-          <Button mode="text" onPress={() => void dispatch(saveBreathing())}>
-            Retry
-          </Button>
-        </Callout>
+        <Failure
+          message={saving.message}
+          onRetry={() => void dispatch(saveBreathing())}
+        />
       )}
       {session && isCounted(session) && <StreakCount today={today} />}
       <NewBadges since={setup.record.startedAt} />

@@ -17,7 +17,7 @@ interface Props {
   heading?: ReactNode;
   /** Draws the one calm thing, at the size that there is room for. */
   figure(size: number): ReactNode;
-  /** About how much height everything else needs. */
+  /** About how much height everything but the figure needs. */
   reservedHeight: number;
   children: ReactNode;
   /** At the bottom of what scrolls. */

@@ -1,9 +1,7 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
 
 import { isolated } from "@/src/lib/direction";
 import { checkInInWords, type CheckInDraft } from "@/src/lib/journal/checkIn";
-import { layout } from "@/src/ui/styles/layout";
 
 import Button from "../common/Button";
 import Callout from "../common/Callout";
@@ -23,14 +21,12 @@ export function DraftOffer({
     <Callout
       message={`You left a check-in unfinished: ${checkInInWords(draft)}`}
     >
-      <View style={layout.row}>
-        <Button mode="text" onPress={onDiscard}>
-          Discard it
-        </Button>
-        <Button mode="text" onPress={onContinue}>
-          Continue it
-        </Button>
-      </View>
+      <Button mode="text" onPress={onDiscard}>
+        Discard it
+      </Button>
+      <Button mode="text" onPress={onContinue}>
+        Continue it
+      </Button>
     </Callout>
   );
 }

@@ -9,7 +9,7 @@ import { useAppDispatch, useAppSelector } from "@/src/hooks/useStore";
 import { useTask } from "@/src/hooks/useTask";
 import { useUnloadGuard } from "@/src/hooks/useUnloadGuard";
 import { checkInInWords, type CheckInDraft } from "@/src/lib/journal/checkIn";
-import { dateInWords } from "@/src/lib/journal/dates";
+import { dateInWords } from "@/src/lib/dateWords";
 import { isLow } from "@/src/lib/journal/moods";
 import { sameCheckIn } from "@/src/lib/records/content";
 import { moodFormSchema, type MoodEntry } from "@/src/lib/schemas/records";

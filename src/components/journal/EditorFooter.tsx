@@ -2,7 +2,7 @@ import type { ComponentProps, ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import type { Recorder } from "./useRecorder";
-import { dateInWords } from "@/src/lib/journal/dates";
+import { dateInWords } from "@/src/lib/dateWords";
 import { layout } from "@/src/ui/styles/layout";
 
 import Button from "../common/Button";

@@ -4,7 +4,7 @@ import { StyleSheet, Text as NestedText, View } from "react-native";
 import { Text, TouchableRipple, useTheme } from "react-native-paper";
 
 import { useAppSelector } from "@/src/hooks/useStore";
-import { dateInWords } from "@/src/lib/journal/dates";
+import { dateInWords } from "@/src/lib/dateWords";
 import { excerpt, headingOf } from "@/src/lib/journal/draft";
 import { moodName } from "@/src/lib/journal/moods";
 import { passageOf, type Passage } from "@/src/lib/journal/search";

@@ -1,9 +1,7 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
 
 import { useTask } from "@/src/hooks/useTask";
 import { openSystemSettings } from "@/src/services/device/systemSettings";
-import { layout } from "@/src/ui/styles/layout";
 
 import Button from "../common/Button";
 import Callout from "../common/Callout";
@@ -23,16 +21,14 @@ export default function MicrophoneRefusal({
         `Recording needs the microphone, and access is turned off. Allow it in ${where}, then tap Record again.`
       }
     >
-      <View style={layout.row}>
-        {open && (
-          <Button mode="text" onPress={() => void opening.run(open)}>
-            Open settings
-          </Button>
-        )}
-        <Button mode="text" onPress={onDismiss}>
-          Dismiss
+      {open && (
+        <Button mode="text" onPress={() => void opening.run(open)}>
+          Open settings
         </Button>
-      </View>
+      )}
+      <Button mode="text" onPress={onDismiss}>
+        Dismiss
+      </Button>
     </Callout>
   );
 }

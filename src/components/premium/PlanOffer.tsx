@@ -15,6 +15,7 @@ import { layout } from "@/src/ui/styles/layout";
 
 import Button from "../common/Button";
 import Callout from "../common/Callout";
+import Failure from "../common/Failure";
 import ErrorText from "../common/ErrorText";
 import MutedText from "../common/MutedText";
 import Page from "../common/Page";
@@ -79,13 +80,7 @@ export default function PlanOffer({
   return (
     <Page footer={footer}>
       {children}
-      {plansError && (
-        <Callout message={plansError}>
-          <Button mode="text" onPress={() => setPlansError(null)}>
-            Retry
-          </Button>
-        </Callout>
-      )}
+      <Failure message={plansError} onRetry={() => setPlansError(null)} />
       {chosen && (
         <PlanChoice plans={plans} chosen={chosen} onChoose={setPicked} />
       )}

@@ -5,7 +5,7 @@ import { Text, TouchableRipple, useTheme } from "react-native-paper";
 
 import { isolated } from "@/src/lib/direction";
 import { moodName, tagName } from "@/src/lib/journal/moods";
-import { ownTimeInWords } from "@/src/lib/records/localTime";
+import { timeInWords } from "@/src/lib/dateWords";
 import type { MoodEntry } from "@/src/lib/schemas/records";
 import { layout } from "@/src/ui/styles/layout";
 
@@ -18,10 +18,7 @@ function CheckInRow({ checkIn }: { checkIn: MoodEntry }): ReactElement {
   const navigation = useNavigation();
   const { colors } = useTheme();
   const { id, mood, tags, note, otherNotes, createdAt, utcOffsetMin } = checkIn;
-  const details = [
-    ownTimeInWords(createdAt, utcOffsetMin),
-    ...tags.map(tagName),
-  ];
+  const details = [timeInWords(createdAt, utcOffsetMin), ...tags.map(tagName)];
   const notes = [
     note.trim(),
     ...otherNotes.map(

@@ -6,7 +6,7 @@ import { Text, useTheme } from "react-native-paper";
 import { useAppSelector } from "@/src/hooks/useStore";
 import { isCounted } from "@/src/lib/progress/activity";
 import { lengthInWords } from "@/src/lib/progress/history";
-import { ownTimeInWords } from "@/src/lib/records/localTime";
+import { timeInWords } from "@/src/lib/dateWords";
 import type { Session } from "@/src/lib/schemas/records";
 import { selectRituals } from "@/src/store/breathing/selectors";
 import Icon from "@/src/ui/Icon";
@@ -30,7 +30,7 @@ function SessionRow({ session }: { session: Session }): ReactElement {
   );
   const title = subject ? `${name}: ${subject}` : name;
   const details = [
-    ownTimeInWords(session.startedAt, session.utcOffsetMin),
+    timeInWords(session.startedAt, session.utcOffsetMin),
     lengthInWords(session.durationS),
     ...(isCounted(session) ? [] : ["too short to count"]),
   ];

@@ -13,6 +13,7 @@ import { retryFailedRecords } from "@/src/store/records/thunks";
 
 import Button from "../common/Button";
 import Callout from "../common/Callout";
+import Failure from "../common/Failure";
 
 /** Tells of records that didn't sync, and of anything stored that couldn't be read. */
 export default function DataBanners(): ReactElement {
@@ -31,7 +32,7 @@ export default function DataBanners(): ReactElement {
   return (
     <>
       {(failed > 0 || refusal !== null) && (
-        <Callout
+        <Failure
           message={
             retry.error ??
             [
@@ -43,15 +44,9 @@ export default function DataBanners(): ReactElement {
               .filter(Boolean)
               .join(" ")
           }
-        >
-          <Button
-            mode="text"
-            label="Retry sync"
-            onPress={() => void retry.run(() => dispatch(retryFailedRecords()))}
-          >
-            Retry
-          </Button>
-        </Callout>
+          label="Retry sync"
+          onRetry={() => void retry.run(() => dispatch(retryFailedRecords()))}
+        />
       )}
       {passedOver && (
         <Callout message="Some entries can't be read by this version of the app. They are safe on the server, and are fetched again after an update.">

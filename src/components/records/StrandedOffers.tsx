@@ -1,5 +1,4 @@
 import { useEffect, useState, type ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
 
 import { useAppDispatch, useAppSelector } from "@/src/hooks/useStore";
 import { useTask } from "@/src/hooks/useTask";
@@ -9,7 +8,6 @@ import {
   bringStrandedEntries,
   eraseStrandedAccount,
 } from "@/src/store/records/strandedAccount";
-import { layout } from "@/src/ui/styles/layout";
 
 import Button from "../common/Button";
 import Callout from "../common/Callout";
@@ -41,25 +39,23 @@ function Offer({ userId }: { userId: string }): ReactElement | null {
         `The server no longer has your earlier account, but this device has ${entries} from it.`
       }
     >
-      <View style={[layout.row, styles.actions]}>
-        <Button
-          mode="text"
-          label="Erase earlier entries"
-          disabled={task.busy}
-          onPress={() => setAsking(true)}
-        >
-          Erase
-        </Button>
-        <Button
-          mode="text"
-          busy={task.busy}
-          onPress={() =>
-            void task.run(() => dispatch(bringStrandedEntries(userId)))
-          }
-        >
-          Bring into this account
-        </Button>
-      </View>
+      <Button
+        mode="text"
+        label="Erase earlier entries"
+        disabled={task.busy}
+        onPress={() => setAsking(true)}
+      >
+        Erase
+      </Button>
+      <Button
+        mode="text"
+        busy={task.busy}
+        onPress={() =>
+          void task.run(() => dispatch(bringStrandedEntries(userId)))
+        }
+      >
+        Bring into this account
+      </Button>
       {asking && (
         <Confirm
           title={`Erase ${entries}?`}
@@ -78,7 +74,3 @@ export default function StrandedOffers(): ReactElement[] {
   const stranded = useAppSelector((state) => state.account.stranded);
   return stranded.map((id) => <Offer key={id} userId={id} />);
 }
-
-const styles = StyleSheet.create({
-  actions: { flexShrink: 1, justifyContent: "flex-end" },
-});

@@ -6,8 +6,7 @@ import { useAppDispatch } from "@/src/hooks/useStore";
 import { useTask } from "@/src/hooks/useTask";
 import { refreshRecords } from "@/src/store/records/thunks";
 
-import Button from "../common/Button";
-import Callout from "../common/Callout";
+import Failure from "../common/Failure";
 
 interface Props {
   state: "loading" | "failed";
@@ -27,17 +26,11 @@ export default function LoadNotice({ state, what }: Props): ReactElement {
       />
     );
   return (
-    <Callout
+    <Failure
       message={`Your ${what} couldn't be loaded yet. The app keeps trying.`}
-    >
-      <Button
-        mode="text"
-        busy={retry.busy}
-        onPress={() => void retry.run(() => dispatch(refreshRecords()))}
-      >
-        Retry
-      </Button>
-    </Callout>
+      busy={retry.busy}
+      onRetry={() => void retry.run(() => dispatch(refreshRecords()))}
+    />
   );
 }
 

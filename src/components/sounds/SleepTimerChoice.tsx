@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 
 import { useAppDispatch, useAppSelector } from "@/src/hooks/useStore";
 import { SLEEP_MINUTES } from "@/src/lib/sounds/sleepTimer";
-import { timeInWords } from "@/src/lib/timeOfDay";
+import { timeInWords } from "@/src/lib/dateWords";
 import { setSleepTimer } from "@/src/store/sounds/thunks";
 
 import Choice from "../common/Choice";
@@ -22,11 +22,7 @@ export default function SleepTimerChoice(): ReactElement {
       <SettingRow
         icon={mdiTimerOutline}
         title="Sleep timer"
-        state={
-          timer
-            ? `Fades out at ${timeInWords(new Date(timer.endsAt))}`
-            : "Not set"
-        }
+        state={timer ? `Fades out at ${timeInWords(timer.endsAt)}` : "Not set"}
       />
       <Choice
         label="Sleep timer"

@@ -6,7 +6,7 @@ import { StyleSheet, View } from "react-native";
 import { useSound } from "./useSound";
 import { useAppSelector } from "@/src/hooks/useStore";
 import type { Sound } from "@/src/lib/schemas/catalogue";
-import { timeInWords } from "@/src/lib/timeOfDay";
+import { timeInWords } from "@/src/lib/dateWords";
 import { layout } from "@/src/ui/styles/layout";
 
 import IconButton from "../common/IconButton";
@@ -31,7 +31,7 @@ export default function SoundBar({ sound }: { sound: Sound }): ReactElement {
   const facts = [
     (!playing && obstacle) || STATES[state],
     muted && MUTED,
-    timer && `Timer ends ${timeInWords(new Date(timer.endsAt))}`,
+    timer && `Timer ends ${timeInWords(timer.endsAt)}`,
   ].filter(Boolean);
 
   return (

@@ -7,7 +7,6 @@ import { PULSE_STYLES } from "./pulses";
 import { HAPTIC_STRENGTHS } from "./strength";
 
 export const TONE_SOUNDS = ["breath", "bells"] as const;
-export type ToneSound = (typeof TONE_SOUNDS)[number];
 
 /** The settings that 0.2.0 knows. A tab still running it rewrites their document without any others. */
 export const basicSettingsSchema = z.object({

@@ -13,14 +13,3 @@ export function ownDate(time: string, utcOffsetMin?: number): string {
   const instant = new Date(time);
   return localDateOf(instant, -(utcOffsetMin ?? utcOffsetAt(instant)));
 }
-
-/** "11:50 PM" or "23:50": what the clock showed where the record was made. */
-export function ownTimeInWords(time: string, utcOffsetMin?: number): string {
-  const instant = new Date(time);
-  const offsetMs = (utcOffsetMin ?? utcOffsetAt(instant)) * 60_000;
-  return new Date(instant.getTime() + offsetMs).toLocaleTimeString(undefined, {
-    hour: "numeric",
-    minute: "2-digit",
-    timeZone: "UTC",
-  });
-}

@@ -1,25 +1,15 @@
 import { download } from "../device/shareFile.web";
+import { shareAcrossTabs } from "../storage/exclusive.web";
 import type { ArchiveFile } from "./archiveFile";
 import { ARCHIVES } from "./leftovers.web";
 
 const mimeType = "application/zip";
 
-/** Resolves to the way to let go. */
-function reserveArchives(): Promise<() => void> {
-  return new Promise((reserved) => {
-    void navigator.locks.request(
-      ARCHIVES,
-      { mode: "shared" },
-      () => new Promise<void>((release) => reserved(release)),
-    );
-  });
-}
-
 async function inPrivateFile(
   root: FileSystemDirectoryHandle,
   name: string,
 ): Promise<ArchiveFile> {
-  const release = await reserveArchives();
+  const release = await shareAcrossTabs(ARCHIVES);
   const id = crypto.randomUUID();
   const folder = await root.getDirectoryHandle(ARCHIVES, { create: true });
   const file = await folder.getFileHandle(id, { create: true });

@@ -20,7 +20,7 @@ export function claimLockScreen(claim: () => void): void {
   hasClaimed = true;
 }
 
-/** Also for another player, whose claim takes effect later: releasing this one meanwhile would undo it. */
+/** Clears the controls even when another player takes them. Otherwise releasing this one later would undo that player's claim. */
 export function leaveLockScreen(
   player: AudioPlayer,
   _forAnother: boolean,

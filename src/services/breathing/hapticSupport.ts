@@ -1,7 +1,7 @@
 import { useLowPowerMode } from "expo-battery";
 import { isSupported } from "react-native-haptic-feedback";
 
-/** expo-haptics can't tell: its calls succeed either way. */
+/** Asks another library, since expo-haptics' calls succeed with or without a motor. */
 export function hasMotor(): boolean {
   return isSupported();
 }

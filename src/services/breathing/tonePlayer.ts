@@ -12,7 +12,11 @@ import { createPlayer } from "../audio/player";
 import type { Player, PlayerState } from "../audio/types";
 import { monotonicClock, thisMoment } from "../device/clock";
 import { Fader } from "./fader";
-import { FileChanger, type SessionPosition, type WrittenScore } from "./fileChanger";
+import {
+  FileChanger,
+  type SessionPosition,
+  type WrittenScore,
+} from "./fileChanger";
 import { inBursts } from "./bursts";
 
 export interface TonePlayerOwner {

@@ -186,7 +186,7 @@ export class Outbox {
       sessions.unsentRows().length + moods.unsentRows().length === 0;
     this.everything = false;
     await this.link.mayContinue();
-    // No screen waits for a round, so start-up does without its code.
+    // Imported only now, to keep it out of the first web bundle.
     const { Rounds } = await import("./rounds");
     this.rounds ??= new Rounds(this.link, this.alongside, () =>
       this.syncSoon(),

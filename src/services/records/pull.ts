@@ -52,7 +52,7 @@ async function applyPage<K extends RecordKind>(
       return { [cursorKey(kind)]: page.cursor, [pullKey(kind)]: gaps };
     },
   );
-  // The copies in an account's history are no news to a new device.
+  // A new device isn't told of the conflict copies that the account has long had.
   if (!isFirstPull) for (const each of conflicts) link.events?.conflict(each);
 }
 

@@ -5,3 +5,16 @@ export async function exclusively<T>(
 ): Promise<T> {
   return await navigator.locks.request(name, task);
 }
+
+/** Shares the browser's lock of that name with other tabs, until the tab closes or crashes. Resolves to the way to let go sooner. */
+export function shareAcrossTabs(name: string): Promise<() => void> {
+  return new Promise((shared, failed) => {
+    navigator.locks
+      .request(
+        name,
+        { mode: "shared" },
+        () => new Promise<void>((release) => shared(release)),
+      )
+      .catch(failed);
+  });
+}

@@ -39,7 +39,7 @@ export const selectRituals = createSelector(
   ],
 );
 
-/** The ritual of that id, or the default if it is locked or gone. */
+/** The ritual of that id, or the default if it is gated or gone. */
 export function selectPlayable(
   state: RootState,
   id: string | null,

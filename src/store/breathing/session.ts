@@ -90,7 +90,7 @@ function followPacing(pacing: Pacing): AppThunk {
       phase.startMs === phaseBefore?.startMs &&
       phase.durationMs === phaseBefore.durationMs &&
       isWorthSaving(pacing) === isWorthSaving(before);
-    // A screen that nobody sees shows no seconds.
+    // The store isn't told of each second while the screen is dimmed or out of view.
     if (onlyTheSecondIsNew && (dimmed || !inView)) return;
     dispatch(pacingChanged(pacing));
 

@@ -111,7 +111,7 @@ export function openEditor(
     const editor = inUse() ?? loaded;
     editor.users += 1;
     editors.add(editor);
-    // A closed account's `dispatch` registers nothing.
+    // The editor saves as the account closes. If it has closed already, there is nothing left to listen for.
     const stopListening = closed.aborted
       ? null
       : dispatch(

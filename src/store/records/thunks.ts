@@ -59,7 +59,7 @@ export function saveMood(
   );
 }
 
-/** Changes the fields that differ from the version that was `opened`. Resolves to what that met, if the member should know. */
+/** Changes the fields that differ from the version that was `opened`. Resolves to the conflict that this settled, if the member should know of one. */
 export function editMood(
   opened: MoodEntry,
   {
