@@ -46,6 +46,16 @@ module.exports = defineConfig([
         "error",
         { ignoreRestSiblings: true, argsIgnorePattern: "^_" },
       ],
+      "import/order": [
+        "error",
+        {
+          groups: [["builtin", "external"], "internal", ["parent", "sibling"]],
+          pathGroups: [{ pattern: "@/**", group: "internal" }],
+          pathGroupsExcludedImportTypes: [],
+          "newlines-between": "always",
+          alphabetize: { order: "asc", caseInsensitive: true },
+        },
+      ],
       "import/no-restricted-paths": [
         "error",
         {

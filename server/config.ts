@@ -2,11 +2,11 @@ import { homedir } from "node:os";
 import { join, resolve } from "node:path";
 import * as z from "zod/mini";
 
+import { mailboxOf } from "./auth/addresses";
+import { StartupError } from "./errors";
 import { APP_NAME, APP_SLUG } from "../src/lib/product";
 import { emailSchema } from "../src/lib/schemas/signIn";
 import { plain } from "../src/lib/typed";
-import { mailboxOf } from "./auth/addresses";
-import { StartupError } from "./errors";
 
 export interface Config {
   port: number;

@@ -3,7 +3,6 @@ import { extname } from "node:path";
 import { fileURLToPath } from "node:url";
 
 import { version } from "../package.json";
-import { APP_SLUG } from "../src/lib/product";
 import { createMailer, describeMailFailure } from "./auth/mail";
 import { runBackupCommand } from "./backup/command";
 import { isPublic, readConfig } from "./config";
@@ -12,6 +11,7 @@ import { StartupError } from "./errors";
 import { serve } from "./serve";
 import { openStorage } from "./storage";
 import { createTrackMaker } from "./synthesis/maker";
+import { APP_SLUG } from "../src/lib/product";
 
 const HELP = `Usage: ${APP_SLUG} [backup FOLDER | restore FOLDER | --help | --version]
 

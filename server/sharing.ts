@@ -1,5 +1,5 @@
-import { createSerialQueue, type SerialQueue } from "../src/lib/serialQueue";
 import { busy } from "./errors";
+import { createSerialQueue, type SerialQueue } from "../src/lib/serialQueue";
 
 /** Takes a place, or throws `busy`. What it returns gives the place back, and is called once. */
 export type Capacity = (key?: string) => () => void;

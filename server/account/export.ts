@@ -1,5 +1,5 @@
-import { Readable } from "node:stream";
 import type { FastifyReply } from "fastify";
+import { Readable } from "node:stream";
 import * as z from "zod/mini";
 
 import { isLive } from "../../src/lib/records/content";

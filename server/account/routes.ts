@@ -7,8 +7,6 @@ import {
   userSchema,
 } from "../../src/lib/schemas/account";
 import type { Context } from "../context";
-import type { Api } from "../http/api";
-import { NO_CONTENT } from "../http/schemas";
 import { deleteAccount } from "./deletion";
 import {
   grantEntitlement,
@@ -17,6 +15,8 @@ import {
 } from "./entitlements";
 import { isTimezone } from "./timezone";
 import { readUser, updateUser } from "./users";
+import type { Api } from "../http/api";
+import { NO_CONTENT } from "../http/schemas";
 
 const PRODUCTS = Object.keys(PLAN_DAYS) as ProductId[];
 

@@ -3,8 +3,8 @@ import { randomUUID } from "node:crypto";
 import type { User } from "../../src/lib/schemas/account";
 import { readableAddress, spellingsOf } from "../auth/addresses";
 import type { Context } from "../context";
-import type { Scope } from "../db/member";
 import { closeAccount } from "./deletion";
+import type { Scope } from "../db/member";
 
 /** Where each spelling of an address already has an account, each goes on opening its own. */
 export async function findOrCreateUser(

@@ -1,5 +1,5 @@
-import { randomInt } from "node:crypto";
 import { sql } from "kysely";
+import { randomInt } from "node:crypto";
 
 import { LIMITS } from "../../src/lib/limits";
 import type { Context } from "../context";

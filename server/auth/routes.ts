@@ -1,16 +1,16 @@
 import * as z from "zod/mini";
 
+import { redeemCode, sendNewCode } from "./emailCodes";
+import { isAdmitted } from "./invitations";
+import { revokeOtherTokens, revokeToken } from "./tokens";
 import { codeSchema, emailSchema } from "../../src/lib/schemas/signIn";
 import { findOrCreateUser } from "../account/users";
 import type { Context } from "../context";
 import { memberOf } from "../db/member";
 import { ApiError } from "../errors";
+import { signIn } from "./signIn";
 import type { Api } from "../http/api";
 import { credentialsSchema, NO_CONTENT, timezoneHint } from "../http/schemas";
-import { redeemCode, sendNewCode } from "./emailCodes";
-import { isAdmitted } from "./invitations";
-import { signIn } from "./signIn";
-import { revokeOtherTokens, revokeToken } from "./tokens";
 
 export function signUpRoute(api: Api, { config }: Context): void {
   api.get(

@@ -1,8 +1,8 @@
+import { issueToken } from "./tokens";
 import type { Credentials } from "../../src/lib/schemas/account";
 import { isTimezone } from "../account/timezone";
 import { readUser, updateUser } from "../account/users";
 import type { Member, Scope } from "../db/member";
-import { issueToken } from "./tokens";
 
 /** Issues a token. A time zone that this server doesn't know is ignored, so that it keeps nobody out. */
 export async function issueCredentials(

@@ -1,3 +1,5 @@
+import type { Transact } from "./engine";
+import { notesOf, type NamedNote } from "./voiceNotes";
 import { compareRevisions } from "../../src/lib/records/revision";
 import type { RecordOf } from "../../src/lib/schemas/records";
 import { closeAccount } from "../account/deletion";
@@ -11,8 +13,6 @@ import {
   storeChanges,
 } from "../records/store";
 import { voiceFileOf } from "../voice/discard";
-import type { Transact } from "./engine";
-import { notesOf, type NamedNote } from "./voiceNotes";
 
 type Deletable = "moods" | "reflections";
 

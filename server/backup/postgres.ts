@@ -1,13 +1,13 @@
+import { sql } from "kysely";
 import { join } from "node:path";
 import { setTimeout as sleep } from "node:timers/promises";
-import { sql } from "kysely";
 
+import { type BackupEngine, inUse, notOurs, type Transact } from "./engine";
+import { runTool } from "./postgresTools";
 import type { Queries } from "../db/database";
 import { migrate } from "../db/migrate";
 import { run } from "../db/migrations/ddl";
 import { scopeTo, withSetUpLock } from "../db/postgres";
-import { type BackupEngine, inUse, notOurs, type Transact } from "./engine";
-import { runTool } from "./postgresTools";
 
 export const POSTGRES_FILE = "database.dump";
 

@@ -2,13 +2,13 @@ import { existsSync } from "node:fs";
 import { join } from "node:path";
 
 import type { Config } from "../config";
+import { copyDurably } from "./copy";
 import type { Scope } from "../db/member";
 import { flush, makePrivateFolder } from "../files";
+import type { Transact } from "./engine";
 import { findRecords, rowsOf } from "../records/store";
 import { voiceFileOf } from "../voice/discard";
 import { voiceFolder, voiceRoot } from "../voice/files";
-import { copyDurably } from "./copy";
-import type { Transact } from "./engine";
 
 export interface NamedNote {
   /** Its reflection's. */

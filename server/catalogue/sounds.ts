@@ -7,8 +7,6 @@ import { catalogueId, timestamp } from "../../src/lib/schemas/fields";
 import { readEntitlement } from "../account/entitlements";
 import type { Context } from "../context";
 import { ApiError, notFound } from "../errors";
-import type { Api } from "../http/api";
-import { listOf } from "../http/schemas";
 import { isLiveLink, signLink } from "./links";
 import {
   readSounds,
@@ -16,6 +14,8 @@ import {
   type SoundRow,
   soundsFolder,
 } from "./soundStore";
+import type { Api } from "../http/api";
+import { listOf } from "../http/schemas";
 
 const params = z.object({ id: catalogueId });
 

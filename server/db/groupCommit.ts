@@ -1,5 +1,5 @@
-import { setTimeout as sleep } from "node:timers/promises";
 import { sql } from "kysely";
+import { setTimeout as sleep } from "node:timers/promises";
 
 import { busy, codeOf } from "../errors";
 import type { Queries, Work } from "./database";

@@ -1,4 +1,3 @@
-import { statSync } from "node:fs";
 import Sqlite from "better-sqlite3";
 import {
   CompiledQuery,
@@ -12,6 +11,7 @@ import {
   sql,
   type TransactionSettings,
 } from "kysely";
+import { statSync } from "node:fs";
 
 import type { Database } from "./database";
 import { groupCommits } from "./groupCommit";

@@ -6,8 +6,8 @@ import { orLate } from "../deadline";
 import { isDiskLow } from "../disk";
 import { ApiError } from "../errors";
 import { openScratchFile } from "../files";
-import { voiceRoot } from "../voice/files";
 import type { Api } from "./api";
+import { voiceRoot } from "../voice/files";
 
 const DEADLINE_MS = 3000;
 

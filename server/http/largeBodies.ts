@@ -1,14 +1,14 @@
+import { errorCodes, type FastifyRequest } from "fastify";
 import type { FileHandle } from "node:fs/promises";
 import type { Readable } from "node:stream";
 import { setImmediate as letOthersRun } from "node:timers/promises";
-import { errorCodes, type FastifyRequest } from "fastify";
 
 import { createSerialQueue } from "../../src/lib/serialQueue";
 import type { Context } from "../context";
 import { openScratchFile } from "../files";
 import { type Capacity, createCapacity, createSerialQueues } from "../sharing";
-import { voiceRoot } from "../voice/files";
 import type { Api } from "./api";
+import { voiceRoot } from "../voice/files";
 
 /** More than any batch that the app sends. */
 const LARGE_BYTES = 768 * 1024;

@@ -1,5 +1,5 @@
-import type { Socket } from "node:net";
 import rateLimit from "@fastify/rate-limit";
+import type { Socket } from "node:net";
 
 import { rateLimited, WINDOW_MS } from "../auth/rateLimits";
 import type { Context } from "../context";

@@ -1,10 +1,10 @@
 import swagger from "@fastify/swagger";
 import { jsonSchemaTransform } from "fastify-type-provider-zod";
 
-import { version } from "../../package.json";
-import { APP_NAME } from "../../src/lib/product";
 import type { Api } from "./api";
 import { errorSchema } from "./schemas";
+import { version } from "../../package.json";
+import { APP_NAME } from "../../src/lib/product";
 
 /** The OpenAPI document of every route that is added after this. */
 export async function openApiRoute(api: Api): Promise<void> {

@@ -4,14 +4,6 @@ import * as z from "zod/mini";
 import { revokeTokensOfPasskey } from "../auth/tokens";
 import type { Context } from "../context";
 import { notFound } from "../errors";
-import type { Api } from "../http/api";
-import {
-  credentialsSchema,
-  listOf,
-  NO_CONTENT,
-  passkeySchema,
-  timezoneHint,
-} from "../http/schemas";
 import {
   finishAssertion,
   finishRegistration,
@@ -21,6 +13,14 @@ import {
 import { type RelyingParty, relyingPartyOf } from "./relyingParty";
 import { assertionSchema, credentialId, registrationSchema } from "./schemas";
 import { listPasskeys, removePasskey } from "./store";
+import type { Api } from "../http/api";
+import {
+  credentialsSchema,
+  listOf,
+  NO_CONTENT,
+  passkeySchema,
+  timezoneHint,
+} from "../http/schemas";
 
 const partyOf = (
   { config }: Context,

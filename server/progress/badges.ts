@@ -1,11 +1,11 @@
 import { isDeepStrictEqual } from "node:util";
 
+import { readPractice } from "./practice";
+import { currentStreak } from "./streak";
 import { mergeBadges, newBadges } from "../../src/lib/progress/badges";
 import type { Badge } from "../../src/lib/schemas/progress";
 import { BADGE_CODES } from "../../src/lib/vocabulary";
 import type { Member, Scope } from "../db/member";
-import { readPractice } from "./practice";
-import { currentStreak } from "./streak";
 
 const readBadges = ({ queries, userId }: Scope): Promise<Badge[]> =>
   queries

@@ -1,7 +1,7 @@
-import type { Badge, Streak } from "../../src/lib/schemas/progress";
-import type { Member } from "../db/member";
 import { currentBadges } from "./badges";
 import { currentStreak } from "./streak";
+import type { Badge, Streak } from "../../src/lib/schemas/progress";
+import type { Member } from "../db/member";
 
 export async function currentProgress(
   member: Member,

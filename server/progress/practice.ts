@@ -1,5 +1,5 @@
-import { setImmediate as nextTurn } from "node:timers/promises";
 import { sql } from "kysely";
+import { setImmediate as nextTurn } from "node:timers/promises";
 
 import { IS_EARNED, type Practice } from "../../src/lib/progress/badges";
 import type { Badge } from "../../src/lib/schemas/progress";

@@ -7,11 +7,11 @@ import {
   streakSchema,
 } from "../../src/lib/schemas/progress";
 import type { Context } from "../context";
-import type { Api } from "../http/api";
-import { listOf } from "../http/schemas";
 import { currentBadges } from "./badges";
 import { cachedInsight, refreshInsight } from "./insights";
 import { currentStreak } from "./streak";
+import type { Api } from "../http/api";
+import { listOf } from "../http/schemas";
 
 export function progressRoutes(api: Api, { now }: Context): void {
   const streak = { response: { 200: streakSchema } };

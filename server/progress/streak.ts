@@ -1,3 +1,4 @@
+import { readActiveDates } from "./practice";
 import { dateOfDay, dayNumber } from "../../src/lib/calendar";
 import {
   mergeStreak,
@@ -8,7 +9,6 @@ import type { Streak } from "../../src/lib/schemas/progress";
 import { localDateIn } from "../account/timezone";
 import { readUser } from "../account/users";
 import type { Member, Scope } from "../db/member";
-import { readActiveDates } from "./practice";
 
 const MAX_STORED_RUNS = 100;
 

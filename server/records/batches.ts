@@ -1,3 +1,4 @@
+import { saveRecords } from "./save";
 import type { PutResult } from "../../src/lib/schemas/records";
 import type { RecordKind } from "../../src/lib/vocabulary";
 import { writeWithinQuota } from "../account/quota";
@@ -6,7 +7,6 @@ import type { Member } from "../db/member";
 import { busy } from "../errors";
 import { isObject } from "../http/schemas";
 import { removeDiscardedFiles } from "../voice/discard";
-import { saveRecords } from "./save";
 
 /** Text that takes a few milliseconds to store. */
 const SLICE_CHARACTERS = 128_000;

@@ -1,10 +1,10 @@
+import { findRecords, storeChanges } from "./store";
 import type { Revision } from "../../src/lib/records/revision";
 import { serverRevision } from "../../src/lib/records/versions";
 import type { RecordOf, Reflection } from "../../src/lib/schemas/records";
 import type { Scope } from "../db/member";
 import { ApiError, notFound } from "../errors";
 import { discardVoiceFiles, voiceFileOf } from "../voice/discard";
-import { findRecords, storeChanges } from "./store";
 
 export async function liveReflection(
   scope: Scope,

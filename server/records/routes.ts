@@ -4,12 +4,12 @@ import { LIMITS } from "../../src/lib/limits";
 import { RECORD_SCHEMAS } from "../../src/lib/schemas/records";
 import { RECORD_KINDS, type RecordKind } from "../../src/lib/vocabulary";
 import type { Context } from "../context";
-import type { Api } from "../http/api";
-import { idParams, NO_CONTENT } from "../http/schemas";
-import { removeDiscardedFiles } from "../voice/discard";
 import { saveBatch } from "./batches";
 import { pageOfChanges } from "./changes";
 import { deleteReflection } from "./reflections";
+import type { Api } from "../http/api";
+import { idParams, NO_CONTENT } from "../http/schemas";
+import { removeDiscardedFiles } from "../voice/discard";
 
 const MIB = 1024 * 1024;
 

@@ -1,5 +1,6 @@
 import type * as z from "zod/mini";
 
+import { findRecords, storeChanges } from "./store";
 import { isLive } from "../../src/lib/records/content";
 import { KINDS } from "../../src/lib/records/kinds";
 import { ownDate } from "../../src/lib/records/localTime";
@@ -17,7 +18,6 @@ import { readUser } from "../account/users";
 import type { Scope } from "../db/member";
 import { describeIssues, isObject } from "../http/schemas";
 import { discardVoiceFiles, voiceFileIn } from "../voice/discard";
-import { findRecords, storeChanges } from "./store";
 
 const SCHEMAS: { [K in RecordKind]: z.ZodMiniType<RecordOf[K]> } =
   RECORD_SCHEMAS;

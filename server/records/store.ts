@@ -1,12 +1,12 @@
 import type { SelectQueryBuilder } from "kysely";
 
+import { logWrite } from "./writeLog";
 import { isLive, type Live } from "../../src/lib/records/content";
 import { KINDS } from "../../src/lib/records/kinds";
 import type { RecordOf } from "../../src/lib/schemas/records";
 import type { RecordKind } from "../../src/lib/vocabulary";
 import type { Scope } from "../db/member";
 import type { Tables } from "../db/tables";
-import { logWrite } from "./writeLog";
 
 export function rowsOf(
   { queries, userId }: Scope,

@@ -1,5 +1,5 @@
-import { randomUUID } from "node:crypto";
 import { sql } from "kysely";
+import { randomUUID } from "node:crypto";
 
 import type { RecordKind } from "../../src/lib/vocabulary";
 import type { Scope } from "../db/member";

@@ -1,10 +1,10 @@
+import { removeVoiceFile, voiceFileName } from "./files";
 import { KINDS } from "../../src/lib/records/kinds";
 import type { RecordOf } from "../../src/lib/schemas/records";
 import type { RecordKind } from "../../src/lib/vocabulary";
 import { measureVoices } from "../account/quota";
 import type { Context } from "../context";
 import type { Scope } from "../db/member";
-import { removeVoiceFile, voiceFileName } from "./files";
 
 /** The name on disk of the record's voice note, if it names one. */
 export function voiceFileIn<K extends RecordKind>(

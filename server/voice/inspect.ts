@@ -1,5 +1,5 @@
-import { setImmediate as letOthersRun } from "node:timers/promises";
 import type { Input, InputAudioTrack } from "mediabunny";
+import { setImmediate as letOthersRun } from "node:timers/promises";
 
 import { LIMITS } from "../../src/lib/limits";
 import { ApiError } from "../errors";

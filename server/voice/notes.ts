@@ -1,14 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { join } from "node:path";
 
-import type { Reflection } from "../../src/lib/schemas/records";
-import { countVoice, requireRoomForVoice } from "../account/quota";
-import type { Context } from "../context";
-import type { Member, Scope } from "../db/member";
-import { ApiError, codeOf } from "../errors";
-import { sizeOfFile } from "../files";
-import { editReflection, liveReflection } from "../records/reflections";
-import { storeChanges } from "../records/store";
 import { removeDiscardedFiles, voiceFileOf } from "./discard";
 import {
   removeVoiceFile,
@@ -17,7 +9,15 @@ import {
   voiceFolder,
   writeVoiceFile,
 } from "./files";
+import type { Reflection } from "../../src/lib/schemas/records";
+import { countVoice, requireRoomForVoice } from "../account/quota";
+import type { Context } from "../context";
+import type { Member, Scope } from "../db/member";
+import { ApiError, codeOf } from "../errors";
+import { sizeOfFile } from "../files";
 import { acceptRecording } from "./inspect";
+import { editReflection, liveReflection } from "../records/reflections";
+import { storeChanges } from "../records/store";
 
 const superseded = (): ApiError =>
   new ApiError(

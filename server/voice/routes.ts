@@ -4,10 +4,10 @@ import { LIMITS } from "../../src/lib/limits";
 import { id } from "../../src/lib/schemas/fields";
 import { voicePathSchema } from "../../src/lib/schemas/records";
 import type { Context } from "../context";
-import type { Api } from "../http/api";
-import { idParams, listOf, NO_CONTENT } from "../http/schemas";
 import { listVoiceFiles, voiceFolder } from "./files";
 import { deleteVoiceNote, findVoiceNote, storeVoiceNote } from "./notes";
+import type { Api } from "../http/api";
+import { idParams, listOf, NO_CONTENT } from "../http/schemas";
 
 const PATH = "/reflections/:id/voice";
 const querystring = z.object({ name: z.optional(voicePathSchema) });

@@ -11,16 +11,16 @@ import { useAppSelector } from "@/src/hooks/useStore";
 import { whenNotPacing } from "@/src/services/backgroundWork";
 import { showPlace } from "@/src/services/device/backButton";
 import { cacheAppForOffline } from "@/src/services/device/offlineApp";
-import { hideSplash, useFontsReady } from "@/src/ui/launch";
 import type { AppStore } from "@/src/store/store";
 import { doubleTapHandlers } from "@/src/ui/doubleTap";
 import Icon from "@/src/ui/Icon";
+import { hideSplash, useFontsReady } from "@/src/ui/launch";
 import { layout } from "@/src/ui/styles/layout";
 
+import { WelcomeScreen } from "./account/WelcomeScreen";
 import LockGate from "./lock/LockGate";
 import { fetchScreens } from "./navigation/lazyScreen";
 import Navigator from "./navigation/Navigator";
-import { WelcomeScreen } from "./account/WelcomeScreen";
 
 const PAPER_SETTINGS = { icon: Icon };
 const PREFETCH_AFTER_MS = 400;

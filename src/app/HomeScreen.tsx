@@ -7,12 +7,12 @@ import {
 } from "react-native";
 import { Text } from "react-native-paper";
 
-import Panel from "@/src/components/common/Panel";
 import ResetButton from "@/src/components/breathing/ResetButton";
 import ResetNotice from "@/src/components/breathing/ResetNotice";
-import StreakCount from "@/src/components/progress/StreakCount";
-import CheckInCard from "@/src/components/journal/CheckInCard";
+import Panel from "@/src/components/common/Panel";
 import HealthBanner from "@/src/components/health/HealthBanner";
+import CheckInCard from "@/src/components/journal/CheckInCard";
+import StreakCount from "@/src/components/progress/StreakCount";
 import DataBanners from "@/src/components/records/DataBanners";
 import LastSound from "@/src/components/sounds/LastSound";
 import { useNow } from "@/src/hooks/useNow";

@@ -1,25 +1,25 @@
 import { combineReducers } from "@reduxjs/toolkit";
 
+import { persisted } from "./persisted";
 import { accountSlice } from "./slices/accountSlice";
 import { breathingSettingsSlice } from "./slices/breathingSettingsSlice";
 import { breathingSlice } from "./slices/breathingSlice";
-import { entitlementSlice } from "./slices/entitlementSlice";
-import { healthSlice } from "./slices/healthSlice";
-import { lastSoundSlice } from "./slices/lastSoundSlice";
-import { reminderSlice } from "./slices/reminderSlice";
-import { lockSlice } from "./slices/lockSlice";
 import { catalogueSchema, catalogueSlice } from "./slices/catalogueSlice";
 import {
   deviceSettingsMigrations,
   deviceSettingsSchema,
   deviceSettingsSlice,
 } from "./slices/deviceSettingsSlice";
+import { entitlementSlice } from "./slices/entitlementSlice";
+import { healthSlice } from "./slices/healthSlice";
+import { lastSoundSlice } from "./slices/lastSoundSlice";
+import { lockSlice } from "./slices/lockSlice";
 import { progressSlice } from "./slices/progressSlice";
 import { recordsReducer } from "./slices/recordsSlice";
+import { reminderSlice } from "./slices/reminderSlice";
 import { soundSettingsSchema, soundsSlice } from "./slices/soundsSlice";
 import { statusSlice } from "./slices/statusSlice";
 import { unfinishedSlice } from "./slices/unfinishedSlice";
-import { persisted } from "./persisted";
 
 // The state's type is inferred from the slices, so it can't be written out here.
 // eslint-disable-next-line @typescript-eslint/explicit-module-boundary-types

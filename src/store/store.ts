@@ -9,11 +9,11 @@ import { messageOf } from "@/src/lib/errors";
 import { deviceStorage } from "@/src/services/storage/deviceStorage";
 
 import { bindThunksToAccount, contextFor } from "./account/accountGuard";
+import { openStoredAccount } from "./account/lifecycle";
 import { LISTENERS } from "./listeners";
 import { SETTINGS_NOT_SAVED } from "./persisted";
 import { createRootReducer } from "./rootReducer";
 import { notify } from "./slices/statusSlice";
-import { openStoredAccount } from "./account/lifecycle";
 import type { AccountSlot, AppDispatch, Listen, RootState } from "./types";
 
 export type AppStore = Store<RootState> & { dispatch: AppDispatch };

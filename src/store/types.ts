@@ -8,9 +8,9 @@ import type {
 import type { Editor } from "@/src/lib/journal/editor";
 import type { Api } from "@/src/services/api/client";
 import type { LiveSession } from "@/src/services/breathing/liveSession";
+import type { Outbox } from "@/src/services/records/outbox";
 import type { Playback } from "@/src/services/sounds/playback";
 import type { AccountStorage } from "@/src/services/storage/accountStorage";
-import type { Outbox } from "@/src/services/records/outbox";
 
 import type { createRootReducer } from "./rootReducer";
 import type { CloseReason } from "./slices/accountSlice";

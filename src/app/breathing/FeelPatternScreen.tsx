@@ -5,13 +5,13 @@ import { Text, useTheme } from "react-native-paper";
 
 import BreathCircle from "@/src/components/breathing/BreathCircle";
 import HapticsNotice from "@/src/components/breathing/HapticsNotice";
+import { useLeadingCue } from "@/src/components/breathing/useLeadingCue";
+import { useRitual } from "@/src/components/breathing/useRitual";
+import { useSample } from "@/src/components/breathing/useSample";
 import Button from "@/src/components/common/Button";
 import MutedText from "@/src/components/common/MutedText";
 import Page from "@/src/components/common/Page";
 import { useEmblemSize } from "@/src/hooks/useEmblemSize";
-import { useLeadingCue } from "@/src/components/breathing/useLeadingCue";
-import { useRitual } from "@/src/components/breathing/useRitual";
-import { useSample } from "@/src/components/breathing/useSample";
 import { phaseOf } from "@/src/lib/breathing/pacing";
 import { planSample } from "@/src/lib/breathing/plan";
 import { CUE_MEANINGS, spellOut } from "@/src/lib/breathing/teaching";

@@ -2,12 +2,12 @@ import { usePreventRemove } from "@react-navigation/native";
 import { useEffect, useState, type ReactElement } from "react";
 import { useStore } from "react-redux";
 
-import Confirm from "@/src/components/common/Confirm";
 import DimCover from "@/src/components/breathing/DimCover";
 import EndDialog from "@/src/components/breathing/EndDialog";
 import RunningSession from "@/src/components/breathing/RunningSession";
 import SessionClosing from "@/src/components/breathing/SessionClosing";
 import type { SheetName } from "@/src/components/breathing/SessionSheet";
+import Confirm from "@/src/components/common/Confirm";
 import { useAppDispatch, useAppSelector } from "@/src/hooks/useStore";
 import { useUnloadGuard } from "@/src/hooks/useUnloadGuard";
 import {

@@ -10,10 +10,10 @@ import EmptyState from "@/src/components/journal/EmptyState";
 import EntryRow from "@/src/components/journal/EntryRow";
 import NewButton from "@/src/components/journal/NewButton";
 import PullToRefresh from "@/src/components/journal/PullToRefresh";
-import DataBanners from "@/src/components/records/DataBanners";
-import LoadNotice from "@/src/components/shell/LoadNotice";
 import { useRefresh } from "@/src/components/journal/useRefresh";
 import { useSearch } from "@/src/components/journal/useSearch";
+import DataBanners from "@/src/components/records/DataBanners";
+import LoadNotice from "@/src/components/shell/LoadNotice";
 import { useAppSelector } from "@/src/hooks/useStore";
 import {
   selectEntries,

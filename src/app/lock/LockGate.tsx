@@ -5,13 +5,13 @@ import { CONCEALED } from "@/src/components/lock/concealed";
 import { Cover } from "@/src/components/lock/Cover";
 import { CoveredContext } from "@/src/hooks/useCovered";
 import { useAppSelector } from "@/src/hooks/useStore";
-import { hideFromSwitcher } from "@/src/services/lock/appSwitcher";
 import { leaveOnBack } from "@/src/services/device/backButton";
+import { hideFromSwitcher } from "@/src/services/lock/appSwitcher";
 import { layout } from "@/src/ui/styles/layout";
 
 import { LockScreen } from "./LockScreen";
-import { lazyScreen } from "../navigation/lazyScreen";
 import { UnconfirmedDeletionScreen } from "../account/UnconfirmedDeletionScreen";
+import { lazyScreen } from "../navigation/lazyScreen";
 
 const LockSetupScreen = lazyScreen("LockSetupScreen");
 

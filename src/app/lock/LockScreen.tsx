@@ -1,16 +1,16 @@
 import type { ReactElement } from "react";
 
 import EntryLayout from "@/src/components/account/EntryLayout";
+import SessionBehindLock from "@/src/components/breathing/SessionBehindLock";
 import Button from "@/src/components/common/Button";
 import ErrorText from "@/src/components/common/ErrorText";
 import Panel from "@/src/components/common/Panel";
 import ForgotPinButton from "@/src/components/lock/ForgotPinButton";
 import UnlockForm from "@/src/components/lock/UnlockForm";
-import SessionBehindLock from "@/src/components/breathing/SessionBehindLock";
 import SoundBehindLock from "@/src/components/sounds/SoundBehindLock";
 import { useAppDispatch, useAppSelector } from "@/src/hooks/useStore";
-import { lockOpened } from "@/src/store/slices/lockSlice";
 import { reloadLock } from "@/src/store/lock/loadLock";
+import { lockOpened } from "@/src/store/slices/lockSlice";
 
 export function LockScreen(): ReactElement {
   const dispatch = useAppDispatch();

@@ -24,11 +24,11 @@ import { APP_NAME } from "@/src/lib/product";
 import { placeInAddress, showPlace } from "@/src/services/device/backButton";
 import { absorbSecondTap } from "@/src/ui/doubleTap";
 
-import { SessionScreen } from "../breathing/SessionScreen";
 import { lazyScreen } from "./lazyScreen";
 import { placeOf, stateAt } from "./place";
 import type { StackParams } from "./routes";
 import Tabs from "./Tabs";
+import { SessionScreen } from "../breathing/SessionScreen";
 
 const Stack = createNativeStackNavigator<StackParams>();
 

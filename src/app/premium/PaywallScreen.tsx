@@ -5,16 +5,16 @@ import { Text } from "react-native-paper";
 import Emblem from "@/src/components/common/Emblem";
 import MutedText from "@/src/components/common/MutedText";
 import PlanOffer from "@/src/components/premium/PlanOffer";
+import { useUnlock } from "@/src/components/premium/useUnlock";
 import { useShortWindow } from "@/src/hooks/useShortWindow";
 import { useAppDispatch, useAppSelector } from "@/src/hooks/useStore";
-import { useUnlock } from "@/src/components/premium/useUnlock";
+import { isAway } from "@/src/services/device/presence";
 import { selectRituals } from "@/src/store/breathing/selectors";
+import { startRitual } from "@/src/store/breathing/session";
 import { breathingSettingsChanged } from "@/src/store/slices/breathingSettingsSlice";
 import { notify } from "@/src/store/slices/statusSlice";
-import { startRitual } from "@/src/store/breathing/session";
 import { playSound } from "@/src/store/sounds/thunks";
 import { layout } from "@/src/ui/styles/layout";
-import { isAway } from "@/src/services/device/presence";
 
 import type { ScreenProps } from "../navigation/routes";
 

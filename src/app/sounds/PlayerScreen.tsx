@@ -1,8 +1,8 @@
 import { useEffect, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import Page from "@/src/components/common/Page";
 import MutedText from "@/src/components/common/MutedText";
+import Page from "@/src/components/common/Page";
 import NowPlaying from "@/src/components/sounds/NowPlaying";
 import PlayerControls from "@/src/components/sounds/PlayerControls";
 import { useShortWindow } from "@/src/hooks/useShortWindow";

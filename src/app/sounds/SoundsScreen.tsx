@@ -11,8 +11,8 @@ import TrackRow from "@/src/components/sounds/TrackRow";
 import { CATEGORIES } from "@/src/constants/sounds";
 import { useAppDispatch, useAppSelector } from "@/src/hooks/useStore";
 import { SOUND_CATEGORIES } from "@/src/lib/vocabulary";
-import { selectCurrentSound } from "@/src/store/sounds/selectors";
 import { refreshSounds } from "@/src/store/catalogue/thunks";
+import { selectCurrentSound } from "@/src/store/sounds/selectors";
 import { loadPlayer, readSoundCache } from "@/src/store/sounds/thunks";
 import { layout } from "@/src/ui/styles/layout";
 

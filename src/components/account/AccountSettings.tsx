@@ -1,7 +1,6 @@
 import { mdiAccountOutline, mdiDeleteOutline } from "@mdi/js";
 import { useState, type ReactElement } from "react";
 
-import { useExport } from "./useExport";
 import { useAppSelector } from "@/src/hooks/useStore";
 import { countOf } from "@/src/lib/words";
 import { selectUnsentCount } from "@/src/store/journal/selectors";
@@ -10,6 +9,7 @@ import DeleteAccountDialog from "./DeleteAccountDialog";
 import ExportButtons from "./ExportButtons";
 import SignOutButton from "./SignOutButton";
 import SignOutOthersButton from "./SignOutOthersButton";
+import { useExport } from "./useExport";
 import Button from "../common/Button";
 import Section from "../common/Section";
 import SettingRow from "../common/SettingRow";

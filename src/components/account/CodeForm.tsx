@@ -10,12 +10,12 @@ import { hasCode } from "@/src/services/api/client";
 import { signIn } from "@/src/store/account/signIn";
 import { layout } from "@/src/ui/styles/layout";
 
+import type { CodeRequest } from "./useCodeRequest";
 import Button from "../common/Button";
+import Failure from "../common/Failure";
 import Field from "../common/Field";
 import MutedText from "../common/MutedText";
 import Panel from "../common/Panel";
-import Failure from "../common/Failure";
-import type { CodeRequest } from "./useCodeRequest";
 
 /** A server that is by invitation never says whether it mailed an address, so the app can't either. */
 function describe({ address, delivery, byInvitation }: CodeRequest): string {

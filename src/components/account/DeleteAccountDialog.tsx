@@ -1,14 +1,14 @@
 import { useState, type ReactElement } from "react";
 
-import type { Exporter } from "./useExport";
 import { useAppDispatch } from "@/src/hooks/useStore";
 import { useTask } from "@/src/hooks/useTask";
 import { plain } from "@/src/lib/typed";
 import { deleteAccount } from "@/src/store/account/deleteAccount";
 
+import ExportButtons from "./ExportButtons";
+import type { Exporter } from "./useExport";
 import Confirm from "../common/Confirm";
 import Field from "../common/Field";
-import ExportButtons from "./ExportButtons";
 
 const WORD = "DELETE";
 const EXPORTING = "Wait for the export to finish, or stop it.";

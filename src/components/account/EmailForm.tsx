@@ -2,11 +2,11 @@ import { useState, type ReactElement } from "react";
 
 import { emailSchema } from "@/src/lib/schemas/signIn";
 
+import type { CodeRequest } from "./useCodeRequest";
 import Button from "../common/Button";
+import Failure from "../common/Failure";
 import Field from "../common/Field";
 import Panel from "../common/Panel";
-import Failure from "../common/Failure";
-import type { CodeRequest } from "./useCodeRequest";
 
 export default function EmailForm({
   request,

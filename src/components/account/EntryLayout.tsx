@@ -4,14 +4,14 @@ import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { useKeyboardOpen } from "./useKeyboardOpen";
 import { APP_NAME } from "@/src/lib/product";
 import { layout } from "@/src/ui/styles/layout";
 
-import Page from "../common/Page";
-import MutedText from "../common/MutedText";
-import NoticeBar from "../shell/NoticeBar";
 import SpareEmblem from "./SpareEmblem";
+import { useKeyboardOpen } from "./useKeyboardOpen";
+import MutedText from "../common/MutedText";
+import Page from "../common/Page";
+import NoticeBar from "../shell/NoticeBar";
 
 interface Props {
   title: string;

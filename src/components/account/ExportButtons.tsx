@@ -2,12 +2,12 @@ import { mdiFolderZipOutline, mdiTrayArrowDown } from "@mdi/js";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
-import type { Exporter } from "./useExport";
 import { useAppSelector } from "@/src/hooks/useStore";
 import { countOf } from "@/src/lib/words";
 import { selectMayHaveRecordings } from "@/src/store/journal/selectors";
 import { layout } from "@/src/ui/styles/layout";
 
+import type { Exporter } from "./useExport";
 import Button from "../common/Button";
 import ErrorText from "../common/ErrorText";
 import MutedText from "../common/MutedText";

@@ -13,9 +13,9 @@ import {
 import type { AppThunk } from "@/src/store/types";
 
 import Button from "../common/Button";
-import Failure from "../common/Failure";
 import Confirm from "../common/Confirm";
 import ErrorText from "../common/ErrorText";
+import Failure from "../common/Failure";
 import MutedText from "../common/MutedText";
 import Section from "../common/Section";
 import SettingRow from "../common/SettingRow";

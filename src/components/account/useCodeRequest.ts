@@ -1,5 +1,7 @@
 import { useEffect, useRef, useState } from "react";
 
+import { useAppDispatch } from "@/src/hooks/useStore";
+import { useTask, type Task } from "@/src/hooks/useTask";
 import {
   forgetPendingSignIn,
   notePendingSignIn,
@@ -7,9 +9,6 @@ import {
 } from "@/src/services/account/pendingSignIn";
 import { ApiError } from "@/src/services/api/client";
 import { isByInvitation, sendCode } from "@/src/store/account/signIn";
-
-import { useAppDispatch } from "@/src/hooks/useStore";
-import { useTask, type Task } from "@/src/hooks/useTask";
 
 /** The Code field opens after this long without a reply, since a slow mail server may have delivered already. */
 const SLOW_MS = 2000;

@@ -1,5 +1,7 @@
 import { useEffect, useRef, useState } from "react";
 
+import { useAppDispatch } from "@/src/hooks/useStore";
+import { useTask } from "@/src/hooks/useTask";
 import { keepScreenAwake } from "@/src/services/device/screenAwake";
 import {
   exportData,
@@ -7,9 +9,6 @@ import {
   type Exported,
   type ExportProgress,
 } from "@/src/store/account/exportData";
-
-import { useAppDispatch } from "@/src/hooks/useStore";
-import { useTask } from "@/src/hooks/useTask";
 
 type ExportFormat = "json" | "zip";
 

@@ -24,15 +24,15 @@ import {
 } from "@/src/store/slices/breathingSettingsSlice";
 import { layout } from "@/src/ui/styles/layout";
 
-import Button from "../common/Button";
-import Dialog from "../common/Dialog";
-import MutedText from "../common/MutedText";
-import ToggleRow from "../common/ToggleRow";
 import MyPaceEditor from "./MyPaceEditor";
 import RhythmCurve from "./RhythmCurve";
 import TitledChoice from "./TitledChoice";
 import { useBreathingSettings } from "./useBreathingSettings";
 import { useRitual } from "./useRitual";
+import Button from "../common/Button";
+import Dialog from "../common/Dialog";
+import MutedText from "../common/MutedText";
+import ToggleRow from "../common/ToggleRow";
 
 function BreathLength({ ritual }: { ritual: Ritual }): ReactElement | null {
   const dispatch = useAppDispatch();

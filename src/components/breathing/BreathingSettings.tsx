@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 
-import Section from "../common/Section";
 import GuidanceRows from "./GuidanceRows";
+import Section from "../common/Section";
 
 export default function BreathingSettings(): ReactElement {
   return (

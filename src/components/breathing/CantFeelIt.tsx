@@ -6,13 +6,13 @@ import { useAppDispatch, useAppSelector } from "@/src/hooks/useStore";
 import { selectIsBreathing } from "@/src/store/breathing/selectors";
 import { pauseBreathing, resumeBreathing } from "@/src/store/breathing/session";
 
-import Button from "../common/Button";
-import Dialog from "../common/Dialog";
-import MutedText from "../common/MutedText";
 import FeltQuestion from "./FeltQuestion";
 import TonesSetting from "./TonesSetting";
 import { useBreathingSettings } from "./useBreathingSettings";
 import { useSample } from "./useSample";
+import Button from "../common/Button";
+import Dialog from "../common/Dialog";
+import MutedText from "../common/MutedText";
 
 /** Offers the strongest pulses, then tones, then the system's settings. */
 export default function CantFeelIt({

@@ -5,9 +5,9 @@ import { useAppDispatch, useAppSelector } from "@/src/hooks/useStore";
 import { deviceSettingsChanged } from "@/src/store/slices/deviceSettingsSlice";
 import { layout } from "@/src/ui/styles/layout";
 
-import MoodPicker from "../journal/MoodPicker";
 import FeltQuestion from "./FeltQuestion";
 import { useLeadingCue } from "./useLeadingCue";
+import MoodPicker from "../journal/MoodPicker";
 
 interface Props {
   onNotFelt(): void;

@@ -10,10 +10,10 @@ import {
 import { layout, TARGET } from "@/src/ui/styles/layout";
 import { useAppTheme } from "@/src/ui/styles/themes";
 
-import Checkable from "../common/Checkable";
-import Field from "../common/Field";
 import { useBreathingSettings } from "./useBreathingSettings";
 import { useTypedSetting } from "./useTypedSetting";
+import Checkable from "../common/Checkable";
+import Field from "../common/Field";
 
 const OPTIONS = [...QUICK_MINUTES, null];
 

@@ -4,8 +4,8 @@ import { Text } from "react-native-paper";
 
 import { layout } from "@/src/ui/styles/layout";
 
-import Button from "../common/Button";
 import { useBreathingSettings } from "./useBreathingSettings";
+import Button from "../common/Button";
 
 /** An app can't tell whether its pulses were felt, so it asks. The answer decides which cue is taught. */
 export default function FeltQuestion({

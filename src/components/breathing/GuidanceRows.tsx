@@ -9,13 +9,13 @@ import { useState, type ReactElement } from "react";
 
 import { hasMotor } from "@/src/services/breathing/hapticSupport";
 
-import Button from "../common/Button";
-import ToggleRow from "../common/ToggleRow";
 import PulseSettings from "./PulseSettings";
 import TonesSetting from "./TonesSetting";
 import { useBreathingSettings } from "./useBreathingSettings";
 import { useSample } from "./useSample";
 import WhenLockedSetting from "./WhenLockedSetting";
+import Button from "../common/Button";
+import ToggleRow from "../common/ToggleRow";
 
 const RARER = [
   [

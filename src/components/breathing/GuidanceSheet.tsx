@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 
-import Dialog from "../common/Dialog";
 import GuidanceRows from "./GuidanceRows";
+import Dialog from "../common/Dialog";
 
 export default function GuidanceSheet({
   onClose,

@@ -4,11 +4,11 @@ import { useAppSelector } from "@/src/hooks/useStore";
 import { useHapticsProblem } from "@/src/services/breathing/hapticSupport";
 import { layout } from "@/src/ui/styles/layout";
 
+import { useBreathingSettings } from "./useBreathingSettings";
+import { TONES_CAVEAT, useTonesOffer } from "./useTonesOffer";
 import Button from "../common/Button";
 import Callout from "../common/Callout";
 import MutedText from "../common/MutedText";
-import { useBreathingSettings } from "./useBreathingSettings";
-import { TONES_CAVEAT, useTonesOffer } from "./useTonesOffer";
 
 /** Whether the notice is still a question. */
 export function useAsksAboutHaptics(): boolean {

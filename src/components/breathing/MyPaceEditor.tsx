@@ -1,7 +1,5 @@
 import { useEffect, useState, type ReactElement } from "react";
 
-import { useBreathingSettings } from "./useBreathingSettings";
-import { useTypedSetting } from "./useTypedSetting";
 import {
   editPace,
   paceFormOf,
@@ -10,6 +8,8 @@ import {
 } from "@/src/lib/breathing/myPaceForm";
 
 import Stepper from "./Stepper";
+import { useBreathingSettings } from "./useBreathingSettings";
+import { useTypedSetting } from "./useTypedSetting";
 
 const LABELS: [MyPaceField, string][] = [
   ["inhaleS", "Inhale seconds"],

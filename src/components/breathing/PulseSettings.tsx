@@ -5,11 +5,11 @@ import type { PulseStyle } from "@/src/lib/breathing/pulses";
 import type { BreathingSettings } from "@/src/lib/breathing/settings";
 import type { HapticStrength } from "@/src/lib/breathing/strength";
 
-import Button from "../common/Button";
 import CantFeelIt from "./CantFeelIt";
 import TitledChoice from "./TitledChoice";
 import { useBreathingSettings } from "./useBreathingSettings";
 import type { Sample } from "./useSample";
+import Button from "../common/Button";
 
 const STYLES: { value: PulseStyle; label: string; state: string }[] = [
   { value: "full", label: "Full", state: "All through each breath" },

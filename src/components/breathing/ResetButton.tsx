@@ -4,7 +4,6 @@ import { Pressable, StyleSheet, View, type TextStyle } from "react-native";
 import { Text } from "react-native-paper";
 
 import { useEmblemSize } from "@/src/hooks/useEmblemSize";
-import { useRitual } from "./useRitual";
 import { useAppDispatch } from "@/src/hooks/useStore";
 import { cycleMsOf, describeBreath } from "@/src/lib/breathing/pattern";
 import { startReset } from "@/src/store/breathing/session";
@@ -12,6 +11,7 @@ import { layout } from "@/src/ui/styles/layout";
 import { textSize } from "@/src/ui/styles/textSize";
 import { useAppTheme } from "@/src/ui/styles/themes";
 
+import { useRitual } from "./useRitual";
 import Emblem from "../common/Emblem";
 
 /** No more characters fit on the disc's last line. */

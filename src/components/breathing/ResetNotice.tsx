@@ -7,9 +7,9 @@ import { useAppDispatch, useAppSelector } from "@/src/hooks/useStore";
 import { selectLapsedReset } from "@/src/store/breathing/selectors";
 import { noteResetLapse } from "@/src/store/breathing/session";
 
+import { useRitual } from "./useRitual";
 import Button from "../common/Button";
 import Callout from "../common/Callout";
-import { useRitual } from "./useRitual";
 
 /** Says once that the end of Premium has changed what Reset plays. It stays until OK or the next launch. */
 export default function ResetNotice(): ReactElement | null {

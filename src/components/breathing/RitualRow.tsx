@@ -15,8 +15,8 @@ import { selectBreathLength } from "@/src/store/breathing/selectors";
 import { layout } from "@/src/ui/styles/layout";
 import { useAppTheme } from "@/src/ui/styles/themes";
 
-import MutedText from "../common/MutedText";
 import RhythmCurve from "./RhythmCurve";
+import MutedText from "../common/MutedText";
 
 interface Props {
   ritual: Ritual;

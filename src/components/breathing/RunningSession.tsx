@@ -9,9 +9,9 @@ import type { SessionSetup } from "@/src/store/slices/breathingSlice";
 import { onSpaceKey } from "@/src/ui/keyboard";
 
 import BreathCircle from "./BreathCircle";
-import { CourseRow, SessionTitle } from "./SessionCourse";
 import SessionCaption from "./SessionCaption";
 import SessionControls from "./SessionControls";
+import { CourseRow, SessionTitle } from "./SessionCourse";
 import type { SheetName } from "./SessionSheet";
 import Stage from "./Stage";
 import { useSessionNotice } from "./useSessionNotice";

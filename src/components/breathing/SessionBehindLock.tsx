@@ -3,9 +3,9 @@ import type { ReactElement } from "react";
 import { useAppSelector } from "@/src/hooks/useStore";
 import { layout } from "@/src/ui/styles/layout";
 
+import PauseButton from "./PauseButton";
 import MutedText from "../common/MutedText";
 import Panel from "../common/Panel";
-import PauseButton from "./PauseButton";
 
 /** For the app's lock screen: an open session can be paused without the PIN. It names no ritual and no time. */
 export default function SessionBehindLock(): ReactElement | null {

@@ -17,8 +17,8 @@ import { clockTime } from "@/src/lib/words";
 import type { SessionSetup } from "@/src/store/slices/breathingSlice";
 import { layout } from "@/src/ui/styles/layout";
 
-import MutedText from "../common/MutedText";
 import { useLeadingCue } from "./useLeadingCue";
+import MutedText from "../common/MutedText";
 
 const CAUTION = "Stop if you feel dizzy.";
 

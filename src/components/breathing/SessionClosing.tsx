@@ -13,16 +13,16 @@ import { saveBreathing, sessionOf } from "@/src/store/breathing/session";
 import type { SessionSetup } from "@/src/store/slices/breathingSlice";
 import { layout } from "@/src/ui/styles/layout";
 
-import Button from "../common/Button";
-import Failure from "../common/Failure";
-import Emblem from "../common/Emblem";
-import MutedText from "../common/MutedText";
-import Panel from "../common/Panel";
-import StreakCount from "../progress/StreakCount";
 import ClosingQuestion from "./ClosingQuestion";
 import NewBadges from "./NewBadges";
 import Stage from "./Stage";
 import { useTakesFocus } from "./useTakesFocus";
+import Button from "../common/Button";
+import Emblem from "../common/Emblem";
+import Failure from "../common/Failure";
+import MutedText from "../common/MutedText";
+import Panel from "../common/Panel";
+import StreakCount from "../progress/StreakCount";
 
 interface Props {
   setup: SessionSetup;

@@ -6,11 +6,11 @@ import { useAppDispatch, useAppSelector } from "@/src/hooks/useStore";
 import { selectIsBreathing } from "@/src/store/breathing/selectors";
 import { dimChanged } from "@/src/store/slices/breathingSlice";
 
-import Panel from "../common/Panel";
 import PauseButton from "./PauseButton";
 import type { SheetName } from "./SessionSheet";
 import Tool from "./Tool";
 import { useTakesFocus } from "./useTakesFocus";
+import Panel from "../common/Panel";
 
 interface Props {
   onOpen(sheet: SheetName): void;

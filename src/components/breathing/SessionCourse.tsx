@@ -14,9 +14,9 @@ import {
 } from "@/src/store/breathing/session";
 import { layout, TARGET } from "@/src/ui/styles/layout";
 
+import TimeLeft from "./TimeLeft";
 import Button from "../common/Button";
 import MutedText from "../common/MutedText";
-import TimeLeft from "./TimeLeft";
 
 /** The ritual and the pattern now in force. After Easier, Deeper stands beside it to take that back. */
 export function SessionTitle(): ReactElement {

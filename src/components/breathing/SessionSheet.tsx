@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
 
-import Dialog from "../common/Dialog";
-import SessionSound from "../sounds/SessionSound";
 import CantFeelIt from "./CantFeelIt";
 import GuidanceSheet from "./GuidanceSheet";
+import Dialog from "../common/Dialog";
+import SessionSound from "../sounds/SessionSound";
 
 export type SheetName = "guidance" | "cantFeelIt" | "sound";
 

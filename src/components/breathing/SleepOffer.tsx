@@ -3,12 +3,12 @@ import type { ReactElement } from "react";
 import { useAppSelector } from "@/src/hooks/useStore";
 import { screenMaySleep } from "@/src/services/device/screenMaySleep";
 
-import Button from "../common/Button";
-import Dialog from "../common/Dialog";
-import MutedText from "../common/MutedText";
 import { useLeadingCue } from "./useLeadingCue";
 import { TONES_CAVEAT, useTonesOffer } from "./useTonesOffer";
 import WhenLockedOffer from "./WhenLockedOffer";
+import Button from "../common/Button";
+import Dialog from "../common/Dialog";
+import MutedText from "../common/MutedText";
 
 /** A sleep session starts dark, where no notice shows. This says whether there is one to give first. */
 export function useNeedsSleepOffer(): boolean {

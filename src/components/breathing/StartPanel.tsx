@@ -10,13 +10,13 @@ import { clockTime, countOf } from "@/src/lib/words";
 import { selectEaseIn } from "@/src/store/breathing/selectors";
 import { layout } from "@/src/ui/styles/layout";
 
-import Button from "../common/Button";
-import MutedText from "../common/MutedText";
-import Panel from "../common/Panel";
 import DurationPicker from "./DurationPicker";
 import Tool from "./Tool";
 import { useBreathingSettings } from "./useBreathingSettings";
 import { useRitual } from "./useRitual";
+import Button from "../common/Button";
+import MutedText from "../common/MutedText";
+import Panel from "../common/Panel";
 
 interface Props {
   validMinutes: boolean;

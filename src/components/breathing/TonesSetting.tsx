@@ -8,12 +8,12 @@ import { planSample } from "@/src/lib/breathing/plan";
 import { absorbSecondTap } from "@/src/ui/doubleTap";
 import { layout } from "@/src/ui/styles/layout";
 
-import Choice from "../common/Choice";
-import ToggleRow from "../common/ToggleRow";
-import VolumeSlider from "../sounds/VolumeSlider";
 import { useBreathingSettings } from "./useBreathingSettings";
 import type { Sample } from "./useSample";
 import { TONES_CAVEAT } from "./useTonesOffer";
+import Choice from "../common/Choice";
+import ToggleRow from "../common/ToggleRow";
+import VolumeSlider from "../sounds/VolumeSlider";
 
 const SOUNDS = [
   { value: "breath", label: "Breath" },

@@ -3,9 +3,9 @@ import { StyleSheet } from "react-native";
 
 import { screenMaySleep } from "@/src/services/device/screenMaySleep";
 
+import WhenLockedSetting from "./WhenLockedSetting";
 import MutedText from "../common/MutedText";
 import Panel from "../common/Panel";
-import WhenLockedSetting from "./WhenLockedSetting";
 
 export default function WhenLockedOffer(): ReactElement {
   return (

@@ -1,10 +1,10 @@
 import { mdiCellphoneLock } from "@mdi/js";
 import type { ReactElement } from "react";
 
-import { useBreathingSettings } from "./useBreathingSettings";
 import { hasMotor } from "@/src/services/breathing/hapticSupport";
 import { vibrator } from "@/src/services/breathing/vibrator";
 
+import { useBreathingSettings } from "./useBreathingSettings";
 import ToggleRow from "../common/ToggleRow";
 
 function whatGoesOn(): string {

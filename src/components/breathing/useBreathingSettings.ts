@@ -1,7 +1,6 @@
+import { useAppDispatch, useAppSelector } from "@/src/hooks/useStore";
 import type { BreathingSettings } from "@/src/lib/breathing/settings";
 import { breathingSettingsChanged } from "@/src/store/slices/breathingSettingsSlice";
-
-import { useAppDispatch, useAppSelector } from "@/src/hooks/useStore";
 
 export function useBreathingSettings(): [
   BreathingSettings,

@@ -1,14 +1,13 @@
 import { useMemo } from "react";
 
+import { usePremium } from "@/src/hooks/usePremium";
+import { useAppSelector } from "@/src/hooks/useStore";
 import { breathOf, type Breath } from "@/src/lib/breathing/pattern";
 import type { Ritual } from "@/src/lib/schemas/catalogue";
 import {
   selectBreathLength,
   selectPlayable,
 } from "@/src/store/breathing/selectors";
-
-import { usePremium } from "@/src/hooks/usePremium";
-import { useAppSelector } from "@/src/hooks/useStore";
 
 /** The ritual chosen on the list or for Reset, and its breath at the member's length. */
 export function useRitual(setting: "ritualId" | "resetRitualId"): {

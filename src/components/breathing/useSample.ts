@@ -1,6 +1,7 @@
 import { useEffect, useRef, useState } from "react";
 import { useStore } from "react-redux";
 
+import { useAppSelector } from "@/src/hooks/useStore";
 import { isUnderWay, type Pacing } from "@/src/lib/breathing/pacing";
 import { breathOf } from "@/src/lib/breathing/pattern";
 import { planSample, type Plan } from "@/src/lib/breathing/plan";
@@ -8,8 +9,6 @@ import { LiveSession } from "@/src/services/breathing/liveSession";
 import { selectIsBreathing } from "@/src/store/breathing/selectors";
 import { notify } from "@/src/store/slices/statusSlice";
 import type { RootState } from "@/src/store/types";
-
-import { useAppSelector } from "@/src/hooks/useStore";
 
 const SHORT = { inhaleS: 1.5, hold1S: 0, exhaleS: 1.5, hold2S: 0 };
 

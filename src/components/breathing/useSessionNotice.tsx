@@ -7,10 +7,10 @@ import {
 } from "@/src/services/breathing/hapticSupport";
 import { screenMaySleep } from "@/src/services/device/screenMaySleep";
 
-import Button from "../common/Button";
-import Callout from "../common/Callout";
 import HapticsNotice, { useAsksAboutHaptics } from "./HapticsNotice";
 import WhenLockedOffer from "./WhenLockedOffer";
+import Button from "../common/Button";
+import Callout from "../common/Callout";
 
 /** The one notice under a session's caption, the most pressing first, and about how high it is. */
 export function useSessionNotice(

@@ -1,16 +1,17 @@
 import type { ReactElement, Ref } from "react";
+import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 import {
   ActivityIndicator,
   Icon,
   Text,
   TouchableRipple,
 } from "react-native-paper";
-import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 
-import { usePress } from "./usePress";
 import { layout, TARGET } from "@/src/ui/styles/layout";
 import { textSize } from "@/src/ui/styles/textSize";
 import { useAppTheme } from "@/src/ui/styles/themes";
+
+import { usePress } from "./usePress";
 
 interface Props {
   children: string;

@@ -2,8 +2,9 @@ import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { Icon, TouchableRipple, useTheme } from "react-native-paper";
 
-import { usePress } from "./usePress";
 import { layout, TARGET } from "@/src/ui/styles/layout";
+
+import { usePress } from "./usePress";
 
 interface Props {
   icon: string;

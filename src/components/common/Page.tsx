@@ -1,12 +1,12 @@
 import type { ReactElement, ReactNode } from "react";
 import { ScrollView, StyleSheet } from "react-native";
 
-import { useBottomInset } from "./useBottomInset";
 import { layout } from "@/src/ui/styles/layout";
 
 import AboveKeyboard from "./AboveKeyboard";
 import Footer from "./Footer";
 import MutedText from "./MutedText";
+import { useBottomInset } from "./useBottomInset";
 
 interface Props {
   intro?: string;

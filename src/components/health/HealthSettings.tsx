@@ -6,11 +6,11 @@ import { useTask } from "@/src/hooks/useTask";
 import { healthStore } from "@/src/services/health/healthStore";
 import { turnHealthOff, turnHealthOn } from "@/src/store/health/thunks";
 
+import HealthBanner from "./HealthBanner";
 import ErrorText from "../common/ErrorText";
 import Section from "../common/Section";
 import SettingRow from "../common/SettingRow";
 import ToggleRow from "../common/ToggleRow";
-import HealthBanner from "./HealthBanner";
 
 export default function HealthSettings(): ReactElement {
   const dispatch = useAppDispatch();

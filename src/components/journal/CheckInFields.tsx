@@ -8,11 +8,11 @@ import { LIMITS } from "@/src/lib/limits";
 import type { moodFormSchema } from "@/src/lib/schemas/records";
 import { MOOD_TAGS, type MoodTag } from "@/src/lib/vocabulary";
 
+import MoodPicker from "./MoodPicker";
 import Choice from "../common/Choice";
 import CountedField from "../common/CountedField";
 import ErrorText from "../common/ErrorText";
 import Section from "../common/Section";
-import MoodPicker from "./MoodPicker";
 
 const TAGS = MOOD_TAGS.map((value) => ({ value, label: tagName(value) }));
 

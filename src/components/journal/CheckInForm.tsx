@@ -8,8 +8,8 @@ import { useLeaveGuard } from "@/src/hooks/useLeaveGuard";
 import { useAppDispatch, useAppSelector } from "@/src/hooks/useStore";
 import { useTask } from "@/src/hooks/useTask";
 import { useUnloadGuard } from "@/src/hooks/useUnloadGuard";
-import { checkInInWords, type CheckInDraft } from "@/src/lib/journal/checkIn";
 import { dateInWords } from "@/src/lib/dateWords";
+import { checkInInWords, type CheckInDraft } from "@/src/lib/journal/checkIn";
 import { isLow } from "@/src/lib/journal/moods";
 import { sameCheckIn } from "@/src/lib/records/content";
 import { moodFormSchema, type MoodEntry } from "@/src/lib/schemas/records";
@@ -20,15 +20,15 @@ import { editMood, saveMood } from "@/src/store/records/thunks";
 import { notify, type Notice } from "@/src/store/slices/statusSlice";
 import type { RootState } from "@/src/store/types";
 
+import { DraftOffer, OtherNote } from "./CheckInCallouts";
+import CheckInFields from "./CheckInFields";
+import { useCheckInDrafts } from "./useCheckInDrafts";
+import { STUCK_MESSAGE, useStuck } from "./useStuck";
 import Button from "../common/Button";
 import Callout from "../common/Callout";
 import Confirm from "../common/Confirm";
 import ErrorText from "../common/ErrorText";
 import Page from "../common/Page";
-import { DraftOffer, OtherNote } from "./CheckInCallouts";
-import CheckInFields from "./CheckInFields";
-import { useCheckInDrafts } from "./useCheckInDrafts";
-import { STUCK_MESSAGE, useStuck } from "./useStuck";
 
 const SAVED = "Check-in saved.";
 

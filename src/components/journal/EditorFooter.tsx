@@ -1,14 +1,14 @@
 import type { ComponentProps, ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import type { Recorder } from "./useRecorder";
 import { dateInWords } from "@/src/lib/dateWords";
 import { layout } from "@/src/ui/styles/layout";
 
+import MicrophoneRefusal from "./MicrophoneRefusal";
+import type { Recorder } from "./useRecorder";
 import Button from "../common/Button";
 import ErrorText from "../common/ErrorText";
 import MutedText from "../common/MutedText";
-import MicrophoneRefusal from "./MicrophoneRefusal";
 import SyncStatus from "../records/SyncStatus";
 
 interface Props {

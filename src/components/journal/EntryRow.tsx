@@ -15,9 +15,9 @@ import {
 import Icon from "@/src/ui/Icon";
 import { layout } from "@/src/ui/styles/layout";
 
+import MoodFace from "./MoodFace";
 import MemberText from "../common/MemberText";
 import MutedText from "../common/MutedText";
-import MoodFace from "./MoodFace";
 import SyncStatus, { STATUS_WORDS } from "../records/SyncStatus";
 
 const COPY = "Conflict copy";

@@ -6,8 +6,8 @@ import { moodName, MOODS } from "@/src/lib/journal/moods";
 import { layout } from "@/src/ui/styles/layout";
 import { useAppTheme } from "@/src/ui/styles/themes";
 
-import Checkable from "../common/Checkable";
 import MoodFace from "./MoodFace";
+import Checkable from "../common/Checkable";
 
 interface Props {
   /** With a value, even null, the faces are radio buttons. Without one they are plain buttons. */

@@ -2,11 +2,11 @@ import { mdiMicrophoneOutline, mdiStop } from "@mdi/js";
 import { useEffect, useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import type { Recorder } from "./useRecorder";
 import { LIMITS } from "@/src/lib/limits";
 import { clockTime } from "@/src/lib/words";
 import { layout } from "@/src/ui/styles/layout";
 
+import type { Recorder } from "./useRecorder";
 import Button from "../common/Button";
 import MutedText from "../common/MutedText";
 

@@ -24,12 +24,6 @@ import {
 } from "@/src/store/journal/selectors";
 import { notify } from "@/src/store/slices/statusSlice";
 
-import Button from "../common/Button";
-import Callout from "../common/Callout";
-import Confirm from "../common/Confirm";
-import Page from "../common/Page";
-import Section from "../common/Section";
-import DataBanners from "../records/DataBanners";
 import EditorFooter from "./EditorFooter";
 import RecordControls from "./RecordControls";
 import { useAutosave } from "./useAutosave";
@@ -37,6 +31,12 @@ import { useRecorder } from "./useRecorder";
 import { STUCK_MESSAGE, useStuck } from "./useStuck";
 import VoiceNote from "./VoiceNote";
 import WritingFields from "./WritingFields";
+import Button from "../common/Button";
+import Callout from "../common/Callout";
+import Confirm from "../common/Confirm";
+import Page from "../common/Page";
+import Section from "../common/Section";
+import DataBanners from "../records/DataBanners";
 
 type Question = "delete" | "clear" | "discard";
 

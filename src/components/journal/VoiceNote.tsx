@@ -4,12 +4,12 @@ import { StyleSheet, View } from "react-native";
 
 import { useAppDispatch } from "@/src/hooks/useStore";
 import { useTask } from "@/src/hooks/useTask";
-import { useVoicePlayer } from "./useVoicePlayer";
 import type { Draft } from "@/src/lib/journal/draft";
 import { clockTime } from "@/src/lib/words";
 import { shareVoiceNote } from "@/src/store/journal/voice";
 import { layout } from "@/src/ui/styles/layout";
 
+import { useVoicePlayer } from "./useVoicePlayer";
 import Button from "../common/Button";
 import Callout from "../common/Callout";
 import Confirm from "../common/Confirm";

@@ -10,9 +10,9 @@ import { LIMITS } from "@/src/lib/limits";
 import { reflectionFormSchema } from "@/src/lib/schemas/records";
 import { textSize } from "@/src/ui/styles/textSize";
 
+import MoodPicker from "./MoodPicker";
 import CountedField from "../common/CountedField";
 import Section from "../common/Section";
-import MoodPicker from "./MoodPicker";
 
 const TOO_LONG = "Saved as a draft on this device. It syncs once shortened.";
 

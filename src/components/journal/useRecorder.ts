@@ -1,5 +1,8 @@
 import { useEffect, useRef, useState } from "react";
 
+import { useCovered } from "@/src/hooks/useCovered";
+import { useAppDispatch } from "@/src/hooks/useStore";
+import { useTask } from "@/src/hooks/useTask";
 import type { Editor } from "@/src/lib/journal/editor";
 import {
   MicrophoneRefused,
@@ -7,9 +10,6 @@ import {
 } from "@/src/services/journal/recording";
 import { recordVoiceNote } from "@/src/store/journal/voice";
 
-import { useCovered } from "@/src/hooks/useCovered";
-import { useAppDispatch } from "@/src/hooks/useStore";
-import { useTask } from "@/src/hooks/useTask";
 import { useWhenAway } from "./useWhenAway";
 
 export interface Recorder {

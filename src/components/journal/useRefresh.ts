@@ -1,11 +1,10 @@
 import { useFocusEffect } from "@react-navigation/native";
 import { useCallback } from "react";
 
-import { notify } from "@/src/store/slices/statusSlice";
-import { refreshRecords } from "@/src/store/records/thunks";
-
 import { useAppDispatch } from "@/src/hooks/useStore";
 import { useTask } from "@/src/hooks/useTask";
+import { refreshRecords } from "@/src/store/records/thunks";
+import { notify } from "@/src/store/slices/statusSlice";
 
 /** Fetches what other devices wrote: quietly when the screen opens, and with an answer when it is pulled. */
 export function useRefresh(): { refreshing: boolean; onRefresh(): void } {

@@ -1,11 +1,11 @@
 import { useRef, useState } from "react";
 
-import { revokeUri } from "@/src/services/storage/folder";
-import { playVoice } from "@/src/services/journal/playVoice";
-import { openVoiceNote } from "@/src/store/journal/voice";
-
 import { useAppDispatch } from "@/src/hooks/useStore";
 import { useTask } from "@/src/hooks/useTask";
+import { playVoice } from "@/src/services/journal/playVoice";
+import { revokeUri } from "@/src/services/storage/folder";
+import { openVoiceNote } from "@/src/store/journal/voice";
+
 import { useWhenAway } from "./useWhenAway";
 
 interface VoicePlayer {

@@ -1,9 +1,9 @@
 import { mdiFingerprint } from "@mdi/js";
 import type { ReactElement } from "react";
 
-import { useBiometricsSupport } from "./useBiometricsSupport";
 import type { LockSettings } from "@/src/lib/lock/settings";
 
+import { useBiometricsSupport } from "./useBiometricsSupport";
 import ToggleRow from "../common/ToggleRow";
 
 interface Props {

@@ -5,26 +5,26 @@ import { useAppDispatch, useAppSelector } from "@/src/hooks/useStore";
 import { useTask } from "@/src/hooks/useTask";
 import { LOCK_TIMEOUTS } from "@/src/lib/lock/settings";
 import { countOf } from "@/src/lib/words";
-import { notify } from "@/src/store/slices/statusSlice";
 import {
   changeMethod,
   changePin,
   changeTimeout,
   turnLockOff,
 } from "@/src/store/lock/thunks";
+import { notify } from "@/src/store/slices/statusSlice";
 import type { AppThunk } from "@/src/store/types";
 
-import Button from "../common/Button";
-import Choice from "../common/Choice";
-import ErrorText from "../common/ErrorText";
-import Dialog from "../common/Dialog";
-import Section from "../common/Section";
-import SettingRow from "../common/SettingRow";
-import ToggleRow from "../common/ToggleRow";
 import BiometricsRow from "./BiometricsRow";
 import LockSetupForm from "./LockSetupForm";
 import NewPinForm from "./NewPinForm";
 import UnlockForm from "./UnlockForm";
+import Button from "../common/Button";
+import Choice from "../common/Choice";
+import Dialog from "../common/Dialog";
+import ErrorText from "../common/ErrorText";
+import Section from "../common/Section";
+import SettingRow from "../common/SettingRow";
+import ToggleRow from "../common/ToggleRow";
 
 const TIMEOUTS = LOCK_TIMEOUTS.map((value) => ({
   value,

@@ -3,9 +3,9 @@ import { useState, type ReactElement } from "react";
 import { useTask } from "@/src/hooks/useTask";
 import { newPinSchema } from "@/src/lib/lock/pin";
 
+import PinField from "./PinField";
 import Button from "../common/Button";
 import ErrorText from "../common/ErrorText";
-import PinField from "./PinField";
 
 interface Props {
   submitLabel: string;

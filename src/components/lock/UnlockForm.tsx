@@ -2,23 +2,23 @@ import { mdiFingerprint } from "@mdi/js";
 import { useEffect, useEffectEvent, useState, type ReactElement } from "react";
 
 import { useAutoSubmit } from "@/src/hooks/useAutoSubmit";
-import { usePinWait } from "./usePinWait";
 import { useAppDispatch, useAppSelector } from "@/src/hooks/useStore";
 import { useTask } from "@/src/hooks/useTask";
 import { isCompletePin, pinSchema } from "@/src/lib/lock/pin";
 import { countOf } from "@/src/lib/words";
 import { isOwnPromptOpen } from "@/src/services/device/ownPrompt";
-import { checkBiometrics, checkPin } from "@/src/store/lock/thunks";
 import {
   currentPresence,
   watchPresence,
   type Presence,
 } from "@/src/services/device/presence";
+import { checkBiometrics, checkPin } from "@/src/store/lock/thunks";
 
+import PinField from "./PinField";
+import { usePinWait } from "./usePinWait";
 import Button from "../common/Button";
 import ErrorText from "../common/ErrorText";
 import MutedText from "../common/MutedText";
-import PinField from "./PinField";
 
 interface Props {
   submitLabel: string;

@@ -1,8 +1,7 @@
 import { useEffect, useState } from "react";
 
-import { noteWait } from "@/src/store/lock/thunks";
-
 import { useAppDispatch, useAppSelector } from "@/src/hooks/useStore";
+import { noteWait } from "@/src/store/lock/thunks";
 
 const NOTE_EVERY_S = 5;
 

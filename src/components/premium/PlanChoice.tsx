@@ -5,8 +5,8 @@ import { Icon, Text, useTheme } from "react-native-paper";
 
 import type { Plan } from "@/src/services/premium/billingService";
 import { layout } from "@/src/ui/styles/layout";
-import Checkable from "../common/Checkable";
 
+import Checkable from "../common/Checkable";
 import MutedText from "../common/MutedText";
 
 interface Props {

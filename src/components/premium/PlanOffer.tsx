@@ -13,13 +13,13 @@ import {
 import type { AppThunk } from "@/src/store/types";
 import { layout } from "@/src/ui/styles/layout";
 
+import PlanChoice from "./PlanChoice";
 import Button from "../common/Button";
 import Callout from "../common/Callout";
-import Failure from "../common/Failure";
 import ErrorText from "../common/ErrorText";
+import Failure from "../common/Failure";
 import MutedText from "../common/MutedText";
 import Page from "../common/Page";
-import PlanChoice from "./PlanChoice";
 
 /** A page with the plans under `children`, and Buy and Restore under the thumb. */
 export default function PlanOffer({

@@ -1,11 +1,10 @@
 import { useEffect, useEffectEvent, useRef, useState } from "react";
 
-import { refreshEntitlement } from "@/src/store/premium/thunks";
-
 import { useCovered } from "@/src/hooks/useCovered";
 import { usePremium } from "@/src/hooks/usePremium";
 import { useAppDispatch } from "@/src/hooks/useStore";
 import { isAway } from "@/src/services/device/presence";
+import { refreshEntitlement } from "@/src/store/premium/thunks";
 
 const ASK_EVERY_MS = 5000;
 

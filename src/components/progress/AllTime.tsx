@@ -7,9 +7,9 @@ import { streakShown } from "@/src/lib/progress/streak";
 import { countOf } from "@/src/lib/words";
 import { selectTotals } from "@/src/store/records/selectors";
 
-import Section from "../common/Section";
 import BadgeGrid from "./BadgeGrid";
 import Figures from "./Figures";
+import Section from "../common/Section";
 
 function AllTime({ today }: { today: string }): ReactElement {
   const streak = useAppSelector((state) => state.progress.streak);

@@ -3,16 +3,16 @@ import { memo, type ReactElement } from "react";
 import { View } from "react-native";
 import { Text, TouchableRipple, useTheme } from "react-native-paper";
 
+import { timeInWords } from "@/src/lib/dateWords";
 import { isolated } from "@/src/lib/direction";
 import { moodName, tagName } from "@/src/lib/journal/moods";
-import { timeInWords } from "@/src/lib/dateWords";
 import type { MoodEntry } from "@/src/lib/schemas/records";
 import { layout } from "@/src/ui/styles/layout";
 
+import { rowStyles } from "./rowStyles";
 import MemberText from "../common/MemberText";
 import MutedText from "../common/MutedText";
 import MoodFace from "../journal/MoodFace";
-import { rowStyles } from "./rowStyles";
 
 function CheckInRow({ checkIn }: { checkIn: MoodEntry }): ReactElement {
   const navigation = useNavigation();

@@ -13,11 +13,11 @@ import type { MoodEntry, Session } from "@/src/lib/schemas/records";
 import { countOf } from "@/src/lib/words";
 import { layout } from "@/src/ui/styles/layout";
 
+import Figures from "./Figures";
+import MoodChart from "./MoodChart";
 import Button from "../common/Button";
 import MutedText from "../common/MutedText";
 import Panel from "../common/Panel";
-import Figures from "./Figures";
-import MoodChart from "./MoodChart";
 
 interface Props {
   month: string;

@@ -4,16 +4,16 @@ import { View } from "react-native";
 import { Text, useTheme } from "react-native-paper";
 
 import { useAppSelector } from "@/src/hooks/useStore";
+import { timeInWords } from "@/src/lib/dateWords";
 import { isCounted } from "@/src/lib/progress/activity";
 import { lengthInWords } from "@/src/lib/progress/history";
-import { timeInWords } from "@/src/lib/dateWords";
 import type { Session } from "@/src/lib/schemas/records";
 import { selectRituals } from "@/src/store/breathing/selectors";
 import Icon from "@/src/ui/Icon";
 import { layout } from "@/src/ui/styles/layout";
 
-import MutedText from "../common/MutedText";
 import { rowStyles } from "./rowStyles";
+import MutedText from "../common/MutedText";
 
 const KINDS = {
   breathe: { name: "Breathing", icon: mdiWeatherWindy },

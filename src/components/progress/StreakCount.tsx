@@ -6,8 +6,8 @@ import { Icon, useTheme } from "react-native-paper";
 import { useAppDispatch, useAppSelector } from "@/src/hooks/useStore";
 import { streakShown } from "@/src/lib/progress/streak";
 import { countOf } from "@/src/lib/words";
-import { dateChanged } from "@/src/store/slices/progressSlice";
 import { refreshRecords } from "@/src/store/records/thunks";
+import { dateChanged } from "@/src/store/slices/progressSlice";
 import { layout } from "@/src/ui/styles/layout";
 
 import Button from "../common/Button";

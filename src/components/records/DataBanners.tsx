@@ -5,11 +5,11 @@ import { useTask } from "@/src/hooks/useTask";
 import { countOf } from "@/src/lib/words";
 import { unreadableStateReplaced } from "@/src/store/persisted";
 import { selectOutboxCounts } from "@/src/store/records/selectors";
+import { retryFailedRecords } from "@/src/store/records/thunks";
 import {
   recordsPassedOverChanged,
   unreadableRowsChanged,
 } from "@/src/store/slices/statusSlice";
-import { retryFailedRecords } from "@/src/store/records/thunks";
 
 import Button from "../common/Button";
 import Callout from "../common/Callout";

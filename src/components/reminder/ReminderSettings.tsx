@@ -6,11 +6,11 @@ import { TimePickerModal } from "react-native-paper-dates";
 import { useCovered } from "@/src/hooks/useCovered";
 import { useAppDispatch, useAppSelector } from "@/src/hooks/useStore";
 import { useTask } from "@/src/hooks/useTask";
-import { SUGGESTED_TIME } from "@/src/lib/reminder/words";
 import { timeInWords } from "@/src/lib/dateWords";
+import { SUGGESTED_TIME } from "@/src/lib/reminder/words";
 import { partsOfTime, timeOfDay } from "@/src/lib/timeOfDay";
-import { TIMING_NOTE } from "@/src/services/reminder/timing";
 import { openSystemSettings } from "@/src/services/device/systemSettings";
+import { TIMING_NOTE } from "@/src/services/reminder/timing";
 import {
   allowReminder,
   selectReminderTime,

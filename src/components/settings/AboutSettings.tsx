@@ -3,10 +3,11 @@ import { useState, type ReactElement } from "react";
 
 import { appVersion } from "@/src/constants/version";
 import { APP_NAME } from "@/src/lib/product";
+
+import PrivacySheet from "./PrivacySheet";
 import Button from "../common/Button";
 import Section from "../common/Section";
 import SettingRow from "../common/SettingRow";
-import PrivacySheet from "./PrivacySheet";
 
 export default function AboutSettings(): ReactElement {
   const [reading, setReading] = useState(false);

@@ -11,8 +11,8 @@ import {
 import { layout } from "@/src/ui/styles/layout";
 import { PALETTE_NAMES, type PaletteName } from "@/src/ui/styles/seeds";
 import { buildTheme } from "@/src/ui/styles/themes";
-import Checkable from "../common/Checkable";
 
+import Checkable from "../common/Checkable";
 import Choice from "../common/Choice";
 import Section from "../common/Section";
 import SettingRow from "../common/SettingRow";

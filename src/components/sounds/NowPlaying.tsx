@@ -5,16 +5,16 @@ import { Icon, Text, TouchableRipple } from "react-native-paper";
 
 import { CATEGORIES } from "@/src/constants/sounds";
 import { useEmblemSize } from "@/src/hooks/useEmblemSize";
-import { useSound } from "./useSound";
 import { useAppSelector } from "@/src/hooks/useStore";
 import type { Sound } from "@/src/lib/schemas/catalogue";
 import { layout } from "@/src/ui/styles/layout";
 import { useAppTheme } from "@/src/ui/styles/themes";
 
+import { lengthLabel, WAIT_LABELS } from "./labels";
+import { useSound } from "./useSound";
 import Emblem from "../common/Emblem";
 import ErrorText from "../common/ErrorText";
 import MutedText from "../common/MutedText";
-import { lengthLabel, WAIT_LABELS } from "./labels";
 
 const RESERVED_HEIGHT = 560;
 

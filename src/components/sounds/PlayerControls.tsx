@@ -5,10 +5,10 @@ import { StyleSheet } from "react-native";
 import { useAppDispatch, useAppSelector } from "@/src/hooks/useStore";
 import { loopChosen } from "@/src/store/slices/soundsSlice";
 
-import Panel from "../common/Panel";
-import ToggleRow from "../common/ToggleRow";
 import SleepTimerChoice from "./SleepTimerChoice";
 import SoundVolume from "./SoundVolume";
+import Panel from "../common/Panel";
+import ToggleRow from "../common/ToggleRow";
 
 export default function PlayerControls(): ReactElement {
   const dispatch = useAppDispatch();

@@ -10,14 +10,14 @@ import { selectHasOpenSound } from "@/src/store/sounds/selectors";
 import { playSound } from "@/src/store/sounds/thunks";
 import { layout, TARGET } from "@/src/ui/styles/layout";
 
-import Choice from "../common/Choice";
-import ErrorText from "../common/ErrorText";
-import IconButton from "../common/IconButton";
-import MutedText from "../common/MutedText";
 import { WAIT_LABELS } from "./labels";
 import SleepTimerChoice from "./SleepTimerChoice";
 import SoundVolume from "./SoundVolume";
 import { useSound } from "./useSound";
+import Choice from "../common/Choice";
+import ErrorText from "../common/ErrorText";
+import IconButton from "../common/IconButton";
+import MutedText from "../common/MutedText";
 
 function OpenSound({ sound }: { sound: Sound }): ReactElement {
   const { state, gated, toggle } = useSound(sound);

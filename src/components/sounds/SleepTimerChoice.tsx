@@ -2,8 +2,8 @@ import { mdiTimerOutline } from "@mdi/js";
 import type { ReactElement } from "react";
 
 import { useAppDispatch, useAppSelector } from "@/src/hooks/useStore";
-import { SLEEP_MINUTES } from "@/src/lib/sounds/sleepTimer";
 import { timeInWords } from "@/src/lib/dateWords";
+import { SLEEP_MINUTES } from "@/src/lib/sounds/sleepTimer";
 import { setSleepTimer } from "@/src/store/sounds/thunks";
 
 import Choice from "../common/Choice";

@@ -3,15 +3,15 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { useSound } from "./useSound";
 import { useAppSelector } from "@/src/hooks/useStore";
-import type { Sound } from "@/src/lib/schemas/catalogue";
 import { timeInWords } from "@/src/lib/dateWords";
+import type { Sound } from "@/src/lib/schemas/catalogue";
 import { layout } from "@/src/ui/styles/layout";
 
-import IconButton from "../common/IconButton";
 import { MUTED, WAIT_LABELS } from "./labels";
 import SoundLine from "./SoundLine";
+import { useSound } from "./useSound";
+import IconButton from "../common/IconButton";
 
 const STATES = {
   ...WAIT_LABELS,

@@ -6,9 +6,9 @@ import { Icon, useTheme } from "react-native-paper";
 import { useAppDispatch, useAppSelector } from "@/src/hooks/useStore";
 import { volumeChosen } from "@/src/store/slices/soundsSlice";
 
-import MutedText from "../common/MutedText";
 import { MUTED } from "./labels";
 import VolumeSlider from "./VolumeSlider";
+import MutedText from "../common/MutedText";
 
 export default function SoundVolume(): ReactElement {
   const dispatch = useAppDispatch();

@@ -7,12 +7,12 @@ import {
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 
-import { useSound } from "./useSound";
 import type { Sound } from "@/src/lib/schemas/catalogue";
 import { clockTime } from "@/src/lib/words";
 
 import { lengthLabel, WAIT_LABELS } from "./labels";
 import SoundLine from "./SoundLine";
+import { useSound } from "./useSound";
 
 export default function TrackRow({ sound }: { sound: Sound }): ReactElement {
   const navigation = useNavigation();

@@ -3,8 +3,8 @@ import { useTheme } from "react-native-paper";
 
 import { layout, TARGET } from "@/src/ui/styles/layout";
 
-import MutedText from "../common/MutedText";
 import type { VolumeProps } from "./VolumeSlider";
+import MutedText from "../common/MutedText";
 
 /** Whether an audio element's volume can be set. iOS Safari takes a value, and puts the old one back a moment later. */
 function useElementVolumeWorks(): boolean {

@@ -1,18 +1,17 @@
 import { mdiLockOutline, mdiPause, mdiPlay } from "@mdi/js";
 import { useNavigation } from "@react-navigation/native";
 
+import { usePremium } from "@/src/hooks/usePremium";
+import { useAppDispatch, useAppSelector } from "@/src/hooks/useStore";
 import type { Sound } from "@/src/lib/schemas/catalogue";
 import type { PlayState } from "@/src/services/sounds/playback";
+import { notify } from "@/src/store/slices/statusSlice";
 import {
   selectAvailability,
   selectIsPlaying,
   selectPlayState,
 } from "@/src/store/sounds/selectors";
-import { notify } from "@/src/store/slices/statusSlice";
 import { pauseSound, playSound } from "@/src/store/sounds/thunks";
-
-import { usePremium } from "@/src/hooks/usePremium";
-import { useAppDispatch, useAppSelector } from "@/src/hooks/useStore";
 
 interface SoundControl {
   state: PlayState;

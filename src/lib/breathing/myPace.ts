@@ -1,5 +1,5 @@
-import type { Ritual } from "../schemas/catalogue";
 import { PHASE_FIELDS, type Pattern } from "./pattern";
+import type { Ritual } from "../schemas/catalogue";
 
 export const FIRST_PACE: Pattern = {
   inhaleS: 4,

@@ -1,6 +1,5 @@
 import { sameReflection } from "../records/content";
 import { sameJson } from "../sameJson";
-import type { Reflection } from "../schemas/records";
 import {
   differsFromRecord,
   exceedsRecord,
@@ -11,6 +10,7 @@ import {
 } from "./draft";
 import type { EditorStorage } from "./storage";
 import type { Take } from "./take";
+import type { Reflection } from "../schemas/records";
 
 const contentOf = (draft: Draft | null): unknown =>
   draft && [draft.title, draft.body, draft.mood, draft.voicePath, draft.take];

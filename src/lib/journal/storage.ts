@@ -1,6 +1,6 @@
-import type { Reflection } from "../schemas/records";
 import type { Draft } from "./draft";
 import type { Clip } from "./take";
+import type { Reflection } from "../schemas/records";
 
 type Bytes = Clip["bytes"];
 

@@ -1,5 +1,5 @@
-import { MAX_OTHER_NOTES, type MoodEntry } from "../schemas/records";
 import { compareRevisions } from "./revision";
+import { MAX_OTHER_NOTES, type MoodEntry } from "../schemas/records";
 
 /** The items that both edits kept, and those that either added. */
 function mergeItems<T>(mine: T[], theirs: T[], base: T[] = []): T[] {

@@ -1,6 +1,6 @@
-import { deletionSchema } from "../schemas/records";
 import { isLive, type Live, type Versioned } from "./content";
 import { compareRevisions, nextRevision, type Revision } from "./revision";
+import { deletionSchema } from "../schemas/records";
 
 // How two versions of a check-in or a reflection meet. The server refuses an edit that doesn't
 // follow its own version, and the device that made the edit then settles the conflict.

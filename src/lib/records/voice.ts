@@ -1,5 +1,5 @@
-import type { RecordOf, Reflection } from "../schemas/records";
 import { isLive, voiceOf } from "./content";
+import type { RecordOf, Reflection } from "../schemas/records";
 
 // What becomes of a voice note when two versions of its reflection meet.
 

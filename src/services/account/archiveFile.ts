@@ -1,8 +1,8 @@
 import { randomUUID } from "expo-crypto";
 import { Directory, File } from "expo-file-system";
 
-import { removeFolder, shareThenRemove } from "../device/shareFile";
 import { archivesFolder } from "./leftovers";
+import { removeFolder, shareThenRemove } from "../device/shareFile";
 
 /** A ZIP file that may be too large for memory, written piece by piece. */
 export interface ArchiveFile {

@@ -1,7 +1,7 @@
-import { download } from "../device/shareFile.web";
-import { shareAcrossTabs } from "../storage/exclusive.web";
 import type { ArchiveFile } from "./archiveFile";
 import { ARCHIVES } from "./leftovers.web";
+import { download } from "../device/shareFile.web";
+import { shareAcrossTabs } from "../storage/exclusive.web";
 
 const mimeType = "application/zip";
 

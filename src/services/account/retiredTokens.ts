@@ -1,9 +1,9 @@
 import * as z from "zod/mini";
 
+import { eraseDeletedAccount } from "./knownAccounts";
 import { createApi, hasCode } from "../api/client";
 import { exclusively } from "../storage/exclusive";
 import { secretMap } from "../storage/secretMap";
-import { eraseDeletedAccount } from "./knownAccounts";
 
 /** Tokens that the member has given up and the server has yet to revoke, with their user ids. */
 const retiredTokens = secretMap("retiredTokens", z.string());

@@ -1,10 +1,10 @@
-import { resetLock } from "../lock/lockStore";
-import { offerSetupAgain } from "../lock/setupOffer";
-import { removeSharedFiles } from "../device/shareFile";
-import type { AccountStorage } from "../storage/accountStorage";
-import { readCredentials, removeCredentials } from "../storage/credentials";
 import { eraseDeletedAccount } from "./knownAccounts";
 import { retireTokens } from "./retiredTokens";
+import { removeSharedFiles } from "../device/shareFile";
+import { resetLock } from "../lock/lockStore";
+import { offerSetupAgain } from "../lock/setupOffer";
+import type { AccountStorage } from "../storage/accountStorage";
+import { readCredentials, removeCredentials } from "../storage/credentials";
 
 export type CloseReason = "signedOut" | "deleted" | "expired" | "forgotPin";
 

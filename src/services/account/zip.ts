@@ -1,7 +1,7 @@
 import { Zip, ZipPassThrough } from "fflate";
 
-import { failedToWrite } from "../storage/storageError";
 import { createArchiveFile, type ArchiveFile } from "./archiveFile";
+import { failedToWrite } from "../storage/storageError";
 
 export interface ZipFile extends Omit<ArchiveFile, "append"> {
   /** Resolves once the bytes are written, so a caller that waits holds one file at a time. */

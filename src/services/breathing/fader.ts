@@ -1,5 +1,5 @@
-import { isAway } from "../device/presence";
 import { monotonicClock } from "../device/clock";
+import { isAway } from "../device/presence";
 
 export const FADE_MS = 120;
 /** As fine as timers go, since each step of the volume is a small step in the wave. */

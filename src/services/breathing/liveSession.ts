@@ -1,4 +1,5 @@
 import { courseAfter, type Change } from "@/src/lib/breathing/change";
+import { Pacer } from "@/src/lib/breathing/pacer";
 import {
   COUNT_IN_MS,
   isUnderWay,
@@ -6,7 +7,6 @@ import {
   type Pacing,
   type PauseCause,
 } from "@/src/lib/breathing/pacing";
-import { Pacer } from "@/src/lib/breathing/pacer";
 import type { Plan } from "@/src/lib/breathing/plan";
 import { CLOSING_MS } from "@/src/lib/breathing/pulses";
 import type { CueSettings } from "@/src/lib/breathing/settings";
@@ -14,12 +14,12 @@ import { msBetween, type Moment } from "@/src/lib/moment";
 import { watchPresence, type Presence } from "@/src/services/device/presence";
 
 import { deferBackgroundWork } from "../backgroundWork";
-import { keepScreenAwake } from "../device/screenAwake";
-import { monotonicClock, thisMoment } from "../device/clock";
-import type { TonePlayer } from "./tonePlayer";
-import { toneCode } from "./toneCode";
 import { Motor } from "./motor";
+import { toneCode } from "./toneCode";
+import type { TonePlayer } from "./tonePlayer";
 import { vibrator } from "./vibrator";
+import { monotonicClock, thisMoment } from "../device/clock";
+import { keepScreenAwake } from "../device/screenAwake";
 
 export interface SessionOwner {
   pacingChanged(pacing: Pacing): void;

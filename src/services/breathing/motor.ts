@@ -3,9 +3,9 @@ import type { Pulse } from "@/src/lib/breathing/pulses";
 import { impactFor, type HapticStrength } from "@/src/lib/breathing/strength";
 import { vibrationPattern, WIDEST_MS } from "@/src/lib/breathing/vibration";
 
-import { monotonicClock } from "../device/clock";
 import { playImpact } from "./haptics";
 import { vibrator, type Vibrator } from "./vibrator";
+import { monotonicClock } from "../device/clock";
 
 /** A phase is handed over at most this long ahead: room for two of the tone player's reports. */
 const LEAD_MS = 600;

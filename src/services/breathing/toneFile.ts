@@ -4,8 +4,8 @@ import { File } from "expo-file-system";
 import type { Score } from "@/src/lib/breathing/score";
 import { toneWav } from "@/src/lib/breathing/toneWav";
 
-import { toneFolder, removeQuietly } from "./toneFolder";
 import { inBursts } from "./bursts";
+import { toneFolder, removeQuietly } from "./toneFolder";
 
 export interface ToneFile {
   uri: string;

@@ -1,8 +1,8 @@
 import type { Score } from "@/src/lib/breathing/score";
 import { toneWav } from "@/src/lib/breathing/toneWav";
 
-import type { ToneFile } from "./toneFile";
 import { inBursts } from "./bursts";
+import type { ToneFile } from "./toneFile";
 
 /** Joining an hour's parts at once would hold a slow phone up for over 100 ms. */
 const PARTS_AT_ONCE = 24;

@@ -8,16 +8,16 @@ import type { ToneCues } from "@/src/lib/breathing/settings";
 import { ToneClock } from "@/src/lib/breathing/toneClock";
 import { sourceWaves } from "@/src/lib/breathing/toneWav";
 
-import { createPlayer } from "../audio/player";
-import type { Player, PlayerState } from "../audio/types";
-import { monotonicClock, thisMoment } from "../device/clock";
+import { inBursts } from "./bursts";
 import { Fader } from "./fader";
 import {
   FileChanger,
   type SessionPosition,
   type WrittenScore,
 } from "./fileChanger";
-import { inBursts } from "./bursts";
+import { createPlayer } from "../audio/player";
+import type { Player, PlayerState } from "../audio/types";
+import { monotonicClock, thisMoment } from "../device/clock";
 
 export interface TonePlayerOwner {
   /** It is playing, and was at the session's position 0 when the monotonic clock read `origin`. */

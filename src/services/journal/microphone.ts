@@ -8,9 +8,6 @@ import { File } from "expo-file-system";
 import type { Take } from "@/src/lib/journal/take";
 import { LIMITS } from "@/src/lib/limits";
 
-import { claimAudio, type AudioClaim } from "../audio/owner";
-import { duringOwnPrompt } from "../device/ownPrompt";
-import type { Folder } from "../storage/folder";
 import { ADTS_FORMAT } from "./recorderFormat";
 import {
   microphoneFailed,
@@ -18,6 +15,9 @@ import {
   VOICE_BIT_RATE,
   type Recording,
 } from "./recording";
+import { claimAudio, type AudioClaim } from "../audio/owner";
+import { duringOwnPrompt } from "../device/ownPrompt";
+import type { Folder } from "../storage/folder";
 
 const WATCH_MS = 250;
 

@@ -3,9 +3,6 @@ import { randomUUID } from "expo-crypto";
 import type { Take } from "@/src/lib/journal/take";
 import { LIMITS } from "@/src/lib/limits";
 
-import { claimAudio } from "../audio/owner";
-import { duringOwnPrompt } from "../device/ownPrompt";
-import type { Folder } from "../storage/folder";
 import {
   microphoneFailed,
   MicrophoneRefused,
@@ -13,6 +10,9 @@ import {
   type Recording,
 } from "./recording";
 import { CHUNK_SECONDS, chunkName } from "./spool.web";
+import { claimAudio } from "../audio/owner";
+import { duringOwnPrompt } from "../device/ownPrompt";
+import type { Folder } from "../storage/folder";
 
 const closeAll = (stream?: MediaStream): void =>
   stream?.getTracks().forEach((track) => track.stop());

@@ -1,8 +1,8 @@
 import type { Take } from "@/src/lib/journal/take";
 
-import { openFolder, type Folder } from "../storage/folder";
 import { RECORDER_FOLDER } from "./recorderFormat";
 import { VOICE_BIT_RATE } from "./recording";
+import { openFolder, type Folder } from "../storage/folder";
 
 /** Where recordings are written while they are made, so that they outlast a killed app. */
 export interface Spool {

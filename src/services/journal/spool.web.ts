@@ -1,5 +1,5 @@
-import type { Folder } from "../storage/folder";
 import type { Spool } from "./spool";
+import type { Folder } from "../storage/folder";
 
 export const CHUNK_SECONDS = 1;
 const MARK = ".chunk-";

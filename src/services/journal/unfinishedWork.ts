@@ -10,10 +10,10 @@ import type {
   Unfinished,
 } from "@/src/lib/journal/unfinished";
 
+import { openSpool, type Spool } from "./spool";
 import type { Documents } from "../storage/documents";
 import { exclusively } from "../storage/exclusive";
 import type { Folder } from "../storage/folder";
-import { openSpool, type Spool } from "./spool";
 
 const DRAFT = "draft:";
 const RECORDING = "recording:";

@@ -4,8 +4,8 @@ import {
 } from "expo-local-authentication";
 import * as SecureStore from "expo-secure-store";
 
-import { duringOwnPrompt } from "../device/ownPrompt";
 import { askBeforeEnrolling } from "./enrolment";
+import { duringOwnPrompt } from "../device/ownPrompt";
 
 export interface Biometrics {
   supported(): Promise<boolean>;

@@ -1,8 +1,8 @@
 import { lockSettingsSchema, type LockSettings } from "@/src/lib/lock/settings";
 
+import { biometrics } from "./biometrics";
 import { exclusively } from "../storage/exclusive";
 import { secretMap } from "../storage/secretMap";
-import { biometrics } from "./biometrics";
 
 type Locks = Record<string, LockSettings>;
 

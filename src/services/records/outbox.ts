@@ -2,12 +2,12 @@ import { RECORD_KINDS } from "@/src/lib/vocabulary";
 
 import type { Api } from "../api/client";
 import { whenNotPacing } from "../backgroundWork";
-import type { AccountStorage } from "../storage/accountStorage";
 import type { SyncEvents, SyncLink } from "./link";
 import { hasFetchedAll } from "./pullState";
 import { requeue } from "./requeue";
 import { backoffMs, MAX_TRIES } from "./retries";
 import type { Outcome, Rounds } from "./rounds";
+import type { AccountStorage } from "../storage/accountStorage";
 
 const NO_ROUND: Outcome = { pulled: false, failed: true, waitMs: 0 };
 

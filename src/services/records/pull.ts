@@ -2,14 +2,14 @@ import { appVersion } from "@/src/constants/version";
 import type { ChangesPage } from "@/src/lib/schemas/records";
 import type { RecordKind } from "@/src/lib/vocabulary";
 
-import { hasCode } from "../api/client";
-import { cursorKey, pullKey } from "../storage/keys";
-import { ROW_SCHEMAS, unsent } from "./row";
-import type { Table } from "./table";
 import type { SyncLink } from "./link";
 import { mergePage } from "./mergePage";
 import { readCursor, readGaps, type Gaps } from "./pullState";
 import { requeue } from "./requeue";
+import { ROW_SCHEMAS, unsent } from "./row";
+import type { Table } from "./table";
+import { hasCode } from "../api/client";
+import { cursorKey, pullKey } from "../storage/keys";
 
 /** One pull's view of the stored cursor. */
 interface Bookmark {

@@ -5,10 +5,10 @@ import { sameJson } from "@/src/lib/sameJson";
 import type { PutResult } from "@/src/lib/schemas/records";
 import type { RecordKind } from "@/src/lib/vocabulary";
 
-import type { RowOf } from "./row";
-import type { Table } from "./table";
 import type { SyncLink } from "./link";
 import { isRefusal, MAX_TRIES, waitAskedBy } from "./retries";
+import type { RowOf } from "./row";
+import type { Table } from "./table";
 
 /** The most text in one batch. A full batch of long reflections is megabytes, which a weak connection can't send before the timeout. */
 const BATCH_CHARACTERS = 250_000;

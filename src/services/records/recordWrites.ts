@@ -25,10 +25,10 @@ import {
 } from "@/src/lib/schemas/records";
 import type { RecordKind } from "@/src/lib/vocabulary";
 
-import type { AccountStorage } from "../storage/accountStorage";
 import { unsent, type RowOf } from "./row";
-import { StorageStalled, unreadable } from "../storage/storageError";
 import type { Table } from "./table";
+import type { AccountStorage } from "../storage/accountStorage";
+import { StorageStalled, unreadable } from "../storage/storageError";
 
 // Each of these checks its record, and resolves only once the device has stored it.
 

@@ -2,17 +2,17 @@ import { sameReflection } from "@/src/lib/records/content";
 import { KINDS, type Spoken } from "@/src/lib/records/kinds";
 import { RECORD_KINDS, type RecordKind } from "@/src/lib/vocabulary";
 
-import { hasCode } from "../api/client";
-import type { RowOf } from "./row";
-import type { Table } from "./table";
 import type { SyncLink } from "./link";
 import { pull } from "./pull";
 import { countFailure, push } from "./push";
 import { requeue } from "./requeue";
 import { reasonToShow, waitAskedBy } from "./retries";
+import type { RowOf } from "./row";
+import type { Table } from "./table";
 import { downloadLatestVoices, findLostVoices } from "./voiceDownloads";
 import { awaitsUpload, spokenReflections } from "./voices";
 import { VoiceUploads } from "./voiceUploads";
+import { hasCode } from "../api/client";
 
 export interface Outcome {
   /** Each kind in the round was pulled to its end, so the server was seen to hold each row that is "synced". */

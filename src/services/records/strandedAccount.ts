@@ -8,12 +8,12 @@ import { KINDS } from "@/src/lib/records/kinds";
 import type { Conflict } from "@/src/lib/records/versions";
 import { RECORD_KINDS, type RecordKind } from "@/src/lib/vocabulary";
 
+import { unsent } from "./row";
 import {
   openAccountStorage,
   type AccountStorage,
 } from "../storage/accountStorage";
 import { BOOKKEEPING_KEYS, DELETION_MARK_KEY, rowKey } from "../storage/keys";
-import { unsent } from "./row";
 import { unreadable } from "../storage/storageError";
 
 // A stranded account is one that a restore took from the server, and that this device still holds.

@@ -3,14 +3,14 @@ import { sameJson } from "@/src/lib/sameJson";
 import type { RecordKind } from "@/src/lib/vocabulary";
 
 import { whenNotPacing } from "../backgroundWork";
+import { ROW_SCHEMAS, type RowOf } from "./row";
+import { readRows, type Found } from "./rowReads";
+import { StoredIndex } from "./storedIndex";
 import type { Database } from "../storage/database";
 import { Documents, encode } from "../storage/documents";
 import { exclusively } from "../storage/exclusive";
 import { rowKey } from "../storage/keys";
-import { ROW_SCHEMAS, type RowOf } from "./row";
-import { readRows, type Found } from "./rowReads";
 import { failedToWrite } from "../storage/storageError";
-import { StoredIndex } from "./storedIndex";
 
 /** Small enough that decoding one read doesn't hold up a frame for long. */
 const ROWS_PER_READ = 250;

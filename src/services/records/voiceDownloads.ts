@@ -1,6 +1,6 @@
-import { ApiError } from "../api/client";
 import type { SyncLink } from "./link";
 import { downloadVoice, fetchVoice, spokenReflections } from "./voices";
+import { ApiError } from "../api/client";
 
 /** How many of the newest voice notes a device fetches unasked. The others are fetched when they are played. */
 const LATEST_NOTES = 20;

@@ -2,7 +2,6 @@ import type { Spoken } from "@/src/lib/records/kinds";
 import { sameJson } from "@/src/lib/sameJson";
 import type { AnyRecord } from "@/src/lib/schemas/records";
 
-import { unsent } from "./row";
 import type { SyncLink } from "./link";
 import { countFailure, countTries } from "./push";
 import {
@@ -12,6 +11,7 @@ import {
   reasonToShow,
   waitAskedBy,
 } from "./retries";
+import { unsent } from "./row";
 import { transferVoice } from "./voices";
 
 interface Upload {

@@ -2,9 +2,9 @@ import type { AxiosRequestConfig } from "axios";
 
 import { KINDS, type Spoken } from "@/src/lib/records/kinds";
 
+import type { SyncLink } from "./link";
 import type { Api } from "../api/client";
 import type { AccountStorage } from "../storage/accountStorage";
-import type { SyncLink } from "./link";
 
 /** How long a transfer may go without moving a byte. It is generous, since the system reports an upload's last bytes as sent while they are still in its buffers. */
 export const STALL_MS = 120_000;

@@ -1,14 +1,14 @@
 import { randomUUID } from "expo-crypto";
 import * as z from "zod/mini";
 
+import { sameJson } from "@/src/lib/sameJson";
+import type { Sound } from "@/src/lib/schemas/catalogue";
 import {
   CACHE_BYTES,
   cachedSoundSchema,
   withinLimit,
   type CachedSound,
 } from "@/src/lib/sounds/eviction";
-import { sameJson } from "@/src/lib/sameJson";
-import type { Sound } from "@/src/lib/schemas/catalogue";
 
 import { deviceStorage } from "../storage/deviceStorage";
 import { Documents } from "../storage/documents";

@@ -1,6 +1,6 @@
-import { revokeUri } from "../storage/folder";
 import type { TrackAddress, TrackSource } from "./source";
 import type { Speaker } from "./speaker";
+import { revokeUri } from "../storage/folder";
 
 interface FeedEvents {
   reconnecting(): void;

@@ -6,14 +6,14 @@ import {
 } from "@/src/lib/sounds/listeningLog";
 import type { SleepTimer } from "@/src/lib/sounds/sleepTimer";
 
-import type { Api } from "../api/client";
-import { listenForVoice, type VoiceEvent } from "../audio/owner";
-import type { Failure, PlayerState } from "../audio/types";
-import { revokeUri } from "../storage/folder";
 import { TrackFeed } from "./feed";
 import { SleepCountdown } from "./sleepCountdown";
 import { TrackSource, type TrackAddress } from "./source";
 import { createSpeaker, type Speaker } from "./speaker";
+import type { Api } from "../api/client";
+import { listenForVoice, type VoiceEvent } from "../audio/owner";
+import type { Failure, PlayerState } from "../audio/types";
+import { revokeUri } from "../storage/folder";
 
 export type PlayState =
   "loading" | "reconnecting" | "playing" | "paused" | "stopped";

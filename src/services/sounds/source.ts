@@ -1,8 +1,8 @@
 import type { Sound } from "@/src/lib/schemas/catalogue";
 
+import { soundCache, type SoundLink } from "./cache";
 import { ApiError, type Api } from "../api/client";
 import { serverUrl } from "../api/serverUrl";
-import { soundCache, type SoundLink } from "./cache";
 
 export interface TrackAddress {
   uri: string;

@@ -1,6 +1,6 @@
+import type { TrackAddress } from "./source";
 import { createPlayer } from "../audio/player";
 import type { Player, StatusListener } from "../audio/types";
-import type { TrackAddress } from "./source";
 
 /** The player of tracks. */
 export interface Speaker extends Omit<Player, "load" | "seekTo"> {

@@ -1,7 +1,7 @@
-import { createElementPlayer } from "../audio/elementPlayer";
-import type { StatusListener } from "../audio/types";
 import { GaplessLoop } from "./gaplessLoop";
 import type { Speaker } from "./speaker";
+import { createElementPlayer } from "../audio/elementPlayer";
+import type { StatusListener } from "../audio/types";
 
 const VOLUME_GLIDE_S = 0.05;
 

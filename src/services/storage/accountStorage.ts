@@ -6,15 +6,15 @@ import { voiceOf } from "@/src/lib/records/content";
 import type { Author } from "@/src/lib/records/versions";
 import { RECORD_KINDS, type RecordKind } from "@/src/lib/vocabulary";
 
-import { UnfinishedWork } from "../journal/unfinishedWork";
 import { openDatabase, type Database } from "./database";
 import { Documents } from "./documents";
 import { exclusively } from "./exclusive";
 import { openFolder, type Folder } from "./folder";
 import { BOOKKEEPING_KEYS, WRITER_KEY } from "./keys";
+import { WriteGate } from "./writeGate";
+import { UnfinishedWork } from "../journal/unfinishedWork";
 import type { RowOf } from "../records/row";
 import { Table, type TableEvents } from "../records/table";
-import { WriteGate } from "./writeGate";
 
 const voicesOf = (rows: RowOf<"reflections">[]): (string | null)[] =>
   rows.map(({ record }) => voiceOf(record));

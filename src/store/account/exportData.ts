@@ -10,8 +10,8 @@ import { readExportedDrafts } from "@/src/services/journal/exportedDrafts";
 import { fetchVoice } from "@/src/services/records/voices";
 import { wait } from "@/src/services/wait";
 
-import type { AppThunk, OpenAccount } from "../types";
 import { exchangeProgress } from "../progress/thunks";
+import type { AppThunk, OpenAccount } from "../types";
 
 interface Export {
   file: FileToShare;

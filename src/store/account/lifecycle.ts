@@ -8,16 +8,19 @@ import {
   type Closing,
 } from "@/src/services/account/signOutCleanup";
 import { createApi } from "@/src/services/api/client";
+import { Outbox } from "@/src/services/records/outbox";
 import { openAccountStorage } from "@/src/services/storage/accountStorage";
 import {
   readCredentials,
   writeCredentials,
 } from "@/src/services/storage/credentials";
 import { openTabChannel } from "@/src/services/storage/otherTabs";
-import { Outbox } from "@/src/services/records/outbox";
 import { wait } from "@/src/services/wait";
 
 import { contextFor, guardStore } from "./accountGuard";
+import { loadBreathingSettings } from "../breathing/settings";
+import { loadLock } from "../lock/loadLock";
+import { exchangeProgress, readProgress } from "../progress/thunks";
 import {
   accountClosed,
   accountClosing,
@@ -30,9 +33,6 @@ import { progressLearned } from "../slices/progressSlice";
 import { rowsChanged } from "../slices/recordsSlice";
 import { notify, unreadableRowsChanged } from "../slices/statusSlice";
 import type { AccountSlot, AppThunk, OpenAccount, StoreAccess } from "../types";
-import { loadBreathingSettings } from "../breathing/settings";
-import { loadLock } from "../lock/loadLock";
-import { exchangeProgress, readProgress } from "../progress/thunks";
 
 type TabMessage =
   | { kind: RecordKind; ids: string[] }

@@ -2,14 +2,14 @@ import { isAnyOf } from "@reduxjs/toolkit";
 
 import { removeLeftoverArchives } from "@/src/services/account/leftovers";
 import { watchConnection } from "@/src/services/device/connection";
-import { removeSharedFiles } from "@/src/services/device/shareFile";
 import { isAway, onReturn } from "@/src/services/device/presence";
+import { removeSharedFiles } from "@/src/services/device/shareFile";
 
-import { accountClosed, accountOpened } from "../slices/accountSlice";
-import { appReturned, connectionChanged } from "../slices/statusSlice";
 import { reviewClosedAccounts } from "./closedAccounts";
 import { checkSignIn } from "./signIn";
 import { loadDocuments } from "../documents";
+import { accountClosed, accountOpened } from "../slices/accountSlice";
+import { appReturned, connectionChanged } from "../slices/statusSlice";
 import type { Listen, RootState } from "../types";
 
 /** With the 15 s that a call may take, a sign-out is learned of within a minute. */

@@ -1,10 +1,10 @@
-import { createApi, hasCode } from "@/src/services/api/client";
 import {
   createPasskey,
   signWithPasskey,
   type CreationOptions,
   type RequestOptions,
 } from "@/src/services/account/passkeys";
+import { createApi, hasCode } from "@/src/services/api/client";
 
 import type { AppThunk } from "../types";
 import { signIn } from "./signIn";

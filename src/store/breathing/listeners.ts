@@ -2,12 +2,13 @@ import { isAnyOf } from "@reduxjs/toolkit";
 
 import { PHASE_LABELS } from "@/src/constants/breathing";
 import { spokenLength } from "@/src/lib/breathing/teaching";
-import { removeOldToneFiles } from "@/src/services/breathing/toneFolder";
 import { setDim } from "@/src/services/breathing/dim";
-import { announce } from "@/src/ui/announce";
+import { removeOldToneFiles } from "@/src/services/breathing/toneFolder";
 import { watchPresence } from "@/src/services/device/presence";
+import { announce } from "@/src/ui/announce";
 
 import { selectIsBreathing, selectPhase } from "./selectors";
+import { leaveBreathing } from "./session";
 import { accountClosing, accountOpened } from "../slices/accountSlice";
 import {
   dimChanged,
@@ -16,7 +17,6 @@ import {
   sessionLeft,
   viewChanged,
 } from "../slices/breathingSlice";
-import { leaveBreathing } from "./session";
 import type { Listen } from "../types";
 
 /** The device follows the session's state, so every way out restores it by the same path. */

@@ -26,6 +26,7 @@ import {
   selectEaseIn,
   selectIsBreathing,
 } from "./selectors";
+import { checkpointSession, finishSession } from "../records/checkpoints";
 import {
   breathingSettingsChanged,
   lessonGiven,
@@ -41,7 +42,6 @@ import {
   type SessionSetup,
 } from "../slices/breathingSlice";
 import type { AppThunk, RootState } from "../types";
-import { checkpointSession, finishSession } from "../records/checkpoints";
 
 /** Null while there is nothing to save. */
 export function sessionOf(

@@ -3,6 +3,7 @@ import { isAnyOf } from "@reduxjs/toolkit";
 import { toneCode } from "@/src/services/breathing/toneCode";
 
 import { unreadableStateReplaced } from "../persisted";
+import { storeBreathingSettings } from "./settings";
 import {
   breathingSettingsChanged,
   breathingSettingsLoaded,
@@ -10,7 +11,6 @@ import {
   easeInChosen,
   lessonGiven,
 } from "../slices/breathingSettingsSlice";
-import { storeBreathingSettings } from "./settings";
 import type { Listen } from "../types";
 
 /** Lets the screen that is opening appear first. */

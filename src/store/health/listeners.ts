@@ -2,11 +2,11 @@ import { isAnyOf } from "@reduxjs/toolkit";
 
 import { healthStore } from "@/src/services/health/healthStore";
 
+import { queueForHealth, syncHealth, unqueueForHealth } from "./thunks";
+import { sessionOf } from "../breathing/session";
 import { pacingChanged, sessionBegun } from "../slices/breathingSlice";
 import { healthSlice } from "../slices/healthSlice";
 import { appReturned, notify } from "../slices/statusSlice";
-import { sessionOf } from "../breathing/session";
-import { queueForHealth, syncHealth, unqueueForHealth } from "./thunks";
 import type { Listen } from "../types";
 
 const permissionMayHaveChanged = isAnyOf(healthSlice.loaded, appReturned);

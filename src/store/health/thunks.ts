@@ -1,18 +1,18 @@
 import { isCounted } from "@/src/lib/progress/activity";
 import { whenNotPacing } from "@/src/services/backgroundWork";
+import { duringOwnPrompt } from "@/src/services/device/ownPrompt";
 import { healthStore } from "@/src/services/health/healthStore";
 import type { HealthStore } from "@/src/services/health/types";
-import { duringOwnPrompt } from "@/src/services/device/ownPrompt";
 import { exclusively } from "@/src/services/storage/exclusive";
 
-import type { AppThunk } from "../types";
 import { changeDocument } from "../documents";
+import { saveSession } from "../records/thunks";
 import {
   HEALTH_OFF,
   healthSlice,
   type HealthSync,
 } from "../slices/healthSlice";
-import { saveSession } from "../records/thunks";
+import type { AppThunk } from "../types";
 
 export function turnHealthOn(store: HealthStore): AppThunk<Promise<void>> {
   return async (dispatch) => {

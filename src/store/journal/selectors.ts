@@ -9,14 +9,14 @@ import type { MoodEntry, Reflection, Session } from "@/src/lib/schemas/records";
 import { RECORD_KINDS } from "@/src/lib/vocabulary";
 import type { Row, SyncState } from "@/src/services/records/row";
 
-import type { LoadState } from "../slices/recordsSlice";
-import type { RootState } from "../types";
 import {
   selectLoadState,
   selectMoods,
   selectReflectionRows,
   selectSessions,
 } from "../records/selectors";
+import type { LoadState } from "../slices/recordsSlice";
+import type { RootState } from "../types";
 
 /** A line of the Reflect list. */
 export interface Entry extends Writing {

@@ -2,12 +2,12 @@ import type { Draft } from "@/src/lib/journal/draft";
 import type { Editor } from "@/src/lib/journal/editor";
 import { isTooShort, type Take } from "@/src/lib/journal/take";
 import { ownDate } from "@/src/lib/records/localTime";
+import { keepScreenAwake } from "@/src/services/device/screenAwake";
 import { shareFile } from "@/src/services/device/shareFile";
-import { exclusively } from "@/src/services/storage/exclusive";
-import { downloadVoice } from "@/src/services/records/voices";
 import { startRecording } from "@/src/services/journal/microphone";
 import type { Recording } from "@/src/services/journal/recording";
-import { keepScreenAwake } from "@/src/services/device/screenAwake";
+import { downloadVoice } from "@/src/services/records/voices";
+import { exclusively } from "@/src/services/storage/exclusive";
 
 import type { AppThunk, OpenAccount } from "../types";
 

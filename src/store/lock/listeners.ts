@@ -6,9 +6,9 @@ import { thisMoment } from "@/src/services/device/clock";
 import { isOwnPromptOpen } from "@/src/services/device/ownPrompt";
 import { isAway, watchPresence } from "@/src/services/device/presence";
 
+import { reloadLock } from "./loadLock";
 import { accountOpened } from "../slices/accountSlice";
 import { awayChanged, lockEngaged } from "../slices/lockSlice";
-import { reloadLock } from "./loadLock";
 import type { Listen } from "../types";
 
 /** Locks the app when it has been out of sight too long. This lives in the store, which outlasts Android's Back. */

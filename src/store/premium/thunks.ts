@@ -5,9 +5,9 @@ import type {
   Plan,
 } from "@/src/services/premium/billingService";
 
-import type { AppThunk, OpenAccount } from "../types";
 import { changeDocument } from "../documents";
 import { entitlementSlice } from "../slices/entitlementSlice";
+import type { AppThunk, OpenAccount } from "../types";
 
 /** Store billing takes the local version's place here. */
 async function billingFor({ api }: OpenAccount): Promise<BillingService> {

@@ -7,6 +7,7 @@ import { activeDates } from "@/src/lib/progress/activity";
 import { newBadges } from "@/src/lib/progress/badges";
 import { mergeStreak } from "@/src/lib/progress/streak";
 
+import { storeProgress } from "./thunks";
 import {
   selectMoods,
   selectOutboxCounts,
@@ -16,7 +17,6 @@ import {
 import { dateChanged, progressLearned } from "../slices/progressSlice";
 import { rowsChanged, rowsLoaded } from "../slices/recordsSlice";
 import { appReturned, notify } from "../slices/statusSlice";
-import { storeProgress } from "./thunks";
 import type { Listen, RootState } from "../types";
 
 const selectActiveDates = createSelector(

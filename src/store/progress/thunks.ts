@@ -6,9 +6,9 @@ import {
   type Badge,
   type Streak,
 } from "@/src/lib/schemas/progress";
+import type { SyncLink } from "@/src/services/records/link";
 import type { Documents } from "@/src/services/storage/documents";
 import { PROGRESS_KEY } from "@/src/services/storage/keys";
-import type { SyncLink } from "@/src/services/records/link";
 
 import { progressLearned, type Progress } from "../slices/progressSlice";
 import { unreadableRowsChanged } from "../slices/statusSlice";

@@ -1,7 +1,11 @@
 import { watchConnection } from "@/src/services/device/connection";
-import type { SyncEvents } from "@/src/services/records/link";
 import { onReturn } from "@/src/services/device/presence";
+import type { SyncEvents } from "@/src/services/records/link";
 
+import { recoverSessions } from "./checkpoints";
+import { CONFLICT_NOTICES } from "./notices";
+import { showOverview, showRecentRecords } from "./recentRecords";
+import { refreshCatalogue } from "../catalogue/thunks";
 import { accountOpened } from "../slices/accountSlice";
 import {
   firstFetchChanged,
@@ -15,10 +19,6 @@ import {
   recordsPassedOverChanged,
   syncRefusalChanged,
 } from "../slices/statusSlice";
-import { refreshCatalogue } from "../catalogue/thunks";
-import { recoverSessions } from "./checkpoints";
-import { CONFLICT_NOTICES } from "./notices";
-import { showOverview, showRecentRecords } from "./recentRecords";
 import type { AppDispatch, Listen } from "../types";
 
 /** Lets Home appear and take a tap before years of rows are read. */

@@ -1,12 +1,12 @@
 import { eraseAccount } from "@/src/services/account/knownAccounts";
 import { moveEntries } from "@/src/services/records/strandedAccount";
 
+import { loadBreathingSettings } from "../breathing/settings";
 import { strandedAccountGone } from "../slices/accountSlice";
 import { notify } from "../slices/statusSlice";
 import type { AppThunk } from "../types";
 import { CONFLICT_NOTICES } from "./notices";
 import { loadDocuments } from "../documents";
-import { loadBreathingSettings } from "../breathing/settings";
 import { finishDrafts } from "../journal/finishDrafts";
 
 export function eraseStrandedAccount(userId: string): AppThunk<Promise<void>> {

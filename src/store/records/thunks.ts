@@ -4,8 +4,6 @@ import { localDateOf } from "@/src/lib/calendar";
 import { utcOffsetAt } from "@/src/lib/records/localTime";
 import type { Conflict } from "@/src/lib/records/versions";
 import type { MoodEntry, Reflection, Session } from "@/src/lib/schemas/records";
-import type { AccountStorage } from "@/src/services/storage/accountStorage";
-import { askToPersist } from "@/src/services/storage/database";
 import {
   writeMood,
   writeMoodDeletion,
@@ -13,6 +11,8 @@ import {
   writeReflectionDeletion,
   writeSession,
 } from "@/src/services/records/recordWrites";
+import type { AccountStorage } from "@/src/services/storage/accountStorage";
+import { askToPersist } from "@/src/services/storage/database";
 
 import { firstFetchChanged } from "../slices/recordsSlice";
 import { notify } from "../slices/statusSlice";

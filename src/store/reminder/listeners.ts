@@ -2,16 +2,16 @@ import { isAnyOf } from "@reduxjs/toolkit";
 
 import { reminders } from "@/src/services/reminder/reminders";
 
-import { accountClosing } from "../slices/accountSlice";
-import { reminderSlice } from "../slices/reminderSlice";
-import { appReturned } from "../slices/statusSlice";
 import {
   exchangeReminder,
   scheduleReminder,
   selectReminderTime,
 } from "./thunks";
-import type { Listen } from "../types";
 import { onChanceToRefresh } from "../refresh";
+import { accountClosing } from "../slices/accountSlice";
+import { reminderSlice } from "../slices/reminderSlice";
+import { appReturned } from "../slices/statusSlice";
+import type { Listen } from "../types";
 
 /** A launch or a return. The notification is scheduled again at each, since the time zone or the permission may have changed. */
 const appArrived = isAnyOf(reminderSlice.loaded, appReturned);

@@ -3,11 +3,11 @@ import { duringOwnPrompt } from "@/src/services/device/ownPrompt";
 import { reminders } from "@/src/services/reminder/reminders";
 import { exclusively } from "@/src/services/storage/exclusive";
 
+import { changeDocument } from "../documents";
 import { userChanged } from "../slices/accountSlice";
+import { reminderSlice } from "../slices/reminderSlice";
 import { reminderBlocked } from "../slices/statusSlice";
 import type { AppThunk, RootState } from "../types";
-import { changeDocument } from "../documents";
-import { reminderSlice } from "../slices/reminderSlice";
 
 /** The time that the device has stored, or else the one that came with the sign-in, which may be older. */
 export function selectReminderTime({

@@ -2,12 +2,12 @@ import { isAnyOf } from "@reduxjs/toolkit";
 
 import { isAway } from "@/src/services/device/presence";
 
+import { clearSoundCache, readSoundCache } from "./thunks";
 import { selectIsBreathing } from "../breathing/selectors";
+import { refreshSounds } from "../catalogue/thunks";
 import { accountClosing } from "../slices/accountSlice";
 import { loopChosen, volumeChosen } from "../slices/soundsSlice";
 import { appReturned, connectionChanged } from "../slices/statusSlice";
-import { refreshSounds } from "../catalogue/thunks";
-import { clearSoundCache, readSoundCache } from "./thunks";
 import type { Listen, RootState } from "../types";
 
 const ASK_AGAIN_MS = 10_000;

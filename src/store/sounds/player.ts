@@ -9,8 +9,12 @@ import { whenAppCached } from "@/src/services/device/offlineApp";
 import { soundCache } from "@/src/services/sounds/cache";
 import { Playback, type PlaybackOwner } from "@/src/services/sounds/playback";
 
-import { selectIsBreathing } from "../breathing/selectors";
 import { selectIsPlaying } from "./selectors";
+import { selectIsBreathing } from "../breathing/selectors";
+import { changeDocument } from "../documents";
+import { expirePremium } from "../premium/thunks";
+import { checkpointSession, finishSession } from "../records/checkpoints";
+import { lastSoundSlice } from "../slices/lastSoundSlice";
 import {
   appCached,
   cacheRead,
@@ -24,10 +28,6 @@ import {
 } from "../slices/soundsSlice";
 import { notify } from "../slices/statusSlice";
 import type { AppThunk, StoreAccess } from "../types";
-import { changeDocument } from "../documents";
-import { lastSoundSlice } from "../slices/lastSoundSlice";
-import { checkpointSession, finishSession } from "../records/checkpoints";
-import { expirePremium } from "../premium/thunks";
 
 // Reach these through ./thunks, which leaves the player and the cache out of the first web bundle.
 
