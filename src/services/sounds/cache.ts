@@ -14,6 +14,7 @@ import { deviceStorage } from "../storage/deviceStorage";
 import { Documents } from "../storage/documents";
 import { exclusively } from "../storage/exclusive";
 import { openFolder } from "../storage/folder";
+import { StorageStalled } from "../storage/storageError";
 
 // A download gets a new name, and enters the index only once it is whole. Any other file is swept away.
 
@@ -27,10 +28,15 @@ const documents = new Documents(deviceStorage);
 const soundFiles = openFolder("cache", "sounds");
 const downloading = new Set<string>();
 
-/** All of it can be fetched again, so an index that can't be read counts as empty. */
+/** All of it can be fetched again, so a damaged index counts as empty. One that is only slow rejects, or its files would be swept away. */
 async function readIndex(): Promise<CachedSound[]> {
   const schema = z.array(cachedSoundSchema);
-  return (await documents.read(INDEX, schema).catch(() => null)) ?? [];
+  const sounds = await documents
+    .read(INDEX, schema)
+    .catch((error) =>
+      error instanceof StorageStalled ? Promise.reject(error) : null,
+    );
+  return sounds ?? [];
 }
 
 async function isWhole({ filePath, sizeBytes }: CachedSound): Promise<boolean> {
@@ -44,13 +50,15 @@ function revise(
   return exclusively(INDEX, async () => {
     const stored = await readIndex();
     const whole = await Promise.all(stored.map(isWhole));
-    const sounds = change(stored.filter((_sound, index) => whole[index]));
+    const present = stored.filter((_sound, index) => whole[index]);
+    const sounds = change(present);
     // Files go first, so that clearing works on a full disk.
     const wanted = new Set(sounds.map(({ filePath }) => filePath));
     for (const name of await soundFiles.names())
       if (!wanted.has(name) && !downloading.has(name))
         await soundFiles.remove(name);
-    if (!sameJson(sounds, stored)) await documents.write(INDEX, sounds);
+    // An entry whose file has gone does no harm, so listing writes nothing, and works on a full disk.
+    if (!sameJson(sounds, present)) await documents.write(INDEX, sounds);
     return sounds;
   });
 }

@@ -38,7 +38,9 @@ export function readCache(): AppThunk<Promise<void>> {
     if (!getState().sounds.opensOffline)
       void whenAppCached().then(() => dispatch(appCached()));
     await whenNotPacing();
-    dispatch(cacheRead(await soundCache.list().catch(() => [])));
+    // If it can't be read just now, the labels stay as they are.
+    const sounds = await soundCache.list().catch(() => null);
+    if (sounds) dispatch(cacheRead(sounds));
   };
 }
 

@@ -1,3 +1,5 @@
+import { disk } from "@/test/__mocks__/@react-native-async-storage/async-storage";
+
 import { soundCache } from "../cache";
 
 const MB = 1_000_000;
@@ -67,4 +69,22 @@ test("new audio for a track takes the old file's place", async () => {
   await save("a", 6 * MB);
   expect([...mockDisk.values()]).toEqual([6 * MB]);
   expect((await soundCache.find("a")).url).toMatch(/\.flac$/);
+});
+
+test("on a full device, one lost file doesn't hide the others", async () => {
+  await save("a", 5 * MB);
+  await save("b", 5 * MB);
+  mockDisk.delete([...mockDisk.keys()][0]);
+  disk.full = true;
+  expect(await cached()).toEqual(["b"]);
+});
+
+test("an index that is slow to read costs no file", async () => {
+  await save("a", 5 * MB);
+  disk.onRead = () => new Promise(() => {});
+  const failing = expect(soundCache.list()).rejects.toThrow("isn't answering");
+  await jest.advanceTimersByTimeAsync(4000);
+  await failing;
+  disk.onRead = null;
+  expect(await cached()).toEqual(["a"]);
 });
